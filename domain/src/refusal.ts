@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+/** Each refusal's HTTP status, and what it says unless its cause has something more exact. */
+export const REFUSALS = {
+  malformed: [400, 'The request could not be read.'],
+  unauthorized: [401, 'Please sign in again.'],
+  invalid_credentials: [401, 'That e-mail and password do not match.'],
+  forbidden: [403, 'You are not allowed to do that.'],
+  not_participant: [403, 'Join this challenge first.'],
+  removed: [403, 'You were removed from this challenge.'],
+  wrong_password: [403, 'That password is not right.'],
+  not_found: [404, 'Not found'],
+  code_not_found: [404, 'Code not found'],
+  already_logged: [409, 'Already logged'],
+  challenge_full: [409, 'This challenge is full.'],
+  challenge_started: [409, 'This challenge has started, so it can no longer be edited.'],
+  has_participants: [409, 'Others take part in this challenge, so it cannot be deleted.'],
+  email_taken: [409, 'An account with this e-mail already exists.'],
+  id_taken: [409, 'That id is already in use.'],
+  too_large: [413, 'That is too large.'],
+  not_a_jpeg: [415, 'That file is not a complete JPEG photo.'],
+  invalid: [422, 'Please check what you entered.'],
+  photo_required: [422, 'This activity needs a photo.'],
+  bad_media_key: [422, 'That photo is no longer available. Please add it again.'],
+  challenge_not_started: [422, 'This challenge has not started yet.'],
+  challenge_ended: [422, 'This challenge has ended.'],
+  too_late: [422, 'It is too late to send this entry.'],
+  rate_limited: [429, 'Too many requests. Please try again shortly.'],
+  internal: [500, 'Something went wrong on our side. Please try again.'],
+  unavailable: [503, 'The server cannot do that right now. Please try again later.'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const refusalSchema = z.object({
+  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type RefusalBody = z.infer<typeof refusalSchema>;
+export type FieldMessages = Record<string, string>;
+
+/** A "no" whose message is fit to show. The server throws it and the app rebuilds it. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly fields: FieldMessages | undefined;
+
+  constructor(code: RefusalCode, message: string = REFUSALS[code][1], fields?: FieldMessages) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+  }
+
+  get status(): number {
+    return REFUSALS[this.code][0];
+  }
+
+  toJSON(): RefusalBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** A refusal that a form shows beside one field. */
+export function fieldRefusal(
+  code: RefusalCode,
+  field: string,
+  message: string = REFUSALS[code][1],
+): Refusal {
+  return new Refusal(code, message, { [field]: message });
+}
+
+// A hostile body can hold thousands of faults; no form has this many fields.
+const MOST_FIELDS_REPORTED = 60;
+
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) {
+    return result.data;
+  }
+  const fields: FieldMessages = {};
+  for (const issue of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
+    fields[issue.path.join('.')] ??= issue.message;
+  }
+  throw new Refusal('invalid', Object.values(fields)[0], fields);
+}

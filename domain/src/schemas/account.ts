@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { TEXT_LIMITS } from '../limits.ts';
+import { BADGE_CODES } from '../rules/badges.ts';
+import { cleanText } from '../rules/text.ts';
+import { mediaKeyField, nameField, optionalTextField, withLength } from './fields.ts';
+
+const EMAIL_ERROR = 'Enter an e-mail address such as name@example.com.';
+
+export const emailField = z
+  .string(EMAIL_ERROR)
+  .toLowerCase()
+  .overwrite(cleanText)
+  .max(254, { error: EMAIL_ERROR, abort: true })
+  .refine(
+    email => /^[^@]+@[^@.]+(\.[^@.]+)+$/.test(email) && !/[\s\p{C}<>,;]/u.test(email),
+    EMAIL_ERROR,
+  );
+
+// Keyboards differ in how they compose accents, and the same password must work on all of them.
+const typedPassword = z.string('Enter a password.').normalize('NFC');
+const newPassword = withLength(typedPassword, TEXT_LIMITS.password);
+const existingPassword = typedPassword.min(1, 'Enter your password.');
+
+export const signUpInput = z.object({ email: emailField, password: newPassword });
+export const signInInput = z.object({ email: emailField, password: existingPassword });
+export const refreshInput = z.object({ refreshToken: z.string() });
+export const resetPasswordInput = signUpInput.extend({
+  code: z.string('Enter the reset code.').trim().min(1, 'Enter the reset code.'),
+});
+export const changePasswordInput = z.object({
+  currentPassword: existingPassword,
+  password: newPassword,
+});
+export const deleteAccountInput = z.object({ password: existingPassword });
+
+export const profileInput = z.object({
+  displayName: nameField(TEXT_LIMITS.displayName).optional(),
+  goal: optionalTextField(TEXT_LIMITS.goal),
+  avatarKey: mediaKeyField.nullish(),
+});
+
+/** Someone as others see them in a list. `displayName` is null until profile setup. */
+export const personSchema = z.object({
+  id: z.string(),
+  displayName: z.string().nullable(),
+  avatarUrl: z.string().nullable(),
+});
+export type Person = z.infer<typeof personSchema>;
+
+export const earnedBadgeSchema = z.object({
+  code: z.enum(BADGE_CODES),
+  title: z.string(),
+  earnedAt: z.string(),
+});
+export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
+
+export const publicProfileSchema = personSchema.extend({
+  level: z.number(),
+  /** Newest first. */
+  badges: z.array(earnedBadgeSchema),
+});
+export type PublicProfile = z.infer<typeof publicProfileSchema>;
+
+export const accountSchema = publicProfileSchema.extend({
+  authId: z.string(),
+  email: z.string(),
+  goal: z.string().nullable(),
+  role: z.enum(['member', 'moderator']),
+  points: z.number(),
+  createdAt: z.string(),
+  deletionRequestedAt: z.string().nullable(),
+});
+export type Account = z.infer<typeof accountSchema>;
+export type Role = Account['role'];
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const signedInSchema = tokensSchema.extend({ user: accountSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits.ts';
+import type { CalendarDate } from '../rules/calendar.ts';
+import { dayCount } from '../rules/challengeDays.ts';
+import { personSchema } from './account.ts';
+import { dateField, idField, nameField, textField, wholeNumberField } from './fields.ts';
+
+const { activities: activityCount, challengeDays } = NUMBER_LIMITS;
+
+export const visibilityField = z.enum(['public', 'private'], 'Choose public or private.');
+const frequencyField = z.enum(['once', 'daily'], 'Choose once or daily.');
+export const entryStatusField = z.enum(['pending', 'approved', 'rejected']);
+export const participationStateField = z.enum(['active', 'left', 'removed']);
+
+export const activityInput = z.object({
+  name: nameField(TEXT_LIMITS.activityName),
+  points: wholeNumberField(NUMBER_LIMITS.activityPoints),
+  proofRequired: z.boolean('Say whether a photo is required.'),
+  frequency: frequencyField,
+});
+export type ActivityInput = z.output<typeof activityInput>;
+
+const editableFields = z.object({
+  title: nameField(TEXT_LIMITS.challengeTitle),
+  description: textField(TEXT_LIMITS.challengeDescription),
+  startDate: dateField,
+  endDate: dateField,
+  activities: z
+    .array(activityInput, 'Add at least one activity.')
+    .min(activityCount.min, 'Add at least one activity.')
+    .max(activityCount.max, `Use at most ${activityCount.max} activities.`),
+});
+
+export const challengeChanges = editableFields.partial();
+export type ChallengeChanges = z.output<typeof challengeChanges>;
+
+export const challengeInput = editableFields
+  .extend({
+    id: idField.optional(),
+    description: editableFields.shape.description.default(''),
+    visibility: visibilityField,
+  })
+  .refine(span => dayCount(span) >= challengeDays.min, {
+    path: ['endDate'],
+    error: 'The end cannot be before the start.',
+  })
+  .refine(span => dayCount(span) <= challengeDays.max, {
+    path: ['endDate'],
+    error: `A challenge lasts at most ${challengeDays.max} days.`,
+  });
+export type ChallengeInput = z.output<typeof challengeInput>;
+
+/** `challengeInput` for someone whose date is `today`. */
+export function challengeInputOn(today: CalendarDate): typeof challengeInput {
+  return challengeInput.refine(({ startDate }) => startDate >= today, {
+    path: ['startDate'],
+    error: 'The start cannot be in the past.',
+  });
+}
+
+export const activitySchema = z.object({
+  id: z.string(),
+  challengeId: z.string(),
+  name: z.string(),
+  points: z.number(),
+  proofRequired: z.boolean(),
+  frequency: frequencyField,
+});
+export type Activity = z.infer<typeof activitySchema>;
+
+/** As much of an entry as the checklist, heat map and slot rules need. */
+export const entryMarkSchema = z.object({
+  id: z.string(),
+  activityId: z.string(),
+  dayDate: z.string(),
+  status: entryStatusField,
+  /** It answered a rejection on a later day than its own, which a slot allows once. */
+  resubmittedLater: z.boolean(),
+});
+export type EntryMark = z.infer<typeof entryMarkSchema>;
+export type EntryStatus = EntryMark['status'];
+
+export const myParticipationSchema = z.object({
+  state: participationStateField,
+  joinedAt: z.string(),
+  score: z.number(),
+  pendingPoints: z.number(),
+  /** Null unless active. */
+  rank: z.number().nullable(),
+  timeZone: z.string(),
+  /** The instant at which each day starts and, last, the end. */
+  dayStarts: z.array(z.string()),
+  /** All my entries, oldest received first. */
+  marks: z.array(entryMarkSchema),
+});
+export type MyParticipation = z.infer<typeof myParticipationSchema>;
+export type ParticipationState = MyParticipation['state'];
+
+export const challengeSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  description: z.string(),
+  visibility: visibilityField,
+  month: z.string().nullable(),
+  startDate: z.string(),
+  endDate: z.string(),
+  /** Null for all but the creator. */
+  inviteCode: z.string().nullable(),
+  /** Null, like `creator`, once that account is deleted. */
+  creatorId: z.string().nullable(),
+  creator: personSchema.nullable(),
+  status: z.enum(['scheduled', 'active', 'ended']),
+  activities: z.array(activitySchema),
+  participantCount: z.number(),
+  possiblePoints: z.number(),
+  featured: z.boolean(),
+  me: myParticipationSchema.nullable(),
+});
+export type Challenge = z.infer<typeof challengeSchema>;
+export type Visibility = Challenge['visibility'];
