@@ -1,0 +1,47 @@
+import { HEADERS, Refusal } from '@wlc/domain';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { answerWithRefusal } from './middleware/refusals.ts';
+import { accountRoutes } from './routes/accounts.ts';
+import { COMMUNITY_ROUTES } from './routes/community.ts';
+import { mediaRoutes } from './routes/media.ts';
+import { routesOn } from './routes/route.ts';
+import { serverRoutes } from './routes/server.ts';
+import { webAppRouter } from './routes/webApp.ts';
+import type { Context } from './services/context.ts';
+
+const ROUTES = [mediaRoutes, accountRoutes, ...COMMUNITY_ROUTES, serverRoutes];
+
+export function createApp(context: Context, webBuildFolder: string): Express {
+  const app = express();
+  app.set('trust proxy', context.settings.behindProxy ? 1 : false);
+  app.set('etag', false);
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        directives: {
+          imgSrc: ["'self'", 'blob:', 'data:'],
+          connectSrc: ["'self'", 'blob:'],
+          // Every address in the app is its own origin's, so there is nothing to upgrade.
+          upgradeInsecureRequests: null,
+        },
+      },
+      // A browser would hold every other port of localhost to HTTPS as well.
+      strictTransportSecurity: context.settings.behindProxy || context.settings.tlsFiles !== null,
+    }),
+  );
+  app.use('/app', webAppRouter(webBuildFolder));
+  app.use((_request, response, next) => {
+    response.setHeader(HEADERS.serverTime, new Date(context.now()).toISOString());
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  const route = routesOn(app, context);
+  ROUTES.forEach(addRoutes => addRoutes(route, context));
+  app.get('/', (_request, response) => response.redirect('/app/'));
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(answerWithRefusal(context));
+  return app;
+}

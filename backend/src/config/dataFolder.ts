@@ -1,0 +1,49 @@
+import { createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+export const OWNER_ONLY = { folder: 0o700, file: 0o600 } as const;
+
+export interface DataFolder {
+  database: string;
+  media: string;
+  secret: string;
+  certificate: string;
+  certificateKey: string;
+  authority: string;
+}
+
+export function dataFolderAt(root: string): DataFolder {
+  return {
+    database: path.join(root, 'wlc.sqlite'),
+    media: path.join(root, 'media'),
+    secret: path.join(root, 'token-secret'),
+    certificate: path.join(root, 'localhost.crt'),
+    certificateKey: path.join(root, 'localhost.key'),
+    authority: path.join(root, 'localhost-ca.crt'),
+  };
+}
+
+export async function createDataFolder(root: string): Promise<DataFolder> {
+  const folder = dataFolderAt(root);
+  await mkdir(folder.media, { recursive: true, mode: OWNER_ONLY.folder });
+  return folder;
+}
+
+/** The key that signs access tokens, made on first use. */
+export async function loadTokenSecret({ secret }: DataFolder): Promise<KeyObject> {
+  if (!existsSync(secret)) {
+    // A link appears whole and never replaces a file, so nodes that start together agree on one.
+    const draft = `${secret}.${randomUUID()}`;
+    await writeFile(draft, randomBytes(32), { mode: OWNER_ONLY.file, flush: true });
+    await link(draft, secret)
+      .catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'EEXIST') {
+          throw error;
+        }
+      })
+      .finally(() => rm(draft));
+  }
+  return createSecretKey(await readFile(secret));
+}

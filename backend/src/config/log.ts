@@ -1,0 +1,20 @@
+import winston from 'winston';
+
+export type Log = winston.Logger;
+
+export function createLog(): Log {
+  return winston.createLogger({
+    format: winston.format.combine(winston.format.timestamp(), winston.format.json()),
+    transports: [new winston.transports.Console()],
+  });
+}
+
+/** An error's kind and stack frames. Its message is left out: a driver's can quote user text. */
+export function describeError(error: unknown): Record<string, unknown> {
+  if (!(error instanceof Error)) {
+    return { error: typeof error };
+  }
+  const { code, parent } = error as { code?: unknown; parent?: { code?: unknown } };
+  const frames = error.stack?.replace(error.message, '').match(/(?<=^ +at ).+/gm);
+  return { error: error.name, code: code ?? parent?.code, frames };
+}

@@ -1,0 +1,67 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+const PORT_ERROR = 'must be a number from 0 to 65535';
+
+const environment = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce
+      .number(PORT_ERROR)
+      .int(PORT_ERROR)
+      .min(0, PORT_ERROR)
+      .max(65535, PORT_ERROR)
+      .default(8443),
+    DATA_DIR: z.string().default('./data'),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    BEHIND_PROXY: z.stringbool('must be true or false').default(false),
+    DATABASE_URL: z
+      .url({ protocol: /^mysql$/, error: 'must look like mysql://user:password@host:3306/name' })
+      .optional(),
+    REDIS_URL: z
+      .url({ protocol: /^rediss?$/, error: 'must look like redis://host:6379' })
+      .optional(),
+    SUPPORT_CONTACT: z.string().optional(),
+  })
+  .refine(({ TLS_CERT, TLS_KEY }) => (TLS_CERT === undefined) === (TLS_KEY === undefined), {
+    path: ['TLS_CERT'],
+    error: 'and TLS_KEY go together: set both, or neither for a localhost certificate',
+  });
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  /** Null for the generated localhost certificate. */
+  tlsFiles: { cert: string; key: string } | null;
+  behindProxy: boolean;
+  /** Null for SQLite in the data folder. */
+  databaseUrl: string | null;
+  redisUrl: string | null;
+  supportContact: string | null;
+}
+
+/** A fault that the operator can fix. Its message says how, and is shown without a stack. */
+export class OperatorError extends Error {}
+
+export function readSettings(variables: NodeJS.ProcessEnv): Settings {
+  // Compose and shells pass an unset variable on as an empty one.
+  const given = Object.entries(variables).filter(([, value]) => value !== '');
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new OperatorError(
+      error.issues.map(issue => `${issue.path.join('.')} ${issue.message}.`).join('\n'),
+    );
+  }
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    dataDir: path.resolve(data.DATA_DIR),
+    tlsFiles: data.TLS_CERT && data.TLS_KEY ? { cert: data.TLS_CERT, key: data.TLS_KEY } : null,
+    behindProxy: data.BEHIND_PROXY,
+    databaseUrl: data.DATABASE_URL ?? null,
+    redisUrl: data.REDIS_URL ?? null,
+    supportContact: data.SUPPORT_CONTACT ?? null,
+  };
+}

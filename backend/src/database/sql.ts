@@ -1,0 +1,51 @@
+export type SqlValue = string | number | null;
+
+/** A statement, or a part of one, whose values travel apart from its text. */
+export class Sql {
+  readonly text: string;
+  readonly values: readonly SqlValue[];
+
+  constructor(text: string, values: readonly SqlValue[] = []) {
+    this.text = text;
+    this.values = values;
+  }
+}
+
+/** Binds each `${value}`. A nested `Sql` is spliced in. */
+export function sql(strings: TemplateStringsArray, ...parts: (SqlValue | Sql)[]): Sql {
+  let text = strings[0] ?? '';
+  const values: SqlValue[] = [];
+  parts.forEach((part, index) => {
+    if (part instanceof Sql) {
+      text += part.text;
+      values.push(...part.values);
+    } else {
+      text += '?';
+      values.push(part);
+    }
+    text += strings[index + 1] ?? '';
+  });
+  return new Sql(text, values);
+}
+
+/** `(a, b, c)`, for `IN` and `VALUES`. An empty list matches nothing. */
+export function list(values: readonly SqlValue[]): Sql {
+  return new Sql(`(${values.map(() => '?').join(', ') || 'NULL'})`, values);
+}
+
+export function joined(parts: readonly Sql[], separator: ', ' | ' AND '): Sql {
+  return new Sql(
+    parts.map(part => part.text).join(separator),
+    parts.flatMap(part => part.values),
+  );
+}
+
+/** A plain `INSERT` for hot paths, where a model's `create` costs more than the write itself. */
+export function insertInto<Row extends Record<keyof Row, SqlValue>>(
+  table: Sql,
+  ...rows: Row[]
+): Sql {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
+  const tuples = rows.map(row => list(columns.map(column => row[column])));
+  return sql`INSERT INTO ${table} (${new Sql(columns.join(', '))}) VALUES ${joined(tuples, ', ')}`;
+}

@@ -1,0 +1,41 @@
+import type { Writer } from '../database/database.ts';
+import { Sql } from '../database/sql.ts';
+
+export interface MigrationContext {
+  tx: Writer;
+  dialect: 'sqlite' | 'mysql';
+}
+
+interface Table {
+  /** Gives it `seq`, a primary key that rises with each row and is never reused. */
+  numbered?: true;
+  columns: string;
+  /** Each index's name, and its columns. */
+  indexes?: Record<string, string>;
+}
+
+/** Safe to run again, because MySQL cannot roll back a migration that stopped halfway. */
+export async function createTable(
+  { tx, dialect }: MigrationContext,
+  name: string,
+  { numbered, columns, indexes = {} }: Table,
+): Promise<void> {
+  const create = `CREATE TABLE IF NOT EXISTS ${name}`;
+  const keys = Object.entries(indexes).map(([key, on]) => ({ key: `${name}_${key}`, on }));
+  const statements = {
+    sqlite: [
+      numbered
+        ? `${create} (seq INTEGER PRIMARY KEY AUTOINCREMENT, ${columns})`
+        : `${create} (${columns}) WITHOUT ROWID`,
+      ...keys.map(({ key, on }) => `CREATE INDEX IF NOT EXISTS ${key} ON ${name} (${on})`),
+    ],
+    mysql: [
+      `${create} (${numbered ? 'seq BIGINT PRIMARY KEY AUTO_INCREMENT,' : ''} ${columns}
+        ${keys.map(({ key, on }) => `, INDEX ${key} (${on})`).join('')}
+      ) ENGINE InnoDB CHARACTER SET utf8mb4 COLLATE utf8mb4_bin`,
+    ],
+  };
+  for (const statement of statements[dialect]) {
+    await tx.execute(new Sql(statement));
+  }
+}

@@ -1,0 +1,170 @@
+import { accountSchema } from '@wlc/domain';
+import { setRole } from '../services/accounts/moderators.ts';
+import { issueResetCode } from '../services/accounts/passwordChanges.ts';
+import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
+
+const server = serverPerTest();
+const DAY = 24 * 60 * 60_000;
+
+const logIn = (email: string, password: string) =>
+  server.visitor().outcome('POST /auth/login', { email, password });
+
+test('an e-mail is trimmed and lower-cased, and is taken once', async () => {
+  const ana = await server.visitor().signUp('  Ana@Example.COM ', PASSWORD);
+  expect(accountSchema.parse(await ana.ok('GET /account'))).toMatchObject({
+    email: 'ana@example.com',
+    displayName: null,
+    role: 'member',
+    points: 0,
+    level: 1,
+  });
+  const outcomes = await Promise.all(
+    Array.from({ length: 8 }, () =>
+      server
+        .visitor()
+        .outcome('POST /auth/signup', { email: 'BO@example.com', password: PASSWORD }),
+    ),
+  );
+  expect(outcomes.sort()).toEqual(['201', ...Array(7).fill('409 email_taken')]);
+});
+
+test('every character of a password counts', async () => {
+  const password = ` ${'x'.repeat(126)}y`;
+  await server.visitor().signUp('ana@example.com', password);
+  expect(await logIn('ana@example.com', password)).toBe('200');
+  expect(await logIn('ana@example.com', password.trim())).toBe('401 invalid_credentials');
+  expect(await logIn('ana@example.com', password.replace('y', 'z'))).toBe(
+    '401 invalid_credentials',
+  );
+  expect(await logIn('nobody@example.com', password)).toBe('401 invalid_credentials');
+});
+
+test('bad input is refused field by field', async () => {
+  const reply = await server
+    .visitor()
+    .send('POST /auth/signup', { email: 'ana@', password: 'short' });
+  expect(reply.status).toBe(422);
+  expect(reply.body.fields).toEqual({
+    email: 'Enter an e-mail address such as name@example.com.',
+    password: 'Use at least 8 characters.',
+  });
+  const broken = await server.visitor().raw('POST /auth/signup').type('json').send('{"email":');
+  expect([broken.status, broken.body.code]).toEqual([400, 'malformed']);
+  expect(await server.visitor().outcome('POST /auth/signup', { email: 'x'.repeat(300_000) })).toBe(
+    '413 too_large',
+  );
+});
+
+test('an access token lasts 15 minutes, and a refresh token 90 days from its last use', async () => {
+  const ana = await server.member();
+  const refresh = () =>
+    server.visitor().send('POST /auth/refresh', { refreshToken: ana.refreshToken });
+  server.travelTo(server.now() + 15 * 60_000 - 1000);
+  expect((await ana.raw('GET /account')).status).toBe(200);
+  server.travelTo(server.now() + 1000);
+  expect((await ana.raw('GET /account')).status).toBe(401);
+  for (const days of [89, 89]) {
+    server.travelTo(server.now() + days * DAY);
+    expect((await refresh()).body.refreshToken).toBe(ana.refreshToken);
+  }
+  server.travelTo(server.now() + 90 * DAY);
+  expect((await refresh()).status).toBe(401);
+});
+
+test('sign-out and role changes hold from the next request', async () => {
+  const ana = await server.member();
+  const otherPhone = await server.visitor().signIn(ana.email, PASSWORD);
+  await setRole(server.context, ana.id, 'moderator');
+  expect((await ana.ok('GET /account')).role).toBe('moderator');
+  expect(await ana.outcome('POST /auth/logout')).toBe('204');
+  expect(await ana.outcome('GET /account')).toBe('401 unauthorized');
+  expect(await ana.outcome('POST /auth/refresh', { refreshToken: ana.refreshToken })).toBe(
+    '401 unauthorized',
+  );
+  expect(await otherPhone.outcome('GET /account')).toBe('200');
+});
+
+test('changing the password ends the other sign-ins', async () => {
+  const ana = await server.member();
+  const otherPhone = await server.visitor().signIn(ana.email, PASSWORD);
+  const change = (currentPassword: string) =>
+    ana.outcome('POST /account/password', { currentPassword, password: 'a new password' });
+  expect(await change('not my password')).toBe('403 wrong_password');
+  expect(await change(PASSWORD)).toBe('204');
+  expect(await ana.outcome('GET /account')).toBe('200');
+  expect(await otherPhone.outcome('GET /account')).toBe('401 unauthorized');
+  expect(await logIn(ana.email, 'a new password')).toBe('200');
+});
+
+test('a reset code works once, for 24 hours, however it is typed', async () => {
+  const ana = await server.member();
+  const reset = (code: string | null) =>
+    server
+      .visitor()
+      .outcome('POST /auth/reset', { email: ana.email, code, password: 'a new password' });
+  const expired = await issueResetCode(server.context, ana.email);
+  server.travelTo(server.now() + DAY);
+  expect(await reset(expired)).toBe('401 invalid_credentials');
+  const code = (await issueResetCode(server.context, ana.email))!;
+  expect(await reset(` ${code.toLowerCase().replaceAll('-', ' ')}`)).toBe('204');
+  expect(await reset(code)).toBe('401 invalid_credentials');
+  expect(await ana.outcome('GET /account')).toBe('401 unauthorized');
+  expect(await logIn(ana.email, 'a new password')).toBe('200');
+});
+
+test('ten wrong passwords stop further tries, even sent together, and right ones never count', async () => {
+  const ana = await server.member();
+  const together = (password: string) =>
+    Promise.all(Array.from({ length: 15 }, () => logIn(ana.email, password)));
+  expect(await together(PASSWORD)).toEqual(Array(15).fill('200'));
+  expect((await together('wrong password')).sort()).toEqual([
+    ...Array(10).fill('401 invalid_credentials'),
+    ...Array(5).fill('429 rate_limited'),
+  ]);
+  const refused = await server
+    .visitor()
+    .send('POST /auth/login', { email: ana.email, password: PASSWORD });
+  expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
+  expect(refused.body.message).toContain('10 wrong passwords');
+});
+
+test('a profile keeps what a change leaves out, and others see only part of it', async () => {
+  const [ana, bo] = [await server.member(), await server.member()];
+  const avatarKey = await ana.upload();
+  await ana.ok('PATCH /account', {
+    displayName: ' 李明 ',
+    goal: 'Walk $1 more',
+    avatarKey,
+    role: 'moderator',
+  });
+  expect(await ana.ok('PATCH /account', {})).toMatchObject({
+    goal: 'Walk $1 more',
+    role: 'member',
+  });
+  expect(await bo.ok(`GET /users/${ana.id}`)).toEqual({
+    id: ana.id,
+    displayName: '李明',
+    avatarUrl: `/media/${avatarKey}`,
+    level: 1,
+    badges: [],
+  });
+  expect(await bo.outcome(`GET /media/${avatarKey}`)).toBe('200');
+  expect(await ana.ok('PATCH /account', { goal: ' ', avatarKey: null })).toMatchObject({
+    goal: null,
+    avatarUrl: null,
+  });
+  expect(await bo.outcome(`GET /media/${avatarKey}`)).toBe('404 not_found');
+});
+
+test('accounts and sign-ins survive a restart', async () => {
+  const ana = await server.member('Ana');
+  await server.halt();
+  await server.resume();
+  expect((await ana.ok('GET /account')).displayName).toBe('Ana');
+});
+
+test('the OpenAPI document carries the limits that requests are checked against', async () => {
+  const { paths } = await server.visitor().ok('GET /openapi.json');
+  const { schema } = paths['/challenges'].post.requestBody.content['application/json'];
+  expect(schema.properties.title).toMatchObject({ minLength: 3, maxLength: 60 });
+});

@@ -1,0 +1,25 @@
+import { endpoints } from '@wlc/domain';
+import { changePassword, resetPassword } from '../services/accounts/passwordChanges.ts';
+import { updateProfile } from '../services/accounts/profile.ts';
+import { signIn, signUp } from '../services/accounts/registration.ts';
+import { refreshSignIn, signOut } from '../services/accounts/signIns.ts';
+import { readAccount, readPublicProfile } from '../services/accounts/users.ts';
+import type { Context } from '../services/context.ts';
+import type { Route } from './route.ts';
+
+export function accountRoutes(route: Route, context: Context): void {
+  route(endpoints.signUp, async ({ body, address }) => {
+    await context.limits.spend('signUps', address());
+    return { record: await signUp(context, body), isNew: true };
+  });
+  route(endpoints.signIn, ({ body, address }) => signIn(context, body, address()));
+  route(endpoints.refresh, ({ body }) => refreshSignIn(context, body.refreshToken));
+  route(endpoints.signOut, ({ caller }) => signOut(context, caller));
+  route(endpoints.resetPassword, ({ body, address }) => resetPassword(context, body, address()));
+  route(endpoints.changePassword, ({ caller, body, address }) =>
+    changePassword(context, caller, body, address()),
+  );
+  route(endpoints.getAccount, ({ caller }) => readAccount(context.db, caller.id));
+  route(endpoints.updateProfile, ({ caller, body }) => updateProfile(context, caller, body));
+  route(endpoints.getUser, ({ params }) => readPublicProfile(context.db, params.id));
+}

@@ -1,0 +1,63 @@
+import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { endpoints, refusalSchema, type Endpoint } from '@wlc/domain';
+import { z } from 'zod';
+import { version } from '../../package.json';
+
+type Responses = RouteConfig['responses'];
+
+const UPLOAD = z.object({ file: z.string().meta({ format: 'binary' }) });
+
+function json(schema: z.ZodType): { content: Record<string, { schema: z.ZodType }> } {
+  return { content: { 'application/json': { schema } } };
+}
+
+function successesOf({ reply, creates, download }: Endpoint): Responses {
+  if (download) {
+    return { 200: { description: 'The file', content: { [download]: {} } } };
+  }
+  if (!reply) {
+    return { 204: { description: 'Done' } };
+  }
+  return {
+    200: { description: creates ? 'Already there' : 'Done', ...json(reply) },
+    ...(creates && { 201: { description: 'Created', ...json(reply) } }),
+  };
+}
+
+function describe(operationId: string, endpoint: Endpoint): RouteConfig {
+  const { method, path, summary, open, query, body, upload } = endpoint;
+  const names = path.match(/(?<=\{)\w+/g) ?? [];
+  return {
+    operationId,
+    method,
+    path,
+    summary,
+    security: open ? [] : [{ bearer: [] }],
+    request: {
+      params: z.object(Object.fromEntries(names.map(name => [name, z.string()]))),
+      query,
+      body: upload
+        ? { content: { 'multipart/form-data': { schema: UPLOAD } } }
+        : body && json(body),
+    },
+    responses: {
+      ...successesOf(endpoint),
+      default: { description: 'A refusal', ...json(refusalSchema) },
+    },
+  };
+}
+
+export function openApiDocument(): { openapi: string } {
+  return new OpenApiGeneratorV31([
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'bearer',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    ...Object.entries(endpoints).map(([name, endpoint]) => ({
+      type: 'route' as const,
+      route: describe(name, endpoint),
+    })),
+  ]).generateDocument({ openapi: '3.1.0', info: { title: 'Weight Loss Community', version } });
+}

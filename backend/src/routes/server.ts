@@ -1,0 +1,16 @@
+import { endpoints } from '@wlc/domain';
+import type { Context } from '../services/context.ts';
+import { checkHealth } from '../services/health.ts';
+import { openApiDocument } from './openApi.ts';
+import type { Route } from './route.ts';
+
+export function serverRoutes(route: Route, context: Context): void {
+  let document: ReturnType<typeof openApiDocument> | undefined;
+
+  route(endpoints.getHealth, async () => {
+    await checkHealth(context);
+    return { status: 'ok' as const };
+  });
+  route(endpoints.getAbout, () => ({ supportContact: context.settings.supportContact }));
+  route(endpoints.getOpenApi, () => (document ??= openApiDocument()));
+}

@@ -1,0 +1,92 @@
+import { fieldRefusal, Refusal, withoutFiller } from '@wlc/domain';
+import { Op } from 'sequelize';
+import type { Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { Caller, Context } from '../context.ts';
+import { randomCode } from '../randomCode.ts';
+import { hashPassword, hashToken, passwordMatches } from './passwords.ts';
+import { CREDENTIALS, guessSecret, type OwnedCredential } from './registration.ts';
+import { endSignIns } from './signIns.ts';
+import { lockUser } from './users.ts';
+
+const RESET_CODE_MS = 24 * 60 * 60_000;
+
+/** Refuses, beside `field`, unless this is the caller's password. */
+export async function confirmPassword(
+  context: Context,
+  caller: Caller,
+  { password, field, address }: { password: string; field: string; address: string },
+): Promise<OwnedCredential> {
+  const credential = await context.db.first<OwnedCredential>(
+    sql`${CREDENTIALS} WHERE u.id = ${caller.id}`,
+  );
+  if (!credential) {
+    throw new Refusal('unauthorized');
+  }
+  await guessSecret(context, { email: credential.email, address }, 'wrong_password', async () => {
+    if (!(await passwordMatches(context, password, credential.passwordHash))) {
+      throw fieldRefusal('wrong_password', field);
+    }
+  });
+  return credential;
+}
+
+async function storePassword(tx: Writer, authId: string, passwordHash: string): Promise<void> {
+  await tx.models.Credential.update(
+    { passwordHash, resetCodeHash: null, resetCodeExpiresAt: null },
+    { where: { authId }, transaction: tx.transaction },
+  );
+}
+
+export async function changePassword(
+  context: Context,
+  caller: Caller,
+  { currentPassword, password }: { currentPassword: string; password: string },
+  address: string,
+): Promise<void> {
+  const { authId } = await confirmPassword(context, caller, {
+    password: currentPassword,
+    field: 'currentPassword',
+    address,
+  });
+  const passwordHash = await hashPassword(context, password);
+  await context.db.write(async tx => {
+    await lockUser(tx, caller.id);
+    await storePassword(tx, authId, passwordHash);
+    await endSignIns(context, tx, { userId: caller.id, id: { [Op.ne]: caller.signInId } });
+  });
+}
+
+/** Replaces any earlier code. Null when no account has that e-mail. */
+export async function issueResetCode({ db, now }: Context, email: string): Promise<string | null> {
+  const code = [randomCode(4), randomCode(4), randomCode(4)].join('-');
+  const [matched] = await db.write(({ models, transaction }) =>
+    models.Credential.update(
+      { resetCodeHash: hashToken(withoutFiller(code)), resetCodeExpiresAt: now() + RESET_CODE_MS },
+      { where: { email }, transaction },
+    ),
+  );
+  return matched === 0 ? null : code;
+}
+
+export function resetPassword(
+  context: Context,
+  { email, code, password }: { email: string; code: string; password: string },
+  address: string,
+): Promise<void> {
+  const holdingCode = sql`${CREDENTIALS}
+    WHERE c.email = ${email} AND c.resetCodeHash = ${hashToken(withoutFiller(code))}
+      AND c.resetCodeExpiresAt > ${context.now()}`;
+
+  return guessSecret(context, { email, address }, 'invalid_credentials', async () => {
+    const passwordHash = await hashPassword(context, password);
+    await context.db.write(async tx => {
+      const credential = await tx.lock<OwnedCredential>(holdingCode);
+      if (!credential) {
+        throw fieldRefusal('invalid_credentials', 'code', 'That code is wrong, used or expired.');
+      }
+      await storePassword(tx, credential.authId, passwordHash);
+      await endSignIns(context, tx, { userId: credential.userId });
+    });
+  });
+}

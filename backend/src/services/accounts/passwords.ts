@@ -1,0 +1,34 @@
+import { createHash, createHmac } from 'node:crypto';
+import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
+import type { Context } from '../context.ts';
+
+// bcrypt shares Node's four worker threads with files and photos, and must not take them all.
+const twoAtATime = pLimit(2);
+
+/** bcrypt reads only 72 bytes, so it is given a digest of the whole password. */
+function digestOf(password: string): string {
+  return createHmac('sha256', 'wlc password').update(password).digest('base64');
+}
+
+export function hashPassword({ passwordCost }: Context, password: string): Promise<string> {
+  return twoAtATime(() => bcrypt.hash(digestOf(password), passwordCost));
+}
+
+/** Takes as long with no hash to compare, so that timing does not tell who has an account. */
+export async function passwordMatches(
+  context: Context,
+  password: string,
+  hash: string | undefined,
+): Promise<boolean> {
+  if (hash === undefined) {
+    await hashPassword(context, password);
+    return false;
+  }
+  return twoAtATime(() => bcrypt.compare(digestOf(password), hash));
+}
+
+/** For secrets that we made at random, which need no slow hash. */
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}

@@ -1,0 +1,31 @@
+import type { Account, profileInput } from '@wlc/domain';
+import type { z } from 'zod';
+import type { Caller, Context } from '../context.ts';
+import { replacePhotos } from '../media/attachments.ts';
+import { lockUser, readAccount } from './users.ts';
+
+export function updateProfile(
+  context: Context,
+  caller: Caller,
+  changes: z.output<typeof profileInput>,
+): Promise<Account> {
+  return context.db.write(async tx => {
+    const user = await lockUser(tx, caller.id);
+    const {
+      displayName = user.displayName,
+      goal = user.goal,
+      avatarKey = user.avatarKey,
+    } = changes;
+    await replacePhotos(context, tx, [user.avatarKey], [avatarKey], {
+      ownerId: user.id,
+      purpose: 'avatar',
+      recordId: user.id,
+      field: 'avatarKey',
+    });
+    await tx.models.User.update(
+      { displayName, goal, avatarKey },
+      { where: { id: user.id }, transaction: tx.transaction },
+    );
+    return readAccount(tx, user.id);
+  });
+}

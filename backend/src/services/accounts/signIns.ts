@@ -1,0 +1,96 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Refusal, type Tokens } from '@wlc/domain';
+import jwt from 'jsonwebtoken';
+import { Op, type WhereOptions } from 'sequelize';
+import type { Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { SignInRow } from '../../models/SignIn.ts';
+import type { Caller, Context } from '../context.ts';
+import { hashToken } from './passwords.ts';
+
+const ACCESS_TOKEN_SECONDS = 15 * 60;
+const SIGN_IN_IDLE_MS = 90 * 24 * 60 * 60_000;
+
+function secondsNow({ now }: Context): number {
+  return Math.floor(now() / 1000);
+}
+
+export function issueAccessToken(context: Context, signInId: string): string {
+  return jwt.sign({ sid: signInId, iat: secondsNow(context) }, context.tokenSecret, {
+    expiresIn: ACCESS_TOKEN_SECONDS,
+  });
+}
+
+function signInIdOf(context: Context, accessToken: string): string {
+  try {
+    const claims = jwt.verify(accessToken, context.tokenSecret, {
+      algorithms: ['HS256'],
+      clockTimestamp: secondsNow(context),
+    });
+    return (claims as { sid: string }).sid;
+  } catch {
+    throw new Refusal('unauthorized');
+  }
+}
+
+/** Reads the sign-in and the role each time, so that a change holds from the next request. */
+export async function identify(
+  context: Context,
+  accessToken: string,
+): Promise<Omit<Caller, 'timeZone'>> {
+  const caller = await context.db.first<Omit<Caller, 'timeZone'>>(sql`
+    SELECT u.id, u.role, s.id AS signInId FROM sign_ins s JOIN users u ON u.id = s.userId
+    WHERE s.id = ${signInIdOf(context, accessToken)}`);
+  if (!caller) {
+    throw new Refusal('unauthorized');
+  }
+  return caller;
+}
+
+export async function beginSignIn(context: Context, tx: Writer, userId: string): Promise<Tokens> {
+  const id = randomUUID();
+  const refreshToken = randomBytes(32).toString('base64url');
+  await tx.models.SignIn.create(
+    { id, userId, refreshTokenHash: hashToken(refreshToken), lastUsedAt: context.now() },
+    { transaction: tx.transaction },
+  );
+  return { accessToken: issueAccessToken(context, id), refreshToken };
+}
+
+/** The refresh token does not rotate, so a lost reply or a second tab locks nobody out. */
+export async function refreshSignIn(context: Context, refreshToken: string): Promise<Tokens> {
+  const now = context.now();
+  const signIn = await context.db.first<{ id: string }>(sql`
+    SELECT id FROM sign_ins
+    WHERE refreshTokenHash = ${hashToken(refreshToken)} AND lastUsedAt > ${now - SIGN_IN_IDLE_MS}`);
+  if (!signIn) {
+    throw new Refusal('unauthorized');
+  }
+  await context.db.write(tx =>
+    tx.execute(sql`UPDATE sign_ins SET lastUsedAt = ${now} WHERE id = ${signIn.id}`),
+  );
+  return { accessToken: issueAccessToken(context, signIn.id), refreshToken };
+}
+
+/** Ends these sign-ins and closes their sockets. */
+export async function endSignIns(
+  { events }: Context,
+  tx: Writer,
+  where: WhereOptions<SignInRow>,
+): Promise<void> {
+  const { models, transaction } = tx;
+  const ended = await models.SignIn.findAll({ attributes: ['id'], where, transaction });
+  await models.SignIn.destroy({ where, transaction });
+  tx.afterCommit(() =>
+    events.publish({ type: 'signInsEnded', signInIds: ended.map(row => row.id) }),
+  );
+}
+
+export function signOut(context: Context, caller: Caller): Promise<void> {
+  return context.db.write(tx => endSignIns(context, tx, { id: caller.signInId }));
+}
+
+export function endIdleSignIns(context: Context): Promise<void> {
+  const lastUsedAt = { [Op.lte]: context.now() - SIGN_IN_IDLE_MS };
+  return context.db.write(tx => endSignIns(context, tx, { lastUsedAt }));
+}

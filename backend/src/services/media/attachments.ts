@@ -1,0 +1,64 @@
+import { fieldRefusal } from '@wlc/domain';
+import type { Writer } from '../../database/database.ts';
+import { list, sql } from '../../database/sql.ts';
+import type { MediaRow } from '../../models/Media.ts';
+import type { Context } from '../context.ts';
+
+export const UNATTACHED_MS = 24 * 60 * 60_000;
+
+type Keys = readonly (string | null | undefined)[];
+
+interface Attachment {
+  ownerId: string;
+  purpose: Exclude<MediaRow['purpose'], 'unattached' | 'discarded'>;
+  recordId: string;
+  /** The input field that a refusal points at. */
+  field: string;
+}
+
+function given(keys: Keys): string[] {
+  return keys.filter(key => typeof key === 'string');
+}
+
+/** Only its uploader can attach a key, and to one record. */
+export async function attachPhotos(
+  { now }: Context,
+  tx: Writer,
+  keys: Keys,
+  { ownerId, purpose, recordId, field }: Attachment,
+): Promise<void> {
+  for (const key of given(keys)) {
+    const attached = await tx.execute(sql`
+      UPDATE media SET purpose = ${purpose}, recordId = ${recordId}
+      WHERE id = ${key} AND ownerId = ${ownerId} AND purpose = 'unattached'
+        AND createdAt > ${now() - UNATTACHED_MS}`);
+    // MySQL ignores trailing spaces when it compares, and the record would keep them.
+    if (attached === 0 || key.endsWith(' ')) {
+      throw fieldRefusal('bad_media_key', field);
+    }
+  }
+}
+
+/** Nobody can see them from now on; `sweepPhotos` deletes the files. */
+export async function discardPhotos(tx: Writer, keys: Keys): Promise<void> {
+  const discarded = given(keys);
+  if (discarded.length > 0) {
+    await tx.execute(sql`UPDATE media SET purpose = 'discarded' WHERE id IN ${list(discarded)}`);
+  }
+}
+
+/** For an edit: attaches the keys that are new, and discards those that are gone. */
+export async function replacePhotos(
+  context: Context,
+  tx: Writer,
+  before: Keys,
+  after: Keys,
+  attachment: Attachment,
+): Promise<void> {
+  const added = after.filter((key, at) => !before.includes(key) || after.indexOf(key) < at);
+  await attachPhotos(context, tx, added, attachment);
+  await discardPhotos(
+    tx,
+    before.filter(key => !after.includes(key)),
+  );
+}

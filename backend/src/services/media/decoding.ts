@@ -1,0 +1,58 @@
+import { PHOTO, Refusal } from '@wlc/domain';
+import pLimit from 'p-limit';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
+import type { PhotoSize } from './files.ts';
+import { fingerprintOf } from './fingerprint.ts';
+
+// No upload is seen twice, and no other format's decoder should ever read one.
+sharp.cache(false);
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+// A large progressive JPEG takes over 100 MB to decode.
+const twoAtATime = pLimit(2);
+
+export interface CleanPhoto extends Record<PhotoSize, Buffer> {
+  fingerprint: string;
+}
+
+interface Pixels {
+  data: Buffer;
+  info: OutputInfo;
+}
+
+function refuseAsUnreadable(): never {
+  throw new Refusal('not_a_jpeg');
+}
+
+function shrink(picture: Sharp, edge: number): Promise<Pixels> {
+  return picture
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+}
+
+function pictureOf({ data, info: { width, height, channels } }: Pixels): Sharp {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+/** Upright, no larger than the limit, and rebuilt from its pixels so that no metadata is left. */
+export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
+  if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) {
+    refuseAsUnreadable();
+  }
+  // Mere warnings are let through: some phones' cameras always cause one.
+  const original = sharp(upload, { failOn: 'error', limitInputPixels: false, autoOrient: true });
+  const { width, height } = await original.metadata().catch(refuseAsUnreadable);
+  if (width * height > PHOTO.maxPixels) {
+    throw new Refusal('too_large', `A photo can have at most ${PHOTO.maxPixels / 1e6} megapixels.`);
+  }
+  return twoAtATime(async () => {
+    const full = await shrink(original, PHOTO.longEdge).catch(refuseAsUnreadable);
+    const thumb = await shrink(pictureOf(full), PHOTO.thumbnailEdge);
+    return {
+      full: await pictureOf(full).jpeg({ quality: PHOTO.quality }).toBuffer(),
+      thumb: await pictureOf(thumb).jpeg({ quality: PHOTO.quality }).toBuffer(),
+      fingerprint: await fingerprintOf(pictureOf(thumb)),
+    };
+  });
+}

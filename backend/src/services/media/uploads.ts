@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import { insertInto, list, sql } from '../../database/sql.ts';
+import type { MediaRow } from '../../models/Media.ts';
+import { lockUser } from '../accounts/users.ts';
+import type { Caller, Context } from '../context.ts';
+import { discardPhotos, UNATTACHED_MS } from './attachments.ts';
+import { cleanPhoto } from './decoding.ts';
+import { deletePhotoFiles, savePhotoFiles } from './files.ts';
+
+const UNATTACHED_KEPT = 50;
+const SWEEP_BATCH = 500;
+
+export async function storeUpload(
+  context: Context,
+  caller: Caller,
+  upload: Buffer,
+): Promise<string> {
+  const { fingerprint, ...jpegs } = await cleanPhoto(upload);
+  const key = randomBytes(16).toString('hex');
+  // The row goes first, so that a crash leaves no file that the sweep does not know of.
+  await context.db.write(async tx => {
+    await lockUser(tx, caller.id);
+    const unattached = await tx.select<{ id: string }>(sql`
+      SELECT id FROM media WHERE ownerId = ${caller.id} AND purpose = 'unattached' ORDER BY seq DESC`);
+    await discardPhotos(
+      tx,
+      unattached.slice(UNATTACHED_KEPT - 1).map(row => row.id),
+    );
+    await tx.execute(
+      insertInto<Omit<MediaRow, 'seq'>>(sql`media`, {
+        id: key,
+        ownerId: caller.id,
+        purpose: 'unattached',
+        recordId: null,
+        fingerprint,
+        createdAt: context.now(),
+      }),
+    );
+  });
+  await savePhotoFiles(context.folder, key, jpegs);
+  return key;
+}
+
+/** Deletes discarded photos, and uploads that nothing was attached to in time. */
+export async function sweepPhotos({ db, folder, now }: Context): Promise<void> {
+  await db.write(tx =>
+    tx.execute(sql`
+      UPDATE media SET purpose = 'discarded'
+      WHERE purpose = 'unattached' AND createdAt <= ${now() - UNATTACHED_MS}`),
+  );
+  for (;;) {
+    const discarded = await db.select<{ id: string }>(
+      sql`SELECT id FROM media WHERE purpose = 'discarded' LIMIT ${SWEEP_BATCH}`,
+    );
+    if (discarded.length === 0) {
+      return;
+    }
+    const keys = discarded.map(row => row.id);
+    await Promise.all(keys.map(key => deletePhotoFiles(folder, key)));
+    await db.write(tx => tx.execute(sql`DELETE FROM media WHERE id IN ${list(keys)}`));
+  }
+}

@@ -1,0 +1,55 @@
+import { managesChallenge, Refusal } from '@wlc/domain';
+import type { ChallengeRow } from '../models/Challenge.ts';
+import type { EntryRow } from '../models/Entry.ts';
+import type { ParticipationRow } from '../models/Participation.ts';
+import type { Caller } from './context.ts';
+
+type Membership = Pick<ParticipationRow, 'state'> | undefined;
+type Owned = Pick<ChallengeRow, 'visibility' | 'creatorId'>;
+
+export function requireModerator(caller: Caller): void {
+  if (caller.role !== 'moderator') {
+    throw new Refusal('forbidden', 'Only moderators can do that.');
+  }
+}
+
+export function requireManager(challenge: Owned, caller: Caller): void {
+  if (!managesChallenge(challenge, caller)) {
+    throw new Refusal('forbidden', 'Only whoever manages this challenge can do that.');
+  }
+}
+
+/** A private challenge does not exist for someone who has never been in it. */
+export function knowsOf(challenge: ChallengeRow, participation: Membership): boolean {
+  return (
+    challenge.deletedAt === null &&
+    (challenge.visibility === 'public' || participation !== undefined)
+  );
+}
+
+export function requireActive<Row extends NonNullable<Membership>>(
+  participation: Row | undefined,
+): asserts participation is Row {
+  if (participation?.state !== 'active') {
+    throw new Refusal(participation?.state === 'removed' ? 'removed' : 'not_participant');
+  }
+}
+
+/** The participant list and the leaderboard. */
+export function requireListAccess(
+  challenge: Owned,
+  participation: Membership,
+  caller: Caller,
+): void {
+  if (challenge.visibility === 'private' && !managesChallenge(challenge, caller)) {
+    requireActive(participation);
+  }
+}
+
+/** Whether an entry goes to this caller for review. Its owner is refused apart from this. */
+export function isInAudience(
+  { audience, creatorId }: Pick<EntryRow, 'audience'> & Pick<ChallengeRow, 'creatorId'>,
+  caller: Caller,
+): boolean {
+  return audience === 'moderators' ? caller.role === 'moderator' : creatorId === caller.id;
+}

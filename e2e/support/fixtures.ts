@@ -1,0 +1,72 @@
+import path from 'node:path';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Client } from '../../backend/src/testing/client.ts';
+import { PASSWORD, TestServer } from '../../backend/src/testing/testServer.ts';
+
+export { expect };
+
+const webBuildFolder = path.resolve(process.env.WEB_BUILD ?? 'frontend/dist');
+
+interface Fixtures {
+  /** The real server, over TLS. Its clock starts at 2027-01-10T12:00Z and runs. */
+  server: TestServer;
+  /** Opens the app on a phone of its own: signed in as `person`, or on the Welcome screen. */
+  phone: (person?: Client, options?: BrowserContextOptions) => Promise<Page>;
+  /** Moves the server's clock and every phone's. */
+  travelTo: (instant: string) => Promise<void>;
+}
+
+export async function signIn(page: Page, email: string) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+}
+
+/** Answers the file chooser that `open` brings up. */
+export async function choosePhotos(page: Page, open: () => Promise<void>, ...jpegs: Buffer[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+  await chooser.setFiles(
+    jpegs.map(buffer => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async server({}, use) {
+    const env = { BEHIND_PROXY: 'false', SUPPORT_CONTACT: 'help@example.com' };
+    const server = await new TestServer().start({ ticking: true, env, webBuildFolder });
+    await use(server);
+    await server.stop();
+  },
+
+  async phone({ browser, server }, use) {
+    const crashes: Error[] = [];
+    await use(async (person, options) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        ...(person?.timeZone && { timezoneId: person.timeZone }),
+        ...options,
+      });
+      context.on('weberror', crash => crashes.push(crash.error()));
+      await context.clock.setSystemTime(server.now());
+      const page = await context.newPage();
+      await page.goto('/app/');
+      if (person) {
+        await signIn(page, person.email);
+      }
+      return page;
+    });
+    await Promise.all(browser.contexts().map(context => context.close()));
+    expect(crashes).toEqual([]);
+  },
+
+  async travelTo({ browser, server }, use) {
+    await use(async instant => {
+      server.travelTo(instant);
+      await Promise.all(
+        browser.contexts().map(context => context.clock.setSystemTime(server.now())),
+      );
+    });
+  },
+});
