@@ -3,14 +3,29 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { answerWithRefusal } from './middleware/refusals.ts';
 import { accountRoutes } from './routes/accounts.ts';
-import { COMMUNITY_ROUTES } from './routes/community.ts';
+import { challengeRoutes } from './routes/challenges.ts';
+import { chatRoutes } from './routes/chat.ts';
+import { entryRoutes } from './routes/entries.ts';
+import { groupRoutes } from './routes/groups.ts';
+import { hydrationRoutes } from './routes/hydration.ts';
 import { mediaRoutes } from './routes/media.ts';
+import { reportRoutes } from './routes/reports.ts';
 import { routesOn } from './routes/route.ts';
 import { serverRoutes } from './routes/server.ts';
 import { webAppRouter } from './routes/webApp.ts';
 import type { Context } from './services/context.ts';
 
-const ROUTES = [mediaRoutes, accountRoutes, ...COMMUNITY_ROUTES, serverRoutes];
+const ROUTES = [
+  challengeRoutes,
+  entryRoutes,
+  mediaRoutes,
+  accountRoutes,
+  chatRoutes,
+  groupRoutes,
+  hydrationRoutes,
+  reportRoutes,
+  serverRoutes,
+];
 
 export function createApp(context: Context, webBuildFolder: string): Express {
   const app = express();

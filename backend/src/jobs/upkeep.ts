@@ -1,5 +1,6 @@
 import cron from 'node-cron';
 import { describeError } from '../config/log.ts';
+import { eraseDeletedAccounts } from '../services/accounts/deletion.ts';
 import { endIdleSignIns } from '../services/accounts/signIns.ts';
 import type { Context } from '../services/context.ts';
 import { sweepPhotos } from '../services/media/uploads.ts';
@@ -7,7 +8,9 @@ import { sweepPhotos } from '../services/media/uploads.ts';
 /** Each step is safe to repeat, and to run on several nodes at once. */
 export async function runUpkeep(context: Context): Promise<void> {
   await endIdleSignIns(context);
+  await eraseDeletedAccounts(context);
   await sweepPhotos(context);
+  await context.db.engine.scrub();
 }
 
 /** Runs now, because a server that is often restarted might never reach the hour, then hourly. */

@@ -71,7 +71,7 @@ export async function createChallengeTables(context: MigrationContext): Promise<
       UNIQUE (userId, challengeId, activityId, slot),
       FOREIGN KEY (userId, challengeId) REFERENCES participations (userId, challengeId),
       FOREIGN KEY (activityId) REFERENCES activities (id)`,
-    indexes: { by_activity: 'activityId' },
+    indexes: { by_activity: 'activityId', by_reviewer: 'reviewerId' },
   });
   await createTable(context, 'pending_reviews', {
     columns: `

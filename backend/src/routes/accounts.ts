@@ -1,4 +1,5 @@
 import { endpoints } from '@wlc/domain';
+import { deleteAccount } from '../services/accounts/deletion.ts';
 import { changePassword, resetPassword } from '../services/accounts/passwordChanges.ts';
 import { updateProfile } from '../services/accounts/profile.ts';
 import { signIn, signUp } from '../services/accounts/registration.ts';
@@ -21,5 +22,8 @@ export function accountRoutes(route: Route, context: Context): void {
   );
   route(endpoints.getAccount, ({ caller }) => readAccount(context.db, caller.id));
   route(endpoints.updateProfile, ({ caller, body }) => updateProfile(context, caller, body));
+  route(endpoints.deleteAccount, ({ caller, body, address }) =>
+    deleteAccount(context, caller, body.password, address()),
+  );
   route(endpoints.getUser, ({ params }) => readPublicProfile(context.db, params.id));
 }

@@ -53,3 +53,9 @@ export function isInAudience(
 ): boolean {
   return audience === 'moderators' ? caller.role === 'moderator' : creatorId === caller.id;
 }
+
+export function requireAuthor(authorId: string | null, caller: Caller): void {
+  if (authorId !== caller.id) {
+    throw new Refusal('forbidden', 'Only its author can do that.');
+  }
+}

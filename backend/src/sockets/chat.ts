@@ -1,6 +1,73 @@
-import type { Server } from 'node:http';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { CHAT_PATH, CHAT_SUBPROTOCOL, MAX_FRAME_BYTES, Refusal } from '@wlc/domain';
+import { WebSocketServer } from 'ws';
+import { describeError } from '../config/log.ts';
+import { refusalFor } from '../middleware/refusals.ts';
+import { identify } from '../services/accounts/signIns.ts';
+import { requireChatAccess } from '../services/chat/messages.ts';
 import type { Context } from '../services/context.ts';
+import { answerFrames } from './frames.ts';
+import { Rooms, type Listener } from './rooms.ts';
 
-export function serveChat(_server: Server, _context: Context): { close(): void } {
-  return { close() {} };
+const HEARTBEAT_MS = 25_000;
+
+async function authorise(
+  context: Context,
+  request: IncomingMessage,
+): Promise<Pick<Listener, 'caller' | 'challengeId'>> {
+  const url = URL.parse(request.url ?? '', 'http://localhost');
+  if (url?.pathname !== CHAT_PATH) {
+    throw new Refusal('not_found');
+  }
+  const [scheme, token = ''] = request.headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
+  const identity = await identify(context, scheme === CHAT_SUBPROTOCOL ? token : '');
+  await context.limits.spend('requests', identity.id);
+  const challengeId = url.searchParams.get('challengeId')?.trim().toLowerCase() ?? '';
+  await requireChatAccess(context.db, identity, challengeId);
+  // A participant's status comes from the zone they joined in, so the phone's is not needed.
+  return { caller: { ...identity, timeZone: 'UTC' }, challengeId };
+}
+
+function refuseUpgrade(line: Duplex, refusal: Refusal): void {
+  const head = `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}\r\nContent-Type: application/json\r\nConnection: close`;
+  line.end(`${head}\r\n\r\n${JSON.stringify(refusal)}`, () => line.destroy());
+}
+
+export function serveChat(server: Server, context: Context): { close(): void } {
+  const rooms = new Rooms(context);
+  const sockets = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: MAX_FRAME_BYTES,
+    handleProtocols: () => CHAT_SUBPROTOCOL,
+  });
+
+  server.on('upgrade', (request, line, head) => {
+    line.on('error', () => line.destroy());
+    authorise(context, request).then(
+      admitted =>
+        sockets.handleUpgrade(request, line, head, socket => {
+          const listener = { ...admitted, socket, answeredPing: true };
+          // ws closes the socket itself, with the code that names the fault.
+          socket.on('error', () => undefined);
+          answerFrames(context, listener);
+          rooms.admit(listener).catch(() => socket.terminate());
+        }),
+      (error: unknown) => refuseUpgrade(line, refusalFor(context, error)),
+    );
+  });
+  const heartbeat = setInterval(() => {
+    rooms
+      .sweep()
+      .catch((error: unknown) => context.log.error('socket sweep failed', describeError(error)));
+  }, HEARTBEAT_MS);
+
+  return {
+    close() {
+      clearInterval(heartbeat);
+      sockets.close();
+      rooms.closeAll();
+    },
+  };
 }

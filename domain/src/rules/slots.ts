@@ -29,10 +29,22 @@ export function slotHolder<Mark extends EntryMark>(
   return marksInSlot(marks, activity, dayDate).find(mark => mark.status !== 'rejected');
 }
 
-/**
- * Whether a rejection for `dayDate` can be answered today: freely on that day, and once more on a
- * later one. A once activity can be logged afresh on any day, so only the end stops it.
- */
+/** A rejected entry can be sent again freely on its own day, and once more on a later one. */
+export function canResubmit(
+  marks: readonly EntryMark[],
+  activity: Slotted,
+  dayDate: CalendarDate,
+  today: CalendarDate,
+): boolean {
+  return (
+    today === dayDate ||
+    !marksInSlot(marks, activity, dayDate).some(
+      mark => mark.dayDate === dayDate && mark.resubmittedLater,
+    )
+  );
+}
+
+/** Whether a rejection still leaves a way to the points. A once activity can be logged afresh. */
 export function isAnswerable(
   span: Span,
   marks: readonly EntryMark[],
@@ -42,9 +54,7 @@ export function isAnswerable(
 ): boolean {
   return (
     statusOn(span, today) === 'active' &&
-    (activity.frequency === 'once' ||
-      today === dayDate ||
-      !marksInSlot(marks, activity, dayDate).some(mark => mark.resubmittedLater))
+    (activity.frequency === 'once' || canResubmit(marks, activity, dayDate, today))
   );
 }
 

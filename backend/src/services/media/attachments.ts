@@ -6,6 +6,8 @@ import type { Context } from '../context.ts';
 
 export const UNATTACHED_MS = 24 * 60 * 60_000;
 
+const KEYS_PER_STATEMENT = 1000;
+
 type Keys = readonly (string | null | undefined)[];
 
 interface Attachment {
@@ -42,8 +44,9 @@ export async function attachPhotos(
 /** Nobody can see them from now on; `sweepPhotos` deletes the files. */
 export async function discardPhotos(tx: Writer, keys: Keys): Promise<void> {
   const discarded = given(keys);
-  if (discarded.length > 0) {
-    await tx.execute(sql`UPDATE media SET purpose = 'discarded' WHERE id IN ${list(discarded)}`);
+  while (discarded.length > 0) {
+    const batch = list(discarded.splice(0, KEYS_PER_STATEMENT));
+    await tx.execute(sql`UPDATE media SET purpose = 'discarded' WHERE id IN ${batch}`);
   }
 }
 

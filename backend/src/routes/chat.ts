@@ -1,0 +1,11 @@
+import { endpoints } from '@wlc/domain';
+import type { Context } from '../services/context.ts';
+import { deleteMessage, listMessages } from '../services/chat/messages.ts';
+import type { Route } from './route.ts';
+
+export function chatRoutes(route: Route, context: Context): void {
+  route(endpoints.listMessages, ({ caller, params, query }) =>
+    listMessages(context.db, caller, params.id, query),
+  );
+  route(endpoints.deleteMessage, ({ caller, params }) => deleteMessage(context, caller, params.id));
+}

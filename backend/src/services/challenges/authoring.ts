@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import {
+  challengeInputOn,
+  monthOf,
+  parseOrRefuse,
+  Refusal,
+  statusOn,
+  type ActivityInput,
+  type Challenge,
+  type ChallengeChanges,
+  type ChallengeInput,
+  type Tombstone,
+} from '@wlc/domain';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import { flag } from '../../models/table.ts';
+import { lockUser } from '../accounts/users.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { requireManager, requireModerator } from '../permissions.ts';
+import { RateRefusal } from '../rateLimits.ts';
+import { requireOwnId, tombstone } from '../replay.ts';
+import { restartStandings } from '../scores/standings.ts';
+import { dateIn } from '../timeZones.ts';
+import { readChallenge } from './browsing.ts';
+import { ensureFeatured } from './featuring.ts';
+import { unusedInviteCode } from './inviteCodes.ts';
+import { activitiesOf, findChallenge, lockChallengeFor, statusFor } from './lookup.ts';
+import { presentActivity } from './presenter.ts';
+import { takeSeat } from './seats.ts';
+
+const PRIVATE_PER_DAY = 10;
+const DAY_MS = 24 * 60 * 60_000;
+
+function monthFor({ visibility, startDate }: ChallengeInput): string | null {
+  return visibility === 'public' ? monthOf(startDate) : null;
+}
+
+/** An activity that keeps its name keeps its id, so a phone that missed the edit can still log it. */
+async function saveActivities(
+  tx: Writer,
+  challengeId: string,
+  activities: ActivityInput[],
+): Promise<void> {
+  const { models, transaction } = tx;
+  const ids = new Map((await activitiesOf(tx, challengeId)).map(({ name, id }) => [name, id]));
+  const rows = activities.map((activity, position) => {
+    const id = ids.get(activity.name) ?? randomUUID();
+    ids.delete(activity.name);
+    return { ...activity, id, challengeId, position, proofRequired: flag(activity.proofRequired) };
+  });
+  await models.Activity.destroy({ where: { challengeId }, transaction });
+  await models.Activity.bulkCreate(rows, { transaction });
+}
+
+async function requireDailyAllowance(tx: Writer, creatorId: string, now: number): Promise<void> {
+  const [oldest, ...others] = await tx.select<{ createdAt: number }>(sql`
+    SELECT createdAt FROM challenges
+    WHERE creatorId = ${creatorId} AND createdAt > ${now - DAY_MS} AND visibility = 'private'
+    ORDER BY createdAt`);
+  if (oldest && others.length + 1 >= PRIVATE_PER_DAY) {
+    throw new RateRefusal(
+      `${PRIVATE_PER_DAY} new private challenges a day`,
+      oldest.createdAt + DAY_MS - now,
+    );
+  }
+}
+
+export async function replayChallenge(
+  context: Context,
+  caller: Caller,
+  id: string,
+  db: Reader = context.db,
+): Promise<Challenge | Tombstone | undefined> {
+  const stored = await findChallenge(db, id);
+  if (!stored) {
+    return undefined;
+  }
+  requireOwnId(stored.creatorId, caller.id);
+  return stored.deletedAt === null ? readChallenge(context, caller, id, db) : tombstone(id);
+}
+
+export function createChallenge(
+  context: Context,
+  caller: Caller,
+  input: ChallengeInput,
+): Promise<Created<Challenge | Tombstone>> {
+  const { id = randomUUID(), title, description, visibility, startDate, endDate } = input;
+  return context.db.write(async tx => {
+    await lockUser(tx, caller.id);
+    const replayed = await replayChallenge(context, caller, id, tx);
+    if (replayed) {
+      return { record: replayed, isNew: false };
+    }
+    const now = context.now();
+    const isPrivate = visibility === 'private';
+    if (isPrivate) {
+      await requireDailyAllowance(tx, caller.id, now);
+    } else {
+      requireModerator(caller);
+    }
+    parseOrRefuse(challengeInputOn(dateIn(caller.timeZone, now)), input);
+    const created = await tx.models.Challenge.create(
+      {
+        id,
+        title,
+        description,
+        visibility,
+        startDate,
+        endDate,
+        month: monthFor(input),
+        featuredMonth: null,
+        inviteCode: isPrivate ? await unusedInviteCode(tx) : null,
+        creatorId: caller.id,
+        participantCount: 0,
+        pendingCount: 0,
+        createdAt: now,
+        deletedAt: null,
+      },
+      { transaction: tx.transaction },
+    );
+    await saveActivities(tx, id, input.activities);
+    await ensureFeatured(tx, created.month);
+    if (isPrivate) {
+      await takeSeat(context, tx, caller, { challenge: created, participation: undefined });
+    }
+    return { record: await readChallenge(context, caller, id, tx), isNew: true };
+  });
+}
+
+async function hasStartedForAnyone(
+  { now }: Context,
+  tx: Writer,
+  challenge: ChallengeRow,
+): Promise<boolean> {
+  const zones = await tx.select<{ timeZone: string }>(sql`
+    SELECT DISTINCT timeZone FROM participations WHERE challengeId = ${challenge.id} AND state = 'active'`);
+  const logged = await tx.first(sql`
+    SELECT 1 FROM activities a JOIN entries e ON e.activityId = a.id
+    WHERE a.challengeId = ${challenge.id} LIMIT 1`);
+  return (
+    logged !== undefined ||
+    zones.some(({ timeZone }) => statusOn(challenge, dateIn(timeZone, now())) !== 'scheduled')
+  );
+}
+
+export function updateChallenge(
+  context: Context,
+  caller: Caller,
+  id: string,
+  changes: ChallengeChanges,
+): Promise<Challenge> {
+  return context.db.write(async tx => {
+    const view = await lockChallengeFor(tx, caller, id);
+    const { challenge } = view;
+    requireManager(challenge, caller);
+    if (
+      statusFor(context, view, caller) !== 'scheduled' ||
+      (await hasStartedForAnyone(context, tx, challenge))
+    ) {
+      throw new Refusal('challenge_started');
+    }
+    const edited = parseOrRefuse(challengeInputOn(dateIn(caller.timeZone, context.now())), {
+      ...challenge,
+      activities: (await activitiesOf(tx, id)).map(presentActivity),
+      ...changes,
+    });
+    const { title, description, startDate, endDate } = edited;
+    const month = monthFor(edited);
+    const featuredMonth = month === challenge.month ? challenge.featuredMonth : null;
+    await tx.models.Challenge.update(
+      { title, description, startDate, endDate, month, featuredMonth },
+      { where: { id }, transaction: tx.transaction },
+    );
+    await saveActivities(tx, id, edited.activities);
+    await restartStandings(tx, challenge, edited);
+    await ensureFeatured(tx, challenge.month);
+    await ensureFeatured(tx, month);
+    return readChallenge(context, caller, id, tx);
+  });
+}

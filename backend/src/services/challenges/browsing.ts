@@ -1,0 +1,55 @@
+import { monthOf, type Challenge, type Page, type PageQuery } from '@wlc/domain';
+import type { Reader } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import type { Caller, Context } from '../context.ts';
+import { cutPage, seqAbove, seqBelow } from '../paging.ts';
+import { dateIn } from '../timeZones.ts';
+import { findChallengeFor, findParticipation } from './lookup.ts';
+import { presentChallenge } from './presenter.ts';
+
+export async function readChallenge(
+  context: Context,
+  caller: Caller,
+  id: string,
+  db: Reader = context.db,
+): Promise<Challenge> {
+  return presentChallenge(context, db, caller, await findChallengeFor(db, caller, id));
+}
+
+export function presentChallenges(
+  context: Context,
+  caller: Caller,
+  rows: ChallengeRow[],
+): Promise<Challenge[]> {
+  const { db } = context;
+  return Promise.all(
+    rows.map(async challenge =>
+      presentChallenge(context, db, caller, {
+        challenge,
+        participation: await findParticipation(db, challenge.id, caller.id),
+      }),
+    ),
+  );
+}
+
+/** Mine come newest first; a month's in the order they were published. */
+export async function listChallenges(
+  context: Context,
+  caller: Caller,
+  query: PageQuery & { month?: string; mine?: 'true' | 'false' },
+): Promise<Page<Challenge>> {
+  const month = query.month ?? monthOf(dateIn(caller.timeZone, context.now()));
+  const source =
+    query.mine === 'true'
+      ? sql`participations p JOIN challenges c ON c.id = p.challengeId
+          WHERE p.userId = ${caller.id} AND c.deletedAt IS NULL AND c.seq < ${seqBelow(query)}
+            AND (p.state = 'active' OR (c.visibility = 'private' AND c.creatorId = p.userId))
+          ORDER BY c.seq DESC`
+      : sql`challenges c WHERE c.month = ${month} AND c.seq > ${seqAbove(query)} ORDER BY c.seq`;
+  const rows = await context.db.select<ChallengeRow>(
+    sql`SELECT c.* FROM ${source} LIMIT ${query.limit + 1}`,
+  );
+  const { items, nextCursor } = cutPage(rows, query, row => row.seq);
+  return { items: await presentChallenges(context, caller, items), nextCursor };
+}

@@ -1,0 +1,64 @@
+import { Refusal } from '@wlc/domain';
+import type { Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import { deleteChatOf } from '../chat/messages.ts';
+import type { Caller, Context } from '../context.ts';
+import { discardPhotos } from '../media/attachments.ts';
+import { requireManager } from '../permissions.ts';
+import { ensureFeatured } from './featuring.ts';
+import { lockChallengeFor } from './lookup.ts';
+
+/** Whether anyone else is active in it or has an entry. */
+export async function hasOthers(tx: Writer, challengeId: string, userId: string): Promise<boolean> {
+  const other = await tx.first(sql`
+    SELECT 1 FROM participations p JOIN users u ON u.id = p.userId
+    WHERE p.challengeId = ${challengeId} AND p.userId <> ${userId} AND u.deletionRequestedAt IS NULL
+      AND (p.state = 'active' OR EXISTS (
+        SELECT 1 FROM entries e WHERE e.userId = p.userId AND e.challengeId = p.challengeId))
+    LIMIT 1`);
+  return other !== undefined;
+}
+
+/** Its words, photos and chat go. Its entries stay, unseen, as the record of the points earned. */
+export async function retireChallenge(
+  context: Context,
+  tx: Writer,
+  { id, seq, month }: ChallengeRow,
+): Promise<void> {
+  const itsEntries = sql`activityId IN (SELECT id FROM activities WHERE challengeId = ${id})`;
+  const photos = await tx.select<{ photoKey: string | null }>(
+    sql`SELECT photoKey FROM entries WHERE ${itsEntries}`,
+  );
+  await discardPhotos(
+    tx,
+    photos.map(row => row.photoKey),
+  );
+  await deleteChatOf(tx, id);
+  for (const statement of [
+    sql`UPDATE entries SET note = NULL, photoKey = NULL, reason = NULL WHERE ${itsEntries}`,
+    sql`UPDATE activities SET name = '' WHERE challengeId = ${id}`,
+    sql`UPDATE participations SET state = 'left' WHERE challengeId = ${id}`,
+    sql`DELETE FROM pending_reviews WHERE challengeId = ${id}`,
+    sql`DELETE FROM review_counts WHERE challengeId = ${id}`,
+    sql`DELETE FROM standings WHERE challengeSeq = ${seq}`,
+    sql`DELETE FROM score_counts WHERE challengeSeq = ${seq}`,
+    sql`UPDATE challenges SET deletedAt = ${context.now()}, title = '', description = '', month = NULL,
+      featuredMonth = NULL, inviteCode = NULL, participantCount = 0, pendingCount = 0 WHERE id = ${id}`,
+  ]) {
+    await tx.execute(statement);
+  }
+  await ensureFeatured(tx, month);
+  tx.afterCommit(() => context.events.publish({ type: 'challengeDeleted', challengeId: id }));
+}
+
+export function deleteChallenge(context: Context, caller: Caller, id: string): Promise<void> {
+  return context.db.write(async tx => {
+    const { challenge } = await lockChallengeFor(tx, caller, id);
+    requireManager(challenge, caller);
+    if (await hasOthers(tx, id, caller.id)) {
+      throw new Refusal('has_participants');
+    }
+    await retireChallenge(context, tx, challenge);
+  });
+}

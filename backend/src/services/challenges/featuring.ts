@@ -1,0 +1,38 @@
+import { Refusal, type Challenge } from '@wlc/domain';
+import type { Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { Caller, Context } from '../context.ts';
+import { requireManager } from '../permissions.ts';
+import { readChallenge } from './browsing.ts';
+import { lockChallengeFor } from './lookup.ts';
+
+/** Features the month's first published challenge, unless it has a featured one already. */
+export async function ensureFeatured(tx: Writer, month: string | null): Promise<void> {
+  if (
+    month === null ||
+    (await tx.lock(sql`SELECT id FROM challenges WHERE featuredMonth = ${month}`))
+  ) {
+    return;
+  }
+  const first = await tx.lock<{ id: string }>(
+    sql`SELECT id FROM challenges WHERE month = ${month} ORDER BY seq LIMIT 1`,
+  );
+  if (first) {
+    await tx.execute(sql`UPDATE challenges SET featuredMonth = month WHERE id = ${first.id}`);
+  }
+}
+
+export function featureChallenge(context: Context, caller: Caller, id: string): Promise<Challenge> {
+  return context.db.write(async tx => {
+    const { challenge } = await lockChallengeFor(tx, caller, id);
+    requireManager(challenge, caller);
+    if (challenge.month === null) {
+      throw new Refusal('forbidden', 'Only a public challenge can be featured.');
+    }
+    await tx.execute(
+      sql`UPDATE challenges SET featuredMonth = NULL WHERE featuredMonth = ${challenge.month}`,
+    );
+    await tx.execute(sql`UPDATE challenges SET featuredMonth = month WHERE id = ${id}`);
+    return readChallenge(context, caller, id, tx);
+  });
+}

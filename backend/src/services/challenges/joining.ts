@@ -1,0 +1,101 @@
+import {
+  fieldRefusal,
+  PRIVATE_CHALLENGE_SEATS,
+  readInviteCode,
+  Refusal,
+  type Challenge,
+} from '@wlc/domain';
+import type { Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import { lockUser } from '../accounts/users.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { readChallenge } from './browsing.ts';
+import { findParticipation, lockChallengeFor, statusFor, type ChallengeView } from './lookup.ts';
+import { takeSeat, vacateSeat } from './seats.ts';
+
+async function admit(
+  context: Context,
+  tx: Writer,
+  caller: Caller,
+  view: ChallengeView,
+): Promise<Created<Challenge>> {
+  const { challenge, participation } = view;
+  const isNew = participation?.state !== 'active';
+  if (isNew) {
+    if (participation?.state === 'removed') {
+      throw new Refusal('removed');
+    }
+    if (statusFor(context, view, caller) === 'ended') {
+      throw new Refusal('challenge_ended');
+    }
+    if (
+      challenge.visibility === 'private' &&
+      challenge.participantCount >= PRIVATE_CHALLENGE_SEATS
+    ) {
+      throw new Refusal(
+        'challenge_full',
+        `This challenge is full: it holds ${PRIVATE_CHALLENGE_SEATS} people.`,
+      );
+    }
+    await lockUser(tx, caller.id);
+    await takeSeat(context, tx, caller, view);
+  }
+  return { record: await readChallenge(context, caller, challenge.id, tx), isNew };
+}
+
+export function joinChallenge(
+  context: Context,
+  caller: Caller,
+  id: string,
+): Promise<Created<Challenge>> {
+  return context.db.write(async tx => {
+    const view = await lockChallengeFor(tx, caller, id);
+    if (view.challenge.visibility === 'private' && view.participation?.state === 'left') {
+      throw new Refusal('forbidden', 'Rejoin this challenge with its invite code.');
+    }
+    return admit(context, tx, caller, view);
+  });
+}
+
+export function joinByCode(
+  context: Context,
+  caller: Caller,
+  typed: string,
+  address: string,
+): Promise<Created<Challenge>> {
+  const guess = {
+    rate: 'wrongCodes',
+    guesser: caller.id,
+    address,
+    wrong: 'code_not_found',
+  } as const;
+  return context.limits.guess(guess, () =>
+    context.db.write(async tx => {
+      const challenge = await tx.lock<ChallengeRow>(
+        sql`SELECT * FROM challenges WHERE inviteCode = ${readInviteCode(typed)}`,
+      );
+      const view = challenge && {
+        challenge,
+        participation: await findParticipation(tx, challenge.id, caller.id),
+      };
+      if (!view || statusFor(context, view, caller) === 'ended') {
+        throw fieldRefusal('code_not_found', 'code');
+      }
+      return admit(context, tx, caller, view);
+    }),
+  );
+}
+
+export function leaveChallenge(context: Context, caller: Caller, id: string): Promise<void> {
+  return context.db.write(async tx => {
+    const view = await lockChallengeFor(tx, caller, id);
+    if (view.participation?.state !== 'active') {
+      return;
+    }
+    if (statusFor(context, view, caller) === 'ended') {
+      throw new Refusal('challenge_ended');
+    }
+    await vacateSeat(context, tx, view.challenge, view.participation, 'left');
+  });
+}

@@ -1,0 +1,81 @@
+import { deliveryClosesAt, Refusal, statusOn, type ChallengeStatus } from '@wlc/domain';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ActivityRow } from '../../models/Activity.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import type { ParticipationRow } from '../../models/Participation.ts';
+import type { Caller, Context } from '../context.ts';
+import { knowsOf } from '../permissions.ts';
+import { dateIn } from '../timeZones.ts';
+
+/** A challenge, and one person's part in it. */
+export interface ChallengeView {
+  challenge: ChallengeRow;
+  participation: ParticipationRow | undefined;
+}
+
+export function findParticipation(
+  db: Reader,
+  challengeId: string,
+  userId: string,
+): Promise<ParticipationRow | undefined> {
+  return db.first(
+    sql`SELECT * FROM participations WHERE userId = ${userId} AND challengeId = ${challengeId}`,
+  );
+}
+
+export function activitiesOf(db: Reader, challengeId: string): Promise<ActivityRow[]> {
+  return db.select(
+    sql`SELECT * FROM activities WHERE challengeId = ${challengeId} ORDER BY position`,
+  );
+}
+
+export function findChallenge(db: Reader, id: string): Promise<ChallengeRow | undefined> {
+  return db.first(sql`SELECT * FROM challenges WHERE id = ${id}`);
+}
+
+/** Everything that changes a challenge's seats, entries or scores takes this first. */
+export function lockChallenge(tx: Writer, id: string): Promise<ChallengeRow | undefined> {
+  return tx.lock(sql`SELECT * FROM challenges WHERE id = ${id}`);
+}
+
+export async function viewFor(
+  db: Reader,
+  userId: string,
+  challenge: ChallengeRow | undefined,
+): Promise<ChallengeView> {
+  const participation = challenge && (await findParticipation(db, challenge.id, userId));
+  if (!challenge || !knowsOf(challenge, participation)) {
+    throw new Refusal('not_found', 'This challenge was not found.');
+  }
+  return { challenge, participation };
+}
+
+export async function findChallengeFor(
+  db: Reader,
+  caller: Pick<Caller, 'id'>,
+  id: string,
+): Promise<ChallengeView> {
+  return viewFor(db, caller.id, await findChallenge(db, id));
+}
+
+export async function lockChallengeFor(
+  tx: Writer,
+  caller: Pick<Caller, 'id'>,
+  id: string,
+): Promise<ChallengeView> {
+  return viewFor(tx, caller.id, await lockChallenge(tx, id));
+}
+
+/** By the zone they joined in, or by their phone's if they never have. */
+export function statusFor(
+  { now }: Context,
+  { challenge, participation }: ChallengeView,
+  caller: Pick<Caller, 'timeZone'>,
+): ChallengeStatus {
+  return statusOn(challenge, dateIn((participation ?? caller).timeZone, now()));
+}
+
+export function hasFinalResults({ now }: Context, challenge: ChallengeRow): boolean {
+  return now() >= deliveryClosesAt(challenge) && challenge.pendingCount === 0;
+}

@@ -1,0 +1,73 @@
+import { possiblePoints, type Activity, type Challenge, type MyParticipation } from '@wlc/domain';
+import type { Reader } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ActivityRow } from '../../models/Activity.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import type { ParticipationRow } from '../../models/Participation.ts';
+import { presentPerson, type PersonColumns } from '../accounts/users.ts';
+import type { Caller, Context } from '../context.ts';
+import { marksOf } from '../entries/presenter.ts';
+import { isoOf } from '../instants.ts';
+import { rankOf, WHOLE_CHALLENGE } from '../scores/standings.ts';
+import { dayStartsIn } from '../timeZones.ts';
+import { activitiesOf, statusFor, type ChallengeView } from './lookup.ts';
+
+export function presentActivity(row: Omit<ActivityRow, 'position'>): Activity {
+  const { id, challengeId, name, points, frequency } = row;
+  return { id, challengeId, name, points, proofRequired: row.proofRequired === 1, frequency };
+}
+
+async function presentParticipation(
+  db: Reader,
+  challenge: ChallengeRow,
+  activities: Activity[],
+  { userId, state, joinedAt, score, timeZone }: ParticipationRow,
+): Promise<MyParticipation> {
+  const marks = await marksOf(db, challenge.id, userId);
+  const pending = marks.filter(mark => mark.status === 'pending');
+  return {
+    state,
+    joinedAt: isoOf(joinedAt),
+    score,
+    pendingPoints: activities.reduce(
+      (sum, { id, points }) => sum + points * pending.filter(mark => mark.activityId === id).length,
+      0,
+    ),
+    rank: state === 'active' ? await rankOf(db, challenge, WHOLE_CHALLENGE, score) : null,
+    timeZone,
+    dayStarts: dayStartsIn(timeZone, challenge),
+    marks,
+  };
+}
+
+export async function presentChallenge(
+  context: Context,
+  db: Reader,
+  caller: Caller,
+  view: ChallengeView,
+): Promise<Challenge> {
+  const { challenge, participation } = view;
+  const { id, title, description, visibility, month, startDate, endDate, creatorId } = challenge;
+  const activities = (await activitiesOf(db, id)).map(presentActivity);
+  const creator = await db.first<PersonColumns>(
+    sql`SELECT displayName, avatarKey FROM users WHERE id = ${creatorId}`,
+  );
+  return {
+    id,
+    title,
+    description,
+    visibility,
+    month,
+    startDate,
+    endDate,
+    inviteCode: creatorId === caller.id ? challenge.inviteCode : null,
+    creatorId,
+    creator: creatorId !== null && creator ? presentPerson(creatorId, creator) : null,
+    status: statusFor(context, view, caller),
+    activities,
+    participantCount: challenge.participantCount,
+    possiblePoints: possiblePoints({ startDate, endDate, activities }),
+    featured: challenge.featuredMonth !== null,
+    me: participation ? await presentParticipation(db, challenge, activities, participation) : null,
+  };
+}

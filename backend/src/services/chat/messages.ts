@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DELETED_MESSAGE_TEXT,
+  Refusal,
+  type Message,
+  type MessageInput,
+  type Page,
+  type PageQuery,
+} from '@wlc/domain';
+import type { Reader, Writer } from '../../database/database.ts';
+import { insertInto, sql, type Sql } from '../../database/sql.ts';
+import type { MessageRow } from '../../models/Message.ts';
+import { lockUser, presentPerson, type PersonColumns } from '../accounts/users.ts';
+import { findChallengeFor, lockChallengeFor, statusFor } from '../challenges/lookup.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { isoOf } from '../instants.ts';
+import { attachPhotos, discardPhotos } from '../media/attachments.ts';
+import { presentSeqPage, seqBelow } from '../paging.ts';
+import { requireActive, requireAuthor } from '../permissions.ts';
+import { createOnce, requireOwnId } from '../replay.ts';
+import { resolveReportsOn } from '../reports/closing.ts';
+
+const MESSAGES = sql`
+  SELECT m.*, u.displayName, u.avatarKey FROM messages m LEFT JOIN users u ON u.id = m.senderId`;
+
+function presentMessage(row: MessageRow & PersonColumns): Message {
+  const { id, challengeId, seq, senderId, imageKey } = row;
+  const deleted = row.deletedAt !== null;
+  return {
+    id,
+    challengeId,
+    seq,
+    senderId,
+    sender: senderId === null ? null : presentPerson(senderId, row),
+    text: deleted ? DELETED_MESSAGE_TEXT : row.text,
+    imageKey,
+    createdAt: isoOf(row.createdAt),
+    deleted,
+  };
+}
+
+export async function replayMessage(
+  db: Reader,
+  caller: Caller,
+  id: string,
+): Promise<Message | undefined> {
+  const stored = await db.first<MessageRow & PersonColumns>(sql`${MESSAGES} WHERE m.id = ${id}`);
+  if (!stored) {
+    return undefined;
+  }
+  requireOwnId(stored.senderId, caller.id);
+  return presentMessage(stored);
+}
+
+export async function requireChatAccess(
+  db: Reader,
+  caller: Pick<Caller, 'id'>,
+  challengeId: string,
+): Promise<void> {
+  requireActive((await findChallengeFor(db, caller, challengeId)).participation);
+}
+
+export async function listMessages(
+  db: Reader,
+  caller: Caller,
+  challengeId: string,
+  query: PageQuery & { since?: string },
+): Promise<Page<Message>> {
+  await requireChatAccess(db, caller, challengeId);
+  // The `+ 0` keeps a gap-fill on the index of changes, off a walk through the whole chat.
+  const range = query.since
+    ? sql`m.changedAt >= ${Date.parse(query.since)} AND m.seq + 0 < ${seqBelow(query)} ORDER BY m.seq + 0 DESC`
+    : sql`m.seq < ${seqBelow(query)} ORDER BY m.seq DESC`;
+  const rows = await db.select<MessageRow & PersonColumns>(
+    sql`${MESSAGES} WHERE m.challengeId = ${challengeId} AND ${range} LIMIT ${query.limit + 1}`,
+  );
+  return presentSeqPage(rows, query, presentMessage);
+}
+
+export function sendMessage(
+  context: Context,
+  caller: Caller,
+  challengeId: string,
+  input: MessageInput,
+): Promise<Created<Message>> {
+  const { id = randomUUID(), text } = input;
+  const imageKey = input.imageKey || null;
+  return context.db.write(async tx => {
+    const view = await lockChallengeFor(tx, caller, challengeId);
+    await lockUser(tx, caller.id);
+    return createOnce(await replayMessage(tx, caller, id), async () => {
+      requireActive(view.participation);
+      if (statusFor(context, view, caller) === 'ended') {
+        throw new Refusal('challenge_ended', 'This challenge has ended, so its chat is read-only.');
+      }
+      await attachPhotos(context, tx, [imageKey], {
+        ownerId: caller.id,
+        purpose: 'message',
+        recordId: id,
+        field: 'imageKey',
+      });
+      const now = context.now();
+      await tx.execute(
+        insertInto(sql`messages`, {
+          id,
+          challengeId,
+          senderId: caller.id,
+          text,
+          imageKey,
+          createdAt: now,
+          changedAt: now,
+        }),
+      );
+      const message = (await replayMessage(tx, caller, id)) as Message;
+      tx.afterCommit(() =>
+        context.events.publish({
+          type: 'chat',
+          challengeId,
+          frame: { type: 'message.new', message },
+        }),
+      );
+      return message;
+    });
+  });
+}
+
+async function releaseMessages(
+  tx: Writer,
+  where: Sql,
+): Promise<Pick<MessageRow, 'id' | 'challengeId' | 'imageKey'>[]> {
+  const rows = await tx.select<MessageRow>(
+    sql`SELECT id, challengeId, imageKey FROM messages WHERE ${where}`,
+  );
+  await discardPhotos(
+    tx,
+    rows.map(row => row.imageKey),
+  );
+  await resolveReportsOn(tx, 'message', sql`(SELECT id FROM messages WHERE ${where})`);
+  return rows;
+}
+
+/** They keep their place in the chat, and read "Message deleted". */
+export async function blankMessages(
+  { now, events }: Context,
+  tx: Writer,
+  where: Sql,
+): Promise<void> {
+  const live = sql`${where} AND deletedAt IS NULL`;
+  const rows = await releaseMessages(tx, live);
+  await tx.execute(
+    sql`UPDATE messages SET text = '', imageKey = NULL, deletedAt = ${now()}, changedAt = ${now()} WHERE ${live}`,
+  );
+  tx.afterCommit(() =>
+    rows.forEach(({ id, challengeId }) =>
+      events.publish({ type: 'chat', challengeId, frame: { type: 'message.deleted', id } }),
+    ),
+  );
+}
+
+/** A message that the caller can read, or wrote. */
+export async function findMessageFor(db: Reader, caller: Caller, id: string): Promise<MessageRow> {
+  const message = await db.first<MessageRow>(sql`
+    SELECT m.* FROM messages m JOIN participations p ON p.challengeId = m.challengeId
+    WHERE m.id = ${id} AND p.userId = ${caller.id} AND (p.state = 'active' OR m.senderId = p.userId)`);
+  if (!message) {
+    throw new Refusal('not_found');
+  }
+  return message;
+}
+
+export function deleteMessage(context: Context, caller: Caller, id: string): Promise<void> {
+  return context.db.write(async tx => {
+    const { senderId, challengeId } = await findMessageFor(tx, caller, id);
+    requireAuthor(senderId, caller);
+    await lockChallengeFor(tx, caller, challengeId);
+    await blankMessages(context, tx, sql`id = ${id}`);
+  });
+}
+
+export async function deleteChatOf(tx: Writer, challengeId: string): Promise<void> {
+  await releaseMessages(tx, sql`challengeId = ${challengeId}`);
+  await tx.execute(sql`DELETE FROM messages WHERE challengeId = ${challengeId}`);
+}

@@ -1,0 +1,54 @@
+import type { EntryMark, ProgressEntry } from '@wlc/domain';
+import type { Reader } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { EntryRow } from '../../models/Entry.ts';
+import { isoOf } from '../instants.ts';
+
+export type MarkRow = Pick<EntryRow, keyof EntryMark>;
+
+export function presentMark({
+  id,
+  activityId,
+  dayDate,
+  status,
+  resubmittedLater,
+}: MarkRow): EntryMark {
+  return { id, activityId, dayDate, status, resubmittedLater: resubmittedLater === 1 };
+}
+
+export async function marksOf(
+  db: Reader,
+  challengeId: string,
+  userId: string,
+): Promise<EntryMark[]> {
+  const rows = await db.select<MarkRow>(sql`
+    SELECT id, activityId, dayDate, status, resubmittedLater FROM entries
+    WHERE userId = ${userId} AND challengeId = ${challengeId} ORDER BY seq`);
+  return rows.map(presentMark);
+}
+
+export function presentEntry(row: Omit<EntryRow, 'seq'>, hasModerator = true): ProgressEntry {
+  const { challengeId, userId, note, photoKey, reviewerId, reason, resubmitOf } = row;
+  return {
+    ...presentMark(row),
+    challengeId,
+    userId,
+    note,
+    photoKey,
+    reviewerId,
+    reason,
+    resubmitOf,
+    loggedAt: isoOf(row.loggedAt),
+    createdAt: isoOf(row.createdAt),
+    reviewedAt: isoOf(row.reviewedAt),
+    needsAnotherModerator:
+      row.status === 'pending' && row.audience === 'moderators' && !hasModerator,
+  };
+}
+
+export async function hasModeratorBesides(db: Reader, userId: string): Promise<boolean> {
+  const moderator = await db.first(
+    sql`SELECT 1 FROM users WHERE role = 'moderator' AND id <> ${userId} LIMIT 1`,
+  );
+  return moderator !== undefined;
+}

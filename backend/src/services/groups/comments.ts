@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import {
+  Refusal,
+  type Comment,
+  type commentInput,
+  type Page,
+  type PageQuery,
+  type Tombstone,
+} from '@wlc/domain';
+import type { z } from 'zod';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql, type Sql } from '../../database/sql.ts';
+import type { CommentRow } from '../../models/Comment.ts';
+import { presentPerson, type PersonColumns } from '../accounts/users.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { isoOf } from '../instants.ts';
+import { presentSeqPage, seqAbove } from '../paging.ts';
+import { requireAuthor } from '../permissions.ts';
+import { createOnce, requireOwnId, tombstone } from '../replay.ts';
+import { resolveReportsOn } from '../reports/closing.ts';
+import { lockPostAndCaller, readPost } from './feeds.ts';
+import { requireGroupMember } from './groups.ts';
+
+type SeenComment = CommentRow & PersonColumns;
+
+const COMMENTS = sql`SELECT c.*, u.displayName, u.avatarKey FROM comments c JOIN users u ON u.id = c.authorId`;
+
+function presentComment(row: SeenComment): Comment {
+  const { id, postId, authorId, text } = row;
+  return {
+    id,
+    postId,
+    authorId,
+    author: presentPerson(authorId, row),
+    text,
+    createdAt: isoOf(row.createdAt),
+  };
+}
+
+export async function listComments(
+  db: Reader,
+  caller: Caller,
+  postId: string,
+  query: PageQuery,
+): Promise<Page<Comment>> {
+  await readPost(db, caller, postId);
+  const rows = await db.select<SeenComment>(sql`
+    ${COMMENTS} WHERE c.postId = ${postId} AND c.deletedAt IS NULL AND c.seq > ${seqAbove(query)}
+    ORDER BY c.seq LIMIT ${query.limit + 1}`);
+  return presentSeqPage(rows, query, presentComment);
+}
+
+export async function replayComment(
+  db: Reader,
+  caller: Caller,
+  id: string,
+): Promise<Comment | Tombstone | undefined> {
+  const stored = await db.first<SeenComment>(sql`${COMMENTS} WHERE c.id = ${id}`);
+  if (!stored) {
+    return undefined;
+  }
+  requireOwnId(stored.authorId, caller.id);
+  return stored.deletedAt === null ? presentComment(stored) : tombstone(id);
+}
+
+export function createComment(
+  { db, now }: Context,
+  caller: Caller,
+  postId: string,
+  { id = randomUUID(), text }: z.output<typeof commentInput>,
+): Promise<Created<Comment | Tombstone>> {
+  return db.write(async tx => {
+    await lockPostAndCaller(tx, caller, postId);
+    return createOnce(await replayComment(tx, caller, id), async () => {
+      await requireGroupMember(tx, caller, (await readPost(tx, caller, postId)).groupId);
+      await tx.models.Comment.create(
+        { id, postId, authorId: caller.id, text, createdAt: now(), deletedAt: null },
+        { transaction: tx.transaction },
+      );
+      await tx.execute(sql`UPDATE posts SET commentCount = commentCount + 1 WHERE id = ${postId}`);
+      return (await replayComment(tx, caller, id)) as Comment;
+    });
+  });
+}
+
+export async function blankComments({ now }: Context, tx: Writer, where: Sql): Promise<void> {
+  const live = sql`${where} AND deletedAt IS NULL`;
+  const posts = await tx.select<{ postId: string }>(
+    sql`SELECT DISTINCT postId FROM comments WHERE ${live} ORDER BY postId`,
+  );
+  await resolveReportsOn(tx, 'comment', sql`(SELECT id FROM comments WHERE ${live})`);
+  for (const { postId } of posts) {
+    await tx.lock(sql`SELECT id FROM posts WHERE id = ${postId}`);
+    const blanked = await tx.execute(
+      sql`UPDATE comments SET text = '', deletedAt = ${now()} WHERE postId = ${postId} AND ${live}`,
+    );
+    await tx.execute(
+      sql`UPDATE posts SET commentCount = commentCount - ${blanked} WHERE id = ${postId}`,
+    );
+  }
+}
+
+export async function findComment(db: Reader, id: string): Promise<CommentRow> {
+  const comment = await db.models.Comment.findOne({
+    where: { id, deletedAt: null },
+    transaction: db.transaction,
+  });
+  if (!comment) {
+    throw new Refusal('not_found', 'This comment is no longer there.');
+  }
+  return comment;
+}
+
+export function deleteComment(context: Context, caller: Caller, id: string): Promise<void> {
+  return context.db.write(async tx => {
+    requireAuthor((await findComment(tx, id)).authorId, caller);
+    await blankComments(context, tx, sql`id = ${id}`);
+  });
+}

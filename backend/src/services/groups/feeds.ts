@@ -1,0 +1,93 @@
+import { Refusal, type Page, type PageQuery, type Post } from '@wlc/domain';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql, type Sql } from '../../database/sql.ts';
+import type { PostRow } from '../../models/Post.ts';
+import {
+  lockUser,
+  presentPerson,
+  readPublicProfile,
+  type PersonColumns,
+} from '../accounts/users.ts';
+import type { Caller } from '../context.ts';
+import { isoOf } from '../instants.ts';
+import { presentSeqPage, seqBelow } from '../paging.ts';
+import { readGroup } from './groups.ts';
+
+type SeenPost = PostRow & PersonColumns & { likedBy: string | null };
+
+/** A post hidden by reports is still its author's to see. */
+function postsSeenBy(caller: Caller): Sql {
+  return sql`SELECT p.*, u.displayName, u.avatarKey, l.userId AS likedBy
+    FROM posts p JOIN users u ON u.id = p.authorId
+    LEFT JOIN post_likes l ON l.postId = p.id AND l.userId = ${caller.id}
+    WHERE p.deletedAt IS NULL AND (p.hidden = 0 OR p.authorId = ${caller.id})`;
+}
+
+export function imageKeysOf({ imageKeys }: Pick<PostRow, 'imageKeys'>): string[] {
+  return JSON.parse(imageKeys) as string[];
+}
+
+function presentPost(row: SeenPost): Post {
+  const { id, groupId, authorId, title, description, likeCount, commentCount } = row;
+  return {
+    id,
+    groupId,
+    authorId,
+    author: presentPerson(authorId, row),
+    title,
+    description,
+    imageKeys: imageKeysOf(row),
+    likeCount,
+    commentCount,
+    liked: row.likedBy !== null,
+    createdAt: isoOf(row.createdAt),
+    editedAt: isoOf(row.editedAt),
+    hidden: row.hidden === 1,
+  };
+}
+
+export async function readPost(db: Reader, caller: Caller, id: string): Promise<Post> {
+  const row = await db.first<SeenPost>(sql`${postsSeenBy(caller)} AND p.id = ${id}`);
+  if (!row) {
+    throw new Refusal('not_found', 'This post is no longer there.');
+  }
+  return presentPost(row);
+}
+
+/** Everything that changes a post or its counts takes this first. */
+export async function lockPostAndCaller(tx: Writer, caller: Caller, id: string): Promise<void> {
+  await tx.lock(sql`SELECT id FROM posts WHERE id = ${id}`);
+  await lockUser(tx, caller.id);
+}
+
+async function feedOf(
+  db: Reader,
+  caller: Caller,
+  source: Sql,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  const rows = await db.select<SeenPost>(sql`
+    ${postsSeenBy(caller)} AND ${source} AND p.seq < ${seqBelow(query)}
+    ORDER BY p.seq DESC LIMIT ${query.limit + 1}`);
+  return presentSeqPage(rows, query, presentPost);
+}
+
+export async function listGroupPosts(
+  db: Reader,
+  caller: Caller,
+  groupId: string,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  await readGroup(db, caller, groupId);
+  return feedOf(db, caller, sql`p.groupId = ${groupId}`, query);
+}
+
+export async function listUserPosts(
+  db: Reader,
+  caller: Caller,
+  authorId: string,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  await readPublicProfile(db, authorId);
+  return feedOf(db, caller, sql`p.authorId = ${authorId}`, query);
+}

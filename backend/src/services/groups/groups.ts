@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import {
+  Refusal,
+  type Group,
+  type groupChanges,
+  type groupInput,
+  type Page,
+  type PageQuery,
+} from '@wlc/domain';
+import type { z } from 'zod';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql, type Sql } from '../../database/sql.ts';
+import type { GroupRow } from '../../models/Group.ts';
+import { lockUser } from '../accounts/users.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { attachPhotos, replacePhotos } from '../media/attachments.ts';
+import { presentSeqPage, seqAbove } from '../paging.ts';
+import { requireModerator } from '../permissions.ts';
+import { createOnce, requireOwnId } from '../replay.ts';
+
+type SeenGroup = GroupRow & { joinedAt: number | null };
+
+function groupsSeenBy(caller: Caller): Sql {
+  return sql`SELECT g.*, m.joinedAt FROM topic_groups g
+    LEFT JOIN group_members m ON m.groupId = g.id AND m.userId = ${caller.id}`;
+}
+
+function presentGroup({
+  id,
+  name,
+  description,
+  coverKey,
+  memberCount,
+  joinedAt,
+}: SeenGroup): Group {
+  return { id, name, description, coverKey, memberCount, joined: joinedAt !== null };
+}
+
+export async function readGroup(db: Reader, caller: Caller, id: string): Promise<Group> {
+  const row = await db.first<SeenGroup>(sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
+  if (!row) {
+    throw new Refusal('not_found', 'This group was not found.');
+  }
+  return presentGroup(row);
+}
+
+async function lockGroup(tx: Writer, caller: Caller, id: string): Promise<Group> {
+  await tx.lock(sql`SELECT id FROM topic_groups WHERE id = ${id}`);
+  await lockUser(tx, caller.id);
+  return readGroup(tx, caller, id);
+}
+
+export async function requireGroupMember(
+  db: Reader,
+  caller: Caller,
+  groupId: string,
+): Promise<void> {
+  if (!(await readGroup(db, caller, groupId)).joined) {
+    throw new Refusal('forbidden', 'Join this group first.');
+  }
+}
+
+export async function listGroups(
+  db: Reader,
+  caller: Caller,
+  query: PageQuery,
+): Promise<Page<Group>> {
+  const rows = await db.select<SeenGroup>(
+    sql`${groupsSeenBy(caller)} WHERE g.seq > ${seqAbove(query)} ORDER BY g.seq LIMIT ${query.limit + 1}`,
+  );
+  return presentSeqPage(rows, query, presentGroup);
+}
+
+export async function replayGroup(
+  db: Reader,
+  caller: Caller,
+  id: string,
+): Promise<Group | undefined> {
+  const stored = await db.first<SeenGroup>(sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
+  if (!stored) {
+    return undefined;
+  }
+  requireOwnId(stored.creatorId, caller.id);
+  return presentGroup(stored);
+}
+
+export function createGroup(
+  context: Context,
+  caller: Caller,
+  { id = randomUUID(), name, description, coverKey = null }: z.output<typeof groupInput>,
+): Promise<Created<Group>> {
+  return context.db.write(async tx => {
+    await lockUser(tx, caller.id);
+    return createOnce(await replayGroup(tx, caller, id), async () => {
+      requireModerator(caller);
+      await attachPhotos(context, tx, [coverKey], {
+        ownerId: caller.id,
+        purpose: 'cover',
+        recordId: id,
+        field: 'coverKey',
+      });
+      await tx.models.Group.create(
+        { id, name, description, coverKey, memberCount: 0, creatorId: caller.id },
+        { transaction: tx.transaction },
+      );
+      return readGroup(tx, caller, id);
+    });
+  });
+}
+
+export function updateGroup(
+  context: Context,
+  caller: Caller,
+  id: string,
+  changes: z.output<typeof groupChanges>,
+): Promise<Group> {
+  return context.db.write(async tx => {
+    const group = await lockGroup(tx, caller, id);
+    requireModerator(caller);
+    const { name, description, coverKey } = { ...group, ...changes };
+    await replacePhotos(context, tx, [group.coverKey], [coverKey], {
+      ownerId: caller.id,
+      purpose: 'cover',
+      recordId: id,
+      field: 'coverKey',
+    });
+    await tx.models.Group.update(
+      { name, description, coverKey },
+      { where: { id }, transaction: tx.transaction },
+    );
+    return readGroup(tx, caller, id);
+  });
+}
+
+export function setGroupMembership(
+  { db, now }: Context,
+  caller: Caller,
+  groupId: string,
+  joined: boolean,
+): Promise<void> {
+  return db.write(async tx => {
+    const { models, transaction } = tx;
+    if ((await lockGroup(tx, caller, groupId)).joined === joined) {
+      return;
+    }
+    const member = { groupId, userId: caller.id };
+    await (joined
+      ? models.GroupMember.create({ ...member, joinedAt: now() }, { transaction })
+      : models.GroupMember.destroy({ where: member, transaction }));
+    await tx.execute(
+      sql`UPDATE topic_groups SET memberCount = memberCount + ${joined ? 1 : -1} WHERE id = ${groupId}`,
+    );
+  });
+}

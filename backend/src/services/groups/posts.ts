@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import type { Post, postChanges, postInput, Tombstone } from '@wlc/domain';
+import type { z } from 'zod';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql, type Sql } from '../../database/sql.ts';
+import type { PostRow } from '../../models/Post.ts';
+import { lockUser } from '../accounts/users.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { attachPhotos, discardPhotos, replacePhotos } from '../media/attachments.ts';
+import { requireAuthor } from '../permissions.ts';
+import { createOnce, requireOwnId, tombstone } from '../replay.ts';
+import { resolveReportsOn } from '../reports/closing.ts';
+import { blankComments } from './comments.ts';
+import { imageKeysOf, lockPostAndCaller, readPost } from './feeds.ts';
+import { requireGroupMember } from './groups.ts';
+
+export async function replayPost(
+  db: Reader,
+  caller: Caller,
+  id: string,
+): Promise<Post | Tombstone | undefined> {
+  const stored = await db.models.Post.findOne({ where: { id }, transaction: db.transaction });
+  if (!stored) {
+    return undefined;
+  }
+  requireOwnId(stored.authorId, caller.id);
+  return stored.deletedAt === null ? readPost(db, caller, id) : tombstone(id);
+}
+
+export function createPost(
+  context: Context,
+  caller: Caller,
+  groupId: string,
+  { id = randomUUID(), title, description, imageKeys }: z.output<typeof postInput>,
+): Promise<Created<Post | Tombstone>> {
+  return context.db.write(async tx => {
+    await lockUser(tx, caller.id);
+    return createOnce(await replayPost(tx, caller, id), async () => {
+      await requireGroupMember(tx, caller, groupId);
+      await attachPhotos(context, tx, imageKeys, {
+        ownerId: caller.id,
+        purpose: 'post',
+        recordId: id,
+        field: 'imageKeys',
+      });
+      await tx.models.Post.create(
+        {
+          id,
+          groupId,
+          authorId: caller.id,
+          title,
+          description,
+          imageKeys: JSON.stringify(imageKeys),
+          likeCount: 0,
+          commentCount: 0,
+          hidden: 0,
+          createdAt: context.now(),
+          editedAt: null,
+          deletedAt: null,
+        },
+        { transaction: tx.transaction },
+      );
+      return readPost(tx, caller, id);
+    });
+  });
+}
+
+async function lockOwnPost(tx: Writer, caller: Caller, id: string): Promise<Post> {
+  await lockPostAndCaller(tx, caller, id);
+  const post = await readPost(tx, caller, id);
+  requireAuthor(post.authorId, caller);
+  return post;
+}
+
+export function updatePost(
+  context: Context,
+  caller: Caller,
+  id: string,
+  changes: z.output<typeof postChanges>,
+): Promise<Post> {
+  return context.db.write(async tx => {
+    const post = await lockOwnPost(tx, caller, id);
+    const { title, description, imageKeys } = { ...post, ...changes };
+    await replacePhotos(context, tx, post.imageKeys, imageKeys, {
+      ownerId: caller.id,
+      purpose: 'post',
+      recordId: id,
+      field: 'imageKeys',
+    });
+    await tx.models.Post.update(
+      { title, description, imageKeys: JSON.stringify(imageKeys), editedAt: context.now() },
+      { where: { id }, transaction: tx.transaction },
+    );
+    return readPost(tx, caller, id);
+  });
+}
+
+/** Their text, images, likes and comments go. */
+export async function blankPosts(context: Context, tx: Writer, where: Sql): Promise<void> {
+  const posts = await tx.select<PostRow>(
+    sql`SELECT id, imageKeys FROM posts WHERE ${where} AND deletedAt IS NULL`,
+  );
+  for (const post of posts) {
+    await discardPhotos(tx, imageKeysOf(post));
+    await blankComments(context, tx, sql`postId = ${post.id}`);
+    await resolveReportsOn(tx, 'post', sql`(${post.id})`);
+    await tx.execute(sql`DELETE FROM post_likes WHERE postId = ${post.id}`);
+    await tx.execute(sql`
+      UPDATE posts SET title = '', description = '', imageKeys = '[]', likeCount = 0, deletedAt = ${context.now()}
+      WHERE id = ${post.id}`);
+  }
+}
+
+export function deletePost(context: Context, caller: Caller, id: string): Promise<void> {
+  return context.db.write(async tx => {
+    await lockOwnPost(tx, caller, id);
+    await blankPosts(context, tx, sql`id = ${id}`);
+  });
+}
+
+export function setLike(
+  { db }: Context,
+  caller: Caller,
+  postId: string,
+  liked: boolean,
+): Promise<void> {
+  return db.write(async tx => {
+    const { models, transaction } = tx;
+    await lockPostAndCaller(tx, caller, postId);
+    const post = await readPost(tx, caller, postId);
+    if (post.liked === liked) {
+      return;
+    }
+    const like = { postId, userId: caller.id };
+    if (liked) {
+      await requireGroupMember(tx, caller, post.groupId);
+      await models.PostLike.create(like, { transaction });
+    } else {
+      await models.PostLike.destroy({ where: like, transaction });
+    }
+    await tx.execute(
+      sql`UPDATE posts SET likeCount = likeCount + ${liked ? 1 : -1} WHERE id = ${postId}`,
+    );
+  });
+}

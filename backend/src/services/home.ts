@@ -1,0 +1,58 @@
+import { monthOf, shiftDate, shiftMonth, type Home } from '@wlc/domain';
+import type { Reader } from '../database/database.ts';
+import { sql } from '../database/sql.ts';
+import type { ChallengeRow } from '../models/Challenge.ts';
+import { readAccount } from './accounts/users.ts';
+import { presentChallenges } from './challenges/browsing.ts';
+import type { Caller, Context } from './context.ts';
+import { readHydrationSettings, waterLogsOn } from './hydration.ts';
+import { countToReview } from './reviews/counts.ts';
+import { dateIn } from './timeZones.ts';
+
+const REMIND_FROM_DAY = 20;
+// A challenge's zone can be up to 26 hours behind the phone's.
+const MOST_DAYS_BEHIND = 2;
+
+async function monthToPublish(db: Reader, caller: Caller, today: string): Promise<string | null> {
+  if (caller.role !== 'moderator' || Number(today.slice(8)) < REMIND_FROM_DAY) {
+    return null;
+  }
+  const next = shiftMonth(monthOf(today), 1);
+  return (await db.first(sql`SELECT 1 FROM challenges WHERE featuredMonth = ${next}`))
+    ? null
+    : next;
+}
+
+export async function readHome(context: Context, caller: Caller): Promise<Home> {
+  const { db } = context;
+  const today = dateIn(caller.timeZone, context.now());
+  const month = monthOf(today);
+  const joined = await db.select<ChallengeRow>(sql`
+    SELECT c.* FROM participations p JOIN challenges c ON c.id = p.challengeId
+    WHERE p.userId = ${caller.id} AND p.state = 'active'
+      AND c.endDate >= ${shiftDate(today, -MOST_DAYS_BEHIND)}
+    ORDER BY c.startDate, c.seq`);
+  const mine = await presentChallenges(context, caller, joined);
+  const featured =
+    mine.find(challenge => challenge.featured && challenge.month === month) ??
+    (
+      await presentChallenges(
+        context,
+        caller,
+        await db.select(sql`SELECT * FROM challenges WHERE featuredMonth = ${month}`),
+      )
+    )[0];
+  const account = await readAccount(db, caller.id);
+  return {
+    account,
+    featured: featured ?? null,
+    challenges: mine.filter(challenge => challenge.status !== 'ended'),
+    badges: account.badges,
+    toReview: await countToReview(db, caller),
+    monthToPublish: await monthToPublish(db, caller, today),
+    hydration: {
+      settings: await readHydrationSettings(db, caller.id),
+      logs: await waterLogsOn(db, caller.id, today),
+    },
+  };
+}

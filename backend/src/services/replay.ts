@@ -1,0 +1,23 @@
+import { Refusal, type Tombstone } from '@wlc/domain';
+import type { Created } from './context.ts';
+
+/** A create's id may be repeated by its owner alone. */
+export function requireOwnId(ownerId: string | null, callerId: string): void {
+  if (ownerId !== callerId) {
+    throw new Refusal('id_taken');
+  }
+}
+
+export function tombstone(id: string): Tombstone {
+  return { id, deleted: true };
+}
+
+/** The replayed record if there is one, before any of `create`'s rules. */
+export async function createOnce<Record>(
+  replayed: Record | undefined,
+  create: () => Promise<Record>,
+): Promise<Created<Record>> {
+  return replayed === undefined
+    ? { record: await create(), isNew: true }
+    : { record: replayed, isNew: false };
+}

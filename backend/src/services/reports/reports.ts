@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import {
+  Refusal,
+  REPORTS_TO_HIDE_A_POST,
+  type OpenReport,
+  type Page,
+  type PageQuery,
+  type Report,
+  type reportInput,
+} from '@wlc/domain';
+import type { z } from 'zod';
+import type { Reader, Writer } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ReportRow } from '../../models/Report.ts';
+import { lockUser, presentPerson, type PersonColumns } from '../accounts/users.ts';
+import type { Caller, Context, Created } from '../context.ts';
+import { imageKeysOf } from '../groups/feeds.ts';
+import { isoOf } from '../instants.ts';
+import { cutPage, seqAbove } from '../paging.ts';
+import { requireModerator } from '../permissions.ts';
+import { createOnce, requireOwnId } from '../replay.ts';
+import { resolveReportsOn } from './closing.ts';
+import { TARGETS } from './targets.ts';
+
+function presentReport({
+  id,
+  targetType,
+  targetId,
+  reporterId,
+  reason,
+  state,
+  createdAt,
+}: Omit<ReportRow, 'seq'>): Report {
+  return { id, targetType, targetId, reporterId, reason, state, createdAt: isoOf(createdAt) };
+}
+
+/** A post is hidden for as long as enough people's reports on it are open. */
+export async function refreshHiding(tx: Writer, postId: string): Promise<void> {
+  await tx.execute(sql`
+    UPDATE posts SET hidden = (
+      SELECT COUNT(*) >= ${REPORTS_TO_HIDE_A_POST} FROM reports
+      WHERE targetId = ${postId} AND targetType = 'post' AND state = 'open')
+    WHERE id = ${postId}`);
+}
+
+export async function replayReport(
+  db: Reader,
+  caller: Caller,
+  id: string,
+): Promise<Report | undefined> {
+  const stored = await db.models.Report.findOne({ where: { id }, transaction: db.transaction });
+  if (!stored) {
+    return undefined;
+  }
+  requireOwnId(stored.reporterId, caller.id);
+  return presentReport(stored);
+}
+
+/** One report a person for each item, so that the same three cannot hide a kept post again. */
+export function createReport(
+  { db, now }: Context,
+  caller: Caller,
+  { id = randomUUID(), targetType, targetId, reason }: z.output<typeof reportInput>,
+): Promise<Created<Report>> {
+  const target = TARGETS[targetType];
+  const subject = { targetType, targetId, reporterId: caller.id };
+  return db.write(async tx => {
+    const { models, transaction } = tx;
+    await tx.lock(sql`SELECT id FROM ${target.table} WHERE id = ${targetId}`);
+    await lockUser(tx, caller.id);
+    const repeated = await models.Report.findOne({ where: subject, transaction });
+    return createOnce(await replayReport(tx, caller, repeated?.id ?? id), async () => {
+      if ((await target.authorSeenBy(tx, caller, targetId)) === caller.id) {
+        throw new Refusal('forbidden', 'You cannot report what you wrote. Delete it instead.');
+      }
+      const row = { ...subject, id, reason, state: 'open' as const, createdAt: now() };
+      await models.Report.create(row, { transaction });
+      if (targetType === 'post') {
+        await refreshHiding(tx, targetId);
+      }
+      return presentReport(row);
+    });
+  });
+}
+
+interface TargetRow extends PersonColumns {
+  authorId: string;
+  text: string;
+  title?: string;
+  imageKeys?: string;
+  imageKey?: string | null;
+  hidden?: number;
+}
+
+async function withTarget(db: Reader, report: ReportRow): Promise<OpenReport[]> {
+  const { table, columns, author } = TARGETS[report.targetType];
+  const rows = await db.select<TargetRow>(sql`
+    SELECT ${columns}, u.id AS authorId, u.displayName, u.avatarKey
+    FROM ${table} t JOIN users u ON u.id = ${author} WHERE t.id = ${report.targetId}`);
+  return rows.map(({ title = null, text, imageKeys = '[]', imageKey, hidden, ...row }) => ({
+    ...presentReport(report),
+    target: {
+      author: presentPerson(row.authorId, row),
+      title,
+      text,
+      imageKeys: imageKey ? [imageKey] : imageKeysOf({ imageKeys }),
+      hidden: hidden === 1,
+    },
+  }));
+}
+
+export async function listOpenReports(
+  db: Reader,
+  caller: Caller,
+  query: PageQuery,
+): Promise<Page<OpenReport>> {
+  requireModerator(caller);
+  const rows = await db.select<ReportRow>(sql`
+    SELECT * FROM reports WHERE state = 'open' AND seq > ${seqAbove(query)} ORDER BY seq LIMIT ${query.limit + 1}`);
+  const { items, nextCursor } = cutPage(rows, query, row => row.seq);
+  return {
+    items: (await Promise.all(items.map(report => withTarget(db, report)))).flat(),
+    nextCursor,
+  };
+}
+
+export function resolveReport(
+  context: Context,
+  caller: Caller,
+  id: string,
+  action: 'keep' | 'remove',
+): Promise<void> {
+  requireModerator(caller);
+  return context.db.write(async tx => {
+    const report = await tx.models.Report.findOne({ where: { id }, transaction: tx.transaction });
+    if (!report) {
+      throw new Refusal('not_found');
+    }
+    const { targetType, targetId } = report;
+    await tx.lock(sql`SELECT id FROM ${TARGETS[targetType].table} WHERE id = ${targetId}`);
+    if (!(await tx.first(sql`SELECT 1 FROM reports WHERE id = ${id} AND state = 'open'`))) {
+      return;
+    }
+    await resolveReportsOn(tx, targetType, sql`(${targetId})`);
+    if (action === 'remove') {
+      await TARGETS[targetType].remove(context, tx, sql`id = ${targetId}`);
+    } else if (targetType === 'post') {
+      await refreshHiding(tx, targetId);
+    }
+  });
+}

@@ -1,0 +1,61 @@
+import { messageInput, parseOrRefuse, Refusal, type ServerFrame } from '@wlc/domain';
+import { z } from 'zod';
+import { refusalFor } from '../middleware/refusals.ts';
+import { sendMessage } from '../services/chat/messages.ts';
+import type { Context } from '../services/context.ts';
+import { deliver, encodeFrame, type Listener } from './rooms.ts';
+
+const envelope = z.looseObject({ type: z.enum(['message.send', 'ping']) });
+
+function readFrame(data: Buffer): z.infer<typeof envelope> {
+  try {
+    return envelope.parse(JSON.parse(data.toString()));
+  } catch {
+    throw new Refusal('malformed', 'Send JSON whose type is "message.send" or "ping".');
+  }
+}
+
+/** The reply for the sender alone, if any: a new message reaches them with everyone else. */
+async function answer(
+  context: Context,
+  { caller, challengeId }: Listener,
+  data: Buffer,
+): Promise<ServerFrame | undefined> {
+  let id: string | undefined;
+  try {
+    const frame = readFrame(data);
+    if (frame.type === 'ping') {
+      return { type: 'pong' };
+    }
+    id = typeof frame.id === 'string' ? frame.id : undefined;
+    await context.limits.spend('messages', caller.id);
+    const { record, isNew } = await sendMessage(
+      context,
+      caller,
+      challengeId,
+      parseOrRefuse(messageInput, frame),
+    );
+    return isNew ? undefined : { type: 'message.new', message: record };
+  } catch (error) {
+    return { type: 'error', id, ...refusalFor(context, error).toJSON() };
+  }
+}
+
+/** Answers frames in order, and reads no more while any wait, so a fast sender fills no memory. */
+export function answerFrames(context: Context, listener: Listener): void {
+  const { socket } = listener;
+  let latest = Promise.resolve();
+  socket.on('message', (data: Buffer) => {
+    socket.pause();
+    const turn = latest.then(async () => {
+      const reply = socket.readyState === socket.OPEN && (await answer(context, listener, data));
+      if (reply) {
+        deliver(socket, encodeFrame(reply));
+      }
+      if (latest === turn) {
+        socket.resume();
+      }
+    });
+    latest = turn;
+  });
+}
