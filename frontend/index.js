@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
+import 'react-native-gesture-handler';
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/App.tsx';
+import { startApp } from './src/services/lifecycle.ts';
 
-AppRegistry.registerComponent(appName, () => App);
+void startApp();
+
+AppRegistry.registerComponent(name, () => App);

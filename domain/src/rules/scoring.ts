@@ -34,6 +34,17 @@ export function percentOf(score: number, possible: number): number {
   return Math.floor((score * 100) / possible);
 }
 
+export function pendingPoints(
+  activities: readonly Pick<Activity, 'id' | 'points'>[],
+  marks: readonly EntryMark[],
+): number {
+  const pending = marks.filter(mark => mark.status === 'pending');
+  return activities.reduce(
+    (sum, { id, points }) => sum + points * pending.filter(mark => mark.activityId === id).length,
+    0,
+  );
+}
+
 /** What can still be logged: free slots from today on, and rejections that can be answered. */
 export function pointsStillOpen(
   challenge: Span & { activities: readonly Pick<Activity, 'id' | 'points' | 'frequency'>[] },

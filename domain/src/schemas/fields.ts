@@ -47,7 +47,7 @@ export function textField(length: Range): z.ZodString {
 /** Free text that is null when left blank. */
 export function optionalTextField(
   length: Range,
-): z.ZodType<string | null | undefined, string | null | undefined> {
+): z.ZodOptional<z.ZodType<string | null, string | null>> {
   return textField(length)
     .nullable()
     .transform(text => (text === '' ? null : text))

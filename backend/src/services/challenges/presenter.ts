@@ -1,4 +1,10 @@
-import { possiblePoints, type Activity, type Challenge, type MyParticipation } from '@wlc/domain';
+import {
+  pendingPoints,
+  possiblePoints,
+  type Activity,
+  type Challenge,
+  type MyParticipation,
+} from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ActivityRow } from '../../models/Activity.ts';
@@ -24,15 +30,11 @@ async function presentParticipation(
   { userId, state, joinedAt, score, timeZone }: ParticipationRow,
 ): Promise<MyParticipation> {
   const marks = await marksOf(db, challenge.id, userId);
-  const pending = marks.filter(mark => mark.status === 'pending');
   return {
     state,
     joinedAt: isoOf(joinedAt),
     score,
-    pendingPoints: activities.reduce(
-      (sum, { id, points }) => sum + points * pending.filter(mark => mark.activityId === id).length,
-      0,
-    ),
+    pendingPoints: pendingPoints(activities, marks),
     rank: state === 'active' ? await rankOf(db, challenge, WHOLE_CHALLENGE, score) : null,
     timeZone,
     dayStarts: dayStartsIn(timeZone, challenge),

@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { StatusBar, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetHost } from './components/common/SheetHost.tsx';
+import { ErrorState } from './components/common/States.tsx';
+import { ToastHost } from './components/common/ToastHost.tsx';
+import { Gate } from './navigation/Gate.tsx';
+import { forgetLink } from './navigation/waitingLink';
+import { queryClient } from './services/cache/queryClient.ts';
+import { paperTheme } from './theme/libraryThemes.ts';
+import { themedStyles, useTheme } from './theme/theme.ts';
+
+function Crash({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return <ErrorState error={error} onRetry={resetErrorBoundary} />;
+}
+
+export function App(): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider theme={paperTheme(theme)}>
+          <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+          <View role="main" style={styles.page}>
+            <ErrorBoundary FallbackComponent={Crash} onReset={forgetLink}>
+              <Gate />
+            </ErrorBoundary>
+            <SheetHost />
+            <ToastHost />
+          </View>
+        </ThemeProvider>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+}));

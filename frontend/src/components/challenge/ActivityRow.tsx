@@ -1,0 +1,36 @@
+import type { Activity } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import type { Mark } from '../../hooks/useEntries.ts';
+import { countOf } from '../../wording/numbers.ts';
+import { Icon, type IconName } from '../common/Icon.tsx';
+import { Column, Row } from '../common/Layout.tsx';
+import { Text } from '../common/Text.tsx';
+import { EntryPill } from './Pills.tsx';
+
+interface Props {
+  activity: Activity;
+  /** Its entry for the day in question. */
+  mark: Mark | undefined;
+  icon: IconName;
+  isLit: boolean;
+}
+
+export function ActivityRow({ activity, mark, icon, isLit }: Props): ReactElement {
+  const { name, points, frequency, proofRequired } = activity;
+  return (
+    <Row gap="md">
+      <Icon name={icon} size="tab" color={isLit ? 'accent' : 'outline'} />
+      <Column gap="none" grow>
+        <Text variant="label">{name}</Text>
+        <Row gap="xs" wrap>
+          <Text variant="caption">
+            {countOf(points, 'point')} · {frequency}
+            {proofRequired && ' · photo'}
+          </Text>
+          {proofRequired && <Icon name="camera-outline" size="chip" />}
+        </Row>
+      </Column>
+      {mark && <EntryPill mark={mark} />}
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Icon, type IconName } from '../common/Icon.tsx';
+import { Column, Row } from '../common/Layout.tsx';
+import { Text } from '../common/Text.tsx';
+
+export interface FieldProps {
+  label: string;
+  icon?: IconName;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above any input; under it, the error or hint, and a counter. */
+export function Field({
+  label,
+  icon,
+  hint,
+  error,
+  counter,
+  aside,
+  children,
+}: FieldProps & { counter?: string; aside?: ReactNode; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Row>
+        {icon && <Icon name={icon} color="accent" />}
+        <Text variant="label" grow>
+          {label}
+        </Text>
+        {aside}
+      </Row>
+      {children}
+      {Boolean(error ?? hint ?? counter) && (
+        <Row top>
+          {error ? (
+            <Text role="alert" variant="caption" color="danger" grow>
+              {error}
+            </Text>
+          ) : (
+            <Text variant="caption" grow>
+              {hint}
+            </Text>
+          )}
+          {counter !== undefined && <Text variant="caption">{counter}</Text>}
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
+import type { Submission } from '../../hooks/useSubmission.ts';
+import { Button } from '../common/Button.tsx';
+import { Row } from '../common/Layout.tsx';
+import { Screen } from '../common/Screen.tsx';
+import { ScrollPage } from '../common/Scrolling.tsx';
+import { FormFailure } from './FormFailure.tsx';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  submission: Submission;
+  /** Leaving would lose something, so it asks first. */
+  hasInput: boolean;
+  destructive?: boolean;
+  /** Where to go once saved; back, by default. */
+  onDone?: () => void;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  submitLabel,
+  submission,
+  hasInput,
+  destructive,
+  onDone,
+  children,
+}: Props): ReactElement {
+  const { goBack } = useNavigation();
+  const { isDone, isBusy, submit } = submission;
+  useLeaveGuard(hasInput && !isDone);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- It leaves once, after the guard is down.
+  useEffect(() => (isDone ? (onDone ?? goBack)() : undefined), [isDone]);
+
+  const footer = (
+    <>
+      <FormFailure submission={submission} />
+      <Row>
+        <Button kind="plain" flex={1} label="Cancel" onPress={goBack} />
+        <Button
+          kind={destructive ? 'danger' : 'main'}
+          flex={2}
+          label={submitLabel}
+          busy={isBusy || isDone}
+          onPress={submit}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <ScrollPage gap="xxl">{children}</ScrollPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { OutboxItem } from '../../services/outbox/items.ts';
+import { useOutbox } from '../../store/outbox.ts';
+import { Pill } from '../common/Pill.tsx';
+
+export function OutboxPill({ item }: { item: OutboxItem }): ReactElement {
+  const progress = useOutbox(({ sending }) => (sending?.id === item.id ? sending.progress : null));
+  if (item.failure !== null) {
+    return <Pill tone="danger" icon="alert-circle-outline" label="Not sent" />;
+  }
+  if (progress === null) {
+    return <Pill tone="info" icon="tray-full" label="Queued" />;
+  }
+  return (
+    <Pill
+      tone="info"
+      icon="cloud-upload-outline"
+      label={item.photos.length > 0 ? `Sending ${Math.floor(progress * 100)}%` : 'Sending'}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAuth } from '../../store/auth.ts';
+import { useConnection } from '../../store/connection.ts';
+import { themedStyles } from '../../theme/theme.ts';
+import { Icon } from '../common/Icon.tsx';
+import { AuthorisedImage } from './AuthorisedImage';
+
+interface Props {
+  /** `/media/{key}`. */
+  path: string;
+  thumb?: boolean;
+  fit?: 'cover' | 'contain';
+  /** Empty for decoration. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  onLoad?: () => void;
+}
+
+export function thumbnailOf(path: string): string {
+  return `${path}?size=thumb`;
+}
+
+/** A photo from our server. After a failure it tries again with a new token or connection. */
+export function RemoteImage({
+  path,
+  thumb,
+  fit = 'cover',
+  label,
+  style,
+  onLoad,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const accessToken = useAuth(state => state.signIn?.accessToken);
+  const offline = useConnection(state => state.offline);
+  const [failedUnder, setFailedUnder] = useState<string>();
+  const source = thumb ? thumbnailOf(path) : path;
+  const conditions = `${source} ${accessToken} ${offline}`;
+  return (
+    <View
+      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
+      style={[styles.frame, fit === 'cover' && styles.waiting, style]}
+    >
+      {failedUnder === conditions ? (
+        <Icon name="image-off-outline" size="header" />
+      ) : (
+        <AuthorisedImage
+          key={source}
+          path={source}
+          fit={fit}
+          onError={() => setFailedUnder(conditions)}
+          onLoad={() => {
+            setFailedUnder(undefined);
+            onLoad?.();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  waiting: { backgroundColor: colors.neutralTint },
+}));

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { REPORTS_TO_HIDE_A_POST, type Post } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../hooks/useAccount.ts';
+import { deleteAction, useAction } from '../../hooks/useAction.ts';
+import { deletePost, setLike } from '../../hooks/usePosts.ts';
+import { reportAction } from '../../hooks/useReports.ts';
+import type { MenuAction } from '../../store/overlays.ts';
+import { formatMoment } from '../../wording/dates.ts';
+import { countOf } from '../../wording/numbers.ts';
+import { Button } from '../common/Button.tsx';
+import { Card } from '../common/Card.tsx';
+import { Column, Row } from '../common/Layout.tsx';
+import { Notice } from '../common/Notice.tsx';
+import { Text } from '../common/Text.tsx';
+import { Touchable } from '../common/Touchable.tsx';
+import { Byline } from './Byline.tsx';
+import { PhotoStrip } from './PhotoStrip.tsx';
+
+const FOLDED_LINES = 3;
+
+/** In a feed its text is folded; `whole` is for its own screen. */
+export function PostCard({ post, whole }: { post: Post; whole?: boolean }): ReactElement {
+  const { navigate, goBack } = useNavigation();
+  const { perform, isBusy } = useAction();
+  const { id, groupId, title, liked } = post;
+  const open = (): void => navigate('Post', { id });
+  const actions: MenuAction[] =
+    post.authorId === useAccount().id
+      ? [
+          {
+            label: 'Edit',
+            icon: 'pencil-outline',
+            run: () => navigate('PostEditor', { groupId, postId: id }),
+          },
+          deleteAction('post', () => deletePost(id).then(() => whole && goBack())),
+        ]
+      : [reportAction('post', id)];
+  const words = (
+    <Column gap="xs">
+      <Text variant="cardTitle">{title}</Text>
+      <Text selectable={whole} numberOfLines={whole ? undefined : FOLDED_LINES}>
+        {post.description}
+      </Text>
+    </Column>
+  );
+  return (
+    <Card>
+      <Byline
+        person={post.author}
+        detail={`${formatMoment(post.createdAt)}${post.editedAt ? ' · edited' : ''}`}
+        menu={{ title, actions }}
+      />
+      {post.hidden && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          text={`Hidden from others, because ${REPORTS_TO_HIDE_A_POST} people reported it. A moderator will take a look.`}
+        />
+      )}
+      {whole ? words : <Touchable onPress={open}>{words}</Touchable>}
+      <PhotoStrip keys={post.imageKeys} />
+      <Row wrap>
+        <Button
+          kind="quiet"
+          role="checkbox"
+          aria-checked={liked}
+          icon={liked ? 'heart' : 'heart-outline'}
+          label={countOf(post.likeCount, 'like')}
+          busy={isBusy}
+          onPress={() => perform(() => setLike(post, !liked))}
+        />
+        {!whole && (
+          <Button
+            kind="quiet"
+            icon="comment-outline"
+            label={countOf(post.commentCount, 'comment')}
+            onPress={open}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { messageOf } from '../services/failures.ts';
+import { ask, showToast, type MenuAction, type Question } from '../store/overlays.ts';
+
+interface Extras {
+  /** Asked first. */
+  question?: Question;
+  /** Said afterwards. */
+  done?: string;
+}
+
+/** Does something that has no form, and says why if it fails. Resolves to whether it was done. */
+export async function perform(
+  work: () => Promise<unknown>,
+  { question, done }: Extras = {},
+): Promise<boolean> {
+  if (question && !(await ask(question))) {
+    return false;
+  }
+  try {
+    await work();
+  } catch (error) {
+    showToast(messageOf(error), 'danger');
+    return false;
+  }
+  if (done !== undefined) {
+    showToast(done);
+  }
+  return true;
+}
+
+/** `perform`, for a button that shows that it is busy. */
+export function useAction(): { perform: typeof perform; isBusy: boolean } {
+  const [isBusy, setBusy] = useState(false);
+  return {
+    isBusy,
+    perform: (work, extras) =>
+      perform(() => {
+        setBusy(true);
+        return work().finally(() => setBusy(false));
+      }, extras),
+  };
+}
+
+export function deleteAction(what: string, work: () => Promise<unknown>): MenuAction {
+  const icon = 'trash-can-outline';
+  return {
+    label: 'Delete',
+    icon,
+    destructive: true,
+    run: () =>
+      perform(work, {
+        question: {
+          title: `Delete this ${what}?`,
+          message: 'This cannot be undone.',
+          icon,
+          confirm: 'Delete',
+          destructive: true,
+        },
+      }),
+  };
+}

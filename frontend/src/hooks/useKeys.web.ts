@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import type { KeyMap } from './useKeys.ts';
+
+export const HAS_KEYS = true;
+
+export function useKeys(keys: KeyMap): void {
+  useEffect(() => {
+    function press(event: KeyboardEvent): void {
+      const action = keys[event.key.toLowerCase()];
+      const isForUs = !(
+        event.ctrlKey ||
+        event.metaKey ||
+        event.altKey ||
+        event.repeat ||
+        document.querySelector('[aria-modal]')
+      );
+      if (action && isForUs) {
+        event.preventDefault();
+        action();
+      }
+    }
+    document.addEventListener('keydown', press);
+    return () => document.removeEventListener('keydown', press);
+  });
+}

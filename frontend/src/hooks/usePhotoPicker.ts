@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { messageOf } from '../services/failures.ts';
+import { pickPhotos } from '../services/photos/picking.ts';
+import type { LocalPhoto, PhotoSource } from '../services/photos/types.ts';
+
+export interface PhotoPicker {
+  pick: (source: PhotoSource) => Promise<void>;
+  problem: { denied: PhotoSource } | { message: string } | null;
+}
+
+export function usePhotoPicker(
+  limit: number,
+  onPicked: (photos: LocalPhoto[]) => void,
+): PhotoPicker {
+  const [problem, setProblem] = useState<PhotoPicker['problem']>(null);
+  async function pick(source: PhotoSource): Promise<void> {
+    try {
+      const picked = await pickPhotos(source, limit);
+      setProblem(picked === 'denied' ? { denied: source } : null);
+      if (picked !== 'denied' && picked.length > 0) {
+        onPicked(picked);
+      }
+    } catch (error) {
+      setProblem({ message: messageOf(error) });
+    }
+  }
+  return { pick, problem };
+}

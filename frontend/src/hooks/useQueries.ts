@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { EndpointName, Page } from '@wlc/domain';
+import { useEffect, useMemo, useRef } from 'react';
+import { call, type Arguments, type Reply } from '../services/api/call.ts';
+import { keyFor } from '../services/cache/queryClient.ts';
+import { isWithheld } from '../services/failures.ts';
+
+// These refetch whenever their screen comes into focus, and rest while it is covered.
+
+export interface Loaded<Data> {
+  /** Cached data stays through a failure, unless the server now withholds it. */
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+export interface Paged<Item> extends Loaded<Item[]> {
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+interface Options {
+  enabled?: boolean;
+  everyMs?: number;
+}
+
+export function useRecord<Name extends EndpointName>(
+  name: Name,
+  args?: Arguments<Name>,
+  { enabled, everyMs }: Options = {},
+): Loaded<Reply<Name>> & { updatedAt: number } {
+  const { data, error, refetch, dataUpdatedAt } = useQuery({
+    queryKey: keyFor(name, args),
+    queryFn: () => call(name, args),
+    subscribed: useIsFocused(),
+    refetchInterval: everyMs,
+    enabled,
+  });
+  return { data: isWithheld(error) ? undefined : data, error, refetch, updatedAt: dataUpdatedAt };
+}
+
+/** Acts on each new reply, and not on the cached one that the screen opened with. */
+export function useWhenFetched<Data>(
+  data: Data | undefined,
+  updatedAt: number,
+  act: (data: Data) => void,
+): void {
+  const handled = useRef(updatedAt);
+  useEffect(() => {
+    if (data !== undefined && updatedAt !== handled.current) {
+      handled.current = updatedAt;
+      act(data);
+    }
+  });
+}
+
+type ListName = {
+  [Name in EndpointName]: Reply<Name> extends Page<unknown> ? Name : never;
+}[EndpointName];
+type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
+
+type AnyPage = Page<{ id: string } | { userId: string }> & { previousCursor?: string | null };
+
+export interface Pages<Name extends ListName> extends Paged<ItemOf<Name>> {
+  firstPage: Reply<Name> | undefined;
+  /** Null at the top of the list. */
+  loadEarlier: (() => unknown) | null;
+}
+
+// A poll refetches every page that is loaded, so a long list is polled less often.
+const PAGES_PER_POLL = 3;
+
+export function usePages<Name extends ListName>(
+  name: Name,
+  args: Arguments<Name> = {},
+  { enabled, everyMs }: Options = {},
+): Pages<Name> {
+  const query = useInfiniteQuery({
+    queryKey: keyFor(name, args),
+    queryFn: ({ pageParam }) =>
+      call(name, {
+        ...args,
+        query: { ...args.query, cursor: pageParam || undefined }} as Arguments<Name>) as Promise<AnyPage>,
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
+    getPreviousPageParam: page => page.previousCursor,
+    subscribed: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      everyMs !== undefined &&
+      everyMs * Math.ceil((state.data?.pages.length ?? 1) / PAGES_PER_POLL),
+    enabled,
+  });
+  const pages = isWithheld(query.error) ? undefined : query.data?.pages;
+  const data = useMemo(() => {
+    const items = pages?.flatMap(page => page.items);
+    // A row that moved between two page loads would otherwise show twice.
+    return (
+      items && [
+        ...new Map(items.map(item => ['id' in item ? item.id : item.userId, item])).values(),
+      ]
+    );
+  }, [pages]);
+  return { data: data as ItemOf<Name>[] | undefined, firstPage: pages?.[0] as Reply<Name> | undefined,
+    error: query.error,
+    refetch: query.refetch,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+    loadEarlier: query.hasPreviousPage ? query.fetchPreviousPage : null,
+  };
+}
+
+/** For a list that must be whole to be sorted or summed. */
+export function useAllPages<Name extends ListName>(name: Name, args: Arguments<Name>): Pages<Name> {
+  const pages = usePages(name, args);
+  useEffect(() => (pages.error ? undefined : pages.loadMore()));
+  return pages;
+}

@@ -1,0 +1,51 @@
+import { Refusal } from '@wlc/domain';
+import { useRef, useState } from 'react';
+import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+export interface Submission {
+  submit: () => void;
+  isBusy: boolean;
+  isDone: boolean;
+  /** One that no field shows; otherwise null. */
+  failure: unknown;
+}
+
+/** Validates, then saves. A refusal goes beside the fields that it names, and the input stays. */
+export function useSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => Promise<unknown>,
+): Submission {
+  const [state, setState] = useState<Omit<Submission, 'submit'>>({
+    isBusy: false,
+    isDone: false,
+    failure: null,
+  });
+  // State lags a render behind, and a double tap does not.
+  const isRunning = useRef(false);
+
+  function placeOnFields(error: unknown): boolean {
+    const fields = Object.entries((error instanceof Refusal && error.fields) || {}).filter(
+      ([path]) => path && get(form.getValues(), path) !== undefined,
+    );
+    fields.forEach(([path, message]) => form.setError(path as FieldPath<Values>, { message }));
+    return fields.length > 0;
+  }
+
+  const run = form.handleSubmit(async values => {
+    setState({ isBusy: true, isDone: false, failure: null });
+    try {
+      await save(values);
+      setState({ isBusy: false, isDone: true, failure: null });
+    } catch (error) {
+      setState({ isBusy: false, isDone: false, failure: placeOnFields(error) ? null : error });
+    }
+  });
+
+  function submit(): void {
+    if (!isRunning.current) {
+      isRunning.current = true;
+      void run().finally(() => (isRunning.current = false));
+    }
+  }
+  return { ...state, submit };
+}

@@ -1,0 +1,28 @@
+import { challengeDateAt, localDateOf, type CalendarDate, type Challenge } from '@wlc/domain';
+import { useSyncExternalStore } from 'react';
+import { serverNow } from '../services/serverClock.ts';
+
+// A poll, because a timer set for midnight misses it when the phone sleeps or its clock is changed.
+function everySecond(check: () => void): () => void {
+  const timer = setInterval(check, 1000);
+  return () => clearInterval(timer);
+}
+
+/** A participant's challenge day; otherwise the phone's date. */
+export function dateAt(instant: number, challenge?: Challenge): CalendarDate {
+  return challenge?.me
+    ? challengeDateAt(challenge, challenge.me.dayStarts, instant)
+    : localDateOf(instant);
+}
+
+/** Renders again when the day turns. */
+export function useToday(challenge?: Challenge): CalendarDate {
+  return useSyncExternalStore(everySecond, () => dateAt(serverNow(), challenge));
+}
+
+/** Renders again when any of their days turns. */
+export function useDayTurns(challenges: Challenge[]): void {
+  useSyncExternalStore(everySecond, () =>
+    [undefined, ...challenges].map(challenge => dateAt(serverNow(), challenge)).join(),
+  );
+}

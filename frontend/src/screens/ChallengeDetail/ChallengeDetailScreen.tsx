@@ -1,0 +1,123 @@
+import type { Challenge } from '@wlc/domain';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/common/Button.tsx';
+import { Segments } from '../../components/common/Choices.tsx';
+import { Screen } from '../../components/common/Screen.tsx';
+import { PagedList, type ListContent } from '../../components/common/Scrolling.tsx';
+import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
+import { useChallenge } from '../../hooks/useChallenges.ts';
+import { useStanding } from '../../hooks/useEntries.ts';
+import type { Paged } from '../../hooks/useQueries.ts';
+import type { DetailSegment, ScreenProps } from '../../navigation/routes.ts';
+import { showMenu } from '../../store/overlays.ts';
+import { Overview } from './Overview.tsx';
+import { TodaySegment } from './TodaySegment.tsx';
+import { useChallengeMenu } from './useChallengeMenu.ts';
+import { useLeaderboardSegment } from './useLeaderboardSegment.tsx';
+import { useMainAction } from './useMainAction.tsx';
+import { useProgressSegment } from './useProgressSegment.tsx';
+
+const NO_ROWS: Paged<never> = {
+  data: [],
+  error: null,
+  hasMore: false,
+  isLoadingMore: false,
+  loadMore: () => undefined,
+  refetch: () => Promise.resolve(),
+};
+
+/** Lets one list show any segment's rows, so that switching keeps the scroll position. */
+function asElements<Item>({
+  pages,
+  keyOf,
+  render,
+  ...rest
+}: ListContent<Item>): ListContent<{ key: string; draw: () => ReactElement }> {
+  return {
+    ...rest,
+    pages: {
+      ...pages,
+      data: pages.data?.map(item => ({ key: keyOf(item), draw: () => render(item) })),
+    },
+    keyOf: row => row.key,
+    render: row => row.draw(),
+  };
+}
+
+function Detail({
+  challenge,
+  refetch,
+  opening,
+}: {
+  challenge: Challenge;
+  refetch: () => Promise<unknown>;
+  opening: DetailSegment;
+}): ReactElement {
+  const standing = useStanding(challenge);
+  const [segment, setSegment] = useState(opening);
+  const progress = useProgressSegment(standing, segment === 'progress');
+  const { pinned, ...leaderboard } = useLeaderboardSegment(standing, segment === 'leaderboard');
+  const actions = useChallengeMenu(standing);
+  const { header, pages, ...list } = {
+    today: () =>
+      asElements({
+        pages: NO_ROWS,
+        keyOf: String,
+        render: () => <></>,
+        header: <TodaySegment standing={standing} />,
+      }),
+    progress: () => asElements(progress),
+    leaderboard: () => asElements(leaderboard),
+  }[segment]();
+  const segments = [
+    { value: 'today', label: standing.status === 'ended' ? 'Recap' : 'Today' },
+    ...(challenge.me ? [{ value: 'progress', label: 'Progress' } as const] : []),
+    { value: 'leaderboard', label: 'Leaderboard' },
+  ] as const;
+  const mainAction = useMainAction(standing);
+  const myRow = segment === 'leaderboard' && pinned;
+
+  return (
+    <Screen
+      title="Challenge"
+      actions={
+        <IconButton
+          icon="dots-horizontal"
+          label="Challenge options"
+          onPress={() => showMenu(challenge.title, actions)}
+        />
+      }
+      footer={
+        (myRow || mainAction) && (
+          <>
+            {myRow}
+            {mainAction}
+          </>
+        )
+      }
+    >
+      <PagedList
+        {...list}
+        pages={{ ...pages, refetch: () => Promise.all([refetch(), pages.refetch()]) }}
+        header={
+          <>
+            <Overview standing={standing} />
+            <Segments label="Challenge" options={segments} value={segment} onChange={setSegment} />
+            {header}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>): ReactElement {
+  const { id, segment } = route.params;
+  const challenge = useChallenge(id);
+  const opening = segment === 'progress' || segment === 'leaderboard' ? segment : 'today';
+  return challenge.data ? (
+    <Detail key={id} challenge={challenge.data} refetch={challenge.refetch} opening={opening} />
+  ) : (
+    <WaitingScreen title="Challenge" on={challenge} />
+  );
+}

@@ -1,0 +1,67 @@
+import { deliveryClosesAt, percentOf, pointsToComplete, type Challenge, type Leaderboard, type MyParticipation } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { Card } from '../../components/common/Card.tsx';
+import { Column, Row } from '../../components/common/Layout.tsx';
+import { Notice } from '../../components/common/Notice.tsx';
+import { Figure, IconTile } from '../../components/common/Rows.tsx';
+import { Text } from '../../components/common/Text.tsx';
+import { useResult } from '../../hooks/useLeaderboard.ts';
+import { serverNow } from '../../services/serverClock.ts';
+import { formatMoment } from '../../wording/dates.ts';
+import { countOf, formatNumber } from '../../wording/numbers.ts';
+
+export function resultNote(challenge: Challenge, { final, pendingCount }: Leaderboard): string {
+  if (final) {
+    return 'Final results.';
+  }
+  const closesAt = deliveryClosesAt(challenge);
+  const waiting =
+    pendingCount > 0 && `${countOf(pendingCount, 'proof waits', 'proofs wait')} for review.`;
+  const closing =
+    serverNow() < closesAt && `Entries logged offline can arrive until ${formatMoment(closesAt)}.`;
+  return ['Provisional.', waiting, closing].filter(Boolean).join(' ');
+}
+
+export function Recap({
+  challenge,
+  me,
+}: {
+  challenge: Challenge;
+  me: MyParticipation;
+}): ReactElement {
+  const result = useResult(challenge.id);
+  const isCompleted = me.score >= pointsToComplete(challenge.possiblePoints);
+  const days = new Set(
+    me.marks.filter(mark => mark.status === 'approved').map(mark => mark.dayDate),
+  ).size;
+  return (
+    <Card>
+      <Column centred gap="sm">
+        <IconTile
+          large
+          icon={isCompleted ? 'medal' : 'flag-checkered'}
+          tone={isCompleted ? 'warning' : 'accent'}
+        />
+        <Text role="heading" variant="header" centred>
+          {isCompleted ? 'You completed it!' : 'Thank you for taking part'}
+        </Text>
+        <Text color="secondary" centred>
+          {days > 0
+            ? `You showed up on ${countOf(days, 'day')}.`
+            : 'There is a fresh start every month.'}
+        </Text>
+      </Column>
+      <Row top>
+        <Figure value={formatNumber(me.score)} label="Score" />
+        <Figure
+          value={formatNumber(me.rank ?? 0)}
+          label={`Rank of ${formatNumber(challenge.participantCount)}`}
+        />
+        <Figure value={`${percentOf(me.score, challenge.possiblePoints)}%`} label="Of all points" />
+      </Row>
+      {result && (
+        <Notice tone={result.final ? 'success' : 'warning'} text={resultNote(challenge, result)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { currentStreak, type MyParticipation, type ProgressEntry } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { ScoreBar } from '../../components/challenge/ScoreBar.tsx';
+import { Card } from '../../components/common/Card.tsx';
+import { Row } from '../../components/common/Layout.tsx';
+import { Fact, Figure, SectionTitle } from '../../components/common/Rows.tsx';
+import type { ListContent } from '../../components/common/Scrolling.tsx';
+import { EmptyState } from '../../components/common/States.tsx';
+import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
+import { useMyEntries, type Standing } from '../../hooks/useEntries.ts';
+import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
+import type { OutboxItem } from '../../services/outbox/items.ts';
+import { countOf, formatNumber } from '../../wording/numbers.ts';
+import { completionNote } from './completion.ts';
+import { EntryCard } from './EntryCard.tsx';
+import { HeatMap } from './HeatMap.tsx';
+
+function Figures({ standing, me }: { standing: Standing; me: MyParticipation }): ReactElement {
+  const { challenge, today } = standing;
+  const dailyIds = challenge.activities
+    .filter(({ frequency }) => frequency === 'daily')
+    .map(({ id }) => id);
+  const approvedDays = me.marks
+    .filter(mark => mark.status === 'approved' && dailyIds.includes(mark.activityId))
+    .map(mark => mark.dayDate);
+  return (
+    <Card>
+      <Row top>
+        <Figure value={formatNumber(me.score)} label="Score" />
+        <Figure value={me.rank === null ? '–' : formatNumber(me.rank)} label="Rank" />
+        <Figure value={String(currentStreak(new Set(approvedDays), today))} label="Day streak" />
+      </Row>
+      <ScoreBar challenge={challenge} />
+      {me.pendingPoints > 0 && (
+        <Fact icon="clock-outline" text={`${countOf(me.pendingPoints, 'point')} awaiting review`} />
+      )}
+      <Fact icon="medal-outline" text={completionNote(standing)} />
+    </Card>
+  );
+}
+
+export function useProgressSegment(
+  standing: Standing,
+  isShown: boolean,
+): ListContent<ProgressEntry | OutboxItem> {
+  const { id, me } = standing.challenge;
+  const entries = useMyEntries(id, isShown);
+  const unsent = useOutboxItems('entry').filter(
+    item => item.content.challengeId === id && !entries.data?.some(entry => entry.id === item.id),
+  );
+  return {
+    pages: {
+      ...entries,
+      data: unsent.length > 0 ? [...unsent, ...(entries.data ?? [])] : entries.data,
+    },
+    keyOf: row => row.id,
+    render: row =>
+      'content' in row ? <OutboxCard item={row} /> : <EntryCard entry={row} standing={standing} />,
+    header: me && (
+      <>
+        <Figures standing={standing} me={me} />
+        <HeatMap standing={standing} />
+        <SectionTitle title="My entries" />
+      </>
+    ),
+    empty: (
+      <EmptyState
+        icon="checkbox-marked-circle-plus-outline"
+        title="No entries yet"
+        line="What you log appears here."
+      />
+    ),
+  };
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '../../components/common/Button.tsx';
+import { Card } from '../../components/common/Card.tsx';
+import { Screen } from '../../components/common/Screen.tsx';
+import { PagedList } from '../../components/common/Scrolling.tsx';
+import { EmptyState } from '../../components/common/States.tsx';
+import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
+import { GroupSummary } from '../../components/posts/GroupSummary.tsx';
+import { PostCard } from '../../components/posts/PostCard.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
+import { useAction } from '../../hooks/useAction.ts';
+import { setMembership, useGroup } from '../../hooks/useGroups.ts';
+import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
+import { useFeed } from '../../hooks/usePosts.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+
+export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactElement {
+  const { id } = route.params;
+  const { navigate } = useNavigation();
+  const isModerator = useAccount().role === 'moderator';
+  const group = useGroup(id).data;
+  const feed = useFeed('listGroupPosts', id);
+  const action = useAction();
+  const unsent = useOutboxItems('post').filter(
+    item => item.content.groupId === id && !feed.data?.some(post => post.id === item.id),
+  );
+  return (
+    <Screen
+      title="Group"
+      actions={
+        isModerator && (
+          <IconButton
+            icon="pencil-outline"
+            label="Edit group"
+            onPress={() => navigate('GroupEditor', { id })}
+          />
+        )
+      }
+      floating={
+        group?.joined && (
+          <Button
+            pill
+            icon="pencil-plus-outline"
+            label="New post"
+            onPress={() => navigate('PostEditor', { groupId: id })}
+          />
+        )
+      }
+    >
+      <PagedList
+        pages={feed}
+        keyOf={post => post.id}
+        render={post => <PostCard post={post} />}
+        header={
+          <>
+            {group && (
+              <Card>
+                <GroupSummary group={group} />
+                <Button
+                  kind={group.joined ? 'quiet' : 'main'}
+                  label={group.joined ? 'Leave group' : 'Join group'}
+                  busy={action.isBusy}
+                  onPress={() => action.perform(() => setMembership(id, !group.joined))}
+                />
+              </Card>
+            )}
+            {unsent.map(item => (
+              <OutboxCard key={item.id} item={item} />
+            ))}
+          </>
+        }
+        empty={
+          unsent.length > 0 ? undefined : (
+            <EmptyState
+              icon="post-outline"
+              title="No posts yet"
+              line={
+                group?.joined
+                  ? 'Be the first to share something.'
+                  : 'Join the group to write the first one.'
+              }
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

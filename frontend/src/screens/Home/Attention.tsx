@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { PublishReminder } from '../../components/challenge/PublishReminder.tsx';
+import { Card } from '../../components/common/Card.tsx';
+import { Notice } from '../../components/common/Notice.tsx';
+import { LinkRow } from '../../components/common/Rows.tsx';
+import type { Standing } from '../../hooks/useEntries.ts';
+import { useConnection } from '../../store/connection.ts';
+import { useOutbox } from '../../store/outbox.ts';
+import { countOf, formatNumber } from '../../wording/numbers.ts';
+
+/** What waits for me: unsent items, rejections to answer, proofs to review. */
+export function Attention({
+  home,
+  standings,
+}: {
+  home: Home | undefined;
+  standings: Standing[];
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const notSent = useOutbox(
+    ({ items, unreadable }) =>
+      items.filter(item => item.failure !== null).length + unreadable.length,
+  );
+  const waiting = useOutbox(({ items }) => items.filter(item => item.failure === null).length);
+  const offline = useConnection(state => state.offline);
+  const viewUnsent = { label: 'View', onPress: () => navigate('Unsent') };
+  return (
+    <>
+      {notSent > 0 && (
+        <Notice tone="danger" text={`${countOf(notSent, 'item')} not sent`} action={viewUnsent} />
+      )}
+      {offline && waiting > 0 && (
+        <Notice
+          icon="tray-full"
+          text={`${countOf(waiting, 'item')} queued until you are back online`}
+          action={viewUnsent}
+        />
+      )}
+      {standings
+        .filter(({ rejections }) => rejections.length > 0)
+        .map(({ challenge: { id, title }, rejections }) => (
+          <Notice
+            key={id}
+            tone="warning"
+            icon="camera-retake-outline"
+            text={`${countOf(rejections.length, 'proof was', 'proofs were')} rejected in ${title}. You can try again.`}
+            action={{
+              label: 'See why',
+              onPress: () => navigate('ChallengeDetail', { id, segment: 'progress' }),
+            }}
+          />
+        ))}
+      {home?.monthToPublish && <PublishReminder month={home.monthToPublish} />}
+      {home && home.toReview > 0 && (
+        <Card>
+          <LinkRow
+            icon="check-decagram-outline"
+            label={`${formatNumber(home.toReview)} to review`}
+            detail="Proofs are waiting for your decision"
+            onPress={() => navigate('ValidationQueue')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { monthOf } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { PictureCard } from '../../components/challenge/PictureCard.tsx';
+import { SectionTitle } from '../../components/common/Rows.tsx';
+import { Screen } from '../../components/common/Screen.tsx';
+import { ScrollPage } from '../../components/common/Scrolling.tsx';
+import { EmptyState, Waiting } from '../../components/common/States.tsx';
+import { Badges } from '../../components/profile/Badges.tsx';
+import { standingIn } from '../../hooks/useEntries.ts';
+import { useHome } from '../../hooks/useHome.ts';
+import { useDayTurns, useToday } from '../../hooks/useToday.ts';
+import { challengesTab } from '../../navigation/routes.ts';
+import { useOutbox } from '../../store/outbox.ts';
+import { formatDay } from '../../wording/dates.ts';
+import { Attention } from './Attention.tsx';
+import { Greeting } from './Greeting.tsx';
+import { MyChallengeCard } from './MyChallengeCard.tsx';
+import { NextActivity } from './NextActivity.tsx';
+import { WaterCard } from './WaterCard.tsx';
+
+export function HomeScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const home = useHome();
+  const outbox = useOutbox(state => state.items);
+  const today = useToday();
+  const { challenges = [], featured, badges = [] } = home.data ?? {};
+  useDayTurns(challenges);
+  const standings = challenges
+    .map(challenge => standingIn(challenge, outbox))
+    .filter(({ status }) => status !== 'ended');
+  const hasTakenPart = badges.length > 0;
+  const browse = (): void =>
+    navigate('Tabs', challengesTab({ view: 'monthly', month: monthOf(today) }));
+
+  return (
+    <Screen
+      title="Home"
+      subtitle={formatDay(today)}
+      floating={<NextActivity standings={standings} />}
+    >
+      <ScrollPage onRefresh={home.refetch}>
+        <Greeting />
+        <Attention home={home.data} standings={standings} />
+        {!home.data && <Waiting on={home} />}
+        {featured?.month === monthOf(today) && (
+          <>
+            <SectionTitle title="This month" />
+            <PictureCard challenge={featured} />
+          </>
+        )}
+        {standings.length > 0 && <SectionTitle title="My challenges" />}
+        {standings.map(standing => (
+          <MyChallengeCard key={standing.challenge.id} standing={standing} />
+        ))}
+        {home.data && standings.length === 0 && (
+          <EmptyState
+            icon="trophy-outline"
+            title={hasTakenPart ? 'Join your next challenge' : 'Join your first challenge'}
+            line="Small daily habits are easier with company."
+            action={{ label: 'Browse challenges', onPress: browse }}
+          />
+        )}
+        <WaterCard />
+        {badges.length > 0 && (
+          <>
+            <SectionTitle title="Recent badges" />
+            <Badges earned={badges} />
+          </>
+        )}
+      </ScrollPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { slotHolder } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { ActivityRow } from '../../components/challenge/ActivityRow.tsx';
+import { timeLeft } from '../../components/challenge/Pills.tsx';
+import { ScoreBar, scoreInWords } from '../../components/challenge/ScoreBar.tsx';
+import { Card } from '../../components/common/Card.tsx';
+import { Column, Row } from '../../components/common/Layout.tsx';
+import { Pill } from '../../components/common/Pill.tsx';
+import { Text } from '../../components/common/Text.tsx';
+import { Touchable } from '../../components/common/Touchable.tsx';
+import type { Standing } from '../../hooks/useEntries.ts';
+
+export function MyChallengeCard({
+  standing: { challenge, today, canLog, left, marks },
+}: {
+  standing: Standing;
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const { id, title, activities } = challenge;
+  const time = timeLeft(challenge, today);
+  return (
+    <Card>
+      <Touchable
+        aria-label={`${title}, ${time.label}, ${scoreInWords(challenge)}`}
+        onPress={() => navigate('ChallengeDetail', { id })}
+      >
+        <Column>
+          <Row top>
+            <Text variant="cardTitle" numberOfLines={2} grow>
+              {title}
+            </Text>
+            <Pill {...time} />
+          </Row>
+          <ScoreBar challenge={challenge} />
+        </Column>
+      </Touchable>
+      {canLog && (
+        <Text variant="caption">
+          {left.length === 0 ? 'All logged for today. Well done.' : `${left.length} left today`}
+        </Text>
+      )}
+      {canLog &&
+        activities.map(activity => {
+          const holder = slotHolder(marks, activity, today);
+          return (
+            (!holder || holder.queued) && (
+              <Touchable
+                key={activity.id}
+                onPress={() =>
+                  navigate('LogActivity', { challengeId: id, activityId: activity.id })
+                }
+              >
+                <ActivityRow
+                  activity={activity}
+                  mark={holder}
+                  icon={holder ? 'check-circle' : 'circle-outline'}
+                  isLit={holder !== undefined}
+                />
+              </Touchable>
+            )
+          );
+        })}
+    </Card>
+  );
+}

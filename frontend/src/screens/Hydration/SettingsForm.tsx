@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { hydrationSettingsSchema, type HydrationSettings } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/common/Button.tsx';
+import { Card } from '../../components/common/Card.tsx';
+import { Column, Row } from '../../components/common/Layout.tsx';
+import { Text } from '../../components/common/Text.tsx';
+import { DateTimeField } from '../../components/forms/DateTimeField.tsx';
+import { FormFailure } from '../../components/forms/FormFailure.tsx';
+import { NumberField } from '../../components/forms/TextField.tsx';
+import { ReminderSwitch } from '../../components/profile/ReminderSwitch.tsx';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
+import { useSubmission } from '../../hooks/useSubmission.ts';
+import { saveSettings } from '../../services/hydration.ts';
+import { useHydration } from '../../store/hydration.ts';
+import { showToast } from '../../store/overlays.ts';
+
+export function SettingsForm({ settings }: { settings: HydrationSettings }): ReactElement {
+  // Follows changes from the reminder switch or another device, without undoing what is being typed.
+  const form = useForm({
+    resolver: zodResolver(hydrationSettingsSchema),
+    values: settings,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const submission = useSubmission(form, async values => {
+    await saveSettings(values);
+    form.reset(useHydration.getState().settings, { keepDirtyValues: false });
+    showToast('Saved.');
+  });
+  useLeaveGuard(form.formState.isDirty);
+  return (
+    <Card>
+      <Text role="heading" variant="section">
+        Settings
+      </Text>
+      <ReminderSwitch />
+      <Row top gap="md">
+        <Column grow>
+          <NumberField control={control} name="goalMl" label="Daily goal (ml)" />
+        </Column>
+        <Column grow>
+          <NumberField control={control} name="cupMl" label="Cup size (ml)" />
+        </Column>
+      </Row>
+      <Row top gap="md">
+        <DateTimeField control={control} name="startTime" mode="time" label="From" />
+        <DateTimeField control={control} name="endTime" mode="time" label="Until" />
+      </Row>
+      <NumberField control={control} name="intervalMin" label="Interval (minutes)" />
+      <FormFailure submission={submission} />
+      <Button
+        kind="plain"
+        label="Save settings"
+        busy={submission.isBusy}
+        onPress={submission.submit}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,154 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { entryInput, proofAudience, REFUSALS, slotHolder, TEXT_LIMITS, type Activity, type Challenge } from '@wlc/domain';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { ActivityRow } from '../../components/challenge/ActivityRow.tsx';
+import { DayTurnNote } from '../../components/challenge/DayTurnNote.tsx';
+import { Card } from '../../components/common/Card.tsx';
+import { Column } from '../../components/common/Layout.tsx';
+import { Notice } from '../../components/common/Notice.tsx';
+import { Pill } from '../../components/common/Pill.tsx';
+import { Text } from '../../components/common/Text.tsx';
+import { Touchable } from '../../components/common/Touchable.tsx';
+import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
+import { Field } from '../../components/forms/Field.tsx';
+import { FormScreen } from '../../components/forms/FormScreen.tsx';
+import { TextField } from '../../components/forms/TextField.tsx';
+import { PhotoField } from '../../components/photos/PhotoField.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
+import { useChallenge } from '../../hooks/useChallenges.ts';
+import { logActivity, resubmittable, useStanding } from '../../hooks/useEntries.ts';
+import { useSubmission } from '../../hooks/useSubmission.ts';
+import type { OverRoutes, ScreenProps } from '../../navigation/routes.ts';
+import { useConnection } from '../../store/connection.ts';
+import { showToast } from '../../store/overlays.ts';
+import { formatDay } from '../../wording/dates.ts';
+import { countOf } from '../../wording/numbers.ts';
+import { nameOf } from '../../wording/people.ts';
+
+const resolver = zodResolver(
+  entryInput
+    .pick({ activityId: true, note: true })
+    .extend({ photos: z.array(z.object({ uri: z.string() })) }),
+);
+
+function audienceNote(challenge: Challenge, myId: string): string {
+  return proofAudience(challenge, myId) === 'creator' && challenge.creator
+    ? `Only you and ${nameOf(challenge.creator)}, who created this challenge, see your photo and note. If their account is deleted before they decide, the moderators see it instead.`
+    : 'Only you and the moderators see your photo and note.';
+}
+
+function LogForm({
+  challenge,
+  params,
+}: {
+  challenge: Challenge;
+  params: OverRoutes['LogActivity'];
+}): ReactElement {
+  const standing = useStanding(challenge);
+  const { activities } = challenge;
+  const first =
+    activities.find(({ id }) => id === params.activityId) ?? standing.left[0] ?? activities[0];
+  const form = useForm({
+    resolver,
+    defaultValues: { activityId: first?.id, note: '', photos: [] },
+  });
+  const chosen = useController({ control: form.control, name: 'activityId' }).field;
+  const photos = useController({ control: form.control, name: 'photos' });
+  const activity = activities.find(({ id }) => id === chosen.value) ?? (first as Activity);
+  // Fixed on opening, so that the entry can never slide silently from the rejected day to today.
+  const [resubmitOf] = useState(() => resubmittable(standing, activity, params.resubmitOf));
+  const dayDate = resubmitOf?.dayDate ?? standing.today;
+
+  const submission = useSubmission(form, async ({ note, photos: [photo] }) => {
+    await logActivity({ challenge, activity, note, photo, resubmitOf });
+    const outcome = activity.proofRequired
+      ? 'Logged. It counts once it is approved.'
+      : `Logged: ${countOf(activity.points, 'point')}.`;
+    showToast(
+      useConnection.getState().offline
+        ? 'Saved. It will be sent when you are back online.'
+        : outcome,
+    );
+  });
+  const isTaken =
+    !submission.isBusy &&
+    !submission.isDone &&
+    slotHolder(standing.marks, activity, dayDate) !== undefined;
+
+  return (
+    <FormScreen
+      title={resubmitOf ? 'Resubmit' : 'Log activity'}
+      submitLabel="Submit"
+      submission={submission}
+      hasInput={Boolean(form.watch('note')) || photos.field.value.length > 0}
+    >
+      <Column gap="sm">
+        <Text role="heading" variant="title">
+          For {formatDay(dayDate)}
+        </Text>
+        <Text variant="caption">{challenge.title}</Text>
+        <DayTurnNote challenge={challenge} />
+      </Column>
+      <Field
+        label="Activity"
+        icon="format-list-checks"
+        error={isTaken ? REFUSALS.already_logged[1] : undefined}
+      >
+        <Card>
+          <Column role="radiogroup" aria-label="Activity">
+            {(resubmitOf ? [activity] : activities).map(option => (
+              <Touchable
+                key={option.id}
+                role="radio"
+                aria-checked={option === activity}
+                onPress={() => {
+                  chosen.onChange(option.id);
+                  form.clearErrors();
+                }}
+              >
+                <ActivityRow
+                  activity={option}
+                  mark={slotHolder(standing.marks, option, dayDate)}
+                  icon={option === activity ? 'radiobox-marked' : 'radiobox-blank'}
+                  isLit={option === activity}
+                />
+              </Touchable>
+            ))}
+          </Column>
+        </Card>
+      </Field>
+      <PhotoField
+        label="Photo"
+        aside={
+          <Pill
+            label={activity.proofRequired ? 'Required' : 'Optional'}
+            tone={activity.proofRequired ? 'warning' : 'neutral'}
+          />
+        }
+        photos={photos.field.value}
+        onChange={photos.field.onChange}
+        error={photos.fieldState.error?.message}
+      />
+      <Notice icon="eye-lock-outline" text={audienceNote(challenge, useAccount().id)} />
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        icon="text"
+        limit={TEXT_LIMITS.note}
+        multiline
+      />
+    </FormScreen>
+  );
+}
+
+export function LogActivityScreen({ route: { params } }: ScreenProps<'LogActivity'>): ReactElement {
+  const challenge = useChallenge(params.challengeId);
+  return challenge.data ? (
+    <LogForm challenge={challenge.data} params={params} />
+  ) : (
+    <WaitingScreen title="Log activity" on={challenge} />
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/common/Button.tsx';
+import { FormFailure } from '../../components/forms/FormFailure.tsx';
+import { AuthCard } from '../../components/profile/AuthCard.tsx';
+import { useProfileForm } from '../../components/profile/useProfileForm.tsx';
+import { perform } from '../../hooks/useAction.ts';
+import { signOut } from '../../services/lifecycle.ts';
+
+export function ProfileSetupScreen(): ReactElement {
+  const { fields, submission } = useProfileForm();
+  return (
+    <AuthCard title="Set up your profile" line="You can change all of this later.">
+      {fields}
+      <FormFailure submission={submission} />
+      <Button label="Continue" busy={submission.isBusy} onPress={submission.submit} />
+      <Button kind="quiet" label="Sign out" onPress={() => perform(signOut)} />
+    </AuthCard>
+  );
+}

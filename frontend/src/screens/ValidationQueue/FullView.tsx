@@ -1,0 +1,179 @@
+import { mediaUrl, type Decision, type ReviewItem } from '@wlc/domain';
+import { useEffect, useState, type ReactElement } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { Button, IconButton } from '../../components/common/Button.tsx';
+import { Column, Row } from '../../components/common/Layout.tsx';
+import { Screen } from '../../components/common/Screen.tsx';
+import { Text } from '../../components/common/Text.tsx';
+import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
+import { ZoomablePhoto } from '../../components/photos/ZoomablePhoto.tsx';
+import { perform } from '../../hooks/useAction.ts';
+import type { Decisions } from '../../hooks/useDecisions.ts';
+import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
+import { useEarlierProofs } from '../../hooks/useReviews.ts';
+import { prefetchImages } from '../../services/photos/imageCache';
+import { askForReason } from '../../store/overlays.ts';
+import { SPACE } from '../../theme/scales.ts';
+import { formatDay, formatMoment } from '../../wording/dates.ts';
+import { countOf } from '../../wording/numbers.ts';
+import { nameOf } from '../../wording/people.ts';
+import { Flags } from './Flags.tsx';
+import { UndoBar } from './UndoBar.tsx';
+
+const PREFETCHED = 3;
+const REASONS = [
+  'The photo is unclear',
+  'It does not show the activity',
+  'This photo was used before',
+  'Not from that day',
+];
+
+function EarlierProofs({ entryId }: { entryId: string }): ReactElement {
+  const { data, error, loadMore } = useEarlierProofs(entryId);
+  return (
+    <Column gap="sm">
+      <Text variant="caption">
+        {data?.length === 0
+          ? 'Their first proof in this challenge'
+          : error
+            ? 'Their earlier proofs did not load'
+            : 'Their earlier proofs'}
+      </Text>
+      <FlatList
+        horizontal
+        data={data}
+        keyExtractor={({ id }) => id}
+        onEndReached={loadMore}
+        contentContainerStyle={styles.strip}
+        renderItem={({ item: { photoKey, dayDate, status } }) => (
+          <Column gap="none" centred>
+            <Thumbnail
+              photo={{ key: photoKey ?? '' }}
+              label={`Proof of ${formatDay(dayDate)}, ${status}`}
+              size={{ width: 72, height: 72 }}
+            />
+            <Text variant="chip" color="secondary">
+              {formatDay(dayDate)}
+            </Text>
+            {status === 'rejected' && (
+              <Text variant="chip" color="danger">
+                rejected
+              </Text>
+            )}
+          </Column>
+        )}
+      />
+    </Column>
+  );
+}
+
+interface Props {
+  items: ReviewItem[];
+  item: ReviewItem;
+  decisions: Decisions;
+  /** With no proof, closes the view. */
+  onShow: (item: ReviewItem | undefined) => void;
+}
+
+export function FullView({ items, item, decisions, onShow }: Props): ReactElement {
+  const [loadedId, setLoadedId] = useState<string>();
+  const { id, member, activity, challenge, note } = item;
+  const index = items.indexOf(item);
+  const [previous, next] = [items[index - 1], items[index + 1]];
+  const isLoaded = loadedId === id;
+
+  const upcoming = items
+    .slice(index + 1, index + 1 + PREFETCHED)
+    .map(({ photoKey }) => mediaUrl(photoKey ?? ''))
+    .join();
+  useEffect(() => prefetchImages(upcoming.split(',').filter(Boolean)), [upcoming]);
+
+  function settle(status: Decision['status'], reason?: string): void {
+    decisions.decide([{ entryId: id, status, reason }]);
+    onShow(next ?? previous);
+  }
+  const approve = (): unknown => isLoaded && perform(async () => settle('approved'));
+  const reject = (): void =>
+    askForReason({
+      title: `Reject ${nameOf(member)}'s proof?`,
+      warning: item.answerable
+        ? undefined
+        : 'They can no longer resubmit for this day, so a rejection is final.',
+      presets: REASONS,
+      confirm: 'Reject',
+      submit: reason => settle('rejected', reason),
+    });
+  useKeys({
+    a: approve,
+    r: reject,
+    u: decisions.undo,
+    escape: () => onShow(undefined),
+    arrowleft: () => previous && onShow(previous),
+    arrowright: () => next && onShow(next),
+  });
+
+  return (
+    <Screen
+      wide
+      title={nameOf(member)}
+      onBack={() => onShow(undefined)}
+      actions={
+        <Row gap="none">
+          <IconButton
+            icon="chevron-left"
+            label="Previous proof"
+            disabled={!previous}
+            onPress={() => onShow(previous)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label="Next proof"
+            disabled={!next}
+            onPress={() => onShow(next)}
+          />
+        </Row>
+      }
+      footer={
+        <>
+          <UndoBar decisions={decisions} />
+          <Row>
+            <Button kind="danger" flex={1} label="Reject" onPress={reject} />
+            <Button flex={2} icon="check" label="Approve" disabled={!isLoaded} onPress={approve} />
+          </Row>
+          {HAS_KEYS && (
+            <Text variant="caption" centred>
+              Keys: A approve, R reject, U undo, ← → move
+            </Text>
+          )}
+        </>
+      }
+    >
+      <ZoomablePhoto
+        key={id}
+        photoKey={item.photoKey ?? ''}
+        label={`${nameOf(member)}'s proof`}
+        onLoad={() => setLoadedId(id)}
+      />
+      <ScrollView tabIndex={0} style={styles.facts} contentContainerStyle={styles.factList}>
+        <Column gap="none">
+          <Text variant="cardTitle">
+            {activity.name} · {formatDay(item.dayDate)}
+          </Text>
+          <Text variant="caption">
+            {challenge.title} · {countOf(activity.points, 'point')} · received{' '}
+            {formatMoment(item.createdAt)}
+          </Text>
+        </Column>
+        <Flags flags={item.flags} />
+        {note !== null && <Text>{note}</Text>}
+        <EarlierProofs entryId={id} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexGrow: 0, maxHeight: '45%' },
+  factList: { padding: SPACE.lg, gap: SPACE.sm },
+  strip: { gap: SPACE.sm },
+});

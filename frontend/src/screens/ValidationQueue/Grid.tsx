@@ -1,0 +1,135 @@
+import type { ReviewItem } from '@wlc/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/common/Button.tsx';
+import { Row } from '../../components/common/Layout.tsx';
+import { Screen } from '../../components/common/Screen.tsx';
+import { PagedList } from '../../components/common/Scrolling.tsx';
+import { EmptyState } from '../../components/common/States.tsx';
+import { Text } from '../../components/common/Text.tsx';
+import { perform } from '../../hooks/useAction.ts';
+import type { Decisions } from '../../hooks/useDecisions.ts';
+import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
+import type { Paged } from '../../hooks/useQueries.ts';
+import { useReviewCounts, type QueueFilters } from '../../hooks/useReviews.ts';
+import { COLUMN_WIDTH, SPACE } from '../../theme/scales.ts';
+import { Filters } from './Filters.tsx';
+import { ProofTile } from './ProofTile.tsx';
+import { UndoBar } from './UndoBar.tsx';
+
+const LEAST_TILE_WIDTH = 108;
+const LEAST_DESK_TILE_WIDTH = 170;
+
+interface Props {
+  queue: Paged<ReviewItem>;
+  filters: QueueFilters;
+  decisions: Decisions;
+  onFilters: (filters: QueueFilters) => void;
+  onOpen: (item: ReviewItem) => void;
+}
+
+export function Grid({ queue, filters, decisions, onFilters, onOpen }: Props): ReactElement {
+  const counts = useReviewCounts().data;
+  const [loadedIds, setLoadedIds] = useState<ReadonlySet<string>>(new Set());
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const items = queue.data ?? [];
+  const selected = items.filter(({ id }) => selectedIds.includes(id));
+  // A reused photo needs a closer look, so "Select all" passes it over.
+  const plain = items.filter(
+    ({ id, flags }) => loadedIds.has(id) && !flags.includes('reused_photo'),
+  );
+
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH.wide) - 2 * SPACE.lg + SPACE.sm;
+  const columns = Math.max(
+    2,
+    Math.floor(
+      room / ((room > COLUMN_WIDTH.usual ? LEAST_DESK_TILE_WIDTH : LEAST_TILE_WIDTH) + SPACE.sm),
+    ),
+  );
+
+  const toggleAll = (): void =>
+    setSelectedIds(selected.length > 0 ? [] : plain.map(({ id }) => id));
+  async function approveSelected(): Promise<void> {
+    if (selected.length > 0) {
+      decisions.decide(selected.map(({ id }) => ({ entryId: id, status: 'approved' })));
+      setSelectedIds([]);
+    }
+  }
+  useKeys({ s: toggleAll, a: () => perform(approveSelected), u: decisions.undo });
+
+  const isOldestFirst = filters.order === 'oldest';
+  const footer = (items.length > 0 || decisions.held.length > 0) && (
+    <>
+      <UndoBar decisions={decisions} />
+      <Row>
+        <Button
+          kind="plain"
+          flex={1}
+          label={selected.length > 0 ? 'Clear' : 'Select all'}
+          disabled={selected.length + plain.length === 0}
+          onPress={toggleAll}
+        />
+        <Button
+          flex={1}
+          label={selected.length > 0 ? `Approve ${selected.length}` : 'Approve'}
+          disabled={selected.length === 0}
+          onPress={() => perform(approveSelected)}
+        />
+      </Row>
+      {HAS_KEYS && (
+        <Text variant="caption" centred>
+          Keys: S select all, A approve, U undo
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <Screen
+      wide
+      title="Validation queue"
+      footer={footer}
+      actions={
+        <Button
+          kind="quiet"
+          icon="swap-vertical"
+          label={isOldestFirst ? 'Oldest' : 'Newest'}
+          aria-label={`${isOldestFirst ? 'Oldest' : 'Newest'} first. Reverse the order`}
+          onPress={() => onFilters({ ...filters, order: isOldestFirst ? 'newest' : 'oldest' })}
+        />
+      }
+    >
+      <PagedList
+        key={columns}
+        pages={queue}
+        numColumns={columns}
+        columnWrapperStyle={styles.row}
+        keyOf={({ id }) => id}
+        header={counts && <Filters counts={counts} filters={filters} onChange={onFilters} />}
+        render={item => (
+          <ProofTile
+            item={item}
+            width={Math.floor(room / columns) - SPACE.sm}
+            isLoaded={loadedIds.has(item.id)}
+            isSelected={selectedIds.includes(item.id)}
+            onLoad={() => setLoadedIds(ids => new Set(ids).add(item.id))}
+            onOpen={() => onOpen(item)}
+            onToggle={() =>
+              setSelectedIds(ids =>
+                ids.includes(item.id) ? ids.filter(id => id !== item.id) : [...ids, item.id],
+              )
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="check-decagram-outline"
+            title="Nothing to review"
+            line="New proofs appear here as they arrive."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: SPACE.sm } });

@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInInput, signUpInput, TEXT_LIMITS } from '@wlc/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/common/Button.tsx';
+import { FormFailure } from '../../components/forms/FormFailure.tsx';
+import { EmailField, PasswordField } from '../../components/forms/TextField.tsx';
+import { enter } from '../../hooks/useAccount.ts';
+import { useSubmission } from '../../hooks/useSubmission.ts';
+
+export function EntryForm({ way }: { way: 'signIn' | 'signUp' }): ReactElement {
+  const isNew = way === 'signUp';
+  const form = useForm({
+    resolver: zodResolver(isNew ? signUpInput : signInInput),
+    defaultValues: { email: '', password: '' },
+  });
+  const submission = useSubmission(form, body => enter(way, body));
+  return (
+    <>
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        isNew={isNew}
+        hint={isNew ? `At least ${TEXT_LIMITS.password.min} characters.` : undefined}
+        onSubmitEditing={submission.submit}
+      />
+      <FormFailure submission={submission} />
+      <Button
+        label={isNew ? 'Create account' : 'Sign in'}
+        busy={submission.isBusy}
+        onPress={submission.submit}
+      />
+    </>
+  );
+}

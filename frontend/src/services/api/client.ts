@@ -1,0 +1,100 @@
+import { endpoints, HEADERS, Refusal, refusalSchema, type SignedIn } from '@wlc/domain';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import { SERVER_URL } from '../../config/server';
+import { amendSignIn, currentSignIn, saveSignIn } from '../../store/auth.ts';
+import { setOffline } from '../../store/connection.ts';
+import { Unreachable } from '../failures.ts';
+import { noteServerTime } from '../serverClock.ts';
+
+const http = axios.create({ baseURL: SERVER_URL, timeout: 20_000, validateStatus: null });
+
+export function phoneTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Resolves to any reply of our server's, whatever its status. */
+export async function transmit(
+  request: AxiosRequestConfig,
+  accessToken?: string,
+): Promise<AxiosResponse<unknown>> {
+  const sentAt = Date.now();
+  const headers = {
+    Authorization: accessToken && `Bearer ${accessToken}`,
+    [HEADERS.timeZone]: phoneTimeZone(),
+    [HEADERS.utcOffset]: -new Date().getTimezoneOffset(),
+    ...request.headers,
+  };
+  const reply = await http.request<unknown>({ ...request, headers }).catch(() => undefined);
+  const serverTime = Date.parse(String(reply?.headers[HEADERS.serverTime.toLowerCase()]));
+  if (!reply || Number.isNaN(serverTime)) {
+    setOffline(true);
+    throw new Unreachable();
+  }
+  noteServerTime(serverTime, sentAt);
+  setOffline(false);
+  return reply;
+}
+
+/** A reply's body, or the refusal that it carries. */
+export function bodyOf({ status, data }: AxiosResponse<unknown>, schema?: z.ZodType): unknown {
+  if (status >= 300) {
+    const refusal = refusalSchema.safeParse(data).data;
+    throw refusal ? new Refusal(refusal.code, refusal.message, refusal.fields) : new Unreachable();
+  }
+  const parsed = schema?.safeParse(data) ?? { success: true, data };
+  if (!parsed.success) {
+    throw new Unreachable();
+  }
+  return parsed.data;
+}
+
+/** The same sign-in as it is now. Throws once it has ended, so nothing goes out as someone else. */
+function stillSignedIn(earlier: SignedIn | null): SignedIn {
+  const signIn = currentSignIn();
+  if (!signIn || signIn.refreshToken !== earlier?.refreshToken) {
+    throw new Refusal('unauthorized');
+  }
+  return signIn;
+}
+
+async function signOutIfRefused(signIn: SignedIn, reply: AxiosResponse<unknown>): Promise<void> {
+  stillSignedIn(signIn);
+  if (reply.status === 401) {
+    await saveSignIn(null);
+  }
+}
+
+async function refresh(signIn: SignedIn): Promise<void> {
+  const { method, path, reply: tokens } = endpoints.refresh;
+  const reply = await transmit({ method, url: path, data: { refreshToken: signIn.refreshToken } });
+  await signOutIfRefused(signIn, reply);
+  amendSignIn(bodyOf(reply, tokens) as z.infer<typeof tokens>);
+}
+
+let refreshing: Promise<void> | undefined;
+
+/** All who met a 401 with `stale`'s token share one refresh. */
+async function renewed(stale: SignedIn): Promise<SignedIn> {
+  if (stillSignedIn(stale).accessToken === stale.accessToken) {
+    await (refreshing ??= refresh(stale).finally(() => (refreshing = undefined)));
+  }
+  return stillSignedIn(stale);
+}
+
+/** Sends as whoever is signed in; with `userId`, only if that is who it is. */
+export async function transmitSignedIn(
+  request: AxiosRequestConfig,
+  userId?: string,
+): Promise<AxiosResponse<unknown>> {
+  const signIn = stillSignedIn(currentSignIn());
+  if (userId !== undefined && signIn.user.id !== userId) {
+    throw new Refusal('unauthorized');
+  }
+  let reply = await transmit(request, signIn.accessToken);
+  if (reply.status === 401) {
+    reply = await transmit(request, (await renewed(signIn)).accessToken);
+  }
+  await signOutIfRefused(signIn, reply);
+  return reply;
+}

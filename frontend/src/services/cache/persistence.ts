@@ -1,0 +1,88 @@
+import type { Query } from '@tanstack/react-query';
+import { endpoints, type Endpoint } from '@wlc/domain';
+import { z } from 'zod';
+import { disk, keysUnder, readAll, storedFormat, userKey } from '../storage/disk.ts';
+import { isPaged, queryClient } from './queryClient.ts';
+
+const MOST_PER_ROUTE = 12;
+const PAGES_KEPT = 2;
+// AsyncStorage cannot read back a value of over 2 MB on Android.
+const MOST_CHARACTERS = 600_000;
+// Other people's proofs and reports are not for keeping, and are no use offline.
+const NOT_KEPT = new Set(['listReviews', 'countReviews', 'listEarlierProofs', 'listReports']);
+
+const format = storedFormat(
+  1,
+  z.object({
+    queryKey: z.tuple([z.string(), z.unknown()]),
+    updatedAt: z.number(),
+    data: z.unknown(),
+  }),
+);
+
+const unsaved = new Set<Promise<void>>();
+
+export function cacheFolder(userId: string): string {
+  return userKey(userId, 'cache/');
+}
+
+function fitsItsRoute(name: string, data: unknown): boolean {
+  const schema = (endpoints as Record<string, Endpoint>)[name]?.reply;
+  const replies = isPaged(data) && Array.isArray(data.pages) ? data.pages : [data];
+  return replies.every(reply => schema?.safeParse(reply).success);
+}
+
+/** What cannot be read is dropped: the server still has it. */
+export async function restoreCache(userId: string): Promise<void> {
+  const unreadable: string[] = [];
+  for (const [key, text] of await readAll(await keysUnder(cacheFolder(userId)))) {
+    const stored = format.decode(text);
+    if (stored && fitsItsRoute(stored.queryKey[0], stored.data)) {
+      queryClient.setQueryData(stored.queryKey, stored.data, { updatedAt: stored.updatedAt });
+    } else {
+      unreadable.push(key);
+    }
+  }
+  await disk.removeMany(unreadable);
+  // Their times are by the phone's clock, which may since have gone back.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+async function save(userId: string, { queryKey, queryHash, state }: Query): Promise<void> {
+  const [name, args] = queryKey as [string, unknown];
+  const { data, dataUpdatedAt: updatedAt } = state;
+  const cache = queryClient.getQueryCache();
+  const surplus = cache
+    .findAll({ queryKey: [name], type: 'inactive' })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(MOST_PER_ROUTE);
+  surplus.forEach(query => cache.remove(query));
+  if (!NOT_KEPT.has(name)) {
+    const kept = isPaged(data)
+      ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
+      : data;
+    const text = format.encode({ queryKey: [name, args], updatedAt, data: kept });
+    const key = cacheFolder(userId) + queryHash;
+    await (text.length > MOST_CHARACTERS ? disk.removeItem(key) : disk.setItem(key, text));
+  }
+}
+
+/** Saves each reply as it comes. Returns the way to stop. */
+export function persistCache(userId: string): () => void {
+  return queryClient.getQueryCache().subscribe(event => {
+    const query = event.query as Query;
+    const change =
+      event.type === 'removed'
+        ? disk.removeItem(cacheFolder(userId) + query.queryHash)
+        : event.type === 'updated' && event.action.type === 'success' && save(userId, query);
+    if (change) {
+      // On a full disk the app goes on, with an older cache.
+      const settled = change.catch(() => undefined).then(() => void unsaved.delete(settled));
+      unsaved.add(settled);
+    }
+  });
+}
+
+export async function cacheSaved(): Promise<void> {
+  await Promise.all(unsaved);
+}

@@ -1,0 +1,53 @@
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { EndpointName } from '@wlc/domain';
+import type { Arguments, Reply } from '../api/call.ts';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Always try, and fail at once: `connection.ts` refetches when the server answers again.
+    // `persistence.ts` bounds the cache, so nothing expires by age.
+    queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+  },
+});
+
+/** A cached reply is named by its route, so that the route's schema can check it. */
+export function keyFor<Name extends EndpointName>(
+  name: Name,
+  args: Arguments<Name> = {},
+): QueryKey {
+  return [name, args];
+}
+
+export function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+/** Edits every cached reply of a route that matches `args`, each page of a paged one. */
+export function editCached<Name extends EndpointName>(
+  name: Name,
+  edit: (reply: Reply<Name>, pageIndex: number) => Reply<Name>,
+  args?: Arguments<Name>,
+): void {
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: keyFor(name, args) })) {
+    const { data, dataUpdatedAt } = state;
+    if (data !== undefined) {
+      const edited = isPaged(data)
+        ? { ...data, pages: (data.pages as Reply<Name>[]).map(edit) }
+        : edit(data as Reply<Name>, 0);
+      // An edit does not make the rest of an old reply any newer.
+      queryClient.setQueryData<unknown>(queryKey, edited, { updatedAt: dataUpdatedAt });
+    }
+  }
+}
+
+/** Refetches what is on screen now. Other screens refetch when they come into focus. */
+export function refresh(...names: EndpointName[]): void {
+  names.forEach(name => void queryClient.invalidateQueries({ queryKey: [name] }));
+}
+
+/** Drops requests under way, whose replies may predate a change that is about to be cached. */
+export async function cancelFetches(...names: EndpointName[]): Promise<void> {
+  await Promise.all(names.map(name => queryClient.cancelQueries({ queryKey: [name] })));
+}

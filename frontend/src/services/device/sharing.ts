@@ -1,0 +1,23 @@
+import { CachesDirectoryPath, DownloadDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform, Share } from 'react-native';
+
+export async function copyText(text: string): Promise<void> {
+  Clipboard.setString(text);
+}
+
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message });
+  return 'shared';
+}
+
+/** Android's share sheet takes no file from React Native, so there it goes to Downloads. */
+export async function saveTextFile(name: string, text: string): Promise<'shared' | 'downloaded'> {
+  if (Platform.OS === 'android') {
+    await writeFile(`${DownloadDirectoryPath}/${name}`, text, 'utf8');
+    return 'downloaded';
+  }
+  await writeFile(`${CachesDirectoryPath}/${name}`, text, 'utf8');
+  await Share.share({ url: encodeURI(`file://${CachesDirectoryPath}/${name}`) });
+  return 'shared';
+}

@@ -1,0 +1,5 @@
+import type { LocalPhoto } from './types.ts';
+
+export async function blobOf({ uri }: LocalPhoto): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

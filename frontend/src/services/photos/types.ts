@@ -1,0 +1,12 @@
+/** A JPEG on this device, already resized. */
+export interface LocalPhoto {
+  uri: string;
+}
+
+/** In a form: just picked, or on the server already. */
+export type ChosenPhoto = LocalPhoto | { key: string };
+
+export type PhotoSource = 'camera' | 'gallery';
+
+/** No photos means that the picker was cancelled. */
+export type Picked = LocalPhoto[] | 'denied';

@@ -1,0 +1,12 @@
+import type { HydrationSettings } from '@wlc/domain';
+
+export type ReminderPermission = 'granted' | 'denied' | 'undecided' | 'unsupported';
+
+export interface ReminderScheduler {
+  /** Replaces all reminders; with `enabled` off, leaves none. */
+  schedule(settings: HydrationSettings): Promise<void>;
+  /** Leaves none for the rest of today, and the usual ones from tomorrow. */
+  cancelToday(): Promise<void>;
+  permission(): Promise<ReminderPermission>;
+  requestPermission(): Promise<ReminderPermission>;
+}

@@ -1,0 +1,38 @@
+import { signedInSchema, type Account, type SignedIn } from '@wlc/domain';
+import { create } from 'zustand';
+import { disk, storedFormat } from '../services/storage/disk.ts';
+import { tellOtherTabs } from '../services/storage/tabs';
+
+const KEY = 'signIn';
+const format = storedFormat(1, signedInSchema);
+
+export const useAuth = create<{ signIn: SignedIn | null }>(() => ({ signIn: null }));
+
+export function currentSignIn(): SignedIn | null {
+  return useAuth.getState().signIn;
+}
+
+export async function restoreSignIn(): Promise<void> {
+  useAuth.setState({ signIn: (await format.read(KEY)) ?? null });
+}
+
+export async function saveSignIn(signIn: SignedIn | null): Promise<void> {
+  useAuth.setState({ signIn });
+  await (signIn ? format.write(KEY, signIn) : disk.removeItem(KEY));
+  tellOtherTabs('signIn');
+}
+
+/** Changes the present sign-in. A full disk only costs a refresh after the next start. */
+export function amendSignIn(changes: Partial<SignedIn>): void {
+  const signIn = currentSignIn();
+  if (signIn) {
+    saveSignIn({ ...signIn, ...changes }).catch(() => undefined);
+  }
+}
+
+export function rememberAccount(user: Account): void {
+  const known = currentSignIn()?.user;
+  if (known?.id === user.id && JSON.stringify(known) !== JSON.stringify(user)) {
+    amendSignIn({ user });
+  }
+}
