@@ -5,8 +5,13 @@ import { build as buildWebApp } from 'vite';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
+await buildWebApp({
+  configFile: 'frontend/vite.config.mts',
+  root: 'frontend/web',
+  logLevel: 'error',
+});
 await buildServer({
-  entryPoints: ['backend/src/cli/wlc.ts'],
+  entryPoints: ['backend/src/cli/wlc.ts', 'backend/src/cli/demo.ts'],
   outdir: 'backend/dist',
   bundle: true,
   platform: 'node',
@@ -14,4 +19,3 @@ await buildServer({
   external: Object.keys(dependencies),
   banner: { js: '#!/usr/bin/env node' },
 });
-await buildWebApp({ configFile: 'frontend/vite.config.mts', root: 'frontend/web', logLevel: 'warn' });

@@ -1,6 +1,7 @@
 import { HEADERS, Refusal } from '@wlc/domain';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { accessLog } from './middleware/accessLog.ts';
 import { answerWithRefusal } from './middleware/refusals.ts';
 import { accountRoutes } from './routes/accounts.ts';
 import { challengeRoutes } from './routes/challenges.ts';
@@ -45,6 +46,9 @@ export function createApp(context: Context, webBuildFolder: string): Express {
       strictTransportSecurity: context.settings.behindProxy || context.settings.tlsFiles !== null,
     }),
   );
+  if (context.log.isLevelEnabled('http')) {
+    app.use(accessLog(context.log));
+  }
   app.use('/app', webAppRouter(webBuildFolder));
   app.use((_request, response, next) => {
     response.setHeader(HEADERS.serverTime, new Date(context.now()).toISOString());

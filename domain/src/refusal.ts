@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NUMBER_LIMITS } from './limits.ts';
 
 /** Each refusal's HTTP status, and what it says unless its cause has something more exact. */
 export const REFUSALS = {
@@ -69,19 +70,31 @@ export function fieldRefusal(
   return new Refusal(code, message, { [field]: message });
 }
 
-// A hostile body can hold thousands of faults; no form has this many fields.
-const MOST_FIELDS_REPORTED = 60;
+// No input has a longer list than this, and checking 80,000 items would only stall the refusal.
+const LONGEST_LIST_CHECKED = NUMBER_LIMITS.decisions.max + 1;
+
+function withListsCut(input: unknown): unknown {
+  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+    return input;
+  }
+  return Object.fromEntries(
+    Object.entries(input).map(([name, value]: [string, unknown]) => [
+      name,
+      Array.isArray(value) ? value.slice(0, LONGEST_LIST_CHECKED) : value,
+    ]),
+  );
+}
 
 export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(withListsCut(input));
   if (result.success) {
     return result.data;
   }
   const fields: FieldMessages = {};
-  for (const issue of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
+  for (const issue of result.error.issues) {
     fields[issue.path.join('.')] ??= issue.message;
   }
   throw new Refusal('invalid', Object.values(fields)[0], fields);

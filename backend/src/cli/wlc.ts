@@ -1,69 +1,94 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { emailField, type Role } from '@wlc/domain';
 import { Command } from 'commander';
+import { dataFolderAt } from '../config/dataFolder.ts';
 import { OperatorError, readSettings } from '../config/settings.ts';
-import { startServer } from '../server.ts';
-import { listModerators, setRole } from '../services/accounts/moderators.ts';
-import { issueResetCode } from '../services/accounts/passwordChanges.ts';
 import { openContext, type Context } from '../services/context.ts';
+import { backUp, restore } from '../services/operations/backup.ts';
+import { findProblems } from '../services/operations/check.ts';
+import { giveRole, printModerators, printResetCode } from './accounts.ts';
+import { exitOnFailure, serve } from './serve.ts';
 
-// From backend/dist/, where the bundle runs.
-const WEB_BUILD_FOLDER = path.join(__dirname, '../../frontend/dist');
+const WLC = process.env.npm_lifecycle_event === 'start' ? 'npm run wlc --' : 'wlc';
 
 async function withContext(work: (context: Context) => Promise<void>): Promise<void> {
   const context = await openContext(readSettings(process.env));
   await work(context).finally(() => context.close());
 }
 
-async function serve(context: Context): Promise<void> {
-  const server = await startServer(context, WEB_BUILD_FOLDER);
-  console.log(`Weight Loss Community is at ${server.url}/app/`);
-  console.log('To appoint a moderator, copy the account id from their Profile tab and run:');
-  console.log('  npm run wlc -- moderator add ACCOUNT_ID');
-  await new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
-  await server.stop();
-}
-
-function giveRole(role: Role): (accountId: string) => Promise<void> {
-  return accountId =>
-    withContext(async context => {
-      if (!(await setRole(context, accountId.trim().toLowerCase(), role))) {
-        throw new OperatorError('No account has that id. It is shown on the Profile tab.');
-      }
-      console.log(`That account is now a ${role}.`);
-    });
-}
-
-async function printModerators(context: Context): Promise<void> {
-  for (const { id, email, displayName } of await listModerators(context)) {
-    console.log([id, email, displayName].join('\t'));
+/** Only `serve` makes a new database: for the rest, a missing one means a wrong DATA_DIR. */
+function withExistingData(work: (context: Context) => Promise<void>): Promise<void> {
+  const { databaseUrl, dataDir } = readSettings(process.env);
+  if (databaseUrl === null && !existsSync(dataFolderAt(dataDir).database)) {
+    throw new OperatorError(
+      `There is no database in ${dataDir}. Set DATA_DIR to the server's data folder.`,
+    );
   }
+  return withContext(work);
 }
 
-async function printResetCode(context: Context, typed: string): Promise<void> {
-  const code = await issueResetCode(context, emailField.safeParse(typed).data ?? typed);
-  if (code === null) {
-    throw new OperatorError('No account has that e-mail address. Check its spelling.');
+async function check(context: Context): Promise<void> {
+  const problems = await findProblems(context);
+  if (problems.length > 0) {
+    throw new OperatorError(
+      `${problems.join('\n')}\nUndo any change made by hand, or restore from a backup that passes this check.`,
+    );
   }
-  console.log(code);
-  console.error('It works once, for 24 hours. Mail it to that address and no other.');
+  console.log('Scores, counts, standings and photos are all in order.');
+}
+
+async function printBackup(context: Context, folder: string): Promise<void> {
+  const { photos, copied, missing } = await backUp(context, path.resolve(folder));
+  console.log(
+    `Backed up the database and ${photos - missing.length} photos, ${copied} of them new.`,
+  );
+  if (missing.length > 0) {
+    throw new OperatorError(
+      `${missing.length} photos are missing from the data folder. Run "wlc check" to list them.`,
+    );
+  }
 }
 
 const program = new Command('wlc').description('Run a Weight Loss Community server');
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(() => withContext(serve));
+  .action(() =>
+    withContext(context =>
+      serve(
+        context,
+        `To appoint a moderator, copy the account id from their Profile tab and run:\n  ${WLC} moderator add ACCOUNT_ID`,
+      ),
+    ),
+  );
+
 const moderator = program.command('moderator').description('appoint and list moderators');
-moderator.command('add <account-id>').action(giveRole('moderator'));
-moderator.command('remove <account-id>').action(giveRole('member'));
-moderator.command('list').action(() => withContext(printModerators));
+moderator
+  .command('add <account-id>')
+  .action((id: string) => withExistingData(context => giveRole(context, id, 'moderator')));
+moderator
+  .command('remove <account-id>')
+  .action((id: string) => withExistingData(context => giveRole(context, id, 'member')));
+moderator.command('list').action(() => withExistingData(printModerators));
+
 program
   .command('reset-code <email>')
   .description('issue a one-time password reset code')
-  .action((email: string) => withContext(context => printResetCode(context, email)));
+  .action((email: string) => withExistingData(context => printResetCode(context, email)));
+program
+  .command('backup <dir>')
+  .description('bring a backup folder up to date')
+  .action((folder: string) => withExistingData(context => printBackup(context, folder)));
+program
+  .command('restore <dir>')
+  .description('fill an empty DATA_DIR from a backup, and check it')
+  .action(async (folder: string) => {
+    await restore(readSettings(process.env), path.resolve(folder));
+    await withExistingData(check);
+  });
+program
+  .command('check')
+  .description('recount scores, counts and standings, and look for missing photos')
+  .action(() => withExistingData(check));
 
-program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof OperatorError ? error.message : error);
-  process.exitCode = 1;
-});
+program.parseAsync().catch(exitOnFailure);

@@ -1,6 +1,6 @@
 import { createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { chmod, link, mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export const OWNER_ONLY = { folder: 0o700, file: 0o600 } as const;
@@ -8,6 +8,8 @@ export const OWNER_ONLY = { folder: 0o700, file: 0o600 } as const;
 export interface DataFolder {
   database: string;
   media: string;
+  /** Uploads as they arrived, for the moment until they are decoded. */
+  incoming: string;
   secret: string;
   certificate: string;
   certificateKey: string;
@@ -18,6 +20,7 @@ export function dataFolderAt(root: string): DataFolder {
   return {
     database: path.join(root, 'wlc.sqlite'),
     media: path.join(root, 'media'),
+    incoming: path.join(root, 'incoming'),
     secret: path.join(root, 'token-secret'),
     certificate: path.join(root, 'localhost.crt'),
     certificateKey: path.join(root, 'localhost.key'),
@@ -27,8 +30,24 @@ export function dataFolderAt(root: string): DataFolder {
 
 export async function createDataFolder(root: string): Promise<DataFolder> {
   const folder = dataFolderAt(root);
-  await mkdir(folder.media, { recursive: true, mode: OWNER_ONLY.folder });
+  await mkdir(root, { recursive: true });
+  // One that holds other things is not ours to close; all that we put in it is closed anyway.
+  if ((await readdir(root)).length === 0) {
+    await chmod(root, OWNER_ONLY.folder);
+  }
+  for (const inner of [folder.media, folder.incoming]) {
+    await mkdir(inner, { recursive: true, mode: OWNER_ONLY.folder });
+  }
   return folder;
+}
+
+/** Makes a file, or the names in a folder, outlast a power cut. */
+export async function flush(fileOrFolder: string): Promise<void> {
+  // Windows cannot flush a folder, and its file system journals names anyway.
+  if (process.platform !== 'win32') {
+    const handle = await open(fileOrFolder);
+    await handle.sync().finally(() => handle.close());
+  }
 }
 
 /** The key that signs access tokens, made on first use. */

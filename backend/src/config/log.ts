@@ -2,8 +2,9 @@ import winston from 'winston';
 
 export type Log = winston.Logger;
 
-export function createLog(): Log {
+export function createLog(level: string): Log {
   return winston.createLogger({
+    level,
     format: winston.format.combine(winston.format.timestamp(), winston.format.json()),
     transports: [new winston.transports.Console()],
   });

@@ -23,6 +23,9 @@ const environment = z
       .url({ protocol: /^rediss?$/, error: 'must look like redis://host:6379' })
       .optional(),
     SUPPORT_CONTACT: z.string().optional(),
+    LOG_LEVEL: z
+      .enum(['error', 'warn', 'info', 'http'], 'must be error, warn, info or http')
+      .default('info'),
   })
   .refine(({ TLS_CERT, TLS_KEY }) => (TLS_CERT === undefined) === (TLS_KEY === undefined), {
     path: ['TLS_CERT'],
@@ -40,10 +43,20 @@ export interface Settings {
   databaseUrl: string | null;
   redisUrl: string | null;
   supportContact: string | null;
+  logLevel: string;
 }
 
 /** A fault that the operator can fix. Its message says how, and is shown without a stack. */
 export class OperatorError extends Error {}
+
+/** For `catch`: turns a failure into one that says what could not be done, why, and the fix. */
+export function explained(what: string, fix: string): (error: Error) => never {
+  return error => {
+    throw error instanceof OperatorError
+      ? error
+      : new OperatorError(`${what}: ${error.message}. ${fix}`);
+  };
+}
 
 export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   // Compose and shells pass an unset variable on as an empty one.
@@ -63,5 +76,6 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL ?? null,
     redisUrl: data.REDIS_URL ?? null,
     supportContact: data.SUPPORT_CONTACT ?? null,
+    logLevel: data.LOG_LEVEL,
   };
 }

@@ -1,9 +1,20 @@
 import { Refusal } from '@wlc/domain';
 import type { ErrorRequestHandler } from 'express';
-import { ConnectionError, TimeoutError } from 'sequelize';
+import { ConnectionError } from 'sequelize';
 import { describeError } from '../config/log.ts';
 import type { Context } from '../services/context.ts';
 import { RateRefusal } from '../services/rateLimits.ts';
+
+// A phone keeps trying after a 503, where an hour of 500s would mark its item "Not sent".
+const PASSING_FAULTS = [
+  'ENOSPC',
+  'SQLITE_FULL',
+  'SQLITE_BUSY',
+  'ER_LOCK_WAIT_TIMEOUT',
+  'ER_LOCK_DEADLOCK',
+  'PROTOCOL_CONNECTION_LOST',
+  'ECONNRESET',
+];
 
 /** What to tell the caller of any error. One that is not the caller's doing is logged. */
 export function refusalFor({ log }: Context, error: unknown): Refusal {
@@ -15,18 +26,20 @@ export function refusalFor({ log }: Context, error: unknown): Refusal {
   if (status < 500) {
     return new Refusal(status === 404 ? 'not_found' : 'malformed');
   }
-  log.error('request failed', describeError(error));
-  const passing = error instanceof ConnectionError || error instanceof TimeoutError;
+  const described = describeError(error);
+  log.error('request failed', described);
+  const passing =
+    error instanceof ConnectionError || PASSING_FAULTS.includes(String(described.code));
   return new Refusal(passing ? 'unavailable' : 'internal');
 }
 
 export function answerWithRefusal(context: Context): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const refusal = refusalFor(context, error);
     if (response.headersSent) {
       response.destroy();
       return;
     }
+    const refusal = refusalFor(context, error);
     if (refusal instanceof RateRefusal) {
       response.set('Retry-After', String(refusal.retryAfterSeconds));
     }

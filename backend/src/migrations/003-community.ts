@@ -39,6 +39,7 @@ export async function createCommunityTables(context: MigrationContext): Promise<
       PRIMARY KEY (userId, groupId),
       FOREIGN KEY (userId) REFERENCES users (id),
       FOREIGN KEY (groupId) REFERENCES topic_groups (id)`,
+    indexes: { by_group: 'groupId' },
   });
   await createTable(context, 'posts', {
     numbered: true,

@@ -1,14 +1,21 @@
+import { readFile } from 'node:fs/promises';
 import { endpoints } from '@wlc/domain';
-import { readUpload } from '../middleware/bodies.ts';
+import { uploadsInto } from '../middleware/bodies.ts';
 import type { Context } from '../services/context.ts';
 import { visiblePhotoPath } from '../services/media/access.ts';
+import { requireRoomForPhotos } from '../services/media/files.ts';
 import { storeUpload } from '../services/media/uploads.ts';
 import type { Route } from './route.ts';
 
 export function mediaRoutes(route: Route, context: Context): void {
+  const withUpload = uploadsInto(context.folder.incoming);
+
   route(endpoints.uploadMedia, async ({ caller, request, response }) => {
     await context.limits.spend('uploads', caller.id);
-    const key = await storeUpload(context, caller, await readUpload(request, response));
+    await requireRoomForPhotos(context.folder);
+    const key = await withUpload(request, response, file =>
+      storeUpload(context, caller, () => readFile(file)),
+    );
     return { record: { key }, isNew: true };
   });
   route(endpoints.getMedia, async ({ caller, params, query, response }) => {

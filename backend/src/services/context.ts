@@ -2,7 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import type { Role } from '@wlc/domain';
 import { createDataFolder, loadTokenSecret, type DataFolder } from '../config/dataFolder.ts';
 import { createLog, type Log } from '../config/log.ts';
-import type { Settings } from '../config/settings.ts';
+import { explained, type Settings } from '../config/settings.ts';
 import { openDatabase, type Database } from '../database/database.ts';
 import { migrate } from '../migrations/migrate.ts';
 import { createLiveEvents, type LiveEvents } from './liveEvents.ts';
@@ -11,13 +11,13 @@ import { createRateLimits, type RateLimits } from './rateLimits.ts';
 /** What a server takes from its surroundings rather than from its settings. */
 export interface Surroundings {
   now: () => number;
-  log: Log;
   /** bcrypt's work factor. */
   passwordCost: number;
 }
 
 export interface Context extends Surroundings {
   settings: Settings;
+  log: Log;
   folder: DataFolder;
   tokenSecret: KeyObject;
   db: Database;
@@ -41,30 +41,50 @@ export interface Created<Record> {
   isNew: boolean;
 }
 
-/** Opens the data folder and the database, and brings both up to date. */
-export async function openContext(
-  settings: Settings,
-  { now = () => Date.now(), log = createLog(), passwordCost = 12 }: Partial<Surroundings> = {},
-): Promise<Context> {
-  const folder = await createDataFolder(settings.dataDir);
+async function openMigrated(settings: Settings): Promise<Database> {
   const db = openDatabase(settings);
   await migrate(db).catch(async (error: unknown) => {
     await db.engine.close();
     throw error;
   });
-  const limits = createRateLimits();
+  return db;
+}
+
+/** Opens the data folder and the database, and brings both up to date. */
+export async function openContext(
+  settings: Settings,
+  { now = () => Date.now(), passwordCost = 12 }: Partial<Surroundings> = {},
+): Promise<Context> {
+  const unusableFolder = explained(
+    `The data folder ${settings.dataDir} cannot be used`,
+    'Set DATA_DIR to a folder that this user can write.',
+  );
+  const folder = await createDataFolder(settings.dataDir).catch(unusableFolder);
+  const db = await openMigrated(settings).catch(
+    explained(
+      'The database cannot be opened',
+      settings.databaseUrl === null
+        ? 'Check DATA_DIR, or restore from a backup.'
+        : 'Check DATABASE_URL, and that the database exists and its server is running.',
+    ),
+  );
+  const tokenSecret = await loadTokenSecret(folder);
+  const log = createLog(settings.logLevel);
+  const events = createLiveEvents(settings.redisUrl, log);
+  const limits = createRateLimits(settings.redisUrl, log);
   return {
     now,
-    log,
     passwordCost,
     settings,
+    log,
     folder,
-    tokenSecret: await loadTokenSecret(folder),
+    tokenSecret,
     db,
-    events: createLiveEvents(),
+    events,
     limits,
     async close() {
       limits.close();
+      events.close();
       await db.engine.close();
     },
   };

@@ -1,21 +1,76 @@
+import { randomUUID } from 'node:crypto';
 import type { ServerFrame } from '@wlc/domain';
+import type { Log } from '../config/log.ts';
+import { connectRedis } from './redis.ts';
+
+const CHANNEL = 'wlc:events';
+const RESYNC_EVERY_MS = 1000;
 
 /** What open sockets must hear of. Publish after the commit. */
 export type LiveEvent =
   | { type: 'chat'; challengeId: string; frame: ServerFrame }
   | { type: 'signInsEnded'; signInIds: string[] }
   | { type: 'participationEnded'; challengeId: string; userId: string }
-  | { type: 'challengeDeleted'; challengeId: string };
+  | { type: 'challengeDeleted'; challengeId: string }
+  /** Some did not cross between nodes, so apps must reconnect and fill the gap. */
+  | { type: 'eventsMissed' };
 
 export interface LiveEvents {
   publish(event: LiveEvent): void;
   subscribe(listener: (event: LiveEvent) => void): void;
+  close(): void;
 }
 
-export function createLiveEvents(): LiveEvents {
+function withinThisNode(): LiveEvents {
   const listeners: ((event: LiveEvent) => void)[] = [];
   return {
     publish: event => listeners.forEach(listener => listener(event)),
     subscribe: listener => listeners.push(listener),
+    close: () => undefined,
   };
+}
+
+function acrossNodes(local: LiveEvents, url: string, log: Log): LiveEvents {
+  const node = randomUUID();
+  const [sender, receiver] = [connectRedis(url, log), connectRedis(url, log)];
+  let hasDropped = false;
+
+  function tellOthers(event: LiveEvent): void {
+    sender.publish(CHANNEL, JSON.stringify({ from: node, event })).catch(() => (hasDropped = true));
+  }
+  const resync = setInterval(() => {
+    if (hasDropped) {
+      hasDropped = false;
+      tellOthers({ type: 'eventsMissed' });
+    }
+  }, RESYNC_EVERY_MS);
+  receiver.on('ready', () => {
+    receiver.subscribe(CHANNEL).then(
+      () => local.publish({ type: 'eventsMissed' }),
+      () => receiver.disconnect(true),
+    );
+  });
+  receiver.on('message', (_channel: string, text: string) => {
+    const { from, event } = JSON.parse(text) as { from: string; event: LiveEvent };
+    if (from !== node) {
+      local.publish(event);
+    }
+  });
+
+  return {
+    ...local,
+    publish(event) {
+      local.publish(event);
+      tellOthers(event);
+    },
+    close() {
+      clearInterval(resync);
+      sender.disconnect();
+      receiver.disconnect();
+    },
+  };
+}
+
+export function createLiveEvents(redisUrl: string | null, log: Log): LiveEvents {
+  return redisUrl === null ? withinThisNode() : acrossNodes(withinThisNode(), redisUrl, log);
 }

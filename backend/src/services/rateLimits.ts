@@ -1,6 +1,9 @@
 import { Refusal, type RefusalCode } from '@wlc/domain';
-import { MemoryStore, type Options, type Store } from 'express-rate-limit';
+
 import pLimit, { type Limit } from 'p-limit';
+import type { Log } from '../config/log.ts';
+import { createCounter, type Counter } from './counters.ts';
+import { connectRedis } from './redis.ts';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -57,19 +60,19 @@ export interface RateLimits {
   close(): void;
 }
 
-export function createRateLimits(): RateLimits {
-  const stores = Object.fromEntries(
-    Object.entries(RATES).map(([rate, { windowMs }]) => {
-      const store: Store = new MemoryStore();
-      void store.init?.({ windowMs } as Options);
-      return [rate, store];
-    }),
-  ) as Record<Rate, Store>;
+export function createRateLimits(redisUrl: string | null, log: Log): RateLimits {
+  const redis = redisUrl === null ? null : connectRedis(redisUrl, log);
+  const counters = Object.fromEntries(
+    Object.entries(RATES).map(([rate, { windowMs }]) => [
+      rate,
+      createCounter(rate, windowMs, redis),
+    ]),
+  ) as Record<Rate, Counter>;
   const guessers = new Map<string, { inTurn: Limit; waiting: number }>();
 
   async function spend(rate: Rate, who: string): Promise<void> {
     const { most, windowMs, what } = RATES[rate];
-    const { totalHits, resetTime } = await stores[rate].increment(who);
+    const { totalHits, resetTime } = await counters[rate].increment(who);
     if (totalHits > most) {
       const waitMs = resetTime ? resetTime.getTime() - Date.now() : windowMs;
       throw new RateRefusal(`${most} ${what}`, waitMs);
@@ -92,7 +95,7 @@ export function createRateLimits(): RateLimits {
       throw error;
     } finally {
       if (!wasWrong) {
-        await stores[rate].decrement(who);
+        await counters[rate].decrement(who);
       }
     }
   }
@@ -117,6 +120,9 @@ export function createRateLimits(): RateLimits {
         }
       }
     },
-    close: () => Object.values(stores).forEach(store => void store.shutdown?.()),
+    close() {
+      Object.values(counters).forEach(counter => counter.shutdown());
+      redis?.disconnect();
+    },
   };
 }

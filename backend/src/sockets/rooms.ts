@@ -95,6 +95,9 @@ export class Rooms {
   }
 
   private hear(event: LiveEvent): void {
+    if (event.type === 'eventsMissed') {
+      return this.closeAll();
+    }
     if (event.type === 'signInsEnded') {
       const ended = new Set(event.signInIds);
       this.everyone()

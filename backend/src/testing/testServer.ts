@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import mysql from 'mysql2/promise';
-import { createLog } from '../config/log.ts';
+
 import { readSettings } from '../config/settings.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import { setRole } from '../services/accounts/moderators.ts';
@@ -21,7 +21,7 @@ interface Options {
 }
 
 /** With DATABASE_URL set, each test server gets a database of its own on that MySQL server. */
-async function createScratchDatabase() {
+export async function createScratchDatabase() {
   const serverUrl = process.env.DATABASE_URL;
   if (!serverUrl) {
     return { url: '', drop: async () => {} };
@@ -66,6 +66,7 @@ export class TestServer {
       DATABASE_URL: database.url,
       BEHIND_PROXY: 'true',
       PORT: '0',
+      LOG_LEVEL: 'error',
       ...options.env,
     };
     await this.resume();
@@ -75,14 +76,13 @@ export class TestServer {
 
   /** Stops serving and keeps the data. */
   async halt() {
-    await this.running.stop();
+    await this.running.stop(0);
     await this.context.close();
   }
 
   /** Serves the same data on the same port again. */
   async resume() {
-    const surroundings = { now: this.now, log: createLog(), passwordCost: 4 };
-    surroundings.log.level = 'error';
+    const surroundings = { now: this.now, passwordCost: 4 };
     this.context = await openContext(readSettings(this.env), surroundings);
     this.running = await startServer(this.context, this.options.webBuildFolder ?? tmpdir());
   }

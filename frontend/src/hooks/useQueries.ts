@@ -82,7 +82,8 @@ export function usePages<Name extends ListName>(
     queryFn: ({ pageParam }) =>
       call(name, {
         ...args,
-        query: { ...args.query, cursor: pageParam || undefined }} as Arguments<Name>) as Promise<AnyPage>,
+        query: { ...args.query, cursor: pageParam || undefined },
+      } as Arguments<Name>) as Promise<AnyPage>,
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     getPreviousPageParam: page => page.previousCursor,
@@ -102,7 +103,9 @@ export function usePages<Name extends ListName>(
       ]
     );
   }, [pages]);
-  return { data: data as ItemOf<Name>[] | undefined, firstPage: pages?.[0] as Reply<Name> | undefined,
+  return {
+    data: data as ItemOf<Name>[] | undefined,
+    firstPage: pages?.[0] as Reply<Name> | undefined,
     error: query.error,
     refetch: query.refetch,
     hasMore: query.hasNextPage,

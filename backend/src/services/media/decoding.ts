@@ -35,8 +35,7 @@ function pictureOf({ data, info: { width, height, channels } }: Pixels): Sharp {
   return sharp(data, { raw: { width, height, channels } });
 }
 
-/** Upright, no larger than the limit, and rebuilt from its pixels so that no metadata is left. */
-export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
+async function rebuild(upload: Buffer): Promise<CleanPhoto> {
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) {
     refuseAsUnreadable();
   }
@@ -46,13 +45,16 @@ export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
   if (width * height > PHOTO.maxPixels) {
     throw new Refusal('too_large', `A photo can have at most ${PHOTO.maxPixels / 1e6} megapixels.`);
   }
-  return twoAtATime(async () => {
-    const full = await shrink(original, PHOTO.longEdge).catch(refuseAsUnreadable);
-    const thumb = await shrink(pictureOf(full), PHOTO.thumbnailEdge);
-    return {
-      full: await pictureOf(full).jpeg({ quality: PHOTO.quality }).toBuffer(),
-      thumb: await pictureOf(thumb).jpeg({ quality: PHOTO.quality }).toBuffer(),
-      fingerprint: await fingerprintOf(pictureOf(thumb)),
-    };
-  });
+  const full = await shrink(original, PHOTO.longEdge).catch(refuseAsUnreadable);
+  const thumb = await shrink(pictureOf(full), PHOTO.thumbnailEdge);
+  return {
+    full: await pictureOf(full).jpeg({ quality: PHOTO.quality }).toBuffer(),
+    thumb: await pictureOf(thumb).jpeg({ quality: PHOTO.quality }).toBuffer(),
+    fingerprint: await fingerprintOf(pictureOf(thumb)),
+  };
+}
+
+/** Upright, no larger than the limit, and rebuilt from its pixels so that no metadata is left. */
+export function cleanPhoto(readUpload: () => Promise<Buffer>): Promise<CleanPhoto> {
+  return twoAtATime(async () => rebuild(await readUpload()));
 }

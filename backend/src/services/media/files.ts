@@ -1,6 +1,11 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { OWNER_ONLY, type DataFolder } from '../../config/dataFolder.ts';
+import { Refusal } from '@wlc/domain';
+import { flush, OWNER_ONLY, type DataFolder } from '../../config/dataFolder.ts';
+
+// Kept free for the database, so that logging and reviewing go on.
+const RESERVE = { bytes: 200 * 1024 * 1024, share: 0.1 };
+const ABANDONED_AFTER_MS = 60 * 60_000;
 
 export const PHOTO_SIZES = ['full', 'thumb'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -8,14 +13,6 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 /** Spread over 256 folders by the key's first two characters. */
 export function photoPath({ media }: DataFolder, key: string, size: PhotoSize): string {
   return path.join(media, key.slice(0, 2), size === 'full' ? `${key}.jpg` : `${key}.thumb.jpg`);
-}
-
-async function flushFolder(folder: string): Promise<void> {
-  // Windows cannot flush a folder, and its file system journals names anyway.
-  if (process.platform !== 'win32') {
-    const handle = await open(folder);
-    await handle.sync().finally(() => handle.close());
-  }
 }
 
 /** Resolves once the files, and their names, would outlast a power cut. */
@@ -26,16 +23,36 @@ export async function savePhotoFiles(
 ): Promise<void> {
   const shard = path.dirname(photoPath(folder, key, 'full'));
   if (await mkdir(shard, { recursive: true, mode: OWNER_ONLY.folder })) {
-    await flushFolder(folder.media);
+    await flush(folder.media);
   }
   await Promise.all(
     PHOTO_SIZES.map(size =>
       writeFile(photoPath(folder, key, size), jpegs[size], { mode: OWNER_ONLY.file, flush: true }),
     ),
   );
-  await flushFolder(shard);
+  await flush(shard);
 }
 
 export async function deletePhotoFiles(folder: DataFolder, key: string): Promise<void> {
   await Promise.all(PHOTO_SIZES.map(size => rm(photoPath(folder, key, size), { force: true })));
+}
+
+export async function requireRoomForPhotos({ media }: DataFolder): Promise<void> {
+  const { bavail, blocks, bsize } = await statfs(media);
+  if (bavail * bsize < Math.min(RESERVE.bytes, blocks * bsize * RESERVE.share)) {
+    throw new Refusal('unavailable', 'The server has no room for photos right now.');
+  }
+}
+
+/** What a crash left among the incoming uploads. File times are by the real clock. */
+export async function deleteAbandonedUploads({ incoming }: DataFolder): Promise<void> {
+  for (const file of (await readdir(incoming)).map(name => path.join(incoming, name))) {
+    const writtenAt = await stat(file).then(
+      ({ mtimeMs }) => mtimeMs,
+      () => Infinity,
+    );
+    if (Date.now() - writtenAt > ABANDONED_AFTER_MS) {
+      await rm(file, { force: true });
+    }
+  }
 }

@@ -5,7 +5,7 @@ import { lockUser } from '../accounts/users.ts';
 import type { Caller, Context } from '../context.ts';
 import { discardPhotos, UNATTACHED_MS } from './attachments.ts';
 import { cleanPhoto } from './decoding.ts';
-import { deletePhotoFiles, savePhotoFiles } from './files.ts';
+import { deleteAbandonedUploads, deletePhotoFiles, savePhotoFiles } from './files.ts';
 
 const UNATTACHED_KEPT = 50;
 const SWEEP_BATCH = 500;
@@ -13,9 +13,9 @@ const SWEEP_BATCH = 500;
 export async function storeUpload(
   context: Context,
   caller: Caller,
-  upload: Buffer,
+  readUpload: () => Promise<Buffer>,
 ): Promise<string> {
-  const { fingerprint, ...jpegs } = await cleanPhoto(upload);
+  const { fingerprint, ...jpegs } = await cleanPhoto(readUpload);
   const key = randomBytes(16).toString('hex');
   // The row goes first, so that a crash leaves no file that the sweep does not know of.
   await context.db.write(async tx => {
@@ -43,6 +43,7 @@ export async function storeUpload(
 
 /** Deletes discarded photos, and uploads that nothing was attached to in time. */
 export async function sweepPhotos({ db, folder, now }: Context): Promise<void> {
+  await deleteAbandonedUploads(folder);
   await db.write(tx =>
     tx.execute(sql`
       UPDATE media SET purpose = 'discarded'

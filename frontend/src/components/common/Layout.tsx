@@ -36,7 +36,12 @@ export function Row({
   ...props
 }: Props & { wrap?: boolean; top?: boolean }): ReactElement {
   return (
-    <Column {...props} gap={gap} centred={!top} style={[styles.row, wrap && styles.wrap, style]} />
+    <Column
+      {...props}
+      gap={gap}
+      centred={!top}
+      style={[styles.row, top && styles.top, wrap && styles.wrap, style]}
+    />
   );
 }
 
@@ -44,5 +49,6 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   centred: { alignItems: 'center' },
   row: { flexDirection: 'row' },
+  top: { alignItems: 'flex-start' },
   wrap: { flexWrap: 'wrap' },
 });

@@ -4,6 +4,7 @@ import { IconButton } from '../../components/common/Button.tsx';
 import { Segments } from '../../components/common/Choices.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList, type ListContent } from '../../components/common/Scrolling.tsx';
+import { Text } from '../../components/common/Text.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { useChallenge } from '../../hooks/useChallenges.ts';
 import { useStanding } from '../../hooks/useEntries.ts';
@@ -26,7 +27,7 @@ const NO_ROWS: Paged<never> = {
   refetch: () => Promise.resolve(),
 };
 
-/** Lets one list show any segment's rows, so that switching keeps the scroll position. */
+/** Lets one list show any segment's rows, so that the segments above them keep their focus. */
 function asElements<Item>({
   pages,
   keyOf,
@@ -101,7 +102,13 @@ function Detail({
         pages={{ ...pages, refetch: () => Promise.all([refetch(), pages.refetch()]) }}
         header={
           <>
-            <Overview standing={standing} />
+            {segment === 'today' ? (
+              <Overview standing={standing} />
+            ) : (
+              <Text role="heading" variant="title">
+                {challenge.title}
+              </Text>
+            )}
             <Segments label="Challenge" options={segments} value={segment} onChange={setSegment} />
             {header}
           </>

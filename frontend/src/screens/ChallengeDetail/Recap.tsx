@@ -1,4 +1,11 @@
-import { deliveryClosesAt, percentOf, pointsToComplete, type Challenge, type Leaderboard, type MyParticipation } from '@wlc/domain';
+import {
+  deliveryClosesAt,
+  percentOf,
+  pointsToComplete,
+  type Challenge,
+  type Leaderboard,
+  type MyParticipation,
+} from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/common/Card.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';

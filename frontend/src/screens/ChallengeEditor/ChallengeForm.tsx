@@ -1,6 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { challengeInputOn, dayCount, monthOf, pointsToComplete, possiblePoints, TEXT_LIMITS, type ChallengeInput } from '@wlc/domain';
+import {
+  challengeInputOn,
+  dayCount,
+  monthOf,
+  pointsToComplete,
+  possiblePoints,
+  TEXT_LIMITS,
+  type ChallengeInput,
+} from '@wlc/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Column, Row } from '../../components/common/Layout.tsx';

@@ -1,4 +1,17 @@
-import { activityInput, dayCount, monthOf, shiftDate, shiftMonth, type ActivityInput, type CalendarDate, type CalendarMonth, type Challenge, type ChallengeInput, type Span, type Visibility } from '@wlc/domain';
+import {
+  activityInput,
+  dayCount,
+  monthOf,
+  shiftDate,
+  shiftMonth,
+  type ActivityInput,
+  type CalendarDate,
+  type CalendarMonth,
+  type Challenge,
+  type ChallengeInput,
+  type Span,
+  type Visibility,
+} from '@wlc/domain';
 import { newId } from '../../services/ids.ts';
 
 export const BLANK_ACTIVITY: ActivityInput = {

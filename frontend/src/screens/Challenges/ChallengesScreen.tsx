@@ -29,7 +29,8 @@ export function ChallengesScreen({ route }: ScreenProps<'Challenges'>): ReactEle
     >
       <Column style={styles.top}>
         <JoinWithCode key={code} linkedCode={code} />
-        <Segments<typeof view> label="Challenges"
+        <Segments<typeof view>
+          label="Challenges"
           value={view}
           onChange={chosen => show({ view: chosen })}
           options={[

@@ -1,5 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { entryInput, proofAudience, REFUSALS, slotHolder, TEXT_LIMITS, type Activity, type Challenge } from '@wlc/domain';
+import {
+  entryInput,
+  proofAudience,
+  REFUSALS,
+  slotHolder,
+  TEXT_LIMITS,
+  type Activity,
+  type Challenge,
+} from '@wlc/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';

@@ -1,0 +1,22 @@
+import path from 'node:path';
+import { OperatorError } from '../config/settings.ts';
+import { startServer } from '../server.ts';
+import type { Context } from '../services/context.ts';
+
+// From backend/dist/, where the bundles run.
+const WEB_BUILD_FOLDER = path.join(__dirname, '../../frontend/dist');
+
+/** Serves until it is told to stop. */
+export async function serve(context: Context, greeting: string): Promise<void> {
+  const told = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const server = await startServer(context, WEB_BUILD_FOLDER);
+  console.log(`Weight Loss Community is at ${server.url}/app/\n${greeting}`);
+  await told;
+  await server.stop();
+  context.log.info('stopped');
+}
+
+export function exitOnFailure(error: unknown): void {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,192 @@
+import { existsSync } from 'node:fs';
+import { chmod, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  createDataFolder,
+  dataFolderAt,
+  flush,
+  OWNER_ONLY,
+  type DataFolder,
+} from '../../config/dataFolder.ts';
+import { OperatorError, type Settings } from '../../config/settings.ts';
+import { sql } from '../../database/sql.ts';
+import { eraseDeletedAccounts } from '../accounts/deletion.ts';
+import type { Context } from '../context.ts';
+import { PHOTO_SIZES, photoPath } from '../media/files.ts';
+import { IS_ATTACHED, isStillAttached } from './check.ts';
+
+// A backup is laid out like a data folder. This file marks it as one, and is its lock.
+const MARKER = 'wlc-backup.lock';
+
+function requireSqlite({ databaseUrl }: Settings): void {
+  if (databaseUrl !== null) {
+    throw new OperatorError(
+      'This command is for SQLite. With DATABASE_URL, use mysqldump and copy the media folder: see docs/backups.md.',
+    );
+  }
+}
+
+function using<Result>(file: string, work: (database: Sqlite.Database) => Result): Result {
+  const database = new Sqlite(file, { fileMustExist: true });
+  try {
+    return work(database);
+  } finally {
+    database.close();
+  }
+}
+
+function attachedKeysIn(file: string): string[] {
+  return using(
+    file,
+    database =>
+      database.prepare(`SELECT id FROM media WHERE ${IS_ATTACHED.text}`).pluck().all() as string[],
+  );
+}
+
+/** Moves a finished file to its name, which therefore never holds half of one. */
+async function putInPlace(draft: string, file: string): Promise<void> {
+  await chmod(draft, OWNER_ONLY.file);
+  await flush(draft);
+  await rename(draft, file);
+  await flush(path.dirname(file));
+}
+
+async function copyWhole(from: string, to: string): Promise<void> {
+  await mkdir(path.dirname(to), { recursive: true, mode: OWNER_ONLY.folder });
+  await copyFile(from, `${to}.partial`);
+  await putInPlace(`${to}.partial`, to);
+}
+
+/** A photo never changes, so one that is there already is skipped. */
+async function copyNewPhotos(
+  from: DataFolder,
+  to: DataFolder,
+  keys: string[],
+): Promise<{ copied: number; missing: string[] }> {
+  const wanted = keys.filter(key =>
+    PHOTO_SIZES.some(size => !existsSync(photoPath(to, key, size))),
+  );
+  const missing: string[] = [];
+  for (const key of wanted) {
+    const copies = PHOTO_SIZES.map(size =>
+      copyWhole(photoPath(from, key, size), photoPath(to, key, size)),
+    );
+    await Promise.all(copies).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') {
+        throw error;
+      }
+      missing.push(key);
+    });
+  }
+  return { copied: wanted.length - missing.length, missing };
+}
+
+async function dropOtherPhotos(folder: DataFolder, keys: string[]): Promise<void> {
+  const kept = new Set(keys.flatMap(key => PHOTO_SIZES.map(size => photoPath(folder, key, size))));
+  for (const entry of await readdir(folder.media, { recursive: true, withFileTypes: true })) {
+    const file = path.join(entry.parentPath, entry.name);
+    if (entry.isFile() && !kept.has(file)) {
+      await rm(file);
+    }
+  }
+}
+
+/** The lock goes with the process, however that ends. */
+async function lockBackupFolder({ db }: Context, root: string): Promise<Sqlite.Database> {
+  await mkdir(root, { recursive: true, mode: OWNER_ONLY.folder });
+  const marker = path.join(root, MARKER);
+  if (!existsSync(marker) && (await readdir(root)).length > 0) {
+    throw new OperatorError(
+      `${root} holds other files. Choose an empty folder, or an earlier backup.`,
+    );
+  }
+  const { database } = dataFolderAt(root);
+  // No user row is ever deleted, so any one of them tells whose backup this is.
+  const someone =
+    existsSync(database) &&
+    using(
+      database,
+      earlier => earlier.prepare('SELECT id FROM users').pluck().get() as string | undefined,
+    );
+  if (someone && !(await db.first(sql`SELECT 1 FROM users WHERE id = ${someone}`))) {
+    throw new OperatorError(
+      `${root} holds the backup of another installation. Check DATA_DIR, or choose an empty folder.`,
+    );
+  }
+  const lock = new Sqlite(marker, { timeout: 0 });
+  try {
+    return lock.exec('BEGIN EXCLUSIVE');
+  } catch {
+    throw new OperatorError(`Another backup into ${root} is running. Wait for it to finish.`);
+  }
+}
+
+export interface BackupReport {
+  photos: number;
+  copied: number;
+  /** Keys whose files the server itself has lost. */
+  missing: string[];
+}
+
+async function takeSnapshot(context: Context, target: DataFolder): Promise<BackupReport> {
+  const draft = `${target.database}.partial`;
+  await Promise.all([draft, `${draft}-journal`].map(file => rm(file, { force: true })));
+  using(context.folder.database, live => live.prepare('VACUUM INTO ?').run(draft));
+  // Unattached uploads are left out; a phone uploads again when its key is refused.
+  using(draft, snapshot =>
+    snapshot.exec(`PRAGMA secure_delete = ON; DELETE FROM media WHERE NOT (${IS_ATTACHED.text})`),
+  );
+  const keys = attachedKeysIn(draft);
+  const { copied, missing } = await copyNewPhotos(context.folder, target, keys);
+  for (const key of missing) {
+    if (!(await isStillAttached(context.db, key))) {
+      // It was deleted after the snapshot, which is therefore out of step with the files.
+      return takeSnapshot(context, target);
+    }
+  }
+  // Until this rename the earlier backup is whole, and from it on the new one is.
+  await putInPlace(draft, target.database);
+  await dropOtherPhotos(target, keys);
+  return { photos: keys.length, copied, missing };
+}
+
+export async function backUp(context: Context, root: string): Promise<BackupReport> {
+  requireSqlite(context.settings);
+  const lock = await lockBackupFolder(context, root);
+  try {
+    const target = dataFolderAt(root);
+    await mkdir(target.media, { recursive: true, mode: OWNER_ONLY.folder });
+    await eraseDeletedAccounts(context);
+    return await takeSnapshot(context, target);
+  } finally {
+    lock.close();
+  }
+}
+
+/** Copies the database last, so that an interrupted restore cannot pass for a whole one. */
+export async function restore(settings: Settings, root: string): Promise<void> {
+  requireSqlite(settings);
+  const [source, target] = [dataFolderAt(root), dataFolderAt(settings.dataDir)];
+  if (!existsSync(path.join(root, MARKER)) || !existsSync(source.database)) {
+    throw new OperatorError(
+      `${root} is not a finished backup. Give the folder that "wlc backup" wrote.`,
+    );
+  }
+  if (existsSync(settings.dataDir) && (await readdir(settings.dataDir)).length > 0) {
+    throw new OperatorError(
+      `${settings.dataDir} is not empty. Move it away, or set DATA_DIR to an empty folder.`,
+    );
+  }
+  const isSound = await Promise.resolve(source.database)
+    .then(file =>
+      using(file, database => database.pragma('integrity_check', { simple: true }) === 'ok'),
+    )
+    .catch(() => false);
+  if (!isSound) {
+    throw new OperatorError(`${source.database} is damaged. Restore from another backup.`);
+  }
+  await createDataFolder(settings.dataDir);
+  await copyNewPhotos(source, target, attachedKeysIn(source.database));
+  await copyWhole(source.database, target.database);
+}

@@ -1,0 +1,87 @@
+import { spanOfWeek, weekCount } from '@wlc/domain';
+import type { Reader } from '../../database/database.ts';
+import { sql, type Sql } from '../../database/sql.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import { WHOLE_CHALLENGE } from '../scores/standings.ts';
+
+const EXAMPLES_SHOWN = 5;
+
+function earned(where: Sql): Sql {
+  return sql`(SELECT COALESCE(SUM(a.points), 0) FROM entries e JOIN activities a ON a.id = e.activityId
+    WHERE e.status = 'approved' AND ${where})`;
+}
+
+/** Rows of (id, total) whose totals should cancel out for each id. */
+function unbalanced(rows: Sql): Sql {
+  return sql`SELECT id FROM (${rows}) sides GROUP BY id, part HAVING SUM(total) <> 0`;
+}
+
+// Each is one statement, so it sees one moment even while the server writes. Each selects the ids
+// of the rows that are wrong.
+const CHECKS: Record<string, Sql> = {
+  'points of user': sql`SELECT id FROM users u WHERE points <> ${earned(sql`e.userId = u.id`)}`,
+  'score of participant': sql`SELECT userId AS id FROM participations p
+    WHERE score <> ${earned(sql`e.userId = p.userId AND e.challengeId = p.challengeId`)}`,
+  'participant count of challenge': sql`SELECT id FROM challenges c WHERE participantCount <> (
+    SELECT COUNT(*) FROM participations WHERE challengeId = c.id AND state = 'active')`,
+  'pending count of challenge': sql`SELECT id FROM challenges c WHERE pendingCount <> (
+    SELECT COUNT(*) FROM pending_reviews r JOIN participations p ON p.userId = r.userId AND p.challengeId = r.challengeId
+    WHERE r.challengeId = c.id AND p.state = 'active')`,
+  'place in the review queue of entry': sql`SELECT e.id FROM entries e
+    JOIN challenges c ON c.id = e.challengeId LEFT JOIN pending_reviews r ON r.entrySeq = e.seq
+    WHERE (e.status = 'pending' AND c.deletedAt IS NULL) <> (r.entrySeq IS NOT NULL)`,
+  'review count of activity': unbalanced(sql`
+    SELECT activityId AS id, queue AS part, total FROM review_counts
+    UNION ALL SELECT activityId, queue, -1 FROM pending_reviews`),
+  'member count of group': sql`SELECT id FROM topic_groups g
+    WHERE memberCount <> (SELECT COUNT(*) FROM group_members WHERE groupId = g.id)`,
+  'like or comment count of post': sql`SELECT id FROM posts p
+    WHERE likeCount <> (SELECT COUNT(*) FROM post_likes WHERE postId = p.id)
+      OR commentCount <> (SELECT COUNT(*) FROM comments WHERE postId = p.id AND deletedAt IS NULL)`,
+  'photo key of record': sql`SELECT r.id FROM (
+      SELECT id, photoKey AS mediaKey FROM entries UNION ALL SELECT id, avatarKey FROM users
+      UNION ALL SELECT id, imageKey FROM messages UNION ALL SELECT id, coverKey FROM topic_groups) r
+    WHERE r.mediaKey IS NOT NULL AND NOT EXISTS (SELECT 1 FROM media m WHERE m.id = r.mediaKey AND m.recordId = r.id AND m.purpose <> 'discarded')
+      AND NOT EXISTS (SELECT 1 FROM entries e JOIN users u ON u.id = e.userId WHERE e.id = r.id AND u.deletionRequestedAt IS NOT NULL)`,
+};
+
+function standingsChecks(challenge: ChallengeRow): [string, Sql][] {
+  const { id, seq } = challenge;
+  return Array.from({ length: weekCount(challenge) + 1 }, (_, week): [string, Sql][] => {
+    const { startDate, endDate } =
+      week === WHOLE_CHALLENGE ? challenge : spanOfWeek(challenge, week);
+    const board = sql`challengeSeq = ${seq} AND week = ${week}`;
+    const name = `challenge ${id}, ${week === WHOLE_CHALLENGE ? 'whole' : `week ${week}`}`;
+    const score = earned(
+      sql`e.userId = p.userId AND e.challengeId = p.challengeId AND e.dayDate BETWEEN ${startDate} AND ${endDate}`,
+    );
+    return [
+      [
+        `standing in ${name}, of user`,
+        unbalanced(sql`
+        SELECT userId AS id, score AS part, 1 AS total FROM standings WHERE ${board}
+        UNION ALL SELECT userId, ${score}, -1 FROM participations p WHERE challengeId = ${id} AND state = 'active'`),
+      ],
+      [
+        `rank count in ${name}, of score`,
+        unbalanced(sql`
+        SELECT score AS id, 0 AS part, total FROM score_counts WHERE ${board}
+        UNION ALL SELECT score, 0, -1 FROM standings WHERE ${board}`),
+      ],
+    ];
+  }).flat();
+}
+
+/** Recounts all that is stored for speed from the records behind it, and describes what differs. */
+export async function recount(db: Reader): Promise<string[]> {
+  const challenges = await db.select<ChallengeRow>(sql`SELECT * FROM challenges`);
+  const problems: string[] = [];
+  for (const [subject, wrongRows] of [
+    ...Object.entries(CHECKS),
+    ...challenges.flatMap(standingsChecks),
+  ]) {
+    const rows = await db.select<{ id: string }>(sql`${wrongRows} LIMIT ${EXAMPLES_SHOWN}`);
+    problems.push(...rows.map(({ id }) => `Wrong ${subject} ${id}`));
+  }
+  return problems;
+}
