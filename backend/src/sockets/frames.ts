@@ -1,7 +1,7 @@
-import { messageInput, parseOrRefuse, Refusal, type ServerFrame } from '@wlc/domain';
+import { idField, messageInput, parseOrRefuse, Refusal, type ServerFrame } from '@wlc/domain';
 import { z } from 'zod';
 import { refusalFor } from '../middleware/refusals.ts';
-import { sendMessage } from '../services/chat/messages.ts';
+import { replayMessage, sendMessage } from '../services/chat/messages.ts';
 import type { Context } from '../services/context.ts';
 import { deliver, encodeFrame, type Listener } from './rooms.ts';
 
@@ -29,12 +29,10 @@ async function answer(
     }
     id = typeof frame.id === 'string' ? frame.id : undefined;
     await context.limits.spend('messages', caller.id);
-    const { record, isNew } = await sendMessage(
-      context,
-      caller,
-      challengeId,
-      parseOrRefuse(messageInput, frame),
-    );
+    const replayed = await replayMessage(context.db, caller, idField.safeParse(id).data ?? '');
+    const { record, isNew } = replayed
+      ? { record: replayed, isNew: false }
+      : await sendMessage(context, caller, challengeId, parseOrRefuse(messageInput, frame));
     return isNew ? undefined : { type: 'message.new', message: record };
   } catch (error) {
     return { type: 'error', id, ...refusalFor(context, error).toJSON() };

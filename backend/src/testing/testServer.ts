@@ -8,6 +8,7 @@ import { readSettings } from '../config/settings.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import { setRole } from '../services/accounts/moderators.ts';
 import { openContext, type Context } from '../services/context.ts';
+import { findProblems } from '../services/operations/check.ts';
 import { Client } from './client.ts';
 
 export const PASSWORD = 'correct horse battery';
@@ -118,6 +119,10 @@ export class TestServer {
 export function serverPerTest(options?: Options) {
   const server = new TestServer();
   beforeEach(() => server.start(options));
-  afterEach(() => server.stop());
+  // Whatever a test did, all that is stored for speed must still match the records.
+  afterEach(async () => {
+    const problems = await findProblems(server.context).finally(() => server.stop());
+    expect(problems).toEqual([]);
+  });
   return server;
 }
