@@ -1,18 +1,12 @@
-import { challengeDateAt, localDateOf, type CalendarDate, type Challenge } from '@wlc/domain';
+import type { CalendarDate, Challenge } from '@wlc/domain';
 import { useSyncExternalStore } from 'react';
 import { serverNow } from '../services/serverClock.ts';
+import { dateAt } from '../services/standing.ts';
 
 // A poll, because a timer set for midnight misses it when the phone sleeps or its clock is changed.
 function everySecond(check: () => void): () => void {
   const timer = setInterval(check, 1000);
   return () => clearInterval(timer);
-}
-
-/** A participant's challenge day; otherwise the phone's date. */
-export function dateAt(instant: number, challenge?: Challenge): CalendarDate {
-  return challenge?.me
-    ? challengeDateAt(challenge, challenge.me.dayStarts, instant)
-    : localDateOf(instant);
 }
 
 /** Renders again when the day turns. */

@@ -1,6 +1,6 @@
 import type { Activity } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import type { Mark } from '../../hooks/useEntries.ts';
+import type { Mark } from '../../services/standing.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { Icon, type IconName } from '../common/Icon.tsx';
 import { Column, Row } from '../common/Layout.tsx';

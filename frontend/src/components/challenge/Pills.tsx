@@ -7,7 +7,7 @@ import {
   type Span,
 } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import type { Mark } from '../../hooks/useEntries.ts';
+import type { Mark } from '../../services/standing.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { Pill, type PillProps } from '../common/Pill.tsx';
 import { OutboxPill } from '../outbox/OutboxPill.tsx';

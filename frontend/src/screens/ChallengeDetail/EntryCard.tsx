@@ -8,7 +8,7 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { formatDay } from '../../wording/dates.ts';
 
 export function EntryCard({

@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card.tsx';
 import { Icon } from '../../components/common/Icon.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatDay } from '../../wording/dates.ts';

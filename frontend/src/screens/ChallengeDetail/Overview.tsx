@@ -8,7 +8,7 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Fact } from '../../components/common/Rows.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';

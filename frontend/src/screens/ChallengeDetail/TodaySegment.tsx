@@ -14,7 +14,7 @@ import { Touchable } from '../../components/common/Touchable.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { leaveChallenge } from '../../hooks/useChallenges.ts';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';

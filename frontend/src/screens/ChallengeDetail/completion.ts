@@ -1,5 +1,5 @@
 import { COMPLETION_PERCENT, pendingPoints, pointsStillOpen, pointsToComplete } from '@wlc/domain';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
 
 /** How far 80% is, and whether it can still be reached. */

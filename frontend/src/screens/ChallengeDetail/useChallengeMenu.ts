@@ -3,7 +3,7 @@ import { managesChallenge } from '@wlc/domain';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { deleteAction, perform } from '../../hooks/useAction.ts';
 import { changeChallenge, deleteChallenge, exportResults } from '../../hooks/useChallenges.ts';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { showToast, type MenuAction } from '../../store/overlays.ts';
 
 export function useChallengeMenu({ challenge, status }: Standing): MenuAction[] {

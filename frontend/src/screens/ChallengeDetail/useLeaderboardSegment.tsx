@@ -7,7 +7,7 @@ import { Notice } from '../../components/common/Notice.tsx';
 import type { ListContent } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { useLeaderboard, type LeaderboardView } from '../../hooks/useLeaderboard.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';

@@ -5,7 +5,7 @@ import { Button } from '../../components/common/Button.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { useAction } from '../../hooks/useAction.ts';
 import { changeChallenge, joinByCode } from '../../hooks/useChallenges.ts';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { challengesTab } from '../../navigation/routes.ts';
 import { lateJoinNote } from './completion.ts';
 

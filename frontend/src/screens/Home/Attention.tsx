@@ -5,7 +5,7 @@ import { PublishReminder } from '../../components/challenge/PublishReminder.tsx'
 import { Card } from '../../components/common/Card.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { LinkRow } from '../../components/common/Rows.tsx';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';

@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/Screen.tsx';
 import { ScrollPage } from '../../components/common/Scrolling.tsx';
 import { EmptyState, Waiting } from '../../components/common/States.tsx';
 import { Badges } from '../../components/profile/Badges.tsx';
-import { standingIn } from '../../hooks/useEntries.ts';
+import { standingIn } from '../../services/standing.ts';
 import { useHome } from '../../hooks/useHome.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
 import { challengesTab } from '../../navigation/routes.ts';

@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Touchable } from '../../components/common/Touchable.tsx';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 
 export function MyChallengeCard({
   standing: { challenge, today, canLog, left, marks },

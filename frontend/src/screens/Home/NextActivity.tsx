@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button.tsx';
-import type { Standing } from '../../hooks/useEntries.ts';
+import type { Standing } from '../../services/standing.ts';
 import { DONE_GRADIENT } from '../../theme/colors.ts';
 
 export function NextActivity({ standings }: { standings: Standing[] }): ReactElement | null {

@@ -44,8 +44,7 @@ export async function restoreCache(userId: string): Promise<void> {
     }
   }
   await disk.removeMany(unreadable);
-  // Their times are by the phone's clock, which may since have gone back.
-  await queryClient.invalidateQueries({ refetchType: 'none' });
+  
 }
 
 async function save(userId: string, { queryKey, queryHash, state }: Query): Promise<void> {
@@ -53,9 +52,9 @@ async function save(userId: string, { queryKey, queryHash, state }: Query): Prom
   const { data, dataUpdatedAt: updatedAt } = state;
   const cache = queryClient.getQueryCache();
   const surplus = cache
-    .findAll({ queryKey: [name], type: 'inactive' })
+    .findAll({ queryKey: [name], type: 'inactive', predicate: other => other.queryHash !== queryHash })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(MOST_PER_ROUTE);
+    .slice(MOST_PER_ROUTE - 1);
   surplus.forEach(query => cache.remove(query));
   if (!NOT_KEPT.has(name)) {
     const kept = isPaged(data)

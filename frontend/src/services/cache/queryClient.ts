@@ -5,8 +5,9 @@ import type { Arguments, Reply } from '../api/call.ts';
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Always try, and fail at once: `connection.ts` refetches when the server answers again.
-    // `persistence.ts` bounds the cache, so nothing expires by age.
-    queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+    // `persistence.ts` bounds the cache, so nothing expires by age. Nor is anything fresh by age:
+    // a phone's clock can go back.
+    queries: { networkMode: 'always', retry: false, gcTime: Infinity, refetchOnMount: 'always' },
   },
 });
 
