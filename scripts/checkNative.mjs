@@ -8,7 +8,11 @@ import path from 'node:path';
 const PLATFORMS = ['android', 'ios'];
 const HERMES_FOLDERS = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
 
-const hermesc = path.resolve('node_modules/hermes-compiler/hermesc', HERMES_FOLDERS[process.platform], 'hermesc');
+const hermesc = path.resolve(
+  'node_modules/hermes-compiler/hermesc',
+  HERMES_FOLDERS[process.platform],
+  'hermesc',
+);
 const output = mkdtempSync(path.join(tmpdir(), 'wlc-native-'));
 
 function reactNative(...args) {
@@ -17,7 +21,9 @@ function reactNative(...args) {
 }
 
 const { dependencies } = JSON.parse(readFileSync('frontend/package.json', 'utf8'));
-const nativeLibraries = Object.keys(dependencies).filter(name => name !== 'react-native' && existsSync(`node_modules/${name}/android`));
+const nativeLibraries = Object.keys(dependencies).filter(
+  name => name !== 'react-native' && existsSync(`node_modules/${name}/android`),
+);
 const linked = JSON.parse(reactNative('config')).dependencies;
 
 for (const platform of PLATFORMS) {
@@ -26,13 +32,27 @@ for (const platform of PLATFORMS) {
 
   const generated = path.join(output, `${platform}-codegen`);
   reactNative('codegen', '--platform', platform, '--outputPath', generated);
-  const specs = readdirSync(generated, { recursive: true }).filter(file => /Spec.*\.(h|java)$/.test(file));
+  const specs = readdirSync(generated, { recursive: true }).filter(file =>
+    /Spec.*\.(h|java)$/.test(file),
+  );
   assert.ok(specs.length > 0, `Codegen wrote no specs for ${platform}`);
 
   const bundle = path.join(output, `${platform}.bundle`);
-  reactNative('bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js', '--bundle-output', bundle);
+  reactNative(
+    'bundle',
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    bundle,
+  );
   execFileSync(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
   const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${nativeLibraries.length} libraries linked, ${specs.length} specs generated, ${megabytes} MB of bytecode`);
+  console.log(
+    `${platform}: ${nativeLibraries.length} libraries linked, ${specs.length} specs generated, ${megabytes} MB of bytecode`,
+  );
 }
 rmSync(output, { recursive: true });

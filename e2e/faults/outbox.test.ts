@@ -26,7 +26,9 @@ async function expectMealWithPhoto() {
 
 test('the reply is lost at upload and at create: one entry, points once, no error', async () => {
   const failures: unknown[] = [];
-  rig.phone.app.useOutbox.subscribe(({ items }) => failures.push(...items.flatMap(item => item.failure ?? [])));
+  rig.phone.app.useOutbox.subscribe(({ items }) =>
+    failures.push(...items.flatMap(item => item.failure ?? [])),
+  );
   rig.proxy.once({ 'POST /media': 'drop reply', 'POST /entries': 'drop reply' });
   await rig.log('Meal');
   await expectMealWithPhoto();
@@ -56,9 +58,14 @@ test('the first item is for a challenge I was removed from: Not sent with the re
   await rig.moderator.ok(`DELETE /challenges/${other.id}/participants/${rig.ana.id}`);
   goOnline();
   await eventually(() => expect(rig.phone.items).toHaveLength(1));
-  expect((await rig.storedEntries()).map(({ note }) => note)).toEqual(['Note on Weigh-in', 'Note on Meal']);
+  expect((await rig.storedEntries()).map(({ note }) => note)).toEqual([
+    'Note on Weigh-in',
+    'Note on Meal',
+  ]);
   await rig.phone.launch();
-  expect(rig.phone.items).toMatchObject([{ failure: 'You were removed from this challenge.', content: { note: 'Note on Meal' } }]);
+  expect(rig.phone.items).toMatchObject([
+    { failure: 'You were removed from this challenge.', content: { note: 'Note on Meal' } },
+  ]);
 
   // Days later its upload has expired, so Retry uploads the photo again.
   server.travelTo(server.now() + 2 * DAY);
@@ -66,23 +73,34 @@ test('the first item is for a challenge I was removed from: Not sent with the re
   await join(rig.ana, other);
   await rig.phone.app.retryItem(rig.phone.items[0]!.id);
   await rig.untilSent();
-  expect(rig.proxy.answered.slice(-3)).toEqual(['POST /entries 422', 'POST /media 201', 'POST /entries 201']);
-  expect((await rig.ana.ok(`GET /challenges/${other.id}/entries`)).items).toMatchObject([{ dayDate: '2027-01-10' }]);
+  expect(rig.proxy.answered.slice(-3)).toEqual([
+    'POST /entries 422',
+    'POST /media 201',
+    'POST /entries 201',
+  ]);
+  expect((await rig.ana.ok(`GET /challenges/${other.id}/entries`)).items).toMatchObject([
+    { dayDate: '2027-01-10' },
+  ]);
 });
 
-test.each(['login page', 408, 503] as const)('%s: still queued, and the cache is not overwritten', async fault => {
-  rig.proxy.decide = () => fault;
-  await rig.log('Weigh-in');
-  await expect(rig.fetchChallenge()).rejects.toThrow();
-  await rig.phone.app.sendNow();
-  await rig.phone.launch();
-  const { queryClient, keyFor } = rig.phone.app;
-  expect(queryClient.getQueryData(keyFor('getChallenge', { params: { id: rig.challenge.id } }))).toEqual(rig.challenge);
-  expect(rig.phone.items).toMatchObject([{ failure: null }]);
-  await expect(rig.log('Weigh-in')).rejects.toThrow('Already logged');
-  goOnline();
-  await rig.untilSent();
-});
+test.each(['login page', 408, 503] as const)(
+  '%s: still queued, and the cache is not overwritten',
+  async fault => {
+    rig.proxy.decide = () => fault;
+    await rig.log('Weigh-in');
+    await expect(rig.fetchChallenge()).rejects.toThrow();
+    await rig.phone.app.sendNow();
+    await rig.phone.launch();
+    const { queryClient, keyFor } = rig.phone.app;
+    expect(
+      queryClient.getQueryData(keyFor('getChallenge', { params: { id: rig.challenge.id } })),
+    ).toEqual(rig.challenge);
+    expect(rig.phone.items).toMatchObject([{ failure: null }]);
+    await expect(rig.log('Weigh-in')).rejects.toThrow('Already logged');
+    goOnline();
+    await rig.untilSent();
+  },
+);
 
 test('an item that meets only server errors is Not sent after an hour of waits, and the rest go on', async () => {
   rig.proxy.decide = request => (request === 'POST /entries' ? 500 : undefined);
@@ -96,25 +114,48 @@ test('an item that meets only server errors is Not sent after an hour of waits, 
     return undefined as never;
   });
   await rig.log('Weigh-in');
-  await rig.phone.app.enqueue({ kind: 'water', amountMl: 250, loggedAt: '2027-01-10T12:00:00Z', dayDate: '2027-01-10' });
+  await rig.phone.app.enqueue({
+    kind: 'water',
+    amountMl: 250,
+    loggedAt: '2027-01-10T12:00:00Z',
+    dayDate: '2027-01-10',
+  });
   await eventually(() => expect(rig.phone.items).toMatchObject([{ failure: 'Failed with 500' }]));
-  expect(waits.map(ms => ms / 1000)).toEqual([1, 2, 4, 8, 16, 32, 64, 128, 256, ...Array(11).fill(300)]);
+  expect(waits.map(ms => ms / 1000)).toEqual([
+    1,
+    2,
+    4,
+    8,
+    16,
+    32,
+    64,
+    128,
+    256,
+    ...Array(11).fill(300),
+  ]);
 });
 
 test('five requests meet an expired token: one refresh, and all succeed', async () => {
   server.travelTo(server.now() + 16 * 60_000);
-  const accounts = await Promise.all(Array.from({ length: 5 }, () => rig.phone.app.call('getAccount')));
+  const accounts = await Promise.all(
+    Array.from({ length: 5 }, () => rig.phone.app.call('getAccount')),
+  );
   expect(accounts.map(({ id }) => id)).toEqual(Array(5).fill(rig.ana.id));
-  expect(rig.proxy.answered.filter(line => line.includes('refresh'))).toEqual(['POST /auth/refresh 200']);
+  expect(rig.proxy.answered.filter(line => line.includes('refresh'))).toEqual([
+    'POST /auth/refresh 200',
+  ]);
 });
 
-test.each(['hang', 503, 'drop reply', 'login page'] as const)('the refresh meets %s: still signed in', async fault => {
-  server.travelTo(server.now() + 16 * 60_000);
-  rig.proxy.once({ 'POST /auth/refresh': fault });
-  await expect(rig.phone.app.call('getAccount')).rejects.toThrow(/No connection|503/);
-  await rig.phone.launch();
-  expect((await rig.phone.app.call('getAccount')).id).toBe(rig.ana.id);
-});
+test.each(['hang', 503, 'drop reply', 'login page'] as const)(
+  'the refresh meets %s: still signed in',
+  async fault => {
+    server.travelTo(server.now() + 16 * 60_000);
+    rig.proxy.once({ 'POST /auth/refresh': fault });
+    await expect(rig.phone.app.call('getAccount')).rejects.toThrow(/No connection|503/);
+    await rig.phone.launch();
+    expect((await rig.phone.app.call('getAccount')).id).toBe(rig.ana.id);
+  },
+);
 
 test('the refresh is refused: signed out, and the items go when the same person returns, never as another', async () => {
   const bo = await server.member('Bo');
@@ -129,7 +170,11 @@ test('the refresh is refused: signed out, and the items go when the same person 
 
   await rig.signIn(bo);
   await rig.phone.app.sendNow();
-  expect([rig.phone.items, await rig.storedEntries(bo), await rig.storedEntries()]).toEqual([[], [], []]);
+  expect([rig.phone.items, await rig.storedEntries(bo), await rig.storedEntries()]).toEqual([
+    [],
+    [],
+    [],
+  ]);
   await rig.phone.app.signOut();
   await rig.phone.launch();
   await rig.signIn(rig.ana);
@@ -145,19 +190,22 @@ test('the system empties the cache folder while a proof is queued: sent, with it
   await expectMealWithPhoto();
 });
 
-test.each([DAY, -DAY])('the phone’s clock is %i ms out: the entry counts for the real day', async skewMs => {
-  rig.skewMs = skewMs;
-await rig.phone.app.call('getHome');
-goOffline();
-await new Promise(setImmediate);
-  server.travelTo('2027-01-11T12:00:00Z');
-  await rig.phone.launch();
-  await rig.log('Meal');
-  server.travelTo('2027-01-14T12:00:00Z');
-  goOnline();
-  await rig.untilSent();
-  expect(await rig.storedEntries()).toMatchObject([{ dayDate: '2027-01-11' }]);
-});
+test.each([DAY, -DAY])(
+  'the phone’s clock is %i ms out: the entry counts for the real day',
+  async skewMs => {
+    rig.skewMs = skewMs;
+    await rig.phone.app.call('getHome');
+    goOffline();
+    await new Promise(setImmediate);
+    server.travelTo('2027-01-11T12:00:00Z');
+    await rig.phone.launch();
+    await rig.log('Meal');
+    server.travelTo('2027-01-14T12:00:00Z');
+    goOnline();
+    await rig.untilSent();
+    expect(await rig.storedEntries()).toMatchObject([{ dayDate: '2027-01-11' }]);
+  },
+);
 
 test('a clock set back while offline cannot stamp before the last server time seen', async () => {
   goOffline();
@@ -182,11 +230,21 @@ test('an unreadable cache is dropped, and an unreadable item is kept and shown',
   await rig.log('Meal');
   const { storage } = rig.phone;
   for (const [key, text] of storage) {
-    storage.set(key, key.includes('/outbox/') ? text.replace('"version":1', '"version":2') : text.replace('"activities"', '"renamed"'));
+    storage.set(
+      key,
+      key.includes('/outbox/')
+        ? text.replace('"version":1', '"version":2')
+        : text.replace('"activities"', '"renamed"'),
+    );
   }
   await rig.phone.launch();
-  expect(rig.phone.app.useOutbox.getState()).toMatchObject({ items: [], unreadable: [{ text: expect.stringContaining('Note on Meal') }] });
-  expect([[...storage.keys()].filter(key => key.includes('/cache/')), keptPhotos().length]).toEqual([[], 1]);
+  expect(rig.phone.app.useOutbox.getState()).toMatchObject({
+    items: [],
+    unreadable: [{ text: expect.stringContaining('Note on Meal') }],
+  });
+  expect([[...storage.keys()].filter(key => key.includes('/cache/')), keptPhotos().length]).toEqual(
+    [[], 1],
+  );
 });
 
 test('a failed save says so and queues nothing', async () => {
@@ -198,10 +256,15 @@ test('a failed save says so and queues nothing', async () => {
 test('the cache keeps a bounded number of replies for each route', async () => {
   const { queryClient, keyFor, cacheSaved } = rig.phone.app;
   for (let index = 0; index < 40; index += 1) {
-    queryClient.setQueryData(keyFor('getChallenge', { params: { id: String(index) } }), rig.challenge);
+    queryClient.setQueryData(
+      keyFor('getChallenge', { params: { id: String(index) } }),
+      rig.challenge,
+    );
   }
   await cacheSaved();
-  expect([...rig.phone.storage.keys()].filter(key => key.includes('getChallenge'))).toHaveLength(12);
+  expect([...rig.phone.storage.keys()].filter(key => key.includes('getChallenge'))).toHaveLength(
+    12,
+  );
 });
 
 test('hydration settings changed offline are sent on reconnect', async () => {
@@ -210,7 +273,9 @@ test('hydration settings changed offline are sent on reconnect', async () => {
   await rig.phone.app.saveSettings({ ...settings, goalMl: 3000 });
   await rig.phone.launch();
   goOnline();
-  await eventually(async () => expect((await rig.ana.ok('GET /hydration/settings')).goalMl).toBe(3000));
+  await eventually(async () =>
+    expect((await rig.ana.ok('GET /hydration/settings')).goalMl).toBe(3000),
+  );
 });
 
 test('deleting the account wipes the outbox and its photos', async () => {

@@ -58,14 +58,20 @@ export class Phone {
   private load() {
     const life = (this.life = { isAlive: true, onAppState: [] as Phone['life']['onAppState'] });
     // Each native call takes a turn of the event loop, and a killed app's never return.
-    const native = <Args extends unknown[], Result>(work: (...args: Args) => Result) => async (...args: Args) => {
-      await new Promise(resolve => setImmediate(() => life.isAlive && resolve(undefined)));
-      return work(...args);
-    };
+    const native =
+      <Args extends unknown[], Result>(work: (...args: Args) => Result) =>
+      async (...args: Args) => {
+        await new Promise(resolve => setImmediate(() => life.isAlive && resolve(undefined)));
+        return work(...args);
+      };
     const local = (file: string) => file.replace('file://', '');
     const { storage } = this;
     const modules = {
-      'react-native': { AppState: { addEventListener: (_: string, listener: () => void) => life.onAppState.push(listener) } },
+      'react-native': {
+        AppState: {
+          addEventListener: (_: string, listener: () => void) => life.onAppState.push(listener),
+        },
+      },
       'react-native-config': { SERVER_URL: this.serverUrl },
       'react-native-haptic-feedback': { trigger() {} },
       '@react-native-community/netinfo': { configure() {}, addEventListener() {} },
@@ -73,7 +79,9 @@ export class Phone {
       '@react-native-async-storage/async-storage': {
         createAsyncStorage: () => ({
           getItem: native((key: string) => storage.get(key) ?? null),
-          getMany: native((keys: string[]) => Object.fromEntries(keys.map(key => [key, storage.get(key) ?? null]))),
+          getMany: native((keys: string[]) =>
+            Object.fromEntries(keys.map(key => [key, storage.get(key) ?? null])),
+          ),
           getAllKeys: native(() => [...storage.keys()]),
           removeItem: native((key: string) => void storage.delete(key)),
           removeMany: native((keys: string[]) => keys.forEach(key => storage.delete(key))),
@@ -88,25 +96,35 @@ export class Phone {
       '@dr.pogodin/react-native-fs': {
         DocumentDirectoryPath: path.join(this.folder, 'documents'),
         mkdir: native((folder: string) => fs.mkdirSync(folder, { recursive: true })),
-        copyFile: native((source: string, target: string) => fs.copyFileSync(local(source), local(target))),
+        copyFile: native((source: string, target: string) =>
+          fs.copyFileSync(local(source), local(target)),
+        ),
         exists: native((file: string) => fs.existsSync(file)),
         readdir: native((folder: string) => fs.readdirSync(folder)),
         unlink: native((file: string) => fs.unlinkSync(file)),
       },
     };
-    
+
     Object.entries(modules).forEach(([name, module]) => jest.doMock(name, () => module));
-    jest.doMock('../../frontend/src/services/reminders/scheduler.ts', () => from('services/reminders/scheduler.web'));
+    jest.doMock('../../frontend/src/services/reminders/scheduler.ts', () =>
+      from('services/reminders/scheduler.web'),
+    );
     // Nor does a killed app send anything more.
     const axios = require('axios');
-axios.defaults.adapter = native(axios.getAdapter('http'));
+    axios.defaults.adapter = native(axios.getAdapter('http'));
 
     return {
       ...(from('services/lifecycle') as typeof import('../../frontend/src/services/lifecycle.ts')),
       ...(from('services/api/call') as typeof import('../../frontend/src/services/api/call.ts')),
-      ...(from('services/cache/queryClient') as typeof import('../../frontend/src/services/cache/queryClient.ts')),
-      ...(from('services/cache/persistence') as typeof import('../../frontend/src/services/cache/persistence.ts')),
-      ...(from('services/outbox/sender') as typeof import('../../frontend/src/services/outbox/sender.ts')),
+      ...(from(
+        'services/cache/queryClient',
+      ) as typeof import('../../frontend/src/services/cache/queryClient.ts')),
+      ...(from(
+        'services/cache/persistence',
+      ) as typeof import('../../frontend/src/services/cache/persistence.ts')),
+      ...(from(
+        'services/outbox/sender',
+      ) as typeof import('../../frontend/src/services/outbox/sender.ts')),
       ...(from('services/logging') as typeof import('../../frontend/src/services/logging.ts')),
       ...(from('services/hydration') as typeof import('../../frontend/src/services/hydration.ts')),
       ...(from('store/auth') as typeof import('../../frontend/src/store/auth.ts')),

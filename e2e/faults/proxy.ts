@@ -51,9 +51,15 @@ export class FaultProxy {
     } else if (fault === 'login page') {
       response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Accept our terms</h1>');
     } else if (typeof fault === 'number') {
-      const body = { code: fault === 500 ? 'internal' : 'unavailable', message: `Failed with ${fault}` };
-      const ours = fault === 408 ? {} : { 'X-Server-Time': new Date(this.target.now()).toISOString() };
-      response.writeHead(fault, { 'Content-Type': 'application/json', ...ours }).end(JSON.stringify(body));
+      const body = {
+        code: fault === 500 ? 'internal' : 'unavailable',
+        message: `Failed with ${fault}`,
+      };
+      const ours =
+        fault === 408 ? {} : { 'X-Server-Time': new Date(this.target.now()).toISOString() };
+      response
+        .writeHead(fault, { 'Content-Type': 'application/json', ...ours })
+        .end(JSON.stringify(body));
     } else if (fault !== 'hang') {
       const { method, headers } = request;
       const onward = http.request(this.target.url + request.url, { method, headers }, reply => {
@@ -66,7 +72,9 @@ export class FaultProxy {
           reply.pipe(response.writeHead(reply.statusCode!, reply.headers));
         }
       });
-      request.on('error', () => onward.destroy()).pipe(onward.on('error', () => response.destroy()));
+      request
+        .on('error', () => onward.destroy())
+        .pipe(onward.on('error', () => response.destroy()));
     }
   }
 }

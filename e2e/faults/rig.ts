@@ -30,7 +30,10 @@ export function rigPerTest() {
     fetchChallenge(id = rig.challenge.id) {
       const { queryClient, keyFor, call } = rig.phone.app;
       const args = { params: { id } };
-      return queryClient.fetchQuery({ queryKey: keyFor('getChallenge', args), queryFn: () => call('getChallenge', args) });
+      return queryClient.fetchQuery({
+        queryKey: keyFor('getChallenge', args),
+        queryFn: () => call('getChallenge', args),
+      });
     },
 
     async log(name: string, challenge = rig.challenge) {
@@ -49,7 +52,9 @@ export function rigPerTest() {
   beforeEach(async () => {
     const { setTimeout } = globalThis;
     // A killed app's timers must not keep the test process alive.
-    jest.spyOn(globalThis, 'setTimeout').mockImplementation((run, ms) => setTimeout(run, ms).unref());
+    jest
+      .spyOn(globalThis, 'setTimeout')
+      .mockImplementation((run, ms) => setTimeout(run, ms).unref());
     jest.spyOn(Date, 'now').mockImplementation(() => server.now() + rig.skewMs);
     rig.skewMs = 0;
     const { creator, challenge } = await publishJanuary(server);

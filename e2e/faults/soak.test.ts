@@ -9,8 +9,18 @@ const rig = rigPerTest();
 test('1,000 items through 30% loss and random restarts: none lost, doubled, reordered or misdated', async () => {
   const { server, phone, proxy, ana } = rig;
   const [luck, plan] = [seededRandom(30), seededRandom(1000)];
-  const activities = Array.from({ length: 10 }, (_, index) => ({ name: `Habit ${index}`, points: 3, proofRequired: index === 0, frequency: 'daily' }));
-  const { id } = await createChallenge(ana, { visibility: 'private', startDate: '2027-01-10', endDate: '2027-03-10', activities });
+  const activities = Array.from({ length: 10 }, (_, index) => ({
+    name: `Habit ${index}`,
+    points: 3,
+    proofRequired: index === 0,
+    frequency: 'daily',
+  }));
+  const { id } = await createChallenge(ana, {
+    visibility: 'private',
+    startDate: '2027-01-10',
+    endDate: '2027-03-10',
+    activities,
+  });
   const challenge = await rig.fetchChallenge(id);
   const group = await rig.moderator.ok('POST /groups', { name: 'Running' });
   await ana.ok(`POST /groups/${group.id}/join`);
@@ -28,11 +38,26 @@ test('1,000 items through 30% loss and random restarts: none lost, doubled, reor
       await rig.log(`Habit ${turn}`, challenge);
       made.entries.push(`${loggedAt.slice(0, 10)} Note on Habit ${turn}`);
     } else if (turn < 13) {
-      const photos = turn === 10 ? [await phone.takePhoto(index), await phone.takePhoto(-index)] : [];
-      await phone.app.enqueue({ kind: 'post', groupId: group.id, groupName: '', title: `Post ${index}`, description: 'Words' }, photos);
+      const photos =
+        turn === 10 ? [await phone.takePhoto(index), await phone.takePhoto(-index)] : [];
+      await phone.app.enqueue(
+        {
+          kind: 'post',
+          groupId: group.id,
+          groupName: '',
+          title: `Post ${index}`,
+          description: 'Words',
+        },
+        photos,
+      );
       made.posts.push(`Post ${index} ${photos.length}`);
     } else {
-      await phone.app.enqueue({ kind: 'water', amountMl: 50 + (index % 900), loggedAt, dayDate: loggedAt.slice(0, 10) });
+      await phone.app.enqueue({
+        kind: 'water',
+        amountMl: 50 + (index % 900),
+        loggedAt,
+        dayDate: loggedAt.slice(0, 10),
+      });
       made.cups.push(50 + (index % 900));
     }
     phone.comeToFront();
@@ -46,13 +71,24 @@ test('1,000 items through 30% loss and random restarts: none lost, doubled, reor
       await server.resume();
     }
   }
-  console.log('loop done', phone.items.length, performance.now(), restarts);await eventually(() => { server.travelTo(server.now() + 1000); phone.comeToFront();
+  await eventually(() => {
+    // The server's limits go by this clock too.
+    server.travelTo(server.now() + 1000);
+    phone.comeToFront();
     expect(phone.items.length).toBe(0);
   }, 400_000);
 
   const stored = async (path: string) => allPages(ana, `${path}?limit=100`);
-  expect((await stored(`/challenges/${id}/entries`)).map(entry => `${entry.dayDate} ${entry.note}`).reverse()).toEqual(made.entries);
-  expect((await stored(`/groups/${group.id}/posts`)).map(post => `${post.title} ${post.imageKeys.length}`).reverse()).toEqual(made.posts);
+  expect(
+    (await stored(`/challenges/${id}/entries`))
+      .map(entry => `${entry.dayDate} ${entry.note}`)
+      .reverse(),
+  ).toEqual(made.entries);
+  expect(
+    (await stored(`/groups/${group.id}/posts`))
+      .map(post => `${post.title} ${post.imageKeys.length}`)
+      .reverse(),
+  ).toEqual(made.posts);
   expect((await stored('/hydration/logs')).map(cup => cup.amountMl)).toEqual(made.cups);
   expect((await ana.ok('GET /account')).points).toBe(50 * 9 * 3);
   expect(Math.min(restarts.app, restarts.server, proxy.faults / 30)).toBeGreaterThan(10);

@@ -6,7 +6,9 @@ import { restoreApp } from './services/lifecycle.ts';
 import { saveSignIn } from './store/auth.ts';
 import { answerWith, SIGNED_IN } from './testing/fakeServer.ts';
 
-const [[, openLink]] = jest.mocked(Linking.addEventListener).mock.calls as [[string, (event: { url: string }) => void]];
+const [[, openLink]] = jest.mocked(Linking.addEventListener).mock.calls as [
+  [string, (event: { url: string }) => void],
+];
 const SLOWLY = { timeout: 30_000 };
 
 async function become(signIn: typeof SIGNED_IN | null) {

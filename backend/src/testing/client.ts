@@ -16,7 +16,7 @@ export class Client {
   accessToken = '';
   refreshToken = '';
   timeZone: string | undefined;
-  private server: { url: string; now(): number };
+  server: { url: string; now(): number };
   private refreshedAt = 0;
 
   constructor(server: Client['server'], timeZone?: string) {

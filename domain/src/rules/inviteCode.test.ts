@@ -6,7 +6,19 @@ test('case, width, spaces, dashes and invisible characters do not matter', () =>
   const typedLetter = fc.record({
     letter: fc.constantFrom(...INVITE_ALPHABET),
     style: fc.constantFrom(String, wide, (letter: string) => letter.toLowerCase()),
-    filler: fc.constantFrom('', ' ', '-', '–', '−', '\n', '\u00A0', '\u200B', '\u200E', '\uFEFF', '\u00AD'),
+    filler: fc.constantFrom(
+      '',
+      ' ',
+      '-',
+      '–',
+      '−',
+      '\n',
+      '\u00A0',
+      '\u200B',
+      '\u200E',
+      '\uFEFF',
+      '\u00AD',
+    ),
   });
   fc.assert(
     fc.property(fc.array(typedLetter, { minLength: 6, maxLength: 6 }), letters => {
@@ -19,5 +31,7 @@ test('case, width, spaces, dashes and invisible characters do not matter', () =>
 
 test('a pasted link gives its code, and anything malformed gives none', () => {
   expect(readInviteCode('Join us! https://example.com/app/join/k7m2qx?x=1')).toBe('K7M2QX');
-  expect(['', 'K7M2Q', 'K7M2QXX', 'K7M2Q0', 'K7M2QI'].map(readInviteCode)).toEqual(Array(5).fill(null));
+  expect(['', 'K7M2Q', 'K7M2QXX', 'K7M2Q0', 'K7M2QI'].map(readInviteCode)).toEqual(
+    Array(5).fill(null),
+  );
 });

@@ -12,13 +12,24 @@ test('both ends of the hours are included', () => {
 
 test('there are always 48, in order and ahead, and none today once it is skipped', () => {
   fc.assert(
-    fc.property(fc.nat(1438), fc.integer({ min: 1, max: 1439 }), fc.integer({ min: 30, max: 240 }), fc.nat(525_600), fc.boolean(), (start, length, intervalMin, minute, skipToday) => {
-      const now = Date.UTC(2027, 0, 1, 0, minute);
-      const times = upcomingReminders({ startTime: clock(start), endTime: clock(Math.min(1439, start + length)), intervalMin }, now, skipToday);
-      expect(times).toHaveLength(48);
-      expect(times.every((time, index) => time > (times[index - 1] ?? now))).toBe(true);
-      expect(skipToday && localDateOf(times[0]!) === localDateOf(now)).toBe(false);
-    }),
+    fc.property(
+      fc.nat(1438),
+      fc.integer({ min: 1, max: 1439 }),
+      fc.integer({ min: 30, max: 240 }),
+      fc.nat(525_600),
+      fc.boolean(),
+      (start, length, intervalMin, minute, skipToday) => {
+        const now = Date.UTC(2027, 0, 1, 0, minute);
+        const times = upcomingReminders(
+          { startTime: clock(start), endTime: clock(Math.min(1439, start + length)), intervalMin },
+          now,
+          skipToday,
+        );
+        expect(times).toHaveLength(48);
+        expect(times.every((time, index) => time > (times[index - 1] ?? now))).toBe(true);
+        expect(skipToday && localDateOf(times[0]!) === localDateOf(now)).toBe(false);
+      },
+    ),
     { seed: 1 },
   );
 });

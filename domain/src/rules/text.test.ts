@@ -12,22 +12,45 @@ test('characters are code points, after composing and trimming', () => {
 test('a counter on screen never disagrees with the limit', () => {
   const field = textField({ min: 0, max: 5 });
   fc.assert(
-    fc.property(fc.string({ unit: 'grapheme', maxLength: 8 }), text => field.safeParse(text).success === countCharacters(text) <= 5),
+    fc.property(
+      fc.string({ unit: 'grapheme', maxLength: 8 }),
+      text => field.safeParse(text).success === countCharacters(text) <= 5,
+    ),
     { seed: 1 },
   );
 });
 
 test('a name needs a visible character and holds no control character', () => {
   expect(['李明', 'Zoë', '👩‍🍳', 'می‌نا'].filter(name => !isName(name))).toEqual([]);
-  expect(['A', '  ', '\u200B\u200B', '\u3164\u3164', '\u2800\u2800', 'A\nB', 'A\0B', 'A\uD800'].filter(isName)).toEqual([]);
+  expect(
+    ['A', '  ', '\u200B\u200B', '\u3164\u3164', '\u2800\u2800', 'A\nB', 'A\0B', 'A\uD800'].filter(
+      isName,
+    ),
+  ).toEqual([]);
 });
 
 test('an e-mail address is cleaned as it is pasted, or refused', () => {
-  expect([' Ana@Example.com\n', 'zoë+x@bücher.de'].map(typed => emailField.parse(typed))).toEqual(['ana@example.com', 'zoë+x@bücher.de']);
-  expect(['ana', 'ana@example', 'a b@example.com', 'a@b@c.de', 'ana@example.com.', 'ana@example,com'].filter(typed => emailField.safeParse(typed).success)).toEqual([]);
+  expect([' Ana@Example.com\n', 'zoë+x@bücher.de'].map(typed => emailField.parse(typed))).toEqual([
+    'ana@example.com',
+    'zoë+x@bücher.de',
+  ]);
+  expect(
+    [
+      'ana',
+      'ana@example',
+      'a b@example.com',
+      'a@b@c.de',
+      'ana@example.com.',
+      'ana@example,com',
+    ].filter(typed => emailField.safeParse(typed).success),
+  ).toEqual([]);
 });
 
 test('a whole number is read as people type it, and never guessed at', () => {
-  expect(['2000', ' 2,000 ', '2.000', '2\u202F000 ml', '２０００', '2000ML'].map(wholeNumberFromTyping)).toEqual(Array(6).fill(2000));
-  expect(['', '2.5', '2,5', '0.250', '2 l', '-5', '1e3', 'ten'].map(wholeNumberFromTyping)).toEqual(Array(8).fill(NaN));
+  expect(
+    ['2000', ' 2,000 ', '2.000', '2\u202F000 ml', '２０００', '2000ML'].map(wholeNumberFromTyping),
+  ).toEqual(Array(6).fill(2000));
+  expect(['', '2.5', '2,5', '0.250', '2 l', '-5', '1e3', 'ten'].map(wholeNumberFromTyping)).toEqual(
+    Array(8).fill(NaN),
+  );
 });

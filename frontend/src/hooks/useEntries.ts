@@ -15,4 +15,3 @@ export function useStanding(challenge: Challenge): Standing {
 export function useMyEntries(id: string, enabled: boolean): Paged<ProgressEntry> {
   return usePages('listMyEntries', { params: { id } }, { enabled });
 }
-

@@ -2,6 +2,7 @@ import type { Leaderboard } from '@wlc/domain';
 import { usePages, useRecord, type Pages } from './useQueries.ts';
 
 const REFRESH_MS = 15_000;
+const FULL_PAGE = { limit: 100 };
 
 export interface LeaderboardView {
   week: number | undefined;
@@ -14,8 +15,12 @@ export function useLeaderboard(
   enabled: boolean,
 ): Pages<'getLeaderboard'> {
   // A short page around me puts my row on the first screenful.
-  const query = aroundMe ? ({ week, around: 'me', limit: 9 } as const) : { week, limit: 100 };
-  return usePages('getLeaderboard', { params: { id }, query }, { enabled, everyMs: REFRESH_MS });
+  const query = aroundMe ? ({ week, around: 'me', limit: 5 } as const) : { week, ...FULL_PAGE };
+  return usePages(
+    'getLeaderboard',
+    { params: { id }, query },
+    { enabled, everyMs: REFRESH_MS, laterPages: FULL_PAGE },
+  );
 }
 
 /** Whether results are final, and my row, without the list. */

@@ -75,14 +75,14 @@ const PAGES_PER_POLL = 3;
 export function usePages<Name extends ListName>(
   name: Name,
   args: Arguments<Name> = {},
-  { enabled, everyMs }: Options = {},
+  { enabled, everyMs, laterPages }: Options & { laterPages?: { limit: number } } = {},
 ): Pages<Name> {
   const query = useInfiniteQuery({
     queryKey: keyFor(name, args),
     queryFn: ({ pageParam }) =>
       call(name, {
         ...args,
-        query: { ...args.query, cursor: pageParam || undefined },
+        query: { ...args.query, ...(pageParam && { cursor: pageParam, ...laterPages }) },
       } as Arguments<Name>) as Promise<AnyPage>,
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,

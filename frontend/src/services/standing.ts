@@ -1,4 +1,16 @@
-import { canResubmit, challengeDateAt, localDateOf, openRejections, slotHolder, statusOn, type Activity, type CalendarDate, type Challenge, type ChallengeStatus, type EntryMark } from '@wlc/domain';
+import {
+  canResubmit,
+  challengeDateAt,
+  localDateOf,
+  openRejections,
+  slotHolder,
+  statusOn,
+  type Activity,
+  type CalendarDate,
+  type Challenge,
+  type ChallengeStatus,
+  type EntryMark,
+} from '@wlc/domain';
 import { isKind, type OutboxItem } from './outbox/items.ts';
 import { serverNow } from './serverClock.ts';
 
@@ -73,4 +85,3 @@ export function resubmittable(
     mark => mark.id === entryId && canResubmit(marks, activity, mark.dayDate, today),
   );
 }
-

@@ -2,8 +2,18 @@ import type { Account, SignedIn } from '@wlc/domain';
 import axios, { type AxiosRequestConfig } from 'axios';
 
 export const ACCOUNT: Account = {
-  id: 'ana', authId: 'auth', email: 'ana@example.com', displayName: 'Ana', avatarUrl: null, goal: null, role: 'member',
-  points: 0, level: 1, badges: [], createdAt: '2027-01-01T00:00:00.000Z', deletionRequestedAt: null,
+  id: 'ana',
+  authId: 'auth',
+  email: 'ana@example.com',
+  displayName: 'Ana',
+  avatarUrl: null,
+  goal: null,
+  role: 'member',
+  points: 0,
+  level: 1,
+  badges: [],
+  createdAt: '2027-01-01T00:00:00.000Z',
+  deletionRequestedAt: null,
 };
 
 export const SIGNED_IN: SignedIn = { accessToken: 'first', refreshToken: 'refresh', user: ACCOUNT };

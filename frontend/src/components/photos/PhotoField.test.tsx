@@ -20,12 +20,17 @@ beforeEach(() => {
 test('a camera photo is shrunk to 1600 px at quality 80, never enlarged, with no metadata', async () => {
   jest.mocked(launchCamera).mockResolvedValue({ assets: [{ uri: 'file:///a.heic' }] });
   await press('Camera');
-  expect(resize).toHaveBeenCalledWith('file:///a.heic', 1600, 1600, 'JPEG', 80, 0, null, false, { mode: 'contain', onlyScaleDown: true });
+  expect(resize).toHaveBeenCalledWith('file:///a.heic', 1600, 1600, 'JPEG', 80, 0, null, false, {
+    mode: 'contain',
+    onlyScaleDown: true,
+  });
   expect(onChange).toHaveBeenCalledWith([{ uri: 'file:///a.heic.small' }]);
 });
 
 test('the gallery gives no more photos than there is room for', async () => {
-  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: ['a', 'b', 'c'].map(uri => ({ uri })) });
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({ assets: ['a', 'b', 'c'].map(uri => ({ uri })) });
   await press('Gallery', 2);
   expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'photo', selectionLimit: 2 });
   expect(onChange).toHaveBeenCalledWith([{ uri: 'a.small' }, { uri: 'b.small' }]);
@@ -37,13 +42,19 @@ test('cancelling changes nothing', async () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
-test.each([['Camera', launchCamera, /may not use the camera/], ['Gallery', launchImageLibrary, /may not open your photos/]])('denied access to the %s is explained, with a way to the settings', async (name, launch, explanation) => {
-  jest.mocked(launch).mockResolvedValue({ errorCode: 'permission' });
-  await press(name);
-  expect(screen.getByText(explanation)).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole('button', { name: 'Open settings' }));
-  expect(Linking.openSettings).toHaveBeenCalled();
-});
+test.each([
+  ['Camera', launchCamera, /may not use the camera/],
+  ['Gallery', launchImageLibrary, /may not open your photos/],
+])(
+  'denied access to the %s is explained, with a way to the settings',
+  async (name, launch, explanation) => {
+    jest.mocked(launch).mockResolvedValue({ errorCode: 'permission' });
+    await press(name);
+    expect(screen.getByText(explanation)).toBeOnTheScreen();
+    await userEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+    expect(Linking.openSettings).toHaveBeenCalled();
+  },
+);
 
 test.each([
   [() => Promise.reject(new Error('decode failed')), /could not be read as a photo/],

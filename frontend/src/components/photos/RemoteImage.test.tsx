@@ -11,12 +11,17 @@ beforeEach(() => {
 });
 
 test('it sends the token, and after a failure tries again with a refreshed one', async () => {
-  expect(source()).toEqual({ uri: 'https://wlc.test/media/abc?size=thumb', headers: { Authorization: 'Bearer first' } });
+  expect(source()).toEqual({
+    uri: 'https://wlc.test/media/abc?size=thumb',
+    headers: { Authorization: 'Bearer first' },
+  });
   answerWith(({ url, headers }) => {
     if (url === '/auth/refresh') {
       return [200, { accessToken: 'second', refreshToken: 'refresh' }];
     }
-    return headers?.Authorization === 'Bearer second' ? [200, ACCOUNT] : [401, { code: 'unauthorized', message: '' }];
+    return headers?.Authorization === 'Bearer second'
+      ? [200, ACCOUNT]
+      : [401, { code: 'unauthorized', message: '' }];
   });
   fireEvent(screen.getByTestId('fast-image'), 'error');
   await waitFor(() => expect(source().headers).toEqual({ Authorization: 'Bearer second' }));

@@ -57,7 +57,10 @@ function Detail({
   const standing = useStanding(challenge);
   const [segment, setSegment] = useState(opening);
   const progress = useProgressSegment(standing, segment === 'progress');
-  const { pinned, ...leaderboard } = useLeaderboardSegment(standing, segment === 'leaderboard');
+  const { pinned, isAroundMe, ...leaderboard } = useLeaderboardSegment(
+    standing,
+    segment === 'leaderboard',
+  );
   const actions = useChallengeMenu(standing);
   const { header, pages, ...list } = {
     today: () =>
@@ -98,6 +101,8 @@ function Detail({
       }
     >
       <PagedList
+        // A jump starts at the top of its own list.
+        key={String(isAroundMe)}
         {...list}
         pages={{ ...pages, refetch: () => Promise.all([refetch(), pages.refetch()]) }}
         header={

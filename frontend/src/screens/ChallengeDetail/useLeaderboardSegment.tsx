@@ -17,7 +17,7 @@ import { resultNote } from './Recap.tsx';
 export function useLeaderboardSegment(
   { challenge, today }: Standing,
   isShown: boolean,
-): ListContent<LeaderboardRow> & { pinned: ReactElement | undefined } {
+): ListContent<LeaderboardRow> & { pinned: ReactElement | undefined; isAroundMe: boolean } {
   const myId = useAccount().id;
   const [view, setView] = useState<LeaderboardView>({ week: undefined, aroundMe: false });
   const { firstPage, loadEarlier, ...pages } = useLeaderboard(challenge.id, view, isShown);
@@ -35,6 +35,7 @@ export function useLeaderboardSegment(
 
   return {
     pages,
+    isAroundMe: view.aroundMe,
     keyOf: row => row.userId,
     render: row => <RankRow row={row} isMe={row.userId === myId} />,
     empty: (

@@ -44,7 +44,6 @@ export async function restoreCache(userId: string): Promise<void> {
     }
   }
   await disk.removeMany(unreadable);
-  
 }
 
 async function save(userId: string, { queryKey, queryHash, state }: Query): Promise<void> {
@@ -52,7 +51,11 @@ async function save(userId: string, { queryKey, queryHash, state }: Query): Prom
   const { data, dataUpdatedAt: updatedAt } = state;
   const cache = queryClient.getQueryCache();
   const surplus = cache
-    .findAll({ queryKey: [name], type: 'inactive', predicate: other => other.queryHash !== queryHash })
+    .findAll({
+      queryKey: [name],
+      type: 'inactive',
+      predicate: other => other.queryHash !== queryHash,
+    })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(MOST_PER_ROUTE - 1);
   surplus.forEach(query => cache.remove(query));

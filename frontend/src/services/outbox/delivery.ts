@@ -87,16 +87,12 @@ export async function deliver(userId: string, item: OutboxItem): Promise<void> {
   try {
     await create(userId, item, await uploadPhotos(userId, item));
   } catch (error) {
-    const keyHasExpired =
-      error instanceof Refusal &&
-      error.code === 'bad_media_key' &&
-      item.photos.some(({ key }) => key !== null);
-    if (!keyHasExpired) {
-      throw error;
+    if (error instanceof Refusal && error.code === 'bad_media_key') {
+      // A key has expired, so the next try uploads again.
+      await amendItem(userId, item.id, {
+        photos: item.photos.map(({ name }) => ({ name, key: null })),
+      });
     }
-    await deliver(userId, {
-      ...item,
-      photos: item.photos.map(({ name }) => ({ name, key: null })),
-    });
+    throw error;
   }
 }

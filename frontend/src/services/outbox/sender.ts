@@ -14,6 +14,11 @@ const GIVE_UP_ON_ERRORS_AFTER_MS = 60 * 60_000;
 
 const backOff = new BackOff(1000, 5 * 60_000);
 
+/** Worth trying again, but not for ever. */
+function isServerFault(error: unknown): boolean {
+  return error instanceof Refusal && (error.code === 'internal' || error.code === 'bad_media_key');
+}
+
 /** Why this item should stop being tried, or null if the trouble may pass. */
 function lastingFailure(error: unknown, item: OutboxItem): string | null {
   if (error instanceof DeviceFault) {
@@ -22,10 +27,9 @@ function lastingFailure(error: unknown, item: OutboxItem): string | null {
   if (!(error instanceof Refusal)) {
     return null;
   }
-  const mayPass =
-    error.status === 500
-      ? item.erringMs < GIVE_UP_ON_ERRORS_AFTER_MS
-      : error.status > 500 || [401, 429].includes(error.status);
+  const mayPass = isServerFault(error)
+    ? item.erringMs < GIVE_UP_ON_ERRORS_AFTER_MS
+    : error.status > 500 || [401, 429].includes(error.status);
   return mayPass ? null : error.message;
 }
 
@@ -39,7 +43,7 @@ async function attempt(userId: string, item: OutboxItem): Promise<void> {
   } catch (error) {
     const failure = lastingFailure(error, item);
     if (failure === null) {
-      if (error instanceof Refusal && error.status === 500) {
+      if (isServerFault(error)) {
         await amendItem(userId, item.id, { erringMs: item.erringMs + backOff.nextWaitMs });
       }
       throw error;

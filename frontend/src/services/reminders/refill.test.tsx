@@ -20,10 +20,14 @@ const triggers = new Map<string, { at: Date; body?: string }>();
 /** The hours of one day's reminders, once every refill under way is done. */
 async function hoursOn(day: number) {
   await exclusively('reminders', async () => {});
-  return [...triggers.values()].filter(({ at }) => at.getDate() === day).map(({ at }) => at.getHours()).sort((a, b) => a - b);
+  return [...triggers.values()]
+    .filter(({ at }) => at.getDate() === day)
+    .map(({ at }) => at.getHours())
+    .sort((a, b) => a - b);
 }
 
-const permit = (authorizationStatus: AuthorizationStatus) => mocked.getNotificationSettings.mockResolvedValue({ authorizationStatus } as never);
+const permit = (authorizationStatus: AuthorizationStatus) =>
+  mocked.getNotificationSettings.mockResolvedValue({ authorizationStatus } as never);
 
 async function start() {
   await Promise.all([loadOutbox('ana'), loadHydration('ana')]);
@@ -48,7 +52,13 @@ beforeEach(async () => {
 });
 
 test('acceptance 10: eight cups end today’s reminders, also after a restart, until the goal is raised', async () => {
-  const cup = () => enqueue({ kind: 'water', amountMl: 250, loggedAt: new Date(NOW).toISOString(), dayDate: localDateOf(NOW) });
+  const cup = () =>
+    enqueue({
+      kind: 'water',
+      amountMl: 250,
+      loggedAt: new Date(NOW).toISOString(),
+      dayDate: localDateOf(NOW),
+    });
   for (let cups = 0; cups < 7; cups += 1) {
     await cup();
   }
@@ -64,8 +74,14 @@ test('acceptance 10: eight cups end today’s reminders, also after a restart, u
 test('only the last of the 48 asks to open the app, and each is an inexact alarm that opens it', async () => {
   await hoursOn(10);
   const inOrder = [...triggers.values()].sort((a, b) => +a.at - +b.at);
-  expect(inOrder.map(({ body }) => body!.startsWith('Open the app'))).toEqual([...Array(47).fill(false), true]);
-  expect(mocked.createTriggerNotification.mock.lastCall).toMatchObject([{ android: { pressAction: { id: 'default' } } }, { alarmManager: { type: 1 } }]);
+  expect(inOrder.map(({ body }) => body!.startsWith('Open the app'))).toEqual([
+    ...Array(47).fill(false),
+    true,
+  ]);
+  expect(mocked.createTriggerNotification.mock.lastCall).toMatchObject([
+    { android: { pressAction: { id: 'default' } } },
+    { alarmManager: { type: 1 } },
+  ]);
 });
 
 test('denied permission shows reminders as off, with a way to the settings', async () => {

@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+import { makePhoto } from '../../backend/src/testing/photos.ts';
+import { button, choosePhotos, expect, shown, tab } from './fixtures.ts';
+
+export async function addPhotos(page: Page, ...seeds: number[]) {
+  await choosePhotos(
+    page,
+    () => button(page, 'Gallery').click(),
+    ...(await Promise.all(seeds.map(seed => makePhoto(seed)))),
+  );
+  await expect(button(page, `Remove photo ${seeds.length}`)).toBeVisible();
+}
+
+export async function openChallenge(page: Page, { id }: { id: string }, segment?: string) {
+  await page.goto(`/app/challenges/challenge/${id}`);
+  await expect(button(page, 'Challenge options')).toBeVisible();
+  await (segment && tab(page, segment).click());
+}
+
+export async function submitWithPhoto(page: Page, seed: number) {
+  await addPhotos(page, seed);
+  await button(page, 'Submit').click();
+  await expect(button(page, 'Submit')).toBeHidden();
+}
+
+export async function chooseFromMenu(page: Page, opener: string | RegExp, action: string) {
+  await button(page, opener).click();
+  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+}
+
+export async function confirm(page: Page, label: string) {
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+}
+
+export async function expectShown(page: Page, ...texts: (string | RegExp)[]) {
+  for (const text of texts) {
+    await expect(shown(page, text)).toBeVisible();
+  }
+}
+
+/** A figure or a leaderboard row, by the sentence that a screen reader says for it. */
+export const spoken = (page: Page, sentence: string | RegExp) =>
+  page.getByRole('group', { name: sentence, exact: true });
+
+/** Resolves once the app's own files are kept, so that it can start with no network. */
+export async function untilInstalled(page: Page) {
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+}
