@@ -7,6 +7,12 @@ import { PASSWORD, serverPerTest } from '../../backend/src/testing/testServer.ts
 import { Phone } from './phone.ts';
 import { FaultProxy } from './proxy.ts';
 
+// A killed app's timers must not keep the test process alive.
+const { setTimeout } = globalThis;
+Object.assign(globalThis, {
+  setTimeout: (...args: Parameters<typeof setTimeout>) => setTimeout(...args).unref(),
+});
+
 /** For each test: a server, a proxy, and a phone on which Ana is signed in and in JANUARY. */
 export function rigPerTest() {
   const server = serverPerTest();
@@ -50,11 +56,6 @@ export function rigPerTest() {
   };
 
   beforeEach(async () => {
-    const { setTimeout } = globalThis;
-    // A killed app's timers must not keep the test process alive.
-    jest
-      .spyOn(globalThis, 'setTimeout')
-      .mockImplementation((run, ms) => setTimeout(run, ms).unref());
     jest.spyOn(Date, 'now').mockImplementation(() => server.now() + rig.skewMs);
     rig.skewMs = 0;
     const { creator, challenge } = await publishJanuary(server);

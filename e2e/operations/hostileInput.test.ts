@@ -154,9 +154,7 @@ test('each limit refuses, by name, within the memory cap', async () => {
 
   /** Sends until it is refused for its rate, and says how many got through before that. */
   async function untilLimited(
-    send: (
-      index: number,
-    ) => PromiseLike<{
+    send: (index: number) => PromiseLike<{
       status: number;
       headers: Record<string, string>;
       body: { message?: string };

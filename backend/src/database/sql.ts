@@ -19,6 +19,9 @@ export function sql(strings: TemplateStringsArray, ...parts: (SqlValue | Sql)[])
     if (part instanceof Sql) {
       text += part.text;
       values.push(...part.values);
+    } else if (typeof part === 'number' && text.endsWith('LIMIT ')) {
+      // SQLite plans a statement afresh each time that its limit is bound.
+      text += part;
     } else {
       text += '?';
       values.push(part);

@@ -6,20 +6,47 @@ import pLimit from 'p-limit';
 import { Sequelize, Transaction } from 'sequelize';
 import { OWNER_ONLY } from '../config/dataFolder.ts';
 import type { Engine } from './engine.ts';
-import { sql } from './sql.ts';
+import { sql, type Sql } from './sql.ts';
 import { sqlite3Over, type Prepare } from './sqlite3Adapter.ts';
 
 // How long to wait while another process, such as `wlc`, writes.
 const BUSY_TIMEOUT_MS = 10_000;
 
-function connect(file: string, pragmas: string[]): { handle: Driver.Database; prepare: Prepare } {
+interface Connection {
+  handle: Driver.Database;
+  prepare: Prepare;
+  select(statement: Sql): unknown[];
+}
+
+function remembered<Value extends object>(make: (text: string) => Value): (text: string) => Value {
+  const values = new LRUCache<string, Value>({ max: 500, memoMethod: text => make(text) });
+  return text => values.memo(text);
+}
+
+/** Naming the columns here takes half the time that the driver takes to. */
+function rowReader(statement: Driver.Statement): (values: Sql['values']) => unknown[] {
+  const names = statement
+    .raw()
+    .columns()
+    .map(column => column.name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map(name => [name, null]));
+  return values =>
+    (statement.all(values) as unknown[][]).map(cells => {
+      const row = { ...blank };
+      names.forEach((name, index) => (row[name] = cells[index]));
+      return row;
+    });
+}
+
+function connect(file: string, pragmas: string[]): Connection {
   const handle = new Driver(file, { timeout: BUSY_TIMEOUT_MS });
   pragmas.forEach(pragma => handle.pragma(pragma));
-  const statements = new LRUCache<string, Driver.Statement>({
-    max: 500,
-    memoMethod: text => handle.prepare(text),
-  });
-  return { handle, prepare: text => statements.memo(text) };
+  const readerFor = remembered(text => rowReader(handle.prepare(text)));
+  return {
+    handle,
+    prepare: remembered(text => handle.prepare(text)),
+    select: ({ text, values }) => readerFor(text)(values),
+  };
 }
 
 /** One connection writes, a transaction at a time; another reads what has been committed. */
@@ -47,8 +74,7 @@ export function openSqlite(file: string): Engine {
   return {
     sequelize,
     forUpdate: sql``,
-    select: async ({ text, values }, transaction) =>
-      (transaction ? writer : reader).prepare(text).all(values),
+    select: async (statement, transaction) => (transaction ? writer : reader).select(statement),
     execute: async ({ text, values }) => writer.prepare(text).run(values).changes,
     transact: work =>
       inTurn(async () => {

@@ -59,6 +59,19 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   },
 );
 
+test('a large progressive photo comes out the same way, and a cut-off one is refused', async () => {
+  const ana = await server.member();
+  const photo = await sharp(await makePhoto(3, 2400, 1600))
+    .withMetadata({ orientation: 6 })
+    .jpeg({ progressive: true })
+    .toBuffer();
+  expect(await sharp(await download(ana, await ana.upload(photo))).metadata()).toMatchObject({
+    width: 1067,
+    height: 1600,
+  });
+  expect(await refusalOf(ana, photo.subarray(0, photo.length / 2))).toBe('415 not_a_jpeg');
+});
+
 test('a small photo is not enlarged, whatever its colour space', async () => {
   const ana = await server.member();
   for (const space of ['srgb', 'cmyk', 'b-w']) {

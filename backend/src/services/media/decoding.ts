@@ -3,12 +3,16 @@ import pLimit from 'p-limit';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import type { PhotoSize } from './files.ts';
 import { fingerprintOf } from './fingerprint.ts';
+import { shrinkInOwnProcess } from './heavyDecoding.ts';
 
 // No upload is seen twice, and no other format's decoder should ever read one.
 sharp.cache(false);
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-// A large progressive JPEG takes over 100 MB to decode.
+// Mere warnings are let through: some phones' cameras always cause one.
+const READING = { failOn: 'error', limitInputPixels: false, autoOrient: true } as const;
+
+// Bounds the memory that uploads take, however many arrive.
 const twoAtATime = pLimit(2);
 
 export interface CleanPhoto extends Record<PhotoSize, Buffer> {
@@ -39,13 +43,16 @@ async function rebuild(upload: Buffer): Promise<CleanPhoto> {
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) {
     refuseAsUnreadable();
   }
-  // Mere warnings are let through: some phones' cameras always cause one.
-  const original = sharp(upload, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { width, height } = await original.metadata().catch(refuseAsUnreadable);
+  const original = sharp(upload, READING);
+  const { width, height, isProgressive } = await original.metadata().catch(refuseAsUnreadable);
   if (width * height > PHOTO.maxPixels) {
     throw new Refusal('too_large', `A photo can have at most ${PHOTO.maxPixels / 1e6} megapixels.`);
   }
-  const full = await shrink(original, PHOTO.longEdge).catch(refuseAsUnreadable);
+  const isHeavy = isProgressive && width * height > PHOTO.longEdge ** 2;
+  const source = isHeavy
+    ? sharp(await shrinkInOwnProcess(upload, READING).catch(refuseAsUnreadable))
+    : original;
+  const full = await shrink(source, PHOTO.longEdge).catch(refuseAsUnreadable);
   const thumb = await shrink(pictureOf(full), PHOTO.thumbnailEdge);
   return {
     full: await pictureOf(full).jpeg({ quality: PHOTO.quality }).toBuffer(),
