@@ -194,6 +194,21 @@ test('Undo takes a decision back, a photo that has not loaded cannot be approved
   expect((await creator.ok('GET /reviews')).items).toMatchObject([{ id: broken.id }]);
 });
 
+test('a decision still held for Undo is sent when the page is closed', async ({
+  server,
+  phone,
+}) => {
+  const { creator, challenge } = await publishJanuary(server);
+  const ana = await joinNew(server, challenge);
+  await log(ana, challenge, 'Meal');
+  const page = await phone(creator);
+  await button(page, /^1 to review/).click();
+  await page.getByRole('checkbox').click();
+  await button(page, 'Approve 1').click();
+  await page.goto('about:blank');
+  await expect.poll(async () => (await ana.ok('GET /account')).points).toBe(10);
+});
+
 test('a creator edits, copies, removes, readmits and deletes; a member leaves', async ({
   server,
   phone,

@@ -94,7 +94,11 @@ export async function createCommunityTables(context: MigrationContext): Promise<
       createdAt BIGINT NOT NULL,
       UNIQUE (targetId, targetType, reporterId),
       FOREIGN KEY (reporterId) REFERENCES users (id)`,
-    indexes: { by_state: 'state, seq', by_reporter: 'reporterId' },
+    indexes: {
+      by_state: 'state, seq',
+      by_target: 'targetId, targetType, state',
+      by_reporter: 'reporterId',
+    },
   });
   await createTable(context, 'hydration_settings', {
     columns: `

@@ -60,12 +60,13 @@ export async function beginSignIn(context: Context, tx: Writer, userId: string):
 /** The refresh token does not rotate, so a lost reply or a second tab locks nobody out. */
 export async function refreshSignIn(context: Context, refreshToken: string): Promise<Tokens> {
   const now = context.now();
-  const signIn = await context.db.first<{ id: string }>(sql`
-    SELECT id FROM sign_ins
+  const signIn = await context.db.first<{ id: string; userId: string }>(sql`
+    SELECT id, userId FROM sign_ins
     WHERE refreshTokenHash = ${hashToken(refreshToken)} AND lastUsedAt > ${now - SIGN_IN_IDLE_MS}`);
   if (!signIn) {
     throw new Refusal('unauthorized');
   }
+  await context.limits.spend('requests', signIn.userId);
   await context.db.write(tx =>
     tx.execute(sql`UPDATE sign_ins SET lastUsedAt = ${now} WHERE id = ${signIn.id}`),
   );

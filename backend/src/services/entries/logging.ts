@@ -48,9 +48,12 @@ async function earlierEntries(
 ): Promise<EarlierEntry[]> {
   const rows = await tx.select<MarkRow & Pick<EntryRow, 'reviewedAt'>>(sql`
     SELECT id, activityId, dayDate, status, resubmittedLater, reviewedAt FROM entries
-    WHERE userId = ${userId} AND challengeId = ${activity.challengeId} AND activityId = ${activity.id}
+    WHERE userId = ${userId} AND challengeId = ${activity.challengeId}
     ORDER BY seq`);
-  return rows.map(row => ({ ...presentMark(row), reviewedAt: row.reviewedAt }));
+  // Filtered here: in the query, it would draw the planner to the index of everyone's entries.
+  return rows
+    .filter(row => row.activityId === activity.id)
+    .map(row => ({ ...presentMark(row), reviewedAt: row.reviewedAt }));
 }
 
 /** Whether the member used this picture before, in another slot of this challenge. */

@@ -61,7 +61,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <Text variant="label" color={color} centred style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        centred
+        numberOfLines={pill ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -79,7 +79,7 @@ export function Screen({
             <Text
               role="heading"
               variant={subtitle === undefined ? 'header' : 'title'}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {title}
             </Text>

@@ -24,11 +24,13 @@ export function GroupSummary({ group, folded }: { group: Group; folded?: boolean
             <RemoteImage path={mediaUrl(coverKey)} thumb label="" style={StyleSheet.absoluteFill} />
           )}
         </View>
-        <Column gap="none" grow>
+        <Column gap="xs" grow>
           <Text variant="cardTitle">{name}</Text>
-          <Text variant="caption">{countOf(memberCount, 'member')}</Text>
+          <Row wrap>
+            <Text variant="caption">{countOf(memberCount, 'member')}</Text>
+            {joined && <Pill tone="success" icon="check" label="Joined" />}
+          </Row>
         </Column>
-        {joined && <Pill tone="success" icon="check" label="Joined" />}
       </Row>
       {description !== '' && (
         <Text color="secondary" numberOfLines={folded ? 2 : undefined}>

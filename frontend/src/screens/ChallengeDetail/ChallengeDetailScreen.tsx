@@ -91,14 +91,7 @@ function Detail({
           onPress={() => showMenu(challenge.title, actions)}
         />
       }
-      footer={
-        (myRow || mainAction) && (
-          <>
-            {myRow}
-            {mainAction}
-          </>
-        )
-      }
+      footer={myRow || mainAction}
     >
       <PagedList
         // A jump starts at the top of its own list.
@@ -110,7 +103,7 @@ function Detail({
             {segment === 'today' ? (
               <Overview standing={standing} />
             ) : (
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" numberOfLines={1}>
                 {challenge.title}
               </Text>
             )}

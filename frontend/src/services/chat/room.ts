@@ -25,7 +25,7 @@ export interface Outgoing {
 export interface RoomState {
   messages: Message[] | undefined;
   outgoing: Outgoing[];
-  isLive: boolean;
+
   error: unknown;
 }
 
@@ -34,7 +34,7 @@ export class ChatRoom {
   readonly store = createStore<RoomState>(() => ({
     messages: undefined,
     outgoing: [],
-    isLive: false,
+
     error: null,
   }));
   private readonly challengeId: string;
@@ -73,7 +73,6 @@ export class ChatRoom {
     if (await this.catchUp(attempt)) {
       this.line = openLine(this.challengeId, currentSignIn()?.accessToken ?? '', {
         onOpen: () => {
-          this.publish({ isLive: true });
           // For what was said between the call above and now.
           void this.catchUp(attempt).then(caughtUp => caughtUp && this.backOff.reset());
         },
@@ -100,8 +99,11 @@ export class ChatRoom {
     this.discard(id);
     this.store.setState(({ outgoing }) => ({ outgoing: [message, ...outgoing] }));
     try {
-      const imageKey = photo && this.store.getState().isLive ? await uploadPhoto(photo) : undefined;
-      if ((photo && !imageKey) || !this.line?.send({ type: 'message.send', id, text, imageKey })) {
+      if (useConnection.getState().offline) {
+        throw new Unreachable();
+      }
+      const imageKey = photo && (await uploadPhoto(photo));
+      if (!this.line?.send({ type: 'message.send', id, text, imageKey })) {
         throw new Unreachable();
       }
       await new Promise<void>(resolve => setTimeout(resolve, ECHO_WAIT_MS));
@@ -127,7 +129,7 @@ export class ChatRoom {
   private hangUp(): number {
     this.line?.hangUp();
     this.line = undefined;
-    this.store.setState({ isLive: false });
+
     return (this.attempts += 1);
   }
 
