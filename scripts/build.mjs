@@ -1,5 +1,5 @@
 // Builds the server into backend/dist and the web app into frontend/dist.
-import { readFileSync } from 'node:fs';
+import { chmodSync, readFileSync } from 'node:fs';
 import { build as buildServer } from 'esbuild';
 import { build as buildWebApp } from 'vite';
 
@@ -19,3 +19,4 @@ await buildServer({
   external: Object.keys(dependencies),
   banner: { js: '#!/usr/bin/env node' },
 });
+chmodSync('backend/dist/wlc.js', 0o755);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { endpoints } from '@wlc/domain';
 import { uploadsInto } from '../middleware/bodies.ts';
 import type { Context } from '../services/context.ts';
@@ -13,9 +12,7 @@ export function mediaRoutes(route: Route, context: Context): void {
   route(endpoints.uploadMedia, async ({ caller, request, response }) => {
     await context.limits.spend('uploads', caller.id);
     await requireRoomForPhotos(context.folder);
-    const key = await withUpload(request, response, file =>
-      storeUpload(context, caller, () => readFile(file)),
-    );
+    const key = await withUpload(request, response, file => storeUpload(context, caller, file));
     return { record: { key }, isNew: true };
   });
   route(endpoints.getMedia, async ({ caller, params, query, response }) => {

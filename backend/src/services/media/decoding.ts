@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { PHOTO, Refusal } from '@wlc/domain';
 import pLimit from 'p-limit';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
@@ -11,6 +13,9 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 // Mere warnings are let through: some phones' cameras always cause one.
 const READING = { failOn: 'error', limitInputPixels: false, autoOrient: true } as const;
+
+// Optimised coding saves a few per cent of the file, and holds the whole picture in memory to do so.
+const WRITING = { quality: PHOTO.quality, optimiseCoding: false };
 
 // Bounds the memory that uploads take, however many arrive.
 const twoAtATime = pLimit(2);
@@ -28,19 +33,17 @@ function refuseAsUnreadable(): never {
   throw new Refusal('not_a_jpeg');
 }
 
-function shrink(picture: Sharp, edge: number): Promise<Pixels> {
-  return picture
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+function shrunk(picture: Sharp, edge: number): Sharp {
+  return picture.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 }
 
 function pictureOf({ data, info: { width, height, channels } }: Pixels): Sharp {
   return sharp(data, { raw: { width, height, channels } });
 }
 
-async function rebuild(upload: Buffer): Promise<CleanPhoto> {
-  if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) {
+async function rebuild(upload: string): Promise<CleanPhoto> {
+  const start = await buffer(createReadStream(upload, { end: JPEG_START.length - 1 }));
+  if (!start.equals(JPEG_START)) {
     refuseAsUnreadable();
   }
   const original = sharp(upload, READING);
@@ -52,16 +55,22 @@ async function rebuild(upload: Buffer): Promise<CleanPhoto> {
   const source = isHeavy
     ? sharp(await shrinkInOwnProcess(upload, READING).catch(refuseAsUnreadable))
     : original;
-  const full = await shrink(source, PHOTO.longEdge).catch(refuseAsUnreadable);
-  const thumb = await shrink(pictureOf(full), PHOTO.thumbnailEdge);
+  const full = await shrunk(source, PHOTO.longEdge)
+    .jpeg(WRITING)
+    .toBuffer()
+    .catch(refuseAsUnreadable);
+  // From the JPEG, which decodes straight to a fraction of its size: its pixels are never held.
+  const thumb = await shrunk(sharp(full), PHOTO.thumbnailEdge)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return {
-    full: await pictureOf(full).jpeg({ quality: PHOTO.quality }).toBuffer(),
-    thumb: await pictureOf(thumb).jpeg({ quality: PHOTO.quality }).toBuffer(),
+    full,
+    thumb: await pictureOf(thumb).jpeg(WRITING).toBuffer(),
     fingerprint: await fingerprintOf(pictureOf(thumb)),
   };
 }
 
 /** Upright, no larger than the limit, and rebuilt from its pixels so that no metadata is left. */
-export function cleanPhoto(readUpload: () => Promise<Buffer>): Promise<CleanPhoto> {
-  return twoAtATime(async () => rebuild(await readUpload()));
+export function cleanPhoto(file: string): Promise<CleanPhoto> {
+  return twoAtATime(() => rebuild(file));
 }

@@ -1,12 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { makePhoto } from '../../testing/photos.ts';
 import { cleanPhoto } from './decoding.ts';
 import { isSamePicture } from './fingerprint.ts';
 
+async function fingerprintOfUpload(jpeg: Buffer) {
+  const file = path.join(tmpdir(), `wlc-${randomUUID()}.jpg`);
+  await writeFile(file, jpeg);
+  return (await cleanPhoto(file).finally(() => rm(file))).fingerprint;
+}
+
 async function same(first: Buffer, second: Buffer) {
-  const [a, b] = await Promise.all([first, second].map(jpeg => cleanPhoto(async () => jpeg)));
-  return isSamePicture(a!.fingerprint, b!.fingerprint);
+  return isSamePicture(await fingerprintOfUpload(first), await fingerprintOfUpload(second));
 }
 
 /** Bathroom scales on a plain floor: two photos of them differ as little as any two can. */

@@ -10,12 +10,8 @@ import { deleteAbandonedUploads, deletePhotoFiles, savePhotoFiles } from './file
 const UNATTACHED_KEPT = 50;
 const SWEEP_BATCH = 500;
 
-export async function storeUpload(
-  context: Context,
-  caller: Caller,
-  readUpload: () => Promise<Buffer>,
-): Promise<string> {
-  const { fingerprint, ...jpegs } = await cleanPhoto(readUpload);
+export async function storeUpload(context: Context, caller: Caller, file: string): Promise<string> {
+  const { fingerprint, ...jpegs } = await cleanPhoto(file);
   const key = randomBytes(16).toString('hex');
   // The row goes first, so that a crash leaves no file that the sweep does not know of.
   await context.db.write(async tx => {

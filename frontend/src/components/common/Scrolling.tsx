@@ -5,6 +5,7 @@ import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  View,
   type FlatListProps,
   type RefreshControlProps,
 } from 'react-native';
@@ -46,6 +47,11 @@ export function ScrollPage({
   );
 }
 
+/** For between a list's rows. A `gap` there belongs to no row, and makes the list mount them all. */
+export function Spacer(): ReactElement {
+  return <View style={styles.spacer} />;
+}
+
 export interface ListContent<Item> {
   pages: Paged<Item>;
   keyOf: (item: Item) => string;
@@ -55,10 +61,7 @@ export interface ListContent<Item> {
 }
 
 type ListProps<Item> = ListContent<Item> &
-  Pick<
-    FlatListProps<Item>,
-    'numColumns' | 'columnWrapperStyle' | 'initialNumToRender' | 'windowSize'
-  > & { footer?: ReactNode };
+  Pick<FlatListProps<Item>, 'numColumns' | 'columnWrapperStyle'>;
 
 /** A virtualised list with its loading, failed and empty states. It loads more near the end. */
 export function PagedList<Item>({
@@ -67,7 +70,6 @@ export function PagedList<Item>({
   render,
   empty,
   header,
-  footer,
   ...layout
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
@@ -79,15 +81,17 @@ export function PagedList<Item>({
       data={pages.data}
       keyExtractor={keyOf}
       renderItem={({ item }) => render(item)}
-      ListHeaderComponent={header ? <Column>{header}</Column> : null}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={pages.data ? empty : <Waiting on={pages} />}
+      ItemSeparatorComponent={Spacer}
       ListFooterComponent={
-        <Column>
-          {pages.isLoadingMore && (
-            <ActivityIndicator aria-label="Loading more" color={colors.accent} />
-          )}
-          {footer}
-        </Column>
+        pages.isLoadingMore ? (
+          <ActivityIndicator
+            aria-label="Loading more"
+            color={colors.accent}
+            style={styles.footer}
+          />
+        ) : null
       }
       onEndReached={pages.loadMore}
       refreshControl={usePullToRefresh(pages.refetch)}
@@ -99,5 +103,8 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   // The last row scrolls clear of a floating button.
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: 88, gap: SPACE.md },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: 88 },
+  spacer: { width: SPACE.md, height: SPACE.md },
+  header: { paddingBottom: SPACE.md },
+  footer: { paddingTop: SPACE.md },
 });

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Row } from '../../components/common/Layout.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
-import { ScrollPage } from '../../components/common/Scrolling.tsx';
+import { ScrollPage, Spacer } from '../../components/common/Scrolling.tsx';
 import { EmptyState, Waiting } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Composer } from '../../components/forms/Composer.tsx';
@@ -98,6 +98,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
           inverted
           tabIndex={0}
           data={rows}
+          ItemSeparatorComponent={Spacer}
           keyExtractor={row => row.id}
           renderItem={({ item }) =>
             'seq' in item ? (
@@ -115,4 +116,4 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: SPACE.lg, gap: SPACE.sm } });
+const styles = StyleSheet.create({ list: { padding: SPACE.lg } });

@@ -4,6 +4,7 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
+import { Spacer } from '../../components/common/Scrolling.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
 import { ZoomablePhoto } from '../../components/photos/ZoomablePhoto.tsx';
@@ -44,7 +45,7 @@ function EarlierProofs({ entryId }: { entryId: string }): ReactElement {
         data={data}
         keyExtractor={({ id }) => id}
         onEndReached={loadMore}
-        contentContainerStyle={styles.strip}
+        ItemSeparatorComponent={Spacer}
         renderItem={({ item: { photoKey, dayDate, status } }) => (
           <Column gap="none" centred>
             <Thumbnail
@@ -175,5 +176,4 @@ export function FullView({ items, item, decisions, onShow }: Props): ReactElemen
 const styles = StyleSheet.create({
   facts: { flexGrow: 0, maxHeight: '45%' },
   factList: { padding: SPACE.lg, gap: SPACE.sm },
-  strip: { gap: SPACE.sm },
 });
