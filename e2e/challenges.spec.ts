@@ -209,6 +209,23 @@ test('a decision still held for Undo is sent when the page is closed', async ({
   await expect.poll(async () => (await ana.ok('GET /account')).points).toBe(10);
 });
 
+test('Home tells of a rejection that cannot be answered too, for a few days', async ({
+  server,
+  phone,
+  travelTo,
+}) => {
+  const { creator, challenge } = await publishJanuary(server);
+  const ana = await joinNew(server, challenge);
+  const first = await log(ana, challenge, 'Meal');
+  server.travelTo('2027-01-05T12:00:00Z');
+  await decide(creator, first, 'rejected');
+  await decide(creator, await log(ana, challenge, 'Meal', { resubmitOf: first.id }), 'rejected');
+  const page = await phone(ana);
+  await expectShown(page, '1 proof was rejected in January reset.');
+  await travelTo('2027-01-09T12:00:00Z');
+  await expect(button(page, 'See why')).toBeHidden();
+});
+
 test('a creator edits, copies, removes, readmits and deletes; a member leaves', async ({
   server,
   phone,

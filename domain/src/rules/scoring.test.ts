@@ -26,6 +26,7 @@ const meal = (dayDate: string, status: EntryMark['status'], resubmittedLater = f
   dayDate,
   status,
   resubmittedLater,
+  reviewedAt: null,
 });
 
 test('possible points cover the whole challenge, and a late joiner can reach what is left', () => {

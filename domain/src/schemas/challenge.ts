@@ -76,6 +76,7 @@ export const entryMarkSchema = z.object({
   status: entryStatusField,
   /** It answered a rejection on a later day than its own, which a slot allows once. */
   resubmittedLater: z.boolean(),
+  reviewedAt: z.string().nullable(),
 });
 export type EntryMark = z.infer<typeof entryMarkSchema>;
 export type EntryStatus = EntryMark['status'];

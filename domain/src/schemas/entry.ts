@@ -25,7 +25,7 @@ export const entrySchema = entryMarkSchema.extend({
   loggedAt: z.string(),
   /** The server's receipt. */
   createdAt: z.string(),
-  reviewedAt: z.string().nullable(),
+
   /** It is pending, and there is no moderator (but its owner) to review it. */
   needsAnotherModerator: z.boolean(),
 });

@@ -57,6 +57,7 @@ export function standingIn(
       dayDate: item.content.dayDate,
       status: 'pending',
       resubmittedLater: false,
+      reviewedAt: null,
       queued: item,
     }));
   const marks = [...known, ...queued];

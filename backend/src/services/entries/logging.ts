@@ -22,8 +22,8 @@ import { requireActive } from '../permissions.ts';
 import { requireOwnId, tombstone } from '../replay.ts';
 import { enqueue } from '../reviews/queues.ts';
 import { awardPoints, grantBadge } from '../scores/awards.ts';
-import { placeEntry, type EarlierEntry } from './placement.ts';
-import { hasModeratorBesides, presentEntry, presentMark, type MarkRow } from './presenter.ts';
+import { placeEntry } from './placement.ts';
+import { hasModeratorBesides, marksOf, presentEntry } from './presenter.ts';
 
 export async function replayEntry(
   db: Reader,
@@ -39,21 +39,6 @@ export async function replayEntry(
   return stored.deletedAt === null
     ? presentEntry(stored, await hasModeratorBesides(db, caller.id))
     : tombstone(id);
-}
-
-async function earlierEntries(
-  tx: Writer,
-  userId: string,
-  activity: ActivityRow,
-): Promise<EarlierEntry[]> {
-  const rows = await tx.select<MarkRow & Pick<EntryRow, 'reviewedAt'>>(sql`
-    SELECT id, activityId, dayDate, status, resubmittedLater, reviewedAt FROM entries
-    WHERE userId = ${userId} AND challengeId = ${activity.challengeId}
-    ORDER BY seq`);
-  // Filtered here: in the query, it would draw the planner to the index of everyone's entries.
-  return rows
-    .filter(row => row.activityId === activity.id)
-    .map(row => ({ ...presentMark(row), reviewedAt: row.reviewedAt }));
 }
 
 /** Whether the member used this picture before, in another slot of this challenge. */
@@ -100,7 +85,9 @@ export function logEntry(
     const { challenge, participation } = await viewFor(tx, userId, locked);
     const activities = await activitiesOf(tx, challenge.id);
     const activity = activities.find(candidate => candidate.id === activityId);
-    const earlier = activity ? await earlierEntries(tx, userId, activity) : [];
+    const earlier = (await marksOf(tx, challenge.id, userId)).filter(
+      mark => mark.activityId === activityId,
+    );
     if (!activity || (input.resubmitOf && !earlier.some(entry => entry.id === input.resubmitOf))) {
       throw new Refusal('not_found', 'That activity or entry was not found.');
     }

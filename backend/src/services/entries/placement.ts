@@ -16,14 +16,12 @@ import { dateIn, dayStartIn } from '../timeZones.ts';
 
 const LATE_AFTER_MS = 60 * 60_000;
 
-export type EarlierEntry = EntryMark & { reviewedAt: number | null };
-
 interface Tap {
   challenge: Span;
   activity: Pick<ActivityRow, 'id' | 'frequency'>;
   participation: Pick<ParticipationRow, 'joinedAt' | 'timeZone'>;
   /** The member's entries for this activity, oldest first. */
-  earlier: EarlierEntry[];
+  earlier: EntryMark[];
   input: Pick<EntryInput, 'loggedAt' | 'resubmitOf'>;
   now: number;
 }
@@ -57,7 +55,7 @@ export function placeEntry({
   const rejection = marksInSlot(earlier, activity, slotDay).findLast(
     entry => entry.status === 'rejected',
   );
-  const loggedAt = Math.max(tappedAt, rejection?.reviewedAt ?? 0);
+  const loggedAt = Math.max(tappedAt, rejection?.reviewedAt ? Date.parse(rejection.reviewedAt) : 0);
   const tapDay = dateIn(timeZone, loggedAt);
   const dayDate = named || activity.frequency === 'daily' ? slotDay : tapDay;
   const isSlotTaken = slotHolder(earlier, activity, dayDate) !== undefined;

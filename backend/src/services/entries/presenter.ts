@@ -4,16 +4,24 @@ import { sql } from '../../database/sql.ts';
 import type { EntryRow } from '../../models/Entry.ts';
 import { isoOf } from '../instants.ts';
 
-export type MarkRow = Pick<EntryRow, keyof EntryMark>;
+type MarkRow = Pick<EntryRow, keyof EntryMark>;
 
-export function presentMark({
+function presentMark({
   id,
   activityId,
   dayDate,
   status,
   resubmittedLater,
+  reviewedAt,
 }: MarkRow): EntryMark {
-  return { id, activityId, dayDate, status, resubmittedLater: resubmittedLater === 1 };
+  return {
+    id,
+    activityId,
+    dayDate,
+    status,
+    resubmittedLater: resubmittedLater === 1,
+    reviewedAt: isoOf(reviewedAt),
+  };
 }
 
 export async function marksOf(
@@ -22,7 +30,7 @@ export async function marksOf(
   userId: string,
 ): Promise<EntryMark[]> {
   const rows = await db.select<MarkRow>(sql`
-    SELECT id, activityId, dayDate, status, resubmittedLater FROM entries
+    SELECT id, activityId, dayDate, status, resubmittedLater, reviewedAt FROM entries
     WHERE userId = ${userId} AND challengeId = ${challengeId} ORDER BY seq`);
   return rows.map(presentMark);
 }
@@ -40,7 +48,7 @@ export function presentEntry(row: Omit<EntryRow, 'seq'>, hasModerator = true): P
     resubmitOf,
     loggedAt: isoOf(row.loggedAt),
     createdAt: isoOf(row.createdAt),
-    reviewedAt: isoOf(row.reviewedAt),
+
     needsAnotherModerator:
       row.status === 'pending' && row.audience === 'moderators' && !hasModerator,
   };

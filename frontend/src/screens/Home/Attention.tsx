@@ -9,6 +9,7 @@ import type { Standing } from '../../services/standing.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
+import { RejectionNotice } from './RejectionNotice.tsx';
 
 /** What waits for me: unsent items, rejections to answer, proofs to review. */
 export function Attention({
@@ -38,20 +39,9 @@ export function Attention({
           action={viewUnsent}
         />
       )}
-      {standings
-        .filter(({ rejections }) => rejections.length > 0)
-        .map(({ challenge: { id, title }, rejections }) => (
-          <Notice
-            key={id}
-            tone="warning"
-            icon="camera-retake-outline"
-            text={`${countOf(rejections.length, 'proof was', 'proofs were')} rejected in ${title}. You can try again.`}
-            action={{
-              label: 'See why',
-              onPress: () => navigate('ChallengeDetail', { id, segment: 'progress' }),
-            }}
-          />
-        ))}
+      {standings.map(standing => (
+        <RejectionNotice key={standing.challenge.id} standing={standing} />
+      ))}
       {home?.monthToPublish && <PublishReminder month={home.monthToPublish} />}
       {home && home.toReview > 0 && (
         <Card>

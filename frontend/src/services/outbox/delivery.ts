@@ -1,4 +1,4 @@
-import { Refusal, type Post, type ProgressEntry } from '@wlc/domain';
+import { entryMarkSchema, Refusal, type Post, type ProgressEntry } from '@wlc/domain';
 import { useOutbox } from '../../store/outbox.ts';
 import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
@@ -19,16 +19,13 @@ function headedBy<Item extends { id: string }>(item: Item) {
 }
 
 async function cacheEntry(entry: ProgressEntry): Promise<void> {
-  const { id, activityId, dayDate, status, resubmittedLater, challengeId } = entry;
+  const { id, challengeId } = entry;
   await cancelFetches(...CHALLENGE_HOLDERS, 'listMyEntries');
   editChallenge(challengeId, ({ me, ...challenge }) => ({
     ...challenge,
     me: me && {
       ...me,
-      marks: [
-        ...me.marks.filter(mark => mark.id !== id),
-        { id, activityId, dayDate, status, resubmittedLater },
-      ],
+      marks: [...me.marks.filter(mark => mark.id !== id), entryMarkSchema.parse(entry)],
     },
   }));
   editCached('listMyEntries', headedBy(entry), { params: { id: challengeId } });
