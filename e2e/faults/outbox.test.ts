@@ -157,6 +157,14 @@ test.each(['hang', 503, 'drop reply', 'login page'] as const)(
   },
 );
 
+test('a new token expires before its retry arrives: still signed in', async () => {
+  rig.proxy.decide = request =>
+    void (request === 'GET /account' && server.travelTo(server.now() + DAY));
+  await expect(rig.phone.app.call('getAccount')).rejects.toThrow();
+  goOnline();
+  expect((await rig.phone.app.call('getAccount')).id).toBe(rig.ana.id);
+});
+
 test('the refresh is refused: signed out, and the items go when the same person returns, never as another', async () => {
   const bo = await server.member('Bo');
   await join(bo, rig.challenge);

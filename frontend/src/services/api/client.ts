@@ -58,17 +58,14 @@ function stillSignedIn(earlier: SignedIn | null): SignedIn {
   return signIn;
 }
 
-async function signOutIfRefused(signIn: SignedIn, reply: AxiosResponse<unknown>): Promise<void> {
-  stillSignedIn(signIn);
-  if (reply.status === 401) {
-    await saveSignIn(null);
-  }
-}
-
 async function refresh(signIn: SignedIn): Promise<void> {
   const { method, path, reply: tokens } = endpoints.refresh;
   const reply = await transmit({ method, url: path, data: { refreshToken: signIn.refreshToken } });
-  await signOutIfRefused(signIn, reply);
+  stillSignedIn(signIn);
+  // Nothing else signs out: even a new token can expire while the app is suspended.
+  if (reply.status === 401) {
+    await saveSignIn(null);
+  }
   amendSignIn(bodyOf(reply, tokens) as z.infer<typeof tokens>);
 }
 
@@ -95,6 +92,6 @@ export async function transmitSignedIn(
   if (reply.status === 401) {
     reply = await transmit(request, (await renewed(signIn)).accessToken);
   }
-  await signOutIfRefused(signIn, reply);
+  stillSignedIn(signIn);
   return reply;
 }
