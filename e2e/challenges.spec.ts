@@ -38,6 +38,8 @@ test('a month: publish, join late, log, reject, resubmit, approve, weekly view, 
   await button(moderator, 'Publish').click();
   await expectShown(moderator, 'Enter a whole number from 1 to 100.');
   await field(moderator, 'Points').last().fill('50');
+  await expectShown(moderator, /^360 possible points/);
+  await expect(shown(moderator, 'Enter a whole number from 1 to 100.')).toBeHidden();
   await moderator.reload();
   await expectShown(moderator, 'This is the draft you left.', /^360 possible points over 31 days/);
   await button(moderator, 'Publish').click();

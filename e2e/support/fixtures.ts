@@ -28,7 +28,7 @@ export async function signIn(page: Page, email: string) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+  await expect(shown(page, /^(Hello, .+|Set up your profile)$/)).toBeVisible();
 }
 
 /** Answers the file chooser that `open` brings up. */

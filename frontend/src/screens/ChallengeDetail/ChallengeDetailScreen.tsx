@@ -91,7 +91,14 @@ function Detail({
           onPress={() => showMenu(challenge.title, actions)}
         />
       }
-      footer={myRow || mainAction}
+      footer={
+        (myRow || mainAction) && (
+          <>
+            {myRow}
+            {mainAction}
+          </>
+        )
+      }
     >
       <PagedList
         // A jump starts at the top of its own list.

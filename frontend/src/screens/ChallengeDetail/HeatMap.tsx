@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card.tsx';
 import { Icon } from '../../components/common/Icon.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import type { Standing } from '../../services/standing.ts';
+import type { Mark, Standing } from '../../services/standing.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatDay } from '../../wording/dates.ts';
@@ -41,7 +41,15 @@ function Cell({
   );
 }
 
-/** A row for each week of the challenge. A day shows the best that any of its entries has come to. */
+/** What most needs the member's eye that day. A rejection that has been answered no longer does. */
+function statusOfDay(marks: Mark[], date: string | undefined): EntryStatus | undefined {
+  const latestByActivity = new Map(
+    marks.filter(mark => mark.dayDate === date).map(mark => [mark.activityId, mark.status]),
+  );
+  return [...STATES].reverse().find(state => [...latestByActivity.values()].includes(state));
+}
+
+/** A row for each week of the challenge. */
 export function HeatMap({
   standing: { challenge, marks, today },
 }: {
@@ -60,9 +68,7 @@ export function HeatMap({
           <Row key={dates[0]} gap="xs">
             {Array.from({ length: DAYS_IN_ROW }, (_, index) => {
               const date = dates[index];
-              const status = STATES.find(state =>
-                marks.some(mark => mark.dayDate === date && mark.status === state),
-              );
+              const status = statusOfDay(marks, date);
               return date === undefined ? (
                 <Column key={index} grow />
               ) : (
