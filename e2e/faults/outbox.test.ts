@@ -104,15 +104,7 @@ test.each(['login page', 408, 503] as const)(
 
 test('an item that meets only server errors is Not sent after an hour of waits, and the rest go on', async () => {
   rig.proxy.decide = request => (request === 'POST /entries' ? 500 : undefined);
-  const waits: number[] = [];
-  jest.spyOn(globalThis, 'setTimeout').mockImplementation((run, ms) => {
-    // Back-off waits pass at once. The others are the time-outs of requests.
-    if (ms! <= 300_000 && /^(1|2|4|8|16|32|64|128|256|300)000$/.test(String(ms))) {
-      waits.push(ms!);
-      setImmediate(run);
-    }
-    return undefined as never;
-  });
+  const waits = rig.phone.skipWaits();
   await rig.log('Weigh-in');
   await rig.phone.app.enqueue({
     kind: 'water',

@@ -43,6 +43,23 @@ export class Phone {
     this.life.onAppState.forEach(listener => listener('active'));
   }
 
+  /** Makes this launch's back-off waits pass at once, and lists how long each would have been. */
+  skipWaits() {
+    const waits: number[] = [];
+    const { prototype } = this.app.BackOff;
+    const { schedule } = prototype;
+    const { setTimeout } = globalThis;
+    const timeouts = jest.spyOn(globalThis, 'setTimeout');
+    prototype.schedule = function (retry) {
+      timeouts.mockImplementationOnce((run, ms) => {
+        waits.push(ms!);
+        return setTimeout(run);
+      });
+      schedule.call(this, retry);
+    };
+    return waits;
+  }
+
   /** As the resizer leaves one, in the cache folder. */
   async takePhoto(seed = 1) {
     const file = path.join(this.folder, 'cache', `${randomUUID()}.jpg`);
@@ -58,12 +75,13 @@ export class Phone {
   private load() {
     const life = (this.life = { isAlive: true, onAppState: [] as Phone['life']['onAppState'] });
     // Each native call takes a turn of the event loop, and a killed app's never return.
+    const turn = () => new Promise(resolve => setImmediate(() => life.isAlive && resolve(null)));
     const native =
       <Args extends unknown[], Result>(work: (...args: Args) => Result) =>
-      async (...args: Args) => {
-        await new Promise(resolve => setImmediate(() => life.isAlive && resolve(undefined)));
-        return work(...args);
-      };
+      (...args: Args) =>
+        turn()
+          .then(() => work(...args))
+          .finally(() => life.isAlive || turn());
     const local = (file: string) => file.replace('file://', '');
     const { storage } = this;
     const modules = {
@@ -109,12 +127,13 @@ export class Phone {
     jest.doMock('../../frontend/src/services/reminders/scheduler.ts', () =>
       from('services/reminders/scheduler.web'),
     );
-    // Nor does a killed app send anything more.
+    // Nor does a killed app send or hear anything more.
     const axios = require('axios');
     axios.defaults.adapter = native(axios.getAdapter('http'));
 
     return {
       ...(from('services/lifecycle') as typeof import('../../frontend/src/services/lifecycle.ts')),
+      ...(from('services/backOff') as typeof import('../../frontend/src/services/backOff.ts')),
       ...(from('services/api/call') as typeof import('../../frontend/src/services/api/call.ts')),
       ...(from(
         'services/cache/queryClient',
