@@ -1,11 +1,12 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
-import { setImmediate } from 'node:timers/promises';
+
 import Driver from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { Sequelize, Transaction } from 'sequelize';
 import { OWNER_ONLY } from '../config/dataFolder.ts';
 import type { Engine } from './engine.ts';
+import { sharingCommits } from './sharedCommits.ts';
 import { sql, type Sql } from './sql.ts';
 import { sqlite3Over, type Prepare } from './sqlite3Adapter.ts';
 
@@ -60,6 +61,8 @@ export function openSqlite(file: string): Engine {
     'synchronous = FULL',
     'foreign_keys = ON',
     'secure_delete = ON',
+    // What undoes a savepoint would otherwise be written to a file outside the data folder.
+    'temp_store = MEMORY',
   ]);
   const reader = connect(file, ['query_only = ON']);
   const sequelize = new Sequelize({
@@ -70,18 +73,25 @@ export function openSqlite(file: string): Engine {
     logging: false,
   });
   const inTurn = pLimit(1);
+  const run = (text: string): void => void writer.prepare(text).run();
+
+  async function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
+    try {
+      await sequelize.transaction(work);
+    } finally {
+      // Sequelize answers a failed commit by closing the connection, and ours stays open.
+      if (writer.handle.inTransaction) {
+        run('ROLLBACK');
+      }
+    }
+  }
 
   return {
     sequelize,
     forUpdate: sql``,
     select: async (statement, transaction) => (transaction ? writer : reader).select(statement),
     execute: async ({ text, values }) => writer.prepare(text).run(values).changes,
-    transact: work =>
-      inTurn(async () => {
-        // The driver is synchronous: without this, a run of writes would starve every socket.
-        await setImmediate();
-        return sequelize.transaction(work);
-      }),
+    transact: sharingCommits({ inTurn, transact, run }),
     scrub: () => inTurn(() => void writer.handle.pragma('wal_checkpoint(TRUNCATE)')),
     close: () =>
       inTurn(async () => {
