@@ -1,6 +1,5 @@
 import {
   fillPath,
-  idField,
   parseOrRefuse,
   Refusal,
   type Endpoint,
@@ -11,6 +10,7 @@ import type { IRouter, Request, Response } from 'express';
 import { addressOf, authenticate } from '../middleware/authenticate.ts';
 import { readJson } from '../middleware/bodies.ts';
 import type { Caller, Context, Created } from '../services/context.ts';
+import { replayDespite } from '../services/replay.ts';
 
 export interface Call<E extends Endpoint> {
   caller: E extends { open: true } ? undefined : Caller;
@@ -72,12 +72,8 @@ export function routesOn(router: IRouter, context: Context): Route {
       try {
         body = endpoint.body && parseOrRefuse(endpoint.body, sent);
       } catch (refusal) {
-        const id = idField.safeParse((sent as { id?: unknown }).id).data;
-        const record = caller && id && (await replay?.(caller, id));
-        if (!record) {
-          throw refusal;
-        }
-        return send(endpoint, response, { record, isNew: false });
+        const replayed = await replayDespite(refusal, sent, id => caller && replay?.(caller, id));
+        return send(endpoint, response, replayed);
       }
       const call = {
         caller,

@@ -1,4 +1,4 @@
-import { Refusal, type Tombstone } from '@wlc/domain';
+import { idField, Refusal, type Tombstone } from '@wlc/domain';
 import type { Created } from './context.ts';
 
 /** A create's id may be repeated by its owner alone. */
@@ -20,4 +20,16 @@ export async function createOnce<Record>(
   return replayed === undefined
     ? { record: await create(), isNew: true }
     : { record: replayed, isNew: false };
+}
+
+/** A repeated create succeeds even when the rest of what was sent meets `refusal`. */
+export async function replayDespite<Record>(
+  refusal: unknown,
+  sent: unknown,
+  replay: (id: string) => Promise<Record | undefined> | undefined,
+): Promise<Created<Record>> {
+  const id = idField.safeParse((sent as { id?: unknown }).id).data;
+  return createOnce(id === undefined ? undefined : await replay(id), () =>
+    Promise.reject(refusal as Error),
+  );
 }

@@ -1,8 +1,9 @@
-import { idField, messageInput, parseOrRefuse, Refusal, type ServerFrame } from '@wlc/domain';
+import { messageInput, parseOrRefuse, Refusal, type Message, type ServerFrame } from '@wlc/domain';
 import { z } from 'zod';
 import { refusalFor } from '../middleware/refusals.ts';
 import { replayMessage, sendMessage } from '../services/chat/messages.ts';
-import type { Context } from '../services/context.ts';
+import type { Context, Created } from '../services/context.ts';
+import { replayDespite } from '../services/replay.ts';
 import { deliver, encodeFrame, type Listener } from './rooms.ts';
 
 const envelope = z.looseObject({ type: z.enum(['message.send', 'ping']) });
@@ -15,10 +16,22 @@ function readFrame(data: Buffer): z.infer<typeof envelope> {
   }
 }
 
+function store(
+  context: Context,
+  { caller, challengeId }: Listener,
+  frame: unknown,
+): Promise<Created<Message>> {
+  try {
+    return sendMessage(context, caller, challengeId, parseOrRefuse(messageInput, frame));
+  } catch (refusal) {
+    return replayDespite(refusal, frame, id => replayMessage(context.db, caller, id));
+  }
+}
+
 /** The reply for the sender alone, if any: a new message reaches them with everyone else. */
 async function answer(
   context: Context,
-  { caller, challengeId }: Listener,
+  listener: Listener,
   data: Buffer,
 ): Promise<ServerFrame | undefined> {
   let id: string | undefined;
@@ -28,11 +41,8 @@ async function answer(
       return { type: 'pong' };
     }
     id = typeof frame.id === 'string' ? frame.id : undefined;
-    await context.limits.spend('messages', caller.id);
-    const replayed = await replayMessage(context.db, caller, idField.safeParse(id).data ?? '');
-    const { record, isNew } = replayed
-      ? { record: replayed, isNew: false }
-      : await sendMessage(context, caller, challengeId, parseOrRefuse(messageInput, frame));
+    await context.limits.spend('messages', listener.caller.id);
+    const { record, isNew } = await store(context, listener, frame);
     return isNew ? undefined : { type: 'message.new', message: record };
   } catch (error) {
     return { type: 'error', id, ...refusalFor(context, error).toJSON() };

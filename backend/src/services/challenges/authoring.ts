@@ -19,7 +19,7 @@ import { lockUser } from '../accounts/users.ts';
 import type { Caller, Context, Created } from '../context.ts';
 import { requireManager, requireModerator } from '../permissions.ts';
 import { RateRefusal } from '../rateLimits.ts';
-import { requireOwnId, tombstone } from '../replay.ts';
+import { createOnce, requireOwnId, tombstone } from '../replay.ts';
 import { restartStandings } from '../scores/standings.ts';
 import { dateIn } from '../timeZones.ts';
 import { readChallenge } from './browsing.ts';
@@ -80,51 +80,60 @@ export async function replayChallenge(
   return stored.deletedAt === null ? readChallenge(context, caller, id, db) : tombstone(id);
 }
 
+async function storeChallenge(
+  context: Context,
+  tx: Writer,
+  caller: Caller,
+  id: string,
+  input: ChallengeInput,
+): Promise<Challenge> {
+  const { title, description, visibility, startDate, endDate } = input;
+  const now = context.now();
+  const isPrivate = visibility === 'private';
+  if (isPrivate) {
+    await requireDailyAllowance(tx, caller.id, now);
+  } else {
+    requireModerator(caller);
+  }
+  parseOrRefuse(challengeInputOn(dateIn(caller.timeZone, now)), input);
+  const created = await tx.models.Challenge.create(
+    {
+      id,
+      title,
+      description,
+      visibility,
+      startDate,
+      endDate,
+      month: monthFor(input),
+      featuredMonth: null,
+      inviteCode: isPrivate ? await unusedInviteCode(tx) : null,
+      creatorId: caller.id,
+      participantCount: 0,
+      pendingCount: 0,
+      createdAt: now,
+      deletedAt: null,
+    },
+    { transaction: tx.transaction },
+  );
+  await saveActivities(tx, id, input.activities);
+  await ensureFeatured(tx, created.month);
+  if (isPrivate) {
+    await takeSeat(context, tx, caller, { challenge: created, participation: undefined });
+  }
+  return readChallenge(context, caller, id, tx);
+}
+
 export function createChallenge(
   context: Context,
   caller: Caller,
   input: ChallengeInput,
 ): Promise<Created<Challenge | Tombstone>> {
-  const { id = randomUUID(), title, description, visibility, startDate, endDate } = input;
+  const { id = randomUUID() } = input;
   return context.db.write(async tx => {
     await lockUser(tx, caller.id);
-    const replayed = await replayChallenge(context, caller, id, tx);
-    if (replayed) {
-      return { record: replayed, isNew: false };
-    }
-    const now = context.now();
-    const isPrivate = visibility === 'private';
-    if (isPrivate) {
-      await requireDailyAllowance(tx, caller.id, now);
-    } else {
-      requireModerator(caller);
-    }
-    parseOrRefuse(challengeInputOn(dateIn(caller.timeZone, now)), input);
-    const created = await tx.models.Challenge.create(
-      {
-        id,
-        title,
-        description,
-        visibility,
-        startDate,
-        endDate,
-        month: monthFor(input),
-        featuredMonth: null,
-        inviteCode: isPrivate ? await unusedInviteCode(tx) : null,
-        creatorId: caller.id,
-        participantCount: 0,
-        pendingCount: 0,
-        createdAt: now,
-        deletedAt: null,
-      },
-      { transaction: tx.transaction },
+    return createOnce(await replayChallenge(context, caller, id, tx), () =>
+      storeChallenge(context, tx, caller, id, input),
     );
-    await saveActivities(tx, id, input.activities);
-    await ensureFeatured(tx, created.month);
-    if (isPrivate) {
-      await takeSeat(context, tx, caller, { challenge: created, participation: undefined });
-    }
-    return { record: await readChallenge(context, caller, id, tx), isNew: true };
   });
 }
 
