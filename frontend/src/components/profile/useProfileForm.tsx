@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileInput, TEXT_LIMITS } from '@wlc/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveProfile, useAccount } from '../../hooks/useAccount.ts';
+import { useChosenPhotos } from '../../hooks/useChosenPhotos.ts';
 import { useSubmission, type Submission } from '../../hooks/useSubmission.ts';
-import type { ChosenPhoto } from '../../services/photos/types.ts';
 import { TextField } from '../forms/TextField.tsx';
 import { PhotoField } from '../photos/PhotoField.tsx';
 
@@ -15,13 +15,7 @@ export function useProfileForm(): {
   hasInput: boolean;
 } {
   const { displayName, goal, avatarUrl } = useAccount();
-  const [saved] = useState<ChosenPhoto[]>(
-    avatarUrl
-      ?.split('/')
-      .slice(-1)
-      .map(key => ({ key })) ?? [],
-  );
-  const [photos, setPhotos] = useState(saved);
+  const { photos, setPhotos, isChanged } = useChosenPhotos(avatarUrl?.split('/').slice(-1));
   const form = useForm({
     resolver: zodResolver(profileInput),
     defaultValues: { displayName: displayName ?? '', goal: goal ?? '' },
@@ -50,5 +44,5 @@ export function useProfileForm(): {
       />
     </>
   );
-  return { fields, submission, hasInput: form.formState.isDirty || photos !== saved };
+  return { fields, submission, hasInput: form.formState.isDirty || isChanged };
 }

@@ -7,17 +7,16 @@ import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { PhotoField } from '../../components/photos/PhotoField.tsx';
 import { saveGroup, useGroup } from '../../hooks/useGroups.ts';
+import { useChosenPhotos } from '../../hooks/useChosenPhotos.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { newId } from '../../services/ids.ts';
-import type { ChosenPhoto } from '../../services/photos/types.ts';
 
 const resolver = zodResolver(groupInput.pick({ name: true, description: true }));
 
 function GroupForm({ group }: { group?: Group }): ReactElement {
   const [id] = useState(group?.id ?? newId);
-  const [saved] = useState<ChosenPhoto[]>(group?.coverKey ? [{ key: group.coverKey }] : []);
-  const [photos, setPhotos] = useState(saved);
+  const { photos, setPhotos, isChanged } = useChosenPhotos(group?.coverKey ? [group.coverKey] : []);
   const form = useForm({
     resolver,
     defaultValues: { name: group?.name ?? '', description: group?.description ?? '' },
@@ -30,7 +29,7 @@ function GroupForm({ group }: { group?: Group }): ReactElement {
       title={group ? 'Edit group' : 'New group'}
       submitLabel={group ? 'Save' : 'Publish'}
       submission={submission}
-      hasInput={form.formState.isDirty || photos !== saved}
+      hasInput={form.formState.isDirty || isChanged}
     >
       <TextField
         control={form.control}

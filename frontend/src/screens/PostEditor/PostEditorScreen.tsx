@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NUMBER_LIMITS, postInput, TEXT_LIMITS, type Group, type Post } from '@wlc/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Fact } from '../../components/common/Rows.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
@@ -9,15 +9,14 @@ import { TextField } from '../../components/forms/TextField.tsx';
 import { PhotoField } from '../../components/photos/PhotoField.tsx';
 import { useGroup } from '../../hooks/useGroups.ts';
 import { publishPost, updatePost, usePost } from '../../hooks/usePosts.ts';
+import { useChosenPhotos } from '../../hooks/useChosenPhotos.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import type { ChosenPhoto } from '../../services/photos/types.ts';
 
 const resolver = zodResolver(postInput.pick({ title: true, description: true }));
 
 function PostForm({ group, post }: { group: Group; post?: Post }): ReactElement {
-  const [saved] = useState<ChosenPhoto[]>(post?.imageKeys.map(key => ({ key })) ?? []);
-  const [photos, setPhotos] = useState(saved);
+  const { photos, setPhotos, isChanged } = useChosenPhotos(post?.imageKeys);
   const form = useForm({
     resolver,
     defaultValues: { title: post?.title ?? '', description: post?.description ?? '' },
@@ -36,7 +35,7 @@ function PostForm({ group, post }: { group: Group; post?: Post }): ReactElement 
       title={post ? 'Edit post' : 'New post'}
       submitLabel={post ? 'Save' : 'Publish'}
       submission={submission}
-      hasInput={form.formState.isDirty || photos !== saved}
+      hasInput={form.formState.isDirty || isChanged}
     >
       <Fact
         icon="account-group-outline"
