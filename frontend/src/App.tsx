@@ -11,13 +11,13 @@ import { Gate } from './navigation/Gate.tsx';
 import { forgetLink } from './navigation/waitingLink';
 import { queryClient } from './services/cache/queryClient.ts';
 import { paperTheme } from './theme/libraryThemes.ts';
-import { themedStyles, useTheme } from './theme/theme.ts';
+import { ThemeContext, themedStyles, useSystemTheme, useTheme } from './theme/theme.ts';
 
 function Crash({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return <ErrorState error={error} onRetry={resetErrorBoundary} />;
 }
 
-export function App(): ReactElement {
+function ThemedApp(): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
   return (
@@ -35,6 +35,14 @@ export function App(): ReactElement {
         </ThemeProvider>
       </QueryClientProvider>
     </SafeAreaProvider>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <ThemedApp />
+    </ThemeContext>
   );
 }
 

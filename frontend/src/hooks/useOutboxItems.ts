@@ -1,12 +1,25 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { isKind, type Kind, type OutboxItem } from '../services/outbox/items.ts';
 import { openKeptPhoto } from '../services/photos/keptPhotos';
 import type { LocalPhoto } from '../services/photos/types.ts';
 import { useOutbox } from '../store/outbox.ts';
 
+function rest(): () => void {
+  return () => undefined;
+}
+
+/** In sending order. Like a query, it rests while its screen is covered. */
+export function useWholeOutbox(): OutboxItem[] {
+  return useSyncExternalStore(
+    useIsFocused() ? useOutbox.subscribe : rest,
+    () => useOutbox.getState().items,
+  );
+}
+
 /** Newest first, as lists show them. */
 export function useOutboxItems<K extends Kind>(kind: K): OutboxItem<K>[] {
-  return useOutbox(state => state.items)
+  return useWholeOutbox()
     .filter(item => isKind(item, kind))
     .reverse();
 }

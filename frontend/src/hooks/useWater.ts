@@ -5,7 +5,7 @@ import { drunkOn, firstHistoryDate, rememberWaterLogs } from '../services/hydrat
 import { enqueue } from '../services/outbox/sender.ts';
 import { serverNow } from '../services/serverClock.ts';
 import { useHydration } from '../store/hydration.ts';
-import { useOutbox } from '../store/outbox.ts';
+import { useWholeOutbox } from './useOutboxItems.ts';
 import { useAllPages } from './useQueries.ts';
 import { useToday } from './useToday.ts';
 
@@ -18,7 +18,7 @@ interface Water {
 
 export function useWater(): Water {
   const { settings, logs } = useHydration();
-  const outbox = useOutbox(state => state.items);
+  const outbox = useWholeOutbox();
   return {
     settings,
     today: useToday(),

@@ -24,6 +24,24 @@ export function dateAt(instant: number, challenge?: Challenge): CalendarDate {
 /** One still in the outbox holds its slot as a pending entry does. */
 export type Mark = EntryMark & { queued?: OutboxItem<'entry'> };
 
+// The same item gives the same mark, so that its row need not render again.
+const queuedMarks = new WeakMap<OutboxItem, Mark>();
+
+function markOf(queued: OutboxItem<'entry'>): Mark {
+  const { activityId, dayDate } = queued.content;
+  const mark = queuedMarks.get(queued) ?? {
+    id: queued.id,
+    activityId,
+    dayDate,
+    status: 'pending',
+    resubmittedLater: false,
+    reviewedAt: null,
+    queued,
+  };
+  queuedMarks.set(queued, mark);
+  return mark;
+}
+
 /** Where I stand in a challenge today, counting what is still queued. */
 export interface Standing {
   challenge: Challenge;
@@ -51,15 +69,7 @@ export function standingIn(
         failure === null &&
         !known.some(mark => mark.id === id),
     )
-    .map((item): Mark => ({
-      id: item.id,
-      activityId: item.content.activityId,
-      dayDate: item.content.dayDate,
-      status: 'pending',
-      resubmittedLater: false,
-      reviewedAt: null,
-      queued: item,
-    }));
+    .map(markOf);
   const marks = [...known, ...queued];
   const status = statusOn(challenge, today);
   const canLog = status === 'active' && challenge.me?.state === 'active';

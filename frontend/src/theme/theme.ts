@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK, LIGHT, type Colors } from './colors.ts';
 
@@ -17,7 +18,14 @@ const LIGHT_THEME: Theme = {
 };
 const DARK_THEME: Theme = { isDark: true, colors: DARK, shadows: { card: {}, floating: {} } };
 
+/** Only the app's root listens to the system: hundreds of texts and icons read the theme. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 

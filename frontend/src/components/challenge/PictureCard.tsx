@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Challenge } from '@wlc/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday.ts';
 import { coverFor } from '../../theme/colors.ts';
@@ -15,7 +15,11 @@ import { Pill } from '../common/Pill.tsx';
 import { Text } from '../common/Text.tsx';
 import { timeLeft } from './Pills.tsx';
 
-export function PictureCard({ challenge }: { challenge: Challenge }): ReactElement {
+export const PictureCard = memo(function PictureCard({
+  challenge,
+}: {
+  challenge: Challenge;
+}): ReactElement {
   const { navigate } = useNavigation();
   const { id, title, featured, participantCount, me } = challenge;
   const time = timeLeft(challenge, useToday(challenge));
@@ -48,7 +52,7 @@ export function PictureCard({ challenge }: { challenge: Challenge }): ReactEleme
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, borderRadius: RADIUS.sheet, overflow: 'hidden' },

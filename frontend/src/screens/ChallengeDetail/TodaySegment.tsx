@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { marksInSlot, slotHolder, type Challenge } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityRow } from '../../components/challenge/ActivityRow.tsx';
+import { ChecklistRow } from '../../components/challenge/ChecklistRow.tsx';
 import { DayTurnNote } from '../../components/challenge/DayTurnNote.tsx';
 import { Button } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
@@ -10,7 +8,6 @@ import { Row } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { ProgressBar } from '../../components/common/ProgressBar.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import { Touchable } from '../../components/common/Touchable.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { leaveChallenge } from '../../hooks/useChallenges.ts';
@@ -26,8 +23,7 @@ function Checklist({
 }: {
   standing: Standing;
 }): ReactElement {
-  const { navigate } = useNavigation();
-  const { id, activities } = challenge;
+  const { activities } = challenge;
   const done = activities.length - left.length;
   return (
     <Card>
@@ -40,27 +36,14 @@ function Checklist({
         </Text>
       </Row>
       {canLog && <ProgressBar label="Logged today" value={done} of={activities.length} />}
-      {activities.map(activity => {
-        const holder = slotHolder(marks, activity, today);
-        const row = (
-          <ActivityRow
-            activity={activity}
-            mark={holder ?? marksInSlot(marks, activity, today).at(-1)}
-            icon={holder ? 'check-circle' : 'circle-outline'}
-            isLit={holder !== undefined}
-          />
-        );
-        return canLog ? (
-          <Touchable
-            key={activity.id}
-            onPress={() => navigate('LogActivity', { challengeId: id, activityId: activity.id })}
-          >
-            {row}
-          </Touchable>
-        ) : (
-          <View key={activity.id}>{row}</View>
-        );
-      })}
+      {activities.map(activity => (
+        <ChecklistRow
+          key={activity.id}
+          activity={activity}
+          mark={slotHolder(marks, activity, today) ?? marksInSlot(marks, activity, today).at(-1)}
+          canLog={canLog}
+        />
+      ))}
     </Card>
   );
 }

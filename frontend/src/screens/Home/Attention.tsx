@@ -5,6 +5,7 @@ import { PublishReminder } from '../../components/challenge/PublishReminder.tsx'
 import { Card } from '../../components/common/Card.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { LinkRow } from '../../components/common/Rows.tsx';
+import { useWholeOutbox } from '../../hooks/useOutboxItems.ts';
 import type { Standing } from '../../services/standing.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
@@ -20,11 +21,9 @@ export function Attention({
   standings: Standing[];
 }): ReactElement {
   const { navigate } = useNavigation();
-  const notSent = useOutbox(
-    ({ items, unreadable }) =>
-      items.filter(item => item.failure !== null).length + unreadable.length,
-  );
-  const waiting = useOutbox(({ items }) => items.filter(item => item.failure === null).length);
+  const items = useWholeOutbox();
+  const waiting = items.filter(item => item.failure === null).length;
+  const notSent = items.length - waiting + useOutbox(state => state.unreadable.length);
   const offline = useConnection(state => state.offline);
   const viewUnsent = { label: 'View', onPress: () => navigate('Unsent') };
   return (

@@ -11,7 +11,7 @@ import { standingIn } from '../../services/standing.ts';
 import { useHome } from '../../hooks/useHome.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
 import { challengesTab } from '../../navigation/routes.ts';
-import { useOutbox } from '../../store/outbox.ts';
+import { useWholeOutbox } from '../../hooks/useOutboxItems.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { Attention } from './Attention.tsx';
 import { Greeting } from './Greeting.tsx';
@@ -22,7 +22,7 @@ import { WaterCard } from './WaterCard.tsx';
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
   const home = useHome();
-  const outbox = useOutbox(state => state.items);
+  const outbox = useWholeOutbox();
   const today = useToday();
   const { challenges = [], featured, badges = [] } = home.data ?? {};
   useDayTurns(challenges);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { slotHolder } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import { ActivityRow } from '../../components/challenge/ActivityRow.tsx';
+import { ChecklistRow } from '../../components/challenge/ChecklistRow.tsx';
 import { timeLeft } from '../../components/challenge/Pills.tsx';
 import { ScoreBar, scoreInWords } from '../../components/challenge/ScoreBar.tsx';
 import { Card } from '../../components/common/Card.tsx';
@@ -45,19 +45,7 @@ export function MyChallengeCard({
           const holder = slotHolder(marks, activity, today);
           return (
             (!holder || holder.queued) && (
-              <Touchable
-                key={activity.id}
-                onPress={() =>
-                  navigate('LogActivity', { challengeId: id, activityId: activity.id })
-                }
-              >
-                <ActivityRow
-                  activity={activity}
-                  mark={holder}
-                  icon={holder ? 'check-circle' : 'circle-outline'}
-                  isLit={holder !== undefined}
-                />
-              </Touchable>
+              <ChecklistRow key={activity.id} activity={activity} mark={holder} canLog />
             )
           );
         })}

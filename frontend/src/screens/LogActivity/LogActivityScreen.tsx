@@ -8,17 +8,15 @@ import {
   type Activity,
   type Challenge,
 } from '@wlc/domain';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { ActivityRow } from '../../components/challenge/ActivityRow.tsx';
 import { DayTurnNote } from '../../components/challenge/DayTurnNote.tsx';
 import { Card } from '../../components/common/Card.tsx';
 import { Column } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import { Touchable } from '../../components/common/Touchable.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { Field } from '../../components/forms/Field.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
@@ -36,6 +34,7 @@ import { showToast } from '../../store/overlays.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
+import { ActivityOption } from './ActivityOption.tsx';
 
 const resolver = zodResolver(
   entryInput
@@ -64,9 +63,20 @@ function LogForm({
     resolver,
     defaultValues: { activityId: first?.id, note: '', photos: [] },
   });
-  const chosen = useController({ control: form.control, name: 'activityId' }).field;
+  const { value: chosenId, onChange } = useController({
+    control: form.control,
+    name: 'activityId',
+  }).field;
+  const { clearErrors } = form;
+  const choose = useCallback(
+    (id: string) => {
+      onChange(id);
+      clearErrors();
+    },
+    [onChange, clearErrors],
+  );
   const photos = useController({ control: form.control, name: 'photos' });
-  const activity = activities.find(({ id }) => id === chosen.value) ?? (first as Activity);
+  const activity = activities.find(({ id }) => id === chosenId) ?? (first as Activity);
   // Fixed on opening, so that the entry can never slide silently from the rejected day to today.
   const [resubmitOf] = useState(() => resubmittable(standing, activity, params.resubmitOf));
   const dayDate = resubmitOf?.dayDate ?? standing.today;
@@ -109,22 +119,13 @@ function LogForm({
         <Card>
           <Column role="radiogroup" aria-label="Activity">
             {(resubmitOf ? [activity] : activities).map(option => (
-              <Touchable
+              <ActivityOption
                 key={option.id}
-                role="radio"
-                aria-checked={option === activity}
-                onPress={() => {
-                  chosen.onChange(option.id);
-                  form.clearErrors();
-                }}
-              >
-                <ActivityRow
-                  activity={option}
-                  mark={slotHolder(standing.marks, option, dayDate)}
-                  icon={option === activity ? 'radiobox-marked' : 'radiobox-blank'}
-                  isLit={option === activity}
-                />
-              </Touchable>
+                activity={option}
+                mark={slotHolder(standing.marks, option, dayDate)}
+                isChosen={option === activity}
+                onChoose={choose}
+              />
             ))}
           </Column>
         </Card>
