@@ -181,6 +181,25 @@ test('the refresh is refused: signed out, and the items go when the same person 
   await eventually(async () => expect(await rig.storedEntries()).toHaveLength(2));
 });
 
+test('a sign-out cut short is finished at the next start, and the outbox stays', async () => {
+  await rig.phone.app.enqueue({
+    kind: 'water',
+    amountMl: 250,
+    loggedAt: '2027-01-10T12:00:00Z',
+    dayDate: '2027-01-10',
+  });
+  await rig.untilSent();
+  goOffline();
+  await rig.log('Meal');
+  const kinds = () =>
+    [...new Set([...rig.phone.storage.keys()].flatMap(key => key.split('/')[2] ?? []))].sort();
+  expect(kinds()).toEqual(['cache', 'outbox', 'waterLogs']);
+  rig.phone.kill();
+  rig.phone.storage.delete('signIn');
+  await rig.phone.launch();
+  expect([kinds(), keptPhotos().length]).toEqual([['outbox'], 1]);
+});
+
 test('the system empties the cache folder while a proof is queued: sent, with its photo', async () => {
   goOffline();
   await rig.log('Meal');

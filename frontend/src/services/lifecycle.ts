@@ -13,7 +13,7 @@ import { dropStrayPhotos, loadOutbox } from './outbox/shelf.ts';
 import { clearImageCache } from './photos/imageCache';
 import { refillReminders, watchHydration } from './reminders/refill.ts';
 import { restoreClock } from './serverClock.ts';
-import { disk, removeUnder, userKey } from './storage/disk.ts';
+import { removeUnder, storedUserIds, userKey } from './storage/disk.ts';
 import { exclusively, onChangeInOtherTab } from './storage/tabs';
 
 const SIGN_OUT_WAIT_MS = 5000;
@@ -37,18 +37,17 @@ function catchUp(): void {
 }
 
 /** Their outbox, drafts and settings stay for their return. */
-async function closeUser(userId: string): Promise<void> {
+async function closeUser(): Promise<void> {
   stopPersisting?.();
   closeSheet();
   queryClient.clear();
   useOutbox.setState(NO_OUTBOX);
   useHydration.setState(NO_HYDRATION);
   await cacheSaved();
-  await Promise.all([
-    removeUnder(cacheFolder(userId)),
-    disk.removeItem(waterLogsKey(userId)),
-    clearImageCache(),
-  ]);
+  // Everyone's, because the app may have been killed halfway through an earlier sign-out.
+  const cached = (await storedUserIds()).flatMap(id => [cacheFolder(id), waterLogsKey(id)]);
+  await Promise.all([removeUnder(...cached), clearImageCache()]);
+  void refillReminders();
 }
 
 async function openUser(userId: string): Promise<void> {
@@ -67,7 +66,7 @@ function followSignIn(): Promise<void> {
     const { openFor } = useLifecycle.getState();
     const userId = currentSignIn()?.user.id ?? null;
     if (userId !== openFor) {
-      await (openFor && closeUser(openFor));
+      await ((openFor || userId === null) && closeUser());
       await (userId && openUser(userId));
       useLifecycle.setState({ openFor: userId, fault: undefined });
     }

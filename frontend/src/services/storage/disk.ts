@@ -34,8 +34,12 @@ export function userKey(userId: string, name = ''): string {
   return `user/${userId}/${name}`;
 }
 
-export async function keysUnder(prefix: string): Promise<string[]> {
-  return (await disk.getAllKeys()).filter(key => key.startsWith(prefix));
+export async function keysUnder(...prefixes: string[]): Promise<string[]> {
+  return (await disk.getAllKeys()).filter(key => prefixes.some(prefix => key.startsWith(prefix)));
+}
+
+export async function storedUserIds(): Promise<string[]> {
+  return [...new Set((await keysUnder('user/')).flatMap(key => key.split('/')[1] ?? []))];
 }
 
 export async function readAll(keys: string[]): Promise<[key: string, text: string][]> {
@@ -43,6 +47,6 @@ export async function readAll(keys: string[]): Promise<[key: string, text: strin
   return entries.filter((entry): entry is [string, string] => entry[1] !== null);
 }
 
-export async function removeUnder(prefix: string): Promise<void> {
-  await disk.removeMany(await keysUnder(prefix));
+export async function removeUnder(...prefixes: string[]): Promise<void> {
+  await disk.removeMany(await keysUnder(...prefixes));
 }
