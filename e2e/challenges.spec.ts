@@ -273,6 +273,23 @@ test('a creator edits, copies, removes, readmits and deletes; a member leaves', 
   await expectShown(host, 'Upcoming (1)', 'The copy');
 });
 
+test('someone who left a private challenge still finds their entries', async ({
+  server,
+  phone,
+}) => {
+  const { challenge, path } = await publishJanuary(server, { visibility: 'private' });
+  const ana = await joinNew(server, challenge, 'Ana');
+  await log(ana, challenge, 'Weigh-in', { note: 'Down a kilo' });
+  await ana.ok(`POST ${path}/leave`);
+  const page = await phone(ana);
+  await tab(page, 'Challenges').click();
+  await tab(page, 'Mine').click();
+  await expectShown(page, 'No longer in (1)');
+  await button(page, new RegExp(`^${challenge.title}`)).click();
+  await tab(page, 'Progress').click();
+  await expectShown(page, 'Down a kilo');
+});
+
 test('a traveller is told when the challenge day turns, and the leaderboard jumps to the people around them', async ({
   server,
   phone,

@@ -82,6 +82,23 @@ test('leaving keeps entries and review, and rejoining restores the score', async
   expect((await creator.ok(`GET ${path}/leaderboard?week=1`)).items).toMatchObject([{ score: 70 }]);
 });
 
+test('a challenge that I am no longer in is listed on request, if it holds entries of mine', async () => {
+  const { creator, challenge, path } = await publishJanuary(server, PRIVATE);
+  const [ana, bo, cy] = await times(3, () => joinNew(server, challenge));
+  await log(ana, challenge, 'Weigh-in');
+  await log(bo, challenge, 'Meal');
+  await creator.ok(`DELETE ${path}/participants/${bo.id}`);
+  await Promise.all([ana, cy, creator].map(person => person.ok(`POST ${path}/leave`)));
+  const listed = (query: string) =>
+    Promise.all(
+      [ana, bo, cy, creator].map(async person =>
+        (await person.ok(`GET /challenges?${query}`)).items.map(({ me }) => me.state),
+      ),
+    );
+  expect(await listed('mine=true')).toEqual([[], [], [], ['left']]);
+  expect(await listed('mine=true&includeLeft=true')).toEqual([['left'], ['removed'], [], ['left']]);
+});
+
 test('someone removed cannot come back until readmitted', async () => {
   const { creator, challenge, path } = await publishJanuary(server, PRIVATE);
   const ana = await joinNew(server, challenge);

@@ -18,6 +18,7 @@ export const challengeEndpoints = {
     query: pageQuery.extend({
       month: monthField.optional(),
       mine: z.enum(['true', 'false']).optional(),
+      includeLeft: z.enum(['true', 'false']).optional(),
     }),
     reply: pageOf(challengeSchema),
   },

@@ -34,7 +34,9 @@ export function useMonthlyChallenges(month: CalendarMonth): Paged<Challenge> {
 }
 
 export function useMyChallenges(): Paged<Challenge> {
-  return useAllPages('listChallenges', { query: { mine: 'true', limit: 100 } });
+  return useAllPages('listChallenges', {
+    query: { mine: 'true', includeLeft: 'true', limit: 100 },
+  });
 }
 
 export function useParticipants(id: string, state: 'active' | 'removed'): Paged<Participant> {

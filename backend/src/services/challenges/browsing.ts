@@ -33,18 +33,23 @@ export function presentChallenges(
   );
 }
 
+type Switch = 'true' | 'false';
+
 /** Mine come newest first; a month's in the order they were published. */
 export async function listChallenges(
   context: Context,
   caller: Caller,
-  query: PageQuery & { month?: string; mine?: 'true' | 'false' },
+  query: PageQuery & { month?: string; mine?: Switch; includeLeft?: Switch },
 ): Promise<Page<Challenge>> {
   const month = query.month ?? monthOf(dateIn(caller.timeZone, context.now()));
+  const leftWithEntries = sql`OR EXISTS (
+    SELECT 1 FROM entries e WHERE e.userId = p.userId AND e.challengeId = p.challengeId)`;
   const source =
     query.mine === 'true'
       ? sql`participations p JOIN challenges c ON c.id = p.challengeId
           WHERE p.userId = ${caller.id} AND c.deletedAt IS NULL AND c.seq < ${seqBelow(query)}
-            AND (p.state = 'active' OR (c.visibility = 'private' AND c.creatorId = p.userId))
+            AND (p.state = 'active' OR (c.visibility = 'private' AND c.creatorId = p.userId)
+              ${query.includeLeft === 'true' ? leftWithEntries : sql``})
           ORDER BY c.seq DESC`
       : sql`challenges c WHERE c.month = ${month} AND c.seq > ${seqAbove(query)} ORDER BY c.seq`;
   const rows = await context.db.select<ChallengeRow>(

@@ -17,9 +17,12 @@ import { serverNow } from '../../services/serverClock.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 
-const GROUPS = ['Ending soon', 'Running', 'Upcoming', 'Finished'] as const;
+const GROUPS = ['Ending soon', 'Running', 'Upcoming', 'Finished', 'No longer in'] as const;
 
 function groupOf(challenge: Challenge): (typeof GROUPS)[number] {
+  if (challenge.me?.state !== 'active') {
+    return 'No longer in';
+  }
   const today = dateAt(serverNow(), challenge);
   const byStatus = { scheduled: 'Upcoming', active: 'Running', ended: 'Finished' } as const;
   return isEndingSoon(challenge, today) ? 'Ending soon' : byStatus[statusOn(challenge, today)];
