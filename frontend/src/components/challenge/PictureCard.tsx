@@ -41,15 +41,15 @@ export const PictureCard = memo(function PictureCard({
           {featured && <Pill label="Featured" icon="star" tone="info" />}
         </Row>
       </View>
-      <Row style={styles.words}>
-        <Column gap="xs" grow>
-          <Text variant="cardTitle" numberOfLines={2}>
+      <Column gap="xs" style={styles.words}>
+        <Row top>
+          <Text variant="cardTitle" numberOfLines={2} grow>
             {title}
           </Text>
-          <Text variant="caption">{facts}</Text>
-        </Column>
-        {hasJoined && <Pill label="Joined" icon="check" tone="success" />}
-      </Row>
+          {hasJoined && <Pill label="Joined" icon="check" tone="success" />}
+        </Row>
+        <Text variant="caption">{facts}</Text>
+      </Column>
     </Card>
   );
 });

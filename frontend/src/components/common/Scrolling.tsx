@@ -13,6 +13,7 @@ import type { Paged } from '../../hooks/useQueries.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { useTheme } from '../../theme/theme.ts';
 import { Column } from './Layout.tsx';
+import type { SkeletonShape } from './Skeleton.tsx';
 import { Waiting } from './States.tsx';
 
 function usePullToRefresh(
@@ -61,7 +62,7 @@ export interface ListContent<Item> {
 }
 
 type ListProps<Item> = ListContent<Item> &
-  Pick<FlatListProps<Item>, 'numColumns' | 'columnWrapperStyle'>;
+  Pick<FlatListProps<Item>, 'numColumns' | 'columnWrapperStyle'> & { skeleton?: SkeletonShape };
 
 /** A virtualised list with its loading, failed and empty states. It loads more near the end. */
 export function PagedList<Item>({
@@ -70,6 +71,7 @@ export function PagedList<Item>({
   render,
   empty,
   header,
+  skeleton,
   ...layout
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
@@ -82,7 +84,7 @@ export function PagedList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item }) => render(item)}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListEmptyComponent={pages.data ? empty : <Waiting on={pages} />}
+      ListEmptyComponent={pages.data ? empty : <Waiting on={pages} shape={skeleton} />}
       ItemSeparatorComponent={Spacer}
       ListFooterComponent={
         pages.isLoadingMore ? (

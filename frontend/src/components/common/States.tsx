@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isWithheld, messageOf, Unreachable } from '../../services/failures.ts';
-import { RADIUS, SPACE } from '../../theme/scales.ts';
-import { themedStyles } from '../../theme/theme.ts';
+import { SPACE } from '../../theme/scales.ts';
 import { Button } from './Button.tsx';
-import { Card } from './Card.tsx';
 import { Icon, type IconName } from './Icon.tsx';
-import { Column, Row } from './Layout.tsx';
+import { Column } from './Layout.tsx';
 import type { NamedAction } from './Notice.tsx';
+import { Skeleton, type SkeletonShape } from './Skeleton.tsx';
 import { Text } from './Text.tsx';
 
 interface EmptyProps {
@@ -18,7 +17,6 @@ interface EmptyProps {
 }
 
 export function EmptyState({ icon, title, line, action }: EmptyProps): ReactElement {
-  const styles = useStyles();
   return (
     <Column centred gap="sm" style={styles.empty}>
       <Icon name={icon} size="empty" />
@@ -61,34 +59,22 @@ export function ErrorState({
   );
 }
 
-function Skeleton(): ReactElement {
-  const styles = useStyles();
-  return (
-    <Column accessible role="progressbar" aria-label="Loading">
-      {[0, 1, 2].map(index => (
-        <Card key={index}>
-          <Row gap="md">
-            <View style={[styles.bone, styles.disc]} />
-            <Column gap="sm" grow>
-              <View style={[styles.bone, styles.short]} />
-              <View style={styles.bone} />
-            </Column>
-          </Row>
-        </Card>
-      ))}
-    </Column>
+/** What stands in for data that has not come: a skeleton, or the reason with Retry. */
+export function Waiting({
+  on,
+  shape,
+}: {
+  on: { error: unknown; refetch: () => unknown };
+  shape?: SkeletonShape;
+}): ReactElement {
+  return on.error ? (
+    <ErrorState error={on.error} onRetry={on.refetch} />
+  ) : (
+    <Skeleton shape={shape} />
   );
 }
 
-/** What stands in for data that has not come: a skeleton, or the reason with Retry. */
-export function Waiting({ on }: { on: { error: unknown; refetch: () => unknown } }): ReactElement {
-  return on.error ? <ErrorState error={on.error} onRetry={on.refetch} /> : <Skeleton />;
-}
-
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   empty: { paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.lg },
   action: { marginTop: SPACE.sm },
-  bone: { height: 12, borderRadius: RADIUS.round, backgroundColor: colors.neutralTint },
-  disc: { width: 40, height: 40 },
-  short: { width: '55%' },
-}));
+});

@@ -40,7 +40,7 @@ export function RankRow({
       </View>
       <Avatar person={row} />
       <Text variant="label" numberOfLines={1} grow>
-        {name}
+        {isPinned ? 'You' : name}
       </Text>
       {isOnPodium && <Icon name="trophy" color="warning" />}
       <Text variant="cardTitle" color="accent">

@@ -30,6 +30,7 @@ export function MonthlyList({
     : { label: 'Start a private one', onPress: () => navigate('ChallengeEditor') };
   return (
     <PagedList
+      skeleton="pictures"
       pages={useMonthlyChallenges(month)}
       keyOf={({ id }) => id}
       render={challenge => <PictureCard challenge={challenge} />}

@@ -49,6 +49,7 @@ export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactEleme
       }
     >
       <PagedList
+        skeleton="pictures"
         pages={feed}
         keyOf={post => post.id}
         render={post => <PostCard post={post} />}

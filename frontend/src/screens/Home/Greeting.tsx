@@ -15,7 +15,7 @@ export function Greeting(): ReactElement {
       <Row gap="md">
         <Avatar person={account} size={48} />
         <Column gap="none" grow>
-          <Text variant="cardTitle" numberOfLines={1}>
+          <Text variant="cardTitle" numberOfLines={2}>
             Hello, {nameOf(account)}
           </Text>
           <Text variant="caption">{countOf(account.points, 'point')} so far</Text>

@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
       <ScrollPage onRefresh={home.refetch}>
         <Greeting />
         <Attention home={home.data} standings={standings} />
-        {!home.data && <Waiting on={home} />}
+        {!home.data && <Waiting on={home} shape="pictures" />}
         {featured?.month === monthOf(today) && (
           <>
             <SectionTitle title="This month" />

@@ -101,6 +101,7 @@ export function Grid({ queue, filters, decisions, onFilters, onOpen }: Props): R
       <PagedList
         key={columns}
         pages={queue}
+        skeleton="tiles"
         numColumns={columns}
         columnWrapperStyle={styles.row}
         keyOf={({ id }) => id}
