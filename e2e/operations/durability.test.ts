@@ -1,12 +1,22 @@
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { execFile } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import { seededRandom } from '../../backend/src/demo/seededRandom.ts';
 import { decide, join, log, times } from '../../backend/src/testing/challenges.ts';
 import { eventually } from '../../backend/src/testing/chat.ts';
 import type { Client } from '../../backend/src/testing/client.ts';
-import { PASSWORD } from '../../backend/src/testing/testServer.ts';
+import { createScratchDatabase, PASSWORD } from '../../backend/src/testing/testServer.ts';
 import { Installation, runningChallenge, scratchFolder, signUp, stop } from './installation.ts';
 
 const CLEAN = { code: 0, output: expect.stringContaining('all in order') };
@@ -91,6 +101,23 @@ test('killed 20 times while logging, uploading and approving, it keeps every ack
   });
 }, 400_000);
 
+/** A restored server has a new token secret, so they refresh. */
+async function moveTo(site: Installation, member: Client) {
+  member.server = site;
+  const { refreshToken } = member;
+  member.accessToken = (await member.ok('POST /auth/refresh', { refreshToken })).accessToken;
+  return member;
+}
+
+async function expectPhotosServed(
+  site: Installation,
+  proofs: { member: Client; photoKey: string }[],
+) {
+  for (const { member, photoKey } of proofs) {
+    expect(await (await moveTo(site, member)).outcome(`GET /media/${photoKey}`)).toBe('200');
+  }
+}
+
 test('a backup taken under load, even after interrupted ones, restores whole', async () => {
   const site = await new Installation().serve();
   const traffic = await startTraffic(site);
@@ -111,13 +138,7 @@ test('a backup taken under load, even after interrupted ones, restores whole', a
   const restored = new Installation();
   expect(await restored.wlc('restore', backup)).toEqual(CLEAN);
   await restored.serve();
-  for (const { member, photoKey } of promised) {
-    member.server = restored;
-    member.accessToken = (
-      await member.ok('POST /auth/refresh', { refreshToken: member.refreshToken })
-    ).accessToken;
-    expect(await member.outcome(`GET /media/${photoKey}`)).toBe('200');
-  }
+  await expectPhotosServed(restored, promised);
   expect((await site.wlc('backup', backup)).code).toBe(0);
   expect(await restored.wlc('restore', backup)).toMatchObject({
     code: 1,
@@ -155,3 +176,41 @@ test('a backup copies only new photos, drops erased ones, and never writes over 
     'another installation',
   );
 });
+
+test('the documented dump of a MySQL database, taken under load, restores whole', async () => {
+  const [live, empty] = [await createScratchDatabase(), await createScratchDatabase()];
+  const site = await new Installation({ DATABASE_URL: live.url }).serve();
+  const ana = await signUp(site);
+  await ana.ok('PATCH /account', { displayName: '李明 😀' });
+  const traffic = await startTraffic(site);
+  await eventually(() => expect(traffic.acknowledged.length).toBeGreaterThan(40), 60_000);
+  const promised = [...traffic.acknowledged];
+
+  function client(command: string, url: string, ...flags: string[]) {
+    const { hostname, port, username, password, pathname } = new URL(url);
+    const login = [`--host=${hostname}`, `--port=${port || 3306}`, `--user=${username}`];
+    const env = { ...process.env, MYSQL_PWD: decodeURIComponent(password) };
+    return promisify(execFile)(command, [...login, ...flags, pathname.slice(1)], { env });
+  }
+  const dump = path.join(scratchFolder(), 'wlc.sql');
+  await client(
+    'mariadb-dump',
+    live.url,
+    '--single-transaction',
+    '--default-character-set=utf8mb4',
+    `--result-file=${dump}`,
+  );
+  await traffic.stop();
+  const restored = new Installation({ DATABASE_URL: empty.url });
+  cpSync(path.join(site.env.DATA_DIR!, 'media'), path.join(restored.env.DATA_DIR!, 'media'), {
+    recursive: true,
+  });
+  await client('mariadb', empty.url, `--execute=source ${dump}`);
+
+  expect(await restored.wlc('check')).toEqual(CLEAN);
+  await restored.serve();
+  await expectPhotosServed(restored, promised);
+  expect((await (await moveTo(restored, ana)).ok('GET /account')).displayName).toBe('李明 😀');
+  await Promise.all([site, restored].map(({ server }) => stop(server)));
+  await Promise.all([live.drop(), empty.drop()]);
+}, 300_000);

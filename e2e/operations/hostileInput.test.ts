@@ -218,7 +218,10 @@ test('each limit refuses, by name, within the memory cap', async () => {
   })
     .jpeg({ progressive: true, quality: 60, chromaSubsampling: '4:4:4' })
     .toBuffer();
-  await times(30, () => ana.upload(Buffer.concat([noise], 5_242_880)));
+  const whileDecoding = await site.peakMegabytesWithChildren(() =>
+    times(30, () => ana.upload(Buffer.concat([noise], 5_242_880))),
+  );
+  expect(whileDecoding).toBeLessThan(CAP_MEGABYTES);
 
   const chat = await openChat(site.url, ana, challenge.id);
   expect(tallyOf(await times(61, async () => (await chat.say('Hello')).code ?? 'sent'))).toEqual({
@@ -227,5 +230,7 @@ test('each limit refuses, by name, within the memory cap', async () => {
   });
   chat.socket.send('x'.repeat(16 * 1024 + 1));
   expect([await chat.closed, site.peakMegabytes < CAP_MEGABYTES]).toEqual([1009, true]);
-  console.log(`${Math.round(site.peakMegabytes)} MB at most`);
+  console.log(
+    `${Math.round(site.peakMegabytes)} MB at most; ${Math.round(whileDecoding)} MB with the decoder`,
+  );
 }, 600_000);

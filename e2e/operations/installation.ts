@@ -1,4 +1,4 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import net from 'node:net';
@@ -95,6 +95,23 @@ export class Installation {
         resolve({ code: error?.code ?? 0, output: stdout + stderr }),
       ),
     );
+  }
+
+  /** Does `work`, and resolves to the most that the server and its children held together. */
+  async peakMegabytesWithChildren(work: () => Promise<unknown>) {
+    const pid = String(this.server.pid);
+    let most = 0;
+    const watch = setInterval(() => {
+      const sizes = execFileSync('ps', ['-o', 'rss=', '--pid', pid, '--ppid', pid], {
+        encoding: 'utf8',
+      });
+      most = Math.max(
+        most,
+        sizes.split('\n').reduce((sum, size) => sum + Number(size) / 1024, 0),
+      );
+    }, 25);
+    await work().finally(() => clearInterval(watch));
+    return most;
   }
 
   /** The most memory that the server has held at once. */
