@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
 import type { Submission } from '../../hooks/useSubmission.ts';
 import { Button } from '../common/Button.tsx';
@@ -32,8 +32,15 @@ export function FormScreen({
   const { goBack } = useNavigation();
   const { isDone, isBusy, submit } = submission;
   useLeaveGuard(hasInput && !isDone);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- It leaves once, after the guard is down.
-  useEffect(() => (isDone ? (onDone ?? goBack)() : undefined), [isDone]);
+  const leave = useEffectEvent(onDone ?? goBack);
+  useEffect(() => {
+    if (!isDone) {
+      return undefined;
+    }
+    // A frame later, so that word of the save is painted before the screen beneath renders.
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => leave())));
+    return () => cancelAnimationFrame(frame);
+  }, [isDone]);
 
   const footer = (
     <>
