@@ -5,6 +5,7 @@ import path from 'node:path';
 import mysql from 'mysql2/promise';
 
 import { readSettings } from '../config/settings.ts';
+import type { Engine } from '../database/engine.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import { setRole } from '../services/accounts/moderators.ts';
 import { openContext, type Context } from '../services/context.ts';
@@ -34,6 +35,15 @@ export async function createScratchDatabase() {
   };
   await run(`CREATE DATABASE ${name}`);
   return { url: new URL(`/${name}`, serverUrl).href, drop: () => run(`DROP DATABASE ${name}`) };
+}
+
+/** Tables here are too small to show what such a statement costs on MariaDB. */
+function refuseTableScans(engine: Engine) {
+  const { execute } = engine;
+  engine.execute = (statement, transaction) =>
+    /^\s*(UPDATE|DELETE)\b.*\bIN\s*\(\s*SELECT/s.test(statement.text)
+      ? Promise.reject(new Error(`Use executeForFound for: ${statement.text}`))
+      : execute(statement, transaction);
 }
 
 /** The real server on a scratch folder and a loopback port, with a clock that the test moves. */
@@ -85,6 +95,7 @@ export class TestServer {
   async resume() {
     const surroundings = { now: this.now, passwordCost: 4 };
     this.context = await openContext(readSettings(this.env), surroundings);
+    refuseTableScans(this.context.db.engine);
     this.running = await startServer(this.context, this.options.webBuildFolder ?? tmpdir());
   }
 

@@ -1,3 +1,4 @@
+import { executeForFound } from '../../database/batches.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import {
@@ -20,13 +21,25 @@ async function withdrawFromCommunity(context: Context, tx: Writer, userId: strin
   await blankComments(context, tx, sql`authorId = ${userId}`);
   const reported = await tx.select<{ targetId: string }>(sql`
     SELECT targetId FROM reports WHERE reporterId = ${userId} AND targetType = 'post' AND state = 'open'`);
+  await executeForFound(
+    tx,
+    sql`SELECT postId FROM post_likes WHERE userId = ${userId}`,
+    ids => sql`UPDATE posts SET likeCount = likeCount - 1 WHERE id IN ${ids} AND deletedAt IS NULL`,
+  );
+  await executeForFound(
+    tx,
+    sql`SELECT groupId FROM group_members WHERE userId = ${userId}`,
+    ids => sql`UPDATE topic_groups SET memberCount = memberCount - 1 WHERE id IN ${ids}`,
+  );
+  await executeForFound(
+    tx,
+    sql`SELECT id FROM media WHERE ownerId = ${userId} AND purpose = 'cover'`,
+    keys => sql`UPDATE topic_groups SET coverKey = NULL WHERE coverKey IN ${keys}`,
+  );
   for (const statement of [
     sql`UPDATE messages SET senderId = NULL, changedAt = ${context.now()} WHERE senderId = ${userId}`,
-    sql`UPDATE posts SET likeCount = likeCount - 1 WHERE id IN (SELECT postId FROM post_likes WHERE userId = ${userId})`,
     sql`DELETE FROM post_likes WHERE userId = ${userId}`,
-    sql`UPDATE topic_groups SET memberCount = memberCount - 1 WHERE id IN (SELECT groupId FROM group_members WHERE userId = ${userId})`,
     sql`DELETE FROM group_members WHERE userId = ${userId}`,
-    sql`UPDATE topic_groups SET coverKey = NULL WHERE coverKey IN (SELECT id FROM media WHERE ownerId = ${userId} AND purpose = 'cover')`,
     sql`DELETE FROM reports WHERE reporterId = ${userId}`,
   ]) {
     await tx.execute(statement);

@@ -1,13 +1,13 @@
 import { Refusal } from '@wlc/domain';
 import type { Writer } from '../../database/database.ts';
-import { sql } from '../../database/sql.ts';
+import { list, sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import { deleteChatOf } from '../chat/messages.ts';
 import type { Caller, Context } from '../context.ts';
 import { discardPhotos } from '../media/attachments.ts';
 import { requireManager } from '../permissions.ts';
 import { ensureFeatured } from './featuring.ts';
-import { lockChallengeFor } from './lookup.ts';
+import { activitiesOf, lockChallengeFor } from './lookup.ts';
 
 /** Whether anyone else is active in it or has an entry. */
 export async function hasOthers(tx: Writer, challengeId: string, userId: string): Promise<boolean> {
@@ -26,7 +26,8 @@ export async function retireChallenge(
   tx: Writer,
   { id, seq, month }: ChallengeRow,
 ): Promise<void> {
-  const itsEntries = sql`activityId IN (SELECT id FROM activities WHERE challengeId = ${id})`;
+  const activities = await activitiesOf(tx, id);
+  const itsEntries = sql`activityId IN ${list(activities.map(activity => activity.id))}`;
   const photos = await tx.select<{ photoKey: string | null }>(
     sql`SELECT photoKey FROM entries WHERE ${itsEntries}`,
   );

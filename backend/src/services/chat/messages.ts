@@ -135,7 +135,7 @@ async function releaseMessages(
     tx,
     rows.map(row => row.imageKey),
   );
-  await resolveReportsOn(tx, 'message', sql`(SELECT id FROM messages WHERE ${where})`);
+  await resolveReportsOn(tx, 'message', rows);
   return rows;
 }
 

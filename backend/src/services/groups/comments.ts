@@ -88,7 +88,11 @@ export async function blankComments({ now }: Context, tx: Writer, where: Sql): P
   const posts = await tx.select<{ postId: string }>(
     sql`SELECT DISTINCT postId FROM comments WHERE ${live} ORDER BY postId`,
   );
-  await resolveReportsOn(tx, 'comment', sql`(SELECT id FROM comments WHERE ${live})`);
+  await resolveReportsOn(
+    tx,
+    'comment',
+    await tx.select(sql`SELECT id FROM comments WHERE ${live}`),
+  );
   for (const { postId } of posts) {
     await tx.lock(sql`SELECT id FROM posts WHERE id = ${postId}`);
     const blanked = await tx.execute(

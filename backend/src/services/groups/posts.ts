@@ -103,7 +103,7 @@ export async function blankPosts(context: Context, tx: Writer, where: Sql): Prom
   for (const post of posts) {
     await discardPhotos(tx, imageKeysOf(post));
     await blankComments(context, tx, sql`postId = ${post.id}`);
-    await resolveReportsOn(tx, 'post', sql`(${post.id})`);
+    await resolveReportsOn(tx, 'post', [post]);
     await tx.execute(sql`DELETE FROM post_likes WHERE postId = ${post.id}`);
     await tx.execute(sql`
       UPDATE posts SET title = '', description = '', imageKeys = '[]', likeCount = 0, deletedAt = ${context.now()}

@@ -1,12 +1,11 @@
 import { fieldRefusal } from '@wlc/domain';
+import { executeForValues } from '../../database/batches.ts';
 import type { Writer } from '../../database/database.ts';
-import { list, sql } from '../../database/sql.ts';
+import { sql } from '../../database/sql.ts';
 import type { MediaRow } from '../../models/Media.ts';
 import type { Context } from '../context.ts';
 
 export const UNATTACHED_MS = 24 * 60 * 60_000;
-
-const KEYS_PER_STATEMENT = 1000;
 
 type Keys = readonly (string | null | undefined)[];
 
@@ -42,12 +41,12 @@ export async function attachPhotos(
 }
 
 /** Nobody can see them from now on; `sweepPhotos` deletes the files. */
-export async function discardPhotos(tx: Writer, keys: Keys): Promise<void> {
-  const discarded = given(keys);
-  while (discarded.length > 0) {
-    const batch = list(discarded.splice(0, KEYS_PER_STATEMENT));
-    await tx.execute(sql`UPDATE media SET purpose = 'discarded' WHERE id IN ${batch}`);
-  }
+export function discardPhotos(tx: Writer, keys: Keys): Promise<void> {
+  return executeForValues(
+    tx,
+    given(keys),
+    ids => sql`UPDATE media SET purpose = 'discarded' WHERE id IN ${ids}`,
+  );
 }
 
 /** For an edit: attaches the keys that are new, and discards those that are gone. */

@@ -1,14 +1,18 @@
 import type { ReportTargetType } from '@wlc/domain';
+import { executeForValues } from '../../database/batches.ts';
 import type { Writer } from '../../database/database.ts';
-import { sql, type Sql } from '../../database/sql.ts';
+import { sql } from '../../database/sql.ts';
 
-/** `targetIds` is a bracketed list or subquery. */
-export async function resolveReportsOn(
+export function resolveReportsOn(
   tx: Writer,
   targetType: ReportTargetType,
-  targetIds: Sql,
+  targets: { id: string }[],
 ): Promise<void> {
-  await tx.execute(sql`
+  return executeForValues(
+    tx,
+    targets.map(({ id }) => id),
+    ids => sql`
     UPDATE reports SET state = 'resolved'
-    WHERE targetId IN ${targetIds} AND targetType = ${targetType} AND state = 'open'`);
+    WHERE targetId IN ${ids} AND targetType = ${targetType} AND state = 'open'`,
+  );
 }

@@ -141,7 +141,7 @@ export function resolveReport(
     if (!(await tx.first(sql`SELECT 1 FROM reports WHERE id = ${id} AND state = 'open'`))) {
       return;
     }
-    await resolveReportsOn(tx, targetType, sql`(${targetId})`);
+    await resolveReportsOn(tx, targetType, [{ id: targetId }]);
     if (action === 'remove') {
       await TARGETS[targetType].remove(context, tx, sql`id = ${targetId}`);
     } else if (targetType === 'post') {

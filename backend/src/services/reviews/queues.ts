@@ -1,4 +1,5 @@
 import type { Visibility } from '@wlc/domain';
+import { executeForFound } from '../../database/batches.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
@@ -68,8 +69,10 @@ export async function handQueueToModerators(tx: Writer, creatorId: string): Prom
     await tally(tx, sql`review_counts`, { queue: 'private', ...key }, total);
   }
   await tx.execute(sql`DELETE FROM review_counts WHERE queue = ${creatorId}`);
-  await tx.execute(sql`
-    UPDATE entries SET audience = 'moderators'
-    WHERE seq IN (SELECT entrySeq FROM pending_reviews WHERE queue = ${creatorId})`);
+  await executeForFound(
+    tx,
+    sql`SELECT entrySeq FROM pending_reviews WHERE queue = ${creatorId}`,
+    seqs => sql`UPDATE entries SET audience = 'moderators' WHERE seq IN ${seqs}`,
+  );
   await tx.execute(sql`UPDATE pending_reviews SET queue = 'private' WHERE queue = ${creatorId}`);
 }
