@@ -1,4 +1,4 @@
-import mysql, { type Connection, type QueryResult, type ResultSetHeader } from 'mysql2';
+import type { Connection, QueryResult, ResultSetHeader } from 'mysql2';
 import { Sequelize, type Transaction } from 'sequelize';
 import type { Engine } from './engine.ts';
 import { sql, type Sql } from './sql.ts';
@@ -20,7 +20,6 @@ async function run(connection: unknown, { text, values }: Sql): Promise<QueryRes
 
 export function openMysql(url: string): Engine {
   const sequelize = new Sequelize(url, {
-    dialectModule: mysql,
     logging: false,
     pool: { max: 16 },
     // Rows and counts then read exactly as SQLite's do.

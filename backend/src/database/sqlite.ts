@@ -13,6 +13,9 @@ import { sqlite3Over, type Prepare } from './sqlite3Adapter.ts';
 // How long to wait while another process, such as `wlc`, writes.
 const BUSY_TIMEOUT_MS = 10_000;
 
+// The system caches the file too, and each commit empties the reader's cache.
+const CACHE_KB = 4000;
+
 interface Connection {
   handle: Driver.Database;
   prepare: Prepare;
@@ -41,7 +44,7 @@ function rowReader(statement: Driver.Statement): (values: Sql['values']) => unkn
 
 function connect(file: string, pragmas: string[]): Connection {
   const handle = new Driver(file, { timeout: BUSY_TIMEOUT_MS });
-  pragmas.forEach(pragma => handle.pragma(pragma));
+  [`cache_size = -${CACHE_KB}`, ...pragmas].forEach(pragma => handle.pragma(pragma));
   const readerFor = remembered(text => rowReader(handle.prepare(text)));
   return {
     handle,
