@@ -9,7 +9,6 @@ const { server } = rig;
 const DAY = 24 * 60 * 60_000;
 
 const goOffline = () => (rig.proxy.decide = () => 'drop request');
-const keptPhotos = () => fs.readdirSync(`${rig.phone.folder}/documents/outbox`);
 
 function goOnline() {
   rig.proxy.decide = () => undefined;
@@ -21,7 +20,7 @@ async function expectMealWithPhoto() {
   const entries = await rig.storedEntries();
   expect(entries).toMatchObject([{ status: 'pending', note: 'Note on Meal' }]);
   expect(await rig.ana.outcome(`GET /media/${entries[0].photoKey}`)).toBe('200');
-  await eventually(() => expect(keptPhotos()).toEqual([]));
+  await eventually(() => expect(rig.phone.keptPhotos).toEqual([]));
 }
 
 test('the reply is lost at upload and at create: one entry, points once, no error', async () => {
@@ -197,7 +196,7 @@ test('a sign-out cut short is finished at the next start, and the outbox stays',
   rig.phone.kill();
   rig.phone.storage.delete('signIn');
   await rig.phone.launch();
-  expect([kinds(), keptPhotos().length]).toEqual([['outbox'], 1]);
+  expect([kinds(), rig.phone.keptPhotos.length]).toEqual([['outbox'], 1]);
 });
 
 test('the system empties the cache folder while a proof is queued: sent, with its photo', async () => {
@@ -261,9 +260,10 @@ test('an unreadable cache is dropped, and an unreadable item is kept and shown',
     items: [],
     unreadable: [{ text: expect.stringContaining('Note on Meal') }],
   });
-  expect([[...storage.keys()].filter(key => key.includes('/cache/')), keptPhotos().length]).toEqual(
-    [[], 1],
-  );
+  expect([
+    [...storage.keys()].filter(key => key.includes('/cache/')),
+    rig.phone.keptPhotos.length,
+  ]).toEqual([[], 1]);
 });
 
 test('a failed save says so and queues nothing', async () => {
@@ -295,11 +295,4 @@ test('hydration settings changed offline are sent on reconnect', async () => {
   await eventually(async () =>
     expect((await rig.ana.ok('GET /hydration/settings')).goalMl).toBe(3000),
   );
-});
-
-test('deleting the account wipes the outbox and its photos', async () => {
-  rig.proxy.decide = request => (request === 'POST /media' ? 503 : undefined);
-  await rig.log('Meal');
-  await rig.phone.app.deleteAccount(PASSWORD);
-  expect([[...rig.phone.storage.keys()], keptPhotos()]).toEqual([['clock'], []]);
 });

@@ -72,6 +72,10 @@ export class Phone {
     return this.app.useOutbox.getState().items;
   }
 
+  get keptPhotos() {
+    return fs.readdirSync(path.join(this.folder, 'documents', 'outbox'));
+  }
+
   private load() {
     const life = (this.life = { isAlive: true, onAppState: [] as Phone['life']['onAppState'] });
     // Each native call takes a turn of the event loop, and a killed app's never return.

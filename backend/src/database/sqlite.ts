@@ -1,5 +1,4 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
-
 import Driver from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';

@@ -3,6 +3,12 @@ import { currentSignIn, restoreSignIn, saveSignIn, useAuth } from '../store/auth
 import { NO_HYDRATION, useHydration } from '../store/hydration.ts';
 import { NO_OUTBOX, useOutbox } from '../store/outbox.ts';
 import { closeSheet } from '../store/overlays.ts';
+import {
+  askForDeletion,
+  forgetAskedDeletion,
+  settleAskedDeletion,
+  wasDeletionAsked,
+} from './accountDeletion.ts';
 import { call } from './api/call.ts';
 import { cacheFolder, cacheSaved, persistCache, restoreCache } from './cache/persistence.ts';
 import { queryClient } from './cache/queryClient.ts';
@@ -33,10 +39,22 @@ function catchUp(): void {
   void queryClient.invalidateQueries({}, { cancelRefetch: false });
   void sendNow();
   void sendSettings();
+  void settleAskedDeletion();
   void refillReminders();
 }
 
-/** Their outbox, drafts and settings stay for their return. */
+async function wipeUser(userId: string): Promise<void> {
+  await removeUnder(userKey(userId));
+  await dropStrayPhotos();
+}
+
+/** An outbox, drafts and settings wait for their owner, unless the account is gone. */
+async function clearUser(userId: string): Promise<void> {
+  await ((await wasDeletionAsked(userId))
+    ? wipeUser(userId)
+    : removeUnder(cacheFolder(userId), waterLogsKey(userId)));
+}
+
 async function closeUser(): Promise<void> {
   stopPersisting?.();
   closeSheet();
@@ -45,8 +63,7 @@ async function closeUser(): Promise<void> {
   useHydration.setState(NO_HYDRATION);
   await cacheSaved();
   // Everyone's, because the app may have been killed halfway through an earlier sign-out.
-  const cached = (await storedUserIds()).flatMap(id => [cacheFolder(id), waterLogsKey(id)]);
-  await Promise.all([removeUnder(...cached), clearImageCache()]);
+  await Promise.all([...(await storedUserIds()).map(clearUser), clearImageCache()]);
   void refillReminders();
 }
 
@@ -98,14 +115,12 @@ export async function startApp(): Promise<void> {
 /** Works offline too; the server then forgets the unused sign-in by itself. */
 export async function signOut(): Promise<void> {
   await call('signOut', {}, { timeout: SIGN_OUT_WAIT_MS }).catch(() => undefined);
-  await saveSignIn(null);
+  await forgetAskedDeletion().finally(() => saveSignIn(null));
 }
 
 export async function deleteAccount(password: string): Promise<void> {
-  const userId = currentSignIn()?.user.id ?? '';
-  await call('deleteAccount', { body: { password } });
+  const userId = await askForDeletion(password);
   await saveSignIn(null);
   await followSignIn();
-  await removeUnder(userKey(userId));
-  await dropStrayPhotos();
+  await wipeUser(userId);
 }
