@@ -8,7 +8,7 @@ import {
   type Activity,
   type Challenge,
 } from '@wlc/domain';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { DayTurnNote } from '../../components/challenge/DayTurnNote.tsx';
@@ -47,6 +47,14 @@ function audienceNote(challenge: Challenge, myId: string): string {
     ? `Only you and ${nameOf(challenge.creator)}, who created this challenge, see your photo and note. If their account is deleted before they decide, the moderators see it instead.`
     : 'Only you and the moderators see your photo and note.';
 }
+
+/** They stand still once Submit is tapped, or the new entry itself would read "Already logged". */
+const Fields = memo(
+  function Fields({ children }: { isSubmitted: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_, { isSubmitted }) => isSubmitted,
+);
 
 function LogForm({
   challenge,
@@ -92,10 +100,7 @@ function LogForm({
         : outcome,
     );
   });
-  const isTaken =
-    !submission.isBusy &&
-    !submission.isDone &&
-    slotHolder(standing.marks, activity, dayDate) !== undefined;
+  const isTaken = slotHolder(standing.marks, activity, dayDate) !== undefined;
 
   return (
     <FormScreen
@@ -104,53 +109,55 @@ function LogForm({
       submission={submission}
       hasInput={Boolean(form.watch('note')) || photos.field.value.length > 0}
     >
-      <Column gap="sm">
-        <Text role="heading" variant="title">
-          For {formatDay(dayDate)}
-        </Text>
-        <Text variant="caption">{challenge.title}</Text>
-        <DayTurnNote challenge={challenge} />
-      </Column>
-      <Field
-        label="Activity"
-        icon="format-list-checks"
-        error={isTaken ? REFUSALS.already_logged[1] : undefined}
-      >
-        <Card>
-          <Column role="radiogroup" aria-label="Activity">
-            {(resubmitOf ? [activity] : activities).map(option => (
-              <ActivityOption
-                key={option.id}
-                activity={option}
-                mark={slotHolder(standing.marks, option, dayDate)}
-                isChosen={option === activity}
-                onChoose={choose}
-              />
-            ))}
-          </Column>
-        </Card>
-      </Field>
-      <PhotoField
-        label="Photo"
-        aside={
-          <Pill
-            label={activity.proofRequired ? 'Required' : 'Optional'}
-            tone={activity.proofRequired ? 'warning' : 'neutral'}
-          />
-        }
-        photos={photos.field.value}
-        onChange={photos.field.onChange}
-        error={photos.fieldState.error?.message}
-      />
-      <Notice icon="eye-lock-outline" text={audienceNote(challenge, useAccount().id)} />
-      <TextField
-        control={form.control}
-        name="note"
-        label="Note (optional)"
-        icon="text"
-        limit={TEXT_LIMITS.note}
-        multiline
-      />
+      <Fields isSubmitted={submission.isBusy || submission.isDone}>
+        <Column gap="sm">
+          <Text role="heading" variant="title">
+            For {formatDay(dayDate)}
+          </Text>
+          <Text variant="caption">{challenge.title}</Text>
+          <DayTurnNote challenge={challenge} />
+        </Column>
+        <Field
+          label="Activity"
+          icon="format-list-checks"
+          error={isTaken ? REFUSALS.already_logged[1] : undefined}
+        >
+          <Card>
+            <Column role="radiogroup" aria-label="Activity">
+              {(resubmitOf ? [activity] : activities).map(option => (
+                <ActivityOption
+                  key={option.id}
+                  activity={option}
+                  mark={slotHolder(standing.marks, option, dayDate)}
+                  isChosen={option === activity}
+                  onChoose={choose}
+                />
+              ))}
+            </Column>
+          </Card>
+        </Field>
+        <PhotoField
+          label="Photo"
+          aside={
+            <Pill
+              label={activity.proofRequired ? 'Required' : 'Optional'}
+              tone={activity.proofRequired ? 'warning' : 'neutral'}
+            />
+          }
+          photos={photos.field.value}
+          onChange={photos.field.onChange}
+          error={photos.fieldState.error?.message}
+        />
+        <Notice icon="eye-lock-outline" text={audienceNote(challenge, useAccount().id)} />
+        <TextField
+          control={form.control}
+          name="note"
+          label="Note (optional)"
+          icon="text"
+          limit={TEXT_LIMITS.note}
+          multiline
+        />
+      </Fields>
     </FormScreen>
   );
 }
