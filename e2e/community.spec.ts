@@ -5,13 +5,7 @@ import { joinNew, publishJanuary, times } from '../backend/src/testing/challenge
 import { openChat } from '../backend/src/testing/chat.ts';
 import { makePhoto } from '../backend/src/testing/photos.ts';
 import { button, choosePhotos, expect, field, shown, tab, test } from './support/fixtures.ts';
-import {
-  addPhotos,
-  chooseFromMenu,
-  confirm,
-  expectShown,
-  untilInstalled,
-} from './support/steps.ts';
+import { addPhotos, chooseFromMenu, confirm, expectShown, untilStored } from './support/steps.ts';
 
 test('after an outage a chat has each missed message once, in order, and a failed one is retried by hand', async ({
   server,
@@ -24,7 +18,7 @@ test('after an outage a chat has each missed message once, in order, and a faile
   });
   await page.goto(`/app/chat/${challenge.id}`);
   await expectShown(page, 'Regretted');
-  await untilInstalled(page);
+  await untilStored(page);
   server.travelTo('2027-01-01T13:00:00Z');
   await server.halt();
   await page.reload();

@@ -1,6 +1,6 @@
 import { joinNew, publishJanuary } from '../backend/src/testing/challenges.ts';
 import { button, expect, field, shown, signIn, tab, test } from './support/fixtures.ts';
-import { confirm, expectShown, submitWithPhoto, untilInstalled } from './support/steps.ts';
+import { confirm, expectShown, submitWithPhoto, untilStored } from './support/steps.ts';
 
 test('a photo proof logged with the API unreachable survives a reload, and is pending once it is back', async ({
   server,
@@ -9,7 +9,7 @@ test('a photo proof logged with the API unreachable survives a reload, and is pe
   const { creator, challenge } = await publishJanuary(server);
   const page = await phone(await joinNew(server, challenge));
   await expectShown(page, 'Log Meal');
-  await untilInstalled(page);
+  await untilStored(page);
   await server.halt();
   await button(page, 'Log Meal').click();
   await submitWithPhoto(page, 1);
@@ -33,7 +33,7 @@ test('a cold start with no network, days later, knows the day and what is alread
   const ana = await joinNew(server, challenge, 'Ana');
   const page = await phone(ana);
   await expectShown(page, 'My challenges');
-  await untilInstalled(page);
+  await untilStored(page);
   await server.halt();
   await travelTo('2027-01-20T12:00:00Z');
   await page.reload();

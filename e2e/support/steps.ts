@@ -42,7 +42,15 @@ export async function expectShown(page: Page, ...texts: (string | RegExp)[]) {
 export const spoken = (page: Page, sentence: string | RegExp) =>
   page.getByRole('group', { name: sentence, exact: true });
 
-/** Resolves once the app's own files are kept, so that it can start with no network. */
-export async function untilInstalled(page: Page) {
-  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+/** Until the app's files and what it has shown are stored: a reload aborts a write under way. */
+export async function untilStored(page: Page) {
+  await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    const result = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
+    const storage = await result(indexedDB.open('wlc'));
+    // A read waits for the writes begun before it.
+    await result(storage.transaction('entries').objectStore('entries').count());
+    storage.close();
+  });
 }

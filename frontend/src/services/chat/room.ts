@@ -25,7 +25,6 @@ export interface Outgoing {
 export interface RoomState {
   messages: Message[] | undefined;
   outgoing: Outgoing[];
-
   error: unknown;
 }
 
@@ -34,7 +33,6 @@ export class ChatRoom {
   readonly store = createStore<RoomState>(() => ({
     messages: undefined,
     outgoing: [],
-
     error: null,
   }));
   private readonly challengeId: string;
@@ -129,7 +127,6 @@ export class ChatRoom {
   private hangUp(): number {
     this.line?.hangUp();
     this.line = undefined;
-
     return (this.attempts += 1);
   }
 
