@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { eraseDeletedAccounts } from '../../backend/src/services/accounts/deletion.ts';
 import { eventually } from '../../backend/src/testing/chat.ts';
 import { PASSWORD } from '../../backend/src/testing/testServer.ts';
 import type { Fault } from './proxy.ts';
@@ -7,6 +9,8 @@ const rig = rigPerTest();
 
 const storedKeys = () => [...rig.phone.storage.keys()];
 const deleteAccount = (password = PASSWORD) => rig.phone.app.deleteAccount(password);
+/** The request that any screen makes when it is shown. */
+const showScreen = () => rig.phone.app.call('getHome').catch(() => undefined);
 const untilWiped = () =>
   eventually(() => expect([storedKeys(), rig.phone.keptPhotos]).toEqual([['clock'], []]));
 
@@ -32,6 +36,9 @@ async function expectProofSentOnReturn() {
   rig.proxy.decide = () => undefined;
   rig.phone.comeToFront();
   await eventually(() => expect(rig.phone.app.useLifecycle.getState().openFor).toBeNull());
+  await eventually(() =>
+    expect(rig.proxy.answered).toContain(`GET /users/${rig.ana.id}/deletion 200`),
+  );
   await rig.signIn(rig.ana);
   await eventually(async () => expect(await rig.storedEntries()).toHaveLength(1));
 }
@@ -52,7 +59,7 @@ describe('the outbox and its photos are wiped', () => {
     loseLineAtDeletion('drop reply');
     await expect(deleteAccount()).rejects.toThrow('No connection');
     inject();
-    rig.phone.comeToFront();
+    await showScreen();
     await untilWiped();
   });
 
@@ -62,6 +69,23 @@ describe('the outbox and its photos are wiped', () => {
     rig.phone.kill();
     inject();
     await rig.phone.launch();
+    await showScreen();
+    await untilWiped();
+  });
+
+  test('on reconnect, if the reply was lost and its owner signed out', async () => {
+    loseLineAtDeletion('drop reply');
+    await expect(deleteAccount()).rejects.toThrow('No connection');
+    await rig.phone.app.signOut();
+    inject();
+    rig.phone.comeToFront();
+    await untilWiped();
+  });
+
+  test('after a deletion on another device, and its erasure', async () => {
+    await rig.ana.ok('DELETE /account', { password: PASSWORD });
+    await eraseDeletedAccounts(rig.server.context);
+    await showScreen();
     await untilWiped();
   });
 });
@@ -91,7 +115,14 @@ describe('an account that was not deleted keeps its outbox when the sign-in ends
     await expect(deleteAccount()).rejects.toThrow('No connection');
     inject();
     rig.phone.comeToFront();
-    await eventually(() => expect(storedKeys().join()).not.toContain('deletionAsked'));
+    expect(await showScreen()).toBeDefined();
+    await endSignInElsewhere();
+    await expectProofSentOnReturn();
+  });
+
+  test('after a lost request, with no reconnect between', async () => {
+    loseLineAtDeletion('drop request');
+    await expect(deleteAccount()).rejects.toThrow('No connection');
     await endSignInElsewhere();
     await expectProofSentOnReturn();
   });
@@ -102,4 +133,8 @@ describe('an account that was not deleted keeps its outbox when the sign-in ends
     await rig.phone.app.signOut();
     await expectProofSentOnReturn();
   });
+});
+
+test('a server that does not know an account does not call it deleted', async () => {
+  expect(await rig.ana.ok(`GET /users/${randomUUID()}/deletion`)).toEqual({ deleted: false });
 });

@@ -1,5 +1,5 @@
 import { endpoints } from '@wlc/domain';
-import { deleteAccount } from '../services/accounts/deletion.ts';
+import { deleteAccount, wasDeleted } from '../services/accounts/deletion.ts';
 import { changePassword, resetPassword } from '../services/accounts/passwordChanges.ts';
 import { updateProfile } from '../services/accounts/profile.ts';
 import { signIn, signUp } from '../services/accounts/registration.ts';
@@ -25,5 +25,8 @@ export function accountRoutes(route: Route, context: Context): void {
   route(endpoints.deleteAccount, ({ caller, body, address }) =>
     deleteAccount(context, caller, body.password, address()),
   );
+  route(endpoints.getDeletion, async ({ params }) => ({
+    deleted: await wasDeleted(context, params.id),
+  }));
   route(endpoints.getUser, ({ params }) => readPublicProfile(context.db, params.id));
 }

@@ -131,6 +131,7 @@ const TABLE: Record<EndpointName, Case[]> = {
   getAccount: [{ is: SIGNED_IN(200) }],
   updateProfile: [{ is: SIGNED_IN(200), body: () => ({ goal: 'Walk' }) }],
   deleteAccount: [{ is: SIGNED_IN(204), body: () => ({ password: PASSWORD }) }],
+  getDeletion: [{ is: ANYONE, at: owner }],
   getUser: [{ is: SIGNED_IN(200), at: owner }],
   getHome: [{ is: SIGNED_IN(200) }],
   uploadMedia: [{ is: SIGNED_IN(201) }],

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   accountSchema,
   changePasswordInput,
@@ -67,6 +68,13 @@ export const accountEndpoints = {
     path: '/account',
     summary: 'Delete my account',
     body: deleteAccountInput,
+  },
+  getDeletion: {
+    method: 'get',
+    path: '/users/{id}/deletion',
+    summary: 'Whether an account was deleted; false for an unknown id',
+    open: true,
+    reply: z.object({ deleted: z.boolean() }),
   },
   getUser: {
     method: 'get',

@@ -3,12 +3,6 @@ import { currentSignIn, restoreSignIn, saveSignIn, useAuth } from '../store/auth
 import { NO_HYDRATION, useHydration } from '../store/hydration.ts';
 import { NO_OUTBOX, useOutbox } from '../store/outbox.ts';
 import { closeSheet } from '../store/overlays.ts';
-import {
-  askForDeletion,
-  forgetAskedDeletion,
-  settleAskedDeletion,
-  wasDeletionAsked,
-} from './accountDeletion.ts';
 import { call } from './api/call.ts';
 import { cacheFolder, cacheSaved, persistCache, restoreCache } from './cache/persistence.ts';
 import { queryClient } from './cache/queryClient.ts';
@@ -35,26 +29,36 @@ export const useLifecycle = create<Lifecycle>(() => ({ openFor: undefined, fault
 
 let stopPersisting: (() => void) | undefined;
 
-function catchUp(): void {
-  void queryClient.invalidateQueries({}, { cancelRefetch: false });
-  void sendNow();
-  void sendSettings();
-  void settleAskedDeletion();
-  void refillReminders();
-}
-
 async function wipeUser(userId: string): Promise<void> {
   await removeUnder(userKey(userId));
   await dropStrayPhotos();
 }
 
-/** An outbox, drafts and settings wait for their owner, unless the account is gone. */
-async function clearUser(userId: string): Promise<void> {
-  await ((await wasDeletionAsked(userId))
-    ? wipeUser(userId)
-    : removeUnder(cacheFolder(userId), waterLogsKey(userId)));
+/** For a deletion whose reply was lost, or that was made on another device. */
+async function wipeDeletedUsers(): Promise<void> {
+  try {
+    for (const id of await storedUserIds()) {
+      if (
+        id !== currentSignIn()?.user.id &&
+        (await call('getDeletion', { params: { id } })).deleted
+      ) {
+        await wipeUser(id);
+      }
+    }
+  } catch {
+    // It is asked again on reconnect.
+  }
 }
 
+function catchUp(): void {
+  void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  void sendNow();
+  void sendSettings();
+  void wipeDeletedUsers();
+  void refillReminders();
+}
+
+/** Their outbox, drafts and settings stay for their return. */
 async function closeUser(): Promise<void> {
   stopPersisting?.();
   closeSheet();
@@ -63,7 +67,9 @@ async function closeUser(): Promise<void> {
   useHydration.setState(NO_HYDRATION);
   await cacheSaved();
   // Everyone's, because the app may have been killed halfway through an earlier sign-out.
-  await Promise.all([...(await storedUserIds()).map(clearUser), clearImageCache()]);
+  const cached = (await storedUserIds()).flatMap(id => [cacheFolder(id), waterLogsKey(id)]);
+  await Promise.all([removeUnder(...cached), clearImageCache()]);
+  void wipeDeletedUsers();
   void refillReminders();
 }
 
@@ -115,11 +121,12 @@ export async function startApp(): Promise<void> {
 /** Works offline too; the server then forgets the unused sign-in by itself. */
 export async function signOut(): Promise<void> {
   await call('signOut', {}, { timeout: SIGN_OUT_WAIT_MS }).catch(() => undefined);
-  await forgetAskedDeletion().finally(() => saveSignIn(null));
+  await saveSignIn(null);
 }
 
 export async function deleteAccount(password: string): Promise<void> {
-  const userId = await askForDeletion(password);
+  const userId = currentSignIn()?.user.id ?? '';
+  await call('deleteAccount', { body: { password } });
   await saveSignIn(null);
   await followSignIn();
   await wipeUser(userId);

@@ -87,6 +87,13 @@ export async function deleteAccount(
   });
 }
 
+/** Phones wipe an outbox on this word, so an id that this database never knew is not deleted. */
+export async function wasDeleted({ db }: Context, id: string): Promise<boolean> {
+  return Boolean(
+    await db.first(sql`SELECT 1 FROM users WHERE id = ${id} AND deletionRequestedAt IS NOT NULL`),
+  );
+}
+
 /** One transaction an account, so that other writes get their turn. */
 export async function eraseDeletedAccounts({ db, now }: Context): Promise<void> {
   const deleted = await db.select<{ id: string }>(
