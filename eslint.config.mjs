@@ -102,6 +102,8 @@ export default defineConfig(
     },
   },
   layer('domain', [''], []),
+  layer('domain', ['schemas'], ['api']),
+  layer('domain', ['rules'], ['api', 'schemas']),
   layer('frontend', [''], []),
   layer('frontend', ['screens'], [], [NO_HTTP]),
   layer('frontend', ['components'], ['screens'], [NO_HTTP]),

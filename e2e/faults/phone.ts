@@ -148,7 +148,9 @@ export class Phone {
       ...(from(
         'services/outbox/sender',
       ) as typeof import('../../frontend/src/services/outbox/sender.ts')),
-      ...(from('services/logging') as typeof import('../../frontend/src/services/logging.ts')),
+      ...(from(
+        'services/createEntry',
+      ) as typeof import('../../frontend/src/services/createEntry.ts')),
       ...(from('services/hydration') as typeof import('../../frontend/src/services/hydration.ts')),
       ...(from('store/auth') as typeof import('../../frontend/src/store/auth.ts')),
       ...(from('store/outbox') as typeof import('../../frontend/src/store/outbox.ts')),

@@ -45,7 +45,7 @@ export function rigPerTest() {
     async log(name: string, challenge = rig.challenge) {
       const activity = challenge.activities.find(candidate => candidate.name === name)!;
       const photo = activity.proofRequired ? await rig.phone.takePhoto() : undefined;
-      await rig.phone.app.logActivity({ challenge, activity, photo, note: `Note on ${name}` });
+      await rig.phone.app.createEntry({ challenge, activity, photo, note: `Note on ${name}` });
     },
 
     async storedEntries(member = rig.ana) {

@@ -1,7 +1,7 @@
 import { endpoints } from '@wlc/domain';
 import type { Context } from '../services/context.ts';
 import { listEarlierProofs, listMyEntries } from '../services/entries/history.ts';
-import { logEntry, replayEntry } from '../services/entries/logging.ts';
+import { createEntry, replayEntry } from '../services/entries/createEntry.ts';
 import { readReviewCounts } from '../services/reviews/counts.ts';
 import { decide } from '../services/reviews/deciding.ts';
 import { listReviews } from '../services/reviews/listing.ts';
@@ -10,7 +10,7 @@ import type { Route } from './route.ts';
 export function entryRoutes(route: Route, context: Context): void {
   route(
     endpoints.createEntry,
-    ({ caller, body }) => logEntry(context, caller, body),
+    ({ caller, body }) => createEntry(context, caller, body),
     (caller, id) => replayEntry(context.db, caller, id),
   );
   route(endpoints.listMyEntries, ({ caller, params, query }) =>

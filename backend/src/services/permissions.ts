@@ -1,4 +1,4 @@
-import { managesChallenge, Refusal } from '@wlc/domain';
+import { managesChallenge, outsiderRefusal, Refusal } from '@wlc/domain';
 import type { ChallengeRow } from '../models/Challenge.ts';
 import type { EntryRow } from '../models/Entry.ts';
 import type { ParticipationRow } from '../models/Participation.ts';
@@ -31,7 +31,7 @@ export function requireActive<Row extends NonNullable<Membership>>(
   participation: Row | undefined,
 ): asserts participation is Row {
   if (participation?.state !== 'active') {
-    throw new Refusal(participation?.state === 'removed' ? 'removed' : 'not_participant');
+    throw outsiderRefusal(participation?.state);
   }
 }
 

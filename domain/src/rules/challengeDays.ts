@@ -6,7 +6,8 @@ export interface Span {
   endDate: CalendarDate;
 }
 
-export type ChallengeStatus = 'scheduled' | 'active' | 'ended';
+export const CHALLENGE_STATUSES = ['scheduled', 'active', 'ended'] as const;
+export type ChallengeStatus = (typeof CHALLENGE_STATUSES)[number];
 
 const DAYS_IN_WEEK = 7;
 
@@ -34,7 +35,9 @@ export function challengeDateAt(
   dayStarts: readonly string[],
   instant: number,
 ): CalendarDate {
-  const begun = dayStarts.filter(start => Date.parse(start) <= instant).length;
+  // ISO instants in UTC sort as text, which costs less than parsing each.
+  const moment = new Date(instant).toISOString();
+  const begun = dayStarts.filter(start => start <= moment).length;
   return shiftDate(startDate, begun - 1);
 }
 

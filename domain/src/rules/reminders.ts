@@ -1,10 +1,14 @@
-import type { HydrationSettings } from '../schemas/hydration.ts';
 import { localDateOf, localNoonOf, shiftDate } from './calendar.ts';
 
 /** Android holds 50 triggers and iOS 64. */
 export const REMINDERS_AHEAD = 48;
 
-type Hours = Pick<HydrationSettings, 'startTime' | 'endTime' | 'intervalMin'>;
+/** Times are `HH:mm`. */
+interface Hours {
+  startTime: string;
+  endTime: string;
+  intervalMin: number;
+}
 
 function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

@@ -1,12 +1,18 @@
-import type { Account } from '../schemas/account.ts';
-import type { Challenge } from '../schemas/challenge.ts';
+export const ROLES = ['member', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
 
-type Owned = Pick<Challenge, 'visibility' | 'creatorId'>;
+export const VISIBILITIES = ['public', 'private'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+interface Owned {
+  visibility: Visibility;
+  creatorId: string | null;
+}
 
 /** Who, beside its owner, sees and reviews a proof. */
 export type ProofAudience = 'creator' | 'moderators';
 
-export function managesChallenge(challenge: Owned, user: Pick<Account, 'id' | 'role'>): boolean {
+export function managesChallenge(challenge: Owned, user: { id: string; role: Role }): boolean {
   return challenge.visibility === 'public'
     ? user.role === 'moderator'
     : challenge.creatorId === user.id;

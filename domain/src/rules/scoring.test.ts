@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import type { EntryMark } from '../schemas/challenge.ts';
 import { shiftDate } from './calendar.ts';
 import { datesOf, spanOfWeek, weekCount, weekOf } from './challengeDays.ts';
 import {
@@ -9,6 +8,7 @@ import {
   pointsToComplete,
   possiblePoints,
 } from './scoring.ts';
+import type { EntrySummary } from './slots.ts';
 import { currentStreak, streakThrough } from './streaks.ts';
 
 const JANUARY = {
@@ -20,7 +20,7 @@ const JANUARY = {
   ] as const,
 };
 
-const meal = (dayDate: string, status: EntryMark['status'], resubmittedLater = false) => ({
+const meal = (dayDate: string, status: EntrySummary['status'], resubmittedLater = false) => ({
   id: dayDate + status,
   activityId: 'meal',
   dayDate,
@@ -39,7 +39,7 @@ test('possible points cover the whole challenge, and a late joiner can reach wha
 });
 
 test('a rejection keeps its points open until its one later answer is spent', () => {
-  const open = (...marks: EntryMark[]) => pointsStillOpen(JANUARY, marks, '2027-01-09');
+  const open = (...entries: EntrySummary[]) => pointsStillOpen(JANUARY, entries, '2027-01-09');
   const rejected = meal('2027-01-03', 'rejected');
   expect([
     open(rejected),

@@ -1,7 +1,9 @@
-import type { Activity, EntryMark } from '../schemas/challenge.ts';
 import type { CalendarDate } from './calendar.ts';
 import { datesOf, dayCount, statusOn, type Span } from './challengeDays.ts';
-import { openRejections, slotHolder } from './slots.ts';
+import { openRejections } from './resubmission.ts';
+import { isDaily, slotHolder, slotOf, type EntrySummary, type SlottedActivity } from './slots.ts';
+
+type ScoredActivity = SlottedActivity & { points: number };
 
 export const POINTS_PER_LEVEL = 500;
 export const COMPLETION_PERCENT = 80;
@@ -15,11 +17,11 @@ export function pointsIntoLevel(points: number): number {
 }
 
 export function possiblePoints(
-  challenge: Span & { activities: readonly Pick<Activity, 'points' | 'frequency'>[] },
+  challenge: Span & { activities: readonly Pick<ScoredActivity, 'points' | 'frequency'>[] },
 ): number {
   const days = dayCount(challenge);
   return challenge.activities.reduce(
-    (sum, { points, frequency }) => sum + points * (frequency === 'daily' ? days : 1),
+    (sum, activity) => sum + activity.points * (isDaily(activity) ? days : 1),
     0,
   );
 }
@@ -35,37 +37,34 @@ export function percentOf(score: number, possible: number): number {
 }
 
 export function pendingPoints(
-  activities: readonly Pick<Activity, 'id' | 'points'>[],
-  marks: readonly EntryMark[],
+  activities: readonly Pick<ScoredActivity, 'id' | 'points'>[],
+  entries: readonly EntrySummary[],
 ): number {
-  const pending = marks.filter(mark => mark.status === 'pending');
+  const pending = entries.filter(entry => entry.status === 'pending');
   return activities.reduce(
-    (sum, { id, points }) => sum + points * pending.filter(mark => mark.activityId === id).length,
+    (sum, { id, points }) => sum + points * pending.filter(entry => entry.activityId === id).length,
     0,
   );
 }
 
 /** What can still be logged: free slots from today on, and rejections that can be answered. */
 export function pointsStillOpen(
-  challenge: Span & { activities: readonly Pick<Activity, 'id' | 'points' | 'frequency'>[] },
-  marks: readonly EntryMark[],
+  challenge: Span & { activities: readonly ScoredActivity[] },
+  entries: readonly EntrySummary[],
   today: CalendarDate,
 ): number {
   if (statusOn(challenge, today) === 'ended') {
     return 0;
   }
   const daysLeft = datesOf(challenge).filter(date => date >= today);
-  const earlierRejections = openRejections(challenge, marks, today).filter(
-    mark => mark.dayDate < today,
-  );
+  const rejections = openRejections(challenge, entries, today);
   return challenge.activities.reduce((sum, activity) => {
-    const dates =
-      activity.frequency === 'once'
-        ? [today]
-        : earlierRejections
-            .filter(mark => mark.activityId === activity.id)
-            .map(mark => mark.dayDate)
-            .concat(daysLeft);
-    return sum + activity.points * dates.filter(date => !slotHolder(marks, activity, date)).length;
+    const freeSlots = rejections
+      .filter(entry => entry.activityId === activity.id)
+      .map(entry => entry.dayDate)
+      .concat(daysLeft)
+      .filter(date => !slotHolder(entries, activity, date))
+      .map(date => slotOf(activity, date));
+    return sum + activity.points * new Set(freeSlots).size;
   }, 0);
 }

@@ -1,76 +1,66 @@
-import type { Activity, EntryMark } from '../schemas/challenge.ts';
 import type { CalendarDate } from './calendar.ts';
-import { statusOn, type Span } from './challengeDays.ts';
 
-type Slotted = Pick<Activity, 'id' | 'frequency'>;
+export const FREQUENCIES = ['once', 'daily'] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
 
-/** An activity allows a member one pending or approved entry in each slot. */
-export function slotOf({ frequency }: Pick<Activity, 'frequency'>, dayDate: CalendarDate): string {
-  return frequency === 'once' ? 'once' : dayDate;
+export const ENTRY_STATUSES = ['pending', 'approved', 'rejected'] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+/** As much of an activity as its slots depend on. */
+export interface SlottedActivity {
+  id: string;
+  frequency: Frequency;
 }
 
-export function marksInSlot<Mark extends EntryMark>(
-  marks: readonly Mark[],
-  activity: Slotted,
+/** As much of an entry as the rules, the checklist and the heat map need. */
+export interface EntrySummary {
+  id: string;
+  activityId: string;
+  dayDate: CalendarDate;
+  status: EntryStatus;
+  /** The entry answered a rejection on a later day than its own, which a slot allows once. */
+  resubmittedLater: boolean;
+  reviewedAt: string | null;
+}
+
+export function isDaily({ frequency }: Pick<SlottedActivity, 'frequency'>): boolean {
+  return frequency === 'daily';
+}
+
+/** An activity allows a member one pending or approved entry in each slot. */
+export function slotOf(activity: SlottedActivity, dayDate: CalendarDate): string {
+  return isDaily(activity) ? dayDate : 'once';
+}
+
+export function isInSlot(
+  entry: Pick<EntrySummary, 'activityId' | 'dayDate'>,
+  activity: SlottedActivity,
   dayDate: CalendarDate,
-): Mark[] {
-  const slot = slotOf(activity, dayDate);
-  return marks.filter(
-    mark => mark.activityId === activity.id && slotOf(activity, mark.dayDate) === slot,
-  );
+): boolean {
+  return entry.activityId === activity.id && shareSlot(activity, entry.dayDate, dayDate);
+}
+
+export function shareSlot(
+  activity: SlottedActivity,
+  first: CalendarDate,
+  second: CalendarDate,
+): boolean {
+  return slotOf(activity, first) === slotOf(activity, second);
+}
+
+export function entriesInSlot<Entry extends EntrySummary>(
+  entries: readonly Entry[],
+  activity: SlottedActivity,
+  dayDate: CalendarDate,
+): Entry[] {
+  return entries.filter(entry => isInSlot(entry, activity, dayDate));
 }
 
 /** The pending or approved entry that makes another one "Already logged". */
-export function slotHolder<Mark extends EntryMark>(
-  marks: readonly Mark[],
-  activity: Slotted,
+export function slotHolder<Entry extends EntrySummary>(
+  entries: readonly Entry[],
+  activity: SlottedActivity,
   dayDate: CalendarDate,
-): Mark | undefined {
-  return marksInSlot(marks, activity, dayDate).find(mark => mark.status !== 'rejected');
-}
-
-/** A rejected entry can be sent again freely on its own day, and once more on a later one. */
-export function canResubmit(
-  marks: readonly EntryMark[],
-  activity: Slotted,
-  dayDate: CalendarDate,
-  today: CalendarDate,
-): boolean {
-  return (
-    today === dayDate ||
-    !marksInSlot(marks, activity, dayDate).some(
-      mark => mark.dayDate === dayDate && mark.resubmittedLater,
-    )
-  );
-}
-
-/** Whether a rejection still leaves a way to the points. A once activity can be logged afresh. */
-export function isAnswerable(
-  span: Span,
-  marks: readonly EntryMark[],
-  activity: Slotted,
-  dayDate: CalendarDate,
-  today: CalendarDate,
-): boolean {
-  return (
-    statusOn(span, today) === 'active' &&
-    (activity.frequency === 'once' || canResubmit(marks, activity, dayDate, today))
-  );
-}
-
-/** The newest rejection of each free slot that can still be answered. `marks` are oldest first. */
-export function openRejections<Mark extends EntryMark>(
-  challenge: Span & { activities: readonly Slotted[] },
-  marks: readonly Mark[],
-  today: CalendarDate,
-): Mark[] {
-  return challenge.activities.flatMap(activity =>
-    marks.filter(
-      mark =>
-        mark.status === 'rejected' &&
-        marksInSlot(marks, activity, mark.dayDate).at(-1) === mark &&
-        slotHolder(marks, activity, mark.dayDate) === undefined &&
-        isAnswerable(challenge, marks, activity, mark.dayDate, today),
-    ),
-  );
+): Entry | undefined {
+  return entriesInSlot(entries, activity, dayDate).find(entry => entry.status !== 'rejected');
 }

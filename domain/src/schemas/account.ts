@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits.ts';
 import { BADGE_CODES } from '../rules/badges.ts';
+import { ROLES } from '../rules/roles.ts';
 import { cleanText } from '../rules/text.ts';
 import { mediaKeyField, nameField, optionalTextField, withLength } from './fields.ts';
 
@@ -65,13 +66,12 @@ export const accountSchema = publicProfileSchema.extend({
   authId: z.string(),
   email: z.string(),
   goal: z.string().nullable(),
-  role: z.enum(['member', 'moderator']),
+  role: z.enum(ROLES),
   points: z.number(),
   createdAt: z.string(),
   deletionRequestedAt: z.string().nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
-export type Role = Account['role'];
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;

@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import type { CalendarDate } from '../rules/calendar.ts';
-import { dayCount } from '../rules/challengeDays.ts';
+import { CHALLENGE_STATUSES, dayCount } from '../rules/challengeDays.ts';
+import { PARTICIPATION_STATES } from '../rules/membership.ts';
+import { VISIBILITIES } from '../rules/roles.ts';
+import { ENTRY_STATUSES, FREQUENCIES, type EntrySummary } from '../rules/slots.ts';
 import { personSchema } from './account.ts';
 import { dateField, idField, nameField, textField, wholeNumberField } from './fields.ts';
 
 const { activities: activityCount, challengeDays } = NUMBER_LIMITS;
 
-export const visibilityField = z.enum(['public', 'private'], 'Choose public or private.');
-const frequencyField = z.enum(['once', 'daily'], 'Choose once or daily.');
-export const entryStatusField = z.enum(['pending', 'approved', 'rejected']);
-export const participationStateField = z.enum(['active', 'left', 'removed']);
+export const visibilityField = z.enum(VISIBILITIES, 'Choose public or private.');
+const frequencyField = z.enum(FREQUENCIES, 'Choose once or daily.');
+export const participationStateField = z.enum(PARTICIPATION_STATES);
 
 export const activityInput = z.object({
   name: nameField(TEXT_LIMITS.activityName),
@@ -68,18 +70,14 @@ export const activitySchema = z.object({
 });
 export type Activity = z.infer<typeof activitySchema>;
 
-/** As much of an entry as the checklist, heat map and slot rules need. */
-export const entryMarkSchema = z.object({
+export const entrySummarySchema = z.object({
   id: z.string(),
   activityId: z.string(),
   dayDate: z.string(),
-  status: entryStatusField,
-  /** It answered a rejection on a later day than its own, which a slot allows once. */
+  status: z.enum(ENTRY_STATUSES),
   resubmittedLater: z.boolean(),
   reviewedAt: z.string().nullable(),
-});
-export type EntryMark = z.infer<typeof entryMarkSchema>;
-export type EntryStatus = EntryMark['status'];
+}) satisfies z.ZodType<EntrySummary>;
 
 export const myParticipationSchema = z.object({
   state: participationStateField,
@@ -91,11 +89,10 @@ export const myParticipationSchema = z.object({
   timeZone: z.string(),
   /** The instant at which each day starts and, last, the end. */
   dayStarts: z.array(z.string()),
-  /** All my entries, oldest received first. */
-  marks: z.array(entryMarkSchema),
+  /** A summary of each of my entries, oldest received first. Installed apps rely on this name. */
+  marks: z.array(entrySummarySchema),
 });
 export type MyParticipation = z.infer<typeof myParticipationSchema>;
-export type ParticipationState = MyParticipation['state'];
 
 export const challengeSchema = z.object({
   id: z.string(),
@@ -110,7 +107,7 @@ export const challengeSchema = z.object({
   /** Null, like `creator`, once that account is deleted. */
   creatorId: z.string().nullable(),
   creator: personSchema.nullable(),
-  status: z.enum(['scheduled', 'active', 'ended']),
+  status: z.enum(CHALLENGE_STATUSES),
   activities: z.array(activitySchema),
   participantCount: z.number(),
   possiblePoints: z.number(),
@@ -118,4 +115,3 @@ export const challengeSchema = z.object({
   me: myParticipationSchema.nullable(),
 });
 export type Challenge = z.infer<typeof challengeSchema>;
-export type Visibility = Challenge['visibility'];

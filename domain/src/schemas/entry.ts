@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits.ts';
-import { entryMarkSchema } from './challenge.ts';
+import { entrySummarySchema } from './challenge.ts';
 import { idField, instantField, mediaKeyField, optionalTextField } from './fields.ts';
 
 export const entryInput = z.object({
@@ -13,7 +13,7 @@ export const entryInput = z.object({
 });
 export type EntryInput = z.output<typeof entryInput>;
 
-export const entrySchema = entryMarkSchema.extend({
+export const entrySchema = entrySummarySchema.extend({
   challengeId: z.string(),
   userId: z.string(),
   note: z.string().nullable(),

@@ -14,7 +14,7 @@ import {
 } from '../services/cache/challengeCopies.ts';
 import { cancelFetches, keyFor, queryClient } from '../services/cache/queryClient.ts';
 import { saveTextFile } from '../services/device/sharing';
-import { isWithheld } from '../services/failures.ts';
+import { isForbiddenOrNotFound } from '../services/failures.ts';
 import { useAllPages, usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -23,7 +23,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 export function useChallenge(id: string): Loaded<Challenge> {
   const { data, updatedAt, error, refetch } = useRecord('getChallenge', { params: { id } });
   return {
-    data: isWithheld(error) ? undefined : (newerCopyOf(id, updatedAt) ?? data),
+    data: isForbiddenOrNotFound(error) ? undefined : (newerCopyOf(id, updatedAt) ?? data),
     error,
     refetch,
   };

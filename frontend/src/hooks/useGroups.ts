@@ -2,7 +2,7 @@ import type { Group } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { keyOf } from '../services/api/media.ts';
 import { editCached, refresh } from '../services/cache/queryClient.ts';
-import { isWithheld } from '../services/failures.ts';
+import { isForbiddenOrNotFound } from '../services/failures.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
 import { usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
 
@@ -16,7 +16,7 @@ export function useGroup(id: string): Loaded<Group> {
   const listed = usePages('listGroups', {}, { enabled: false }).data?.find(
     other => other.id === id,
   );
-  return isWithheld(group.error) ? group : { ...group, data: group.data ?? listed };
+  return isForbiddenOrNotFound(group.error) ? group : { ...group, data: group.data ?? listed };
 }
 
 export async function setMembership(id: string, joined: boolean): Promise<void> {

@@ -3,7 +3,7 @@ import type { Comment, Group, Page, Post } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { keyOf } from '../services/api/media.ts';
 import { editCached, queryClient, refresh } from '../services/cache/queryClient.ts';
-import { isWithheld } from '../services/failures.ts';
+import { isForbiddenOrNotFound } from '../services/failures.ts';
 import { enqueue } from '../services/outbox/sender.ts';
 import type { ChosenPhoto, LocalPhoto } from '../services/photos/types.ts';
 import { usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
@@ -27,7 +27,9 @@ function cachedInFeed(id: string): Post | undefined {
 /** Offline, a post never opened is still known from its feed. */
 export function usePost(id: string): Loaded<Post> {
   const post = useRecord('getPost', { params: { id } });
-  return post.data || isWithheld(post.error) ? post : { ...post, data: cachedInFeed(id) };
+  return post.data || isForbiddenOrNotFound(post.error)
+    ? post
+    : { ...post, data: cachedInFeed(id) };
 }
 
 export function useComments(id: string): Paged<Comment> {

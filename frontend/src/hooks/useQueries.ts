@@ -4,7 +4,7 @@ import type { EndpointName, Page } from '@wlc/domain';
 import { useEffect, useMemo, useRef } from 'react';
 import { call, type Arguments, type Reply } from '../services/api/call.ts';
 import { keyFor } from '../services/cache/queryClient.ts';
-import { isWithheld } from '../services/failures.ts';
+import { isForbiddenOrNotFound } from '../services/failures.ts';
 
 // These refetch whenever their screen comes into focus, and rest while it is covered.
 
@@ -38,7 +38,12 @@ export function useRecord<Name extends EndpointName>(
     refetchInterval: everyMs,
     enabled,
   });
-  return { data: isWithheld(error) ? undefined : data, error, refetch, updatedAt: dataUpdatedAt };
+  return {
+    data: isForbiddenOrNotFound(error) ? undefined : data,
+    error,
+    refetch,
+    updatedAt: dataUpdatedAt,
+  };
 }
 
 /** Acts on each new reply, and not on the cached one that the screen opened with. */
@@ -93,7 +98,7 @@ export function usePages<Name extends ListName>(
       everyMs * Math.ceil((state.data?.pages.length ?? 1) / PAGES_PER_POLL),
     enabled,
   });
-  const pages = isWithheld(query.error) ? undefined : query.data?.pages;
+  const pages = isForbiddenOrNotFound(query.error) ? undefined : query.data?.pages;
   const data = useMemo(() => {
     const items = pages?.flatMap(page => page.items);
     // A row that moved between two page loads would otherwise show twice.

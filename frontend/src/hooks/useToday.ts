@@ -1,7 +1,7 @@
 import type { CalendarDate, Challenge } from '@wlc/domain';
 import { useSyncExternalStore } from 'react';
 import { serverNow } from '../services/serverClock.ts';
-import { dateAt } from '../services/standing.ts';
+import { dateAt } from '../services/challengeProgress.ts';
 
 // A poll, because a timer set for midnight misses it when the phone sleeps or its clock is changed.
 function everySecond(check: () => void): () => void {

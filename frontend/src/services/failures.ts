@@ -17,6 +17,6 @@ export function messageOf(error: unknown): string {
 }
 
 /** The server has said that the thing is not, or no longer, the caller's to see. */
-export function isWithheld(error: unknown): error is Refusal {
+export function isForbiddenOrNotFound(error: unknown): error is Refusal {
   return error instanceof Refusal && (error.status === 403 || error.status === 404);
 }

@@ -86,11 +86,11 @@ export async function adoptSettings(theirs: HydrationSettings): Promise<void> {
 export async function sendSettings(): Promise<void> {
   const { userId, settings, unsent } = useHydration.getState();
   if (userId !== null && unsent) {
-    const standing = await call('saveHydrationSettings', { body: settings }, { userId }).catch(
+    const stored = await call('saveHydrationSettings', { body: settings }, { userId }).catch(
       () => undefined,
     );
-    if (standing && useHydration.getState().settings === settings) {
-      await storeSettings(standing, false);
+    if (stored && useHydration.getState().settings === settings) {
+      await storeSettings(stored, false);
     }
   }
 }

@@ -9,7 +9,7 @@ import { queryClient } from './cache/queryClient.ts';
 import { watchConnection } from './connection.ts';
 import { loadHydration, sendSettings, waterLogsKey } from './hydration.ts';
 import { sendNow, sendQueued } from './outbox/sender.ts';
-import { dropStrayPhotos, loadOutbox } from './outbox/shelf.ts';
+import { dropStrayPhotos, loadOutbox } from './outbox/outboxStorage.ts';
 import { clearImageCache } from './photos/imageCache';
 import { refillReminders, watchHydration } from './reminders/refill.ts';
 import { restoreClock } from './serverClock.ts';

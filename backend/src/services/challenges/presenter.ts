@@ -12,7 +12,7 @@ import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
 import { presentPerson, type PersonColumns } from '../accounts/users.ts';
 import type { Caller, Context } from '../context.ts';
-import { marksOf } from '../entries/presenter.ts';
+import { entrySummariesOf } from '../entries/presenter.ts';
 import { isoOf } from '../instants.ts';
 import { rankOf, WHOLE_CHALLENGE } from '../scores/standings.ts';
 import { dayStartsIn } from '../timeZones.ts';
@@ -29,16 +29,16 @@ async function presentParticipation(
   activities: Activity[],
   { userId, state, joinedAt, score, timeZone }: ParticipationRow,
 ): Promise<MyParticipation> {
-  const marks = await marksOf(db, challenge.id, userId);
+  const entries = await entrySummariesOf(db, challenge.id, userId);
   return {
     state,
     joinedAt: isoOf(joinedAt),
     score,
-    pendingPoints: pendingPoints(activities, marks),
+    pendingPoints: pendingPoints(activities, entries),
     rank: state === 'active' ? await rankOf(db, challenge, WHOLE_CHALLENGE, score) : null,
     timeZone,
     dayStarts: dayStartsIn(timeZone, challenge),
-    marks,
+    marks: entries,
   };
 }
 

@@ -1,19 +1,19 @@
-import type { EntryMark, ProgressEntry } from '@wlc/domain';
+import type { EntrySummary, ProgressEntry } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { EntryRow } from '../../models/Entry.ts';
 import { isoOf } from '../instants.ts';
 
-type MarkRow = Pick<EntryRow, keyof EntryMark>;
+type SummaryRow = Pick<EntryRow, keyof EntrySummary>;
 
-function presentMark({
+function presentSummary({
   id,
   activityId,
   dayDate,
   status,
   resubmittedLater,
   reviewedAt,
-}: MarkRow): EntryMark {
+}: SummaryRow): EntrySummary {
   return {
     id,
     activityId,
@@ -24,21 +24,21 @@ function presentMark({
   };
 }
 
-export async function marksOf(
+export async function entrySummariesOf(
   db: Reader,
   challengeId: string,
   userId: string,
-): Promise<EntryMark[]> {
-  const rows = await db.select<MarkRow>(sql`
+): Promise<EntrySummary[]> {
+  const rows = await db.select<SummaryRow>(sql`
     SELECT id, activityId, dayDate, status, resubmittedLater, reviewedAt FROM entries
     WHERE userId = ${userId} AND challengeId = ${challengeId} ORDER BY seq`);
-  return rows.map(presentMark);
+  return rows.map(presentSummary);
 }
 
 export function presentEntry(row: Omit<EntryRow, 'seq'>, hasModerator = true): ProgressEntry {
   const { challengeId, userId, note, photoKey, reviewerId, reason, resubmitOf } = row;
   return {
-    ...presentMark(row),
+    ...presentSummary(row),
     challengeId,
     userId,
     note,

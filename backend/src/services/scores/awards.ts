@@ -1,4 +1,5 @@
 import {
+  isDaily,
   pointsToComplete,
   possiblePoints,
   shiftDate,
@@ -62,7 +63,7 @@ export async function awardPoints(
     WHERE userId = ${userId} AND challengeId = ${challenge.id}`);
   await tx.execute(sql`UPDATE users SET points = points + ${points} WHERE id = ${userId}`);
   await raiseStandings(tx, challenge, { userId, dayDate }, points);
-  if (activity.frequency === 'daily') {
+  if (isDaily(activity)) {
     await grantBadge(context, tx, userId, 'streak_7', () => completesStreak(tx, userId, dayDate));
   }
   if (

@@ -1,6 +1,6 @@
 import type { Activity } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import type { Mark } from '../../services/standing.ts';
+import type { MyEntry } from '../../services/challengeProgress.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { Icon, type IconName } from '../common/Icon.tsx';
 import { Column, Row } from '../common/Layout.tsx';
@@ -10,12 +10,12 @@ import { EntryPill } from './Pills.tsx';
 interface Props {
   activity: Activity;
   /** Its entry for the day in question. */
-  mark: Mark | undefined;
+  entry: MyEntry | undefined;
   icon: IconName;
   isLit: boolean;
 }
 
-export function ActivityRow({ activity, mark, icon, isLit }: Props): ReactElement {
+export function ActivityRow({ activity, entry, icon, isLit }: Props): ReactElement {
   const { name, points, frequency, proofRequired } = activity;
   return (
     <Row gap="md">
@@ -30,7 +30,7 @@ export function ActivityRow({ activity, mark, icon, isLit }: Props): ReactElemen
           {proofRequired && <Icon name="camera-outline" size="chip" />}
         </Row>
       </Column>
-      {mark && <EntryPill mark={mark} />}
+      {entry && <EntryPill entry={entry} />}
     </Row>
   );
 }

@@ -1,30 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Activity } from '@wlc/domain';
 import { memo, type ReactElement } from 'react';
-import type { Mark } from '../../services/standing.ts';
+import type { MyEntry } from '../../services/challengeProgress.ts';
 import { Touchable } from '../common/Touchable.tsx';
 import { ActivityRow } from './ActivityRow.tsx';
 
 interface Props {
   activity: Activity;
   /** Its latest entry for today. */
-  mark: Mark | undefined;
+  entry: MyEntry | undefined;
   canLog: boolean;
 }
 
 /** One of today's activities, ticked once it is logged. */
 export const ChecklistRow = memo(function ChecklistRow({
   activity,
-  mark,
+  entry,
   canLog,
 }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { challengeId, id: activityId } = activity;
-  const isDone = mark !== undefined && mark.status !== 'rejected';
+  const isDone = entry !== undefined && entry.status !== 'rejected';
   const row = (
     <ActivityRow
       activity={activity}
-      mark={mark}
+      entry={entry}
       icon={isDone ? 'check-circle' : 'circle-outline'}
       isLit={isDone}
     />

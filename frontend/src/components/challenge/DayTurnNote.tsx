@@ -1,6 +1,6 @@
 import { nextDayStartAfter, type Challenge } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import { dateAt } from '../../services/standing.ts';
+import { dateAt } from '../../services/challengeProgress.ts';
 import { serverNow } from '../../services/serverClock.ts';
 import { formatTime } from '../../wording/dates.ts';
 import { Notice } from '../common/Notice.tsx';

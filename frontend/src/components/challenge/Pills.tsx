@@ -7,7 +7,7 @@ import {
   type Span,
 } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import type { Mark } from '../../services/standing.ts';
+import type { MyEntry } from '../../services/challengeProgress.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { Pill, type PillProps } from '../common/Pill.tsx';
 import { OutboxPill } from '../outbox/OutboxPill.tsx';
@@ -26,8 +26,12 @@ const ENTRY_PILLS: Record<EntryStatus, PillProps> = {
   rejected: { label: 'Rejected', tone: 'danger', icon: 'close' },
 };
 
-export function EntryPill({ mark }: { mark: Mark }): ReactElement {
-  return mark.queued ? <OutboxPill item={mark.queued} /> : <Pill {...ENTRY_PILLS[mark.status]} />;
+export function EntryPill({ entry }: { entry: MyEntry }): ReactElement {
+  return entry.queued ? (
+    <OutboxPill item={entry.queued} />
+  ) : (
+    <Pill {...ENTRY_PILLS[entry.status]} />
+  );
 }
 
 export function isEndingSoon(span: Span, today: CalendarDate): boolean {

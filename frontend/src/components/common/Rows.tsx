@@ -71,8 +71,7 @@ interface LinkProps {
   label: string;
   detail?: string;
   destructive?: boolean;
-  /** At the end of the row. */
-  mark?: IconName | null;
+  endIcon?: IconName | null;
   onPress: () => unknown;
 }
 
@@ -81,7 +80,7 @@ export function LinkRow({
   label,
   detail,
   destructive,
-  mark = 'chevron-right',
+  endIcon = 'chevron-right',
   onPress,
 }: LinkProps): ReactElement {
   return (
@@ -93,7 +92,7 @@ export function LinkRow({
         </Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </Column>
-      {mark && <Icon name={mark} />}
+      {endIcon && <Icon name={endIcon} />}
     </Touchable>
   );
 }

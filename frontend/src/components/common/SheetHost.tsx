@@ -52,7 +52,7 @@ function Menu({ title, actions }: { title: string; actions: MenuAction[] }): Rea
         <LinkRow
           key={action.label}
           {...action}
-          mark={null}
+          endIcon={null}
           onPress={() => {
             closeSheet();
             run();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { isWithheld, messageOf, Unreachable } from '../../services/failures.ts';
+import { isForbiddenOrNotFound, messageOf, Unreachable } from '../../services/failures.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { Button } from './Button.tsx';
 import { Icon, type IconName } from './Icon.tsx';
@@ -39,7 +39,7 @@ export function ErrorState({
   onRetry: () => unknown;
 }): ReactElement {
   const action = { label: 'Retry', onPress: onRetry };
-  if (isWithheld(error)) {
+  if (isForbiddenOrNotFound(error)) {
     return <EmptyState icon="lock-outline" title="Not available" line={error.message} />;
   }
   return error instanceof Unreachable ? (

@@ -7,7 +7,7 @@ import { PagedList, type ListContent } from '../../components/common/Scrolling.t
 import { Text } from '../../components/common/Text.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { useChallenge } from '../../hooks/useChallenges.ts';
-import { useStanding } from '../../hooks/useEntries.ts';
+import { useChallengeProgress } from '../../hooks/useEntries.ts';
 import type { Paged } from '../../hooks/useQueries.ts';
 import type { DetailSegment, ScreenProps } from '../../navigation/routes.ts';
 import { showMenu } from '../../store/overlays.ts';
@@ -54,31 +54,31 @@ function Detail({
   refetch: () => Promise<unknown>;
   opening: DetailSegment;
 }): ReactElement {
-  const standing = useStanding(challenge);
+  const progress = useChallengeProgress(challenge);
   const [segment, setSegment] = useState(opening);
-  const progress = useProgressSegment(standing, segment === 'progress');
+  const myEntries = useProgressSegment(progress, segment === 'progress');
   const { pinned, isAroundMe, ...leaderboard } = useLeaderboardSegment(
-    standing,
+    progress,
     segment === 'leaderboard',
   );
-  const actions = useChallengeMenu(standing);
+  const actions = useChallengeMenu(progress);
   const { header, pages, ...list } = {
     today: () =>
       asElements({
         pages: NO_ROWS,
         keyOf: String,
         render: () => <></>,
-        header: <TodaySegment standing={standing} />,
+        header: <TodaySegment progress={progress} />,
       }),
-    progress: () => asElements(progress),
+    progress: () => asElements(myEntries),
     leaderboard: () => asElements(leaderboard),
   }[segment]();
   const segments = [
-    { value: 'today', label: standing.status === 'ended' ? 'Recap' : 'Today' },
+    { value: 'today', label: progress.status === 'ended' ? 'Recap' : 'Today' },
     ...(challenge.me ? [{ value: 'progress', label: 'Progress' } as const] : []),
     { value: 'leaderboard', label: 'Leaderboard' },
   ] as const;
-  const mainAction = useMainAction(standing);
+  const mainAction = useMainAction(progress);
   const myRow = segment === 'leaderboard' && pinned;
 
   return (
@@ -108,7 +108,7 @@ function Detail({
         header={
           <>
             {segment === 'today' ? (
-              <Overview standing={standing} />
+              <Overview progress={progress} />
             ) : (
               <Text role="heading" variant="title" numberOfLines={1}>
                 {challenge.title}

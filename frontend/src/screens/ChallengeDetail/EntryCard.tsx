@@ -8,15 +8,15 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { formatDay } from '../../wording/dates.ts';
 
 export function EntryCard({
   entry,
-  standing: { challenge, rejections },
+  progress: { challenge, rejections },
 }: {
   entry: ProgressEntry;
-  standing: Standing;
+  progress: ChallengeProgress;
 }): ReactElement {
   const { navigate } = useNavigation();
   const { id, activityId, note, photoKey, reason, status } = entry;
@@ -35,7 +35,7 @@ export function EntryCard({
           <Text variant="label">{name}</Text>
           <Text variant="caption">{formatDay(entry.dayDate)}</Text>
         </Column>
-        <EntryPill mark={entry} />
+        <EntryPill entry={entry} />
       </Row>
       {note !== null && <Text>{note}</Text>}
       {entry.needsAnotherModerator && (
@@ -48,7 +48,7 @@ export function EntryCard({
           text={reason ?? 'No reason was given.'}
         />
       )}
-      {rejections.some(mark => mark.id === id) && (
+      {rejections.some(entry => entry.id === id) && (
         <Button
           kind="plain"
           icon="camera-retake-outline"

@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card.tsx';
 import { Icon } from '../../components/common/Icon.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import type { Mark, Standing } from '../../services/standing.ts';
+import type { MyEntry, ChallengeProgress } from '../../services/challengeProgress.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatDay } from '../../wording/dates.ts';
@@ -42,18 +42,18 @@ function Cell({
 }
 
 /** What most needs the member's eye that day. A rejection that has been answered no longer does. */
-function statusOfDay(marks: Mark[], date: string | undefined): EntryStatus | undefined {
+function statusOfDay(entries: MyEntry[], date: string | undefined): EntryStatus | undefined {
   const latestByActivity = new Map(
-    marks.filter(mark => mark.dayDate === date).map(mark => [mark.activityId, mark.status]),
+    entries.filter(entry => entry.dayDate === date).map(entry => [entry.activityId, entry.status]),
   );
   return [...STATES].reverse().find(state => [...latestByActivity.values()].includes(state));
 }
 
 /** A row for each week of the challenge. */
 export function HeatMap({
-  standing: { challenge, marks, today },
+  progress: { challenge, entries, today },
 }: {
-  standing: Standing;
+  progress: ChallengeProgress;
 }): ReactElement {
   const weeks = Array.from({ length: weekCount(challenge) }, (_, index) =>
     datesOf(spanOfWeek(challenge, index + 1)),
@@ -68,7 +68,7 @@ export function HeatMap({
           <Row key={dates[0]} gap="xs">
             {Array.from({ length: DAYS_IN_ROW }, (_, index) => {
               const date = dates[index];
-              const status = statusOfDay(marks, date);
+              const status = statusOfDay(entries, date);
               return date === undefined ? (
                 <Column key={index} grow />
               ) : (

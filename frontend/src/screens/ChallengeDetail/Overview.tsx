@@ -8,15 +8,15 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Fact } from '../../components/common/Rows.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
 
 export function Overview({
-  standing: { challenge, status, today },
+  progress: { challenge, status, today },
 }: {
-  standing: Standing;
+  progress: ChallengeProgress;
 }): ReactElement {
   const { navigate } = useNavigation();
   const { id, me, creator, visibility, participantCount, description } = challenge;

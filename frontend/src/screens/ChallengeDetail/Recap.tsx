@@ -39,7 +39,7 @@ export function Recap({
   const result = useResult(challenge.id);
   const isCompleted = me.score >= pointsToComplete(challenge.possiblePoints);
   const days = new Set(
-    me.marks.filter(mark => mark.status === 'approved').map(mark => mark.dayDate),
+    me.marks.filter(entry => entry.status === 'approved').map(entry => entry.dayDate),
   ).size;
   return (
     <Card>

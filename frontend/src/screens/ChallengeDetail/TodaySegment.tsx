@@ -1,4 +1,4 @@
-import { marksInSlot, slotHolder, type Challenge } from '@wlc/domain';
+import { entriesInSlot, slotHolder, type Challenge } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { ChecklistRow } from '../../components/challenge/ChecklistRow.tsx';
 import { DayTurnNote } from '../../components/challenge/DayTurnNote.tsx';
@@ -11,7 +11,7 @@ import { Text } from '../../components/common/Text.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { leaveChallenge } from '../../hooks/useChallenges.ts';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
@@ -19,9 +19,9 @@ import { InviteCard } from './InviteCard.tsx';
 import { Recap } from './Recap.tsx';
 
 function Checklist({
-  standing: { challenge, today, marks, canLog, left },
+  progress: { challenge, today, entries, canLog, left },
 }: {
-  standing: Standing;
+  progress: ChallengeProgress;
 }): ReactElement {
   const { activities } = challenge;
   const done = activities.length - left.length;
@@ -40,7 +40,9 @@ function Checklist({
         <ChecklistRow
           key={activity.id}
           activity={activity}
-          mark={slotHolder(marks, activity, today) ?? marksInSlot(marks, activity, today).at(-1)}
+          entry={
+            slotHolder(entries, activity, today) ?? entriesInSlot(entries, activity, today).at(-1)
+          }
           canLog={canLog}
         />
       ))}
@@ -66,8 +68,8 @@ function LeaveButton({ challenge: { id, visibility } }: { challenge: Challenge }
   );
 }
 
-export function TodaySegment({ standing }: { standing: Standing }): ReactElement {
-  const { challenge, status } = standing;
+export function TodaySegment({ progress }: { progress: ChallengeProgress }): ReactElement {
+  const { challenge, status } = progress;
   const { id, title, inviteCode, me } = challenge;
   const notSent = useOutboxItems('entry').filter(
     ({ content, failure }) => content.challengeId === id && failure !== null,
@@ -88,7 +90,7 @@ export function TodaySegment({ standing }: { standing: Standing }): ReactElement
       {!isOpen && me?.state === 'active' ? (
         <Recap challenge={challenge} me={me} />
       ) : (
-        <Checklist standing={standing} />
+        <Checklist progress={progress} />
       )}
       {isOpen && <DayTurnNote challenge={challenge} />}
       {isOpen && inviteCode !== null && <InviteCard title={title} code={inviteCode} />}

@@ -1,27 +1,27 @@
 import { COMPLETION_PERCENT, pendingPoints, pointsStillOpen, pointsToComplete } from '@wlc/domain';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
 
 /** How far 80% is, and whether it can still be reached. */
-export function completionNote({ challenge, marks, today }: Standing): string {
+export function completionNote({ challenge, entries, today }: ChallengeProgress): string {
   const { me, activities } = challenge;
   const needed = pointsToComplete(challenge.possiblePoints) - (me?.score ?? 0);
   if (needed <= 0) {
     return `You have reached ${COMPLETION_PERCENT}% and completed this challenge.`;
   }
-  const awaited = pendingPoints(activities, marks);
-  const open = pointsStillOpen(challenge, marks, today);
+  const awaited = pendingPoints(activities, entries);
+  const open = pointsStillOpen(challenge, entries, today);
   return awaited + open >= needed
     ? `${countOf(needed, 'more point')} to reach ${COMPLETION_PERCENT}% and complete it. That is within reach.`
     : `${COMPLETION_PERCENT}% needs ${countOf(needed, 'more point')}, which is out of reach this time. Every point still counts for your level.`;
 }
 
 /** For someone who has not joined, or has left; null while every point can still be earned. */
-export function lateJoinNote({ challenge, marks, today }: Standing): string | null {
+export function lateJoinNote({ challenge, entries, today }: ChallengeProgress): string | null {
   const { me, activities } = challenge;
-  const open = pointsStillOpen(challenge, marks, today);
+  const open = pointsStillOpen(challenge, entries, today);
   const needed = pointsToComplete(challenge.possiblePoints);
-  const best = open + (me?.score ?? 0) + pendingPoints(activities, marks);
+  const best = open + (me?.score ?? 0) + pendingPoints(activities, entries);
   return open === challenge.possiblePoints
     ? null
     : `You can still earn ${formatNumber(open)} of ${countOf(challenge.possiblePoints, 'point')}: ${best >= needed ? 'enough' : 'not enough'} for the ${formatNumber(needed)} that complete it.`;

@@ -3,10 +3,10 @@ import { managesChallenge } from '@wlc/domain';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { deleteAction, perform } from '../../hooks/useAction.ts';
 import { changeChallenge, deleteChallenge, exportResults } from '../../hooks/useChallenges.ts';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { showToast, type MenuAction } from '../../store/overlays.ts';
 
-export function useChallengeMenu({ challenge, status }: Standing): MenuAction[] {
+export function useChallengeMenu({ challenge, status }: ChallengeProgress): MenuAction[] {
   const { navigate, goBack } = useNavigation();
   const { id, featured, visibility } = challenge;
   const isManager = managesChallenge(challenge, useAccount());

@@ -7,7 +7,7 @@ import { Notice } from '../../components/common/Notice.tsx';
 import type { ListContent } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useLeaderboard, type LeaderboardView } from '../../hooks/useLeaderboard.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
@@ -15,7 +15,7 @@ import { RankRow } from './RankRow.tsx';
 import { resultNote } from './Recap.tsx';
 
 export function useLeaderboardSegment(
-  { challenge, today }: Standing,
+  { challenge, today }: ChallengeProgress,
   isShown: boolean,
 ): ListContent<LeaderboardRow> & { pinned: ReactElement | undefined; isAroundMe: boolean } {
   const myId = useAccount().id;

@@ -5,15 +5,15 @@ import { Button } from '../../components/common/Button.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { useAction } from '../../hooks/useAction.ts';
 import { changeChallenge, joinByCode } from '../../hooks/useChallenges.ts';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { challengesTab } from '../../navigation/routes.ts';
 import { lateJoinNote } from './completion.ts';
 
 /** What is pinned at the foot: Log activity or Join, when either is possible. */
-export function useMainAction(standing: Standing): ReactElement | null {
+export function useMainAction(progress: ChallengeProgress): ReactElement | null {
   const { navigate } = useNavigation();
   const action = useAction();
-  const { challenge, status, canLog } = standing;
+  const { challenge, status, canLog } = progress;
   const { id, me, inviteCode } = challenge;
   if (canLog) {
     return (
@@ -36,7 +36,7 @@ export function useMainAction(standing: Standing): ReactElement | null {
       />
     );
   }
-  const note = lateJoinNote(standing);
+  const note = lateJoinNote(progress);
   const join = (): Promise<Challenge> =>
     inviteCode === null ? changeChallenge('joinChallenge', id) : joinByCode(inviteCode);
   return (

@@ -1,4 +1,4 @@
-import { currentStreak, type MyParticipation, type ProgressEntry } from '@wlc/domain';
+import { currentStreak, isDaily, type MyParticipation, type ProgressEntry } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { ScoreBar } from '../../components/challenge/ScoreBar.tsx';
 import { Card } from '../../components/common/Card.tsx';
@@ -8,7 +8,7 @@ import type { ListContent } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { useMyEntries } from '../../hooks/useEntries.ts';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
 import type { OutboxItem } from '../../services/outbox/items.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
@@ -16,14 +16,18 @@ import { completionNote } from './completion.ts';
 import { EntryCard } from './EntryCard.tsx';
 import { HeatMap } from './HeatMap.tsx';
 
-function Figures({ standing, me }: { standing: Standing; me: MyParticipation }): ReactElement {
-  const { challenge, today } = standing;
-  const dailyIds = challenge.activities
-    .filter(({ frequency }) => frequency === 'daily')
-    .map(({ id }) => id);
+function Figures({
+  progress,
+  me,
+}: {
+  progress: ChallengeProgress;
+  me: MyParticipation;
+}): ReactElement {
+  const { challenge, today } = progress;
+  const dailyIds = challenge.activities.filter(isDaily).map(({ id }) => id);
   const approvedDays = me.marks
-    .filter(mark => mark.status === 'approved' && dailyIds.includes(mark.activityId))
-    .map(mark => mark.dayDate);
+    .filter(entry => entry.status === 'approved' && dailyIds.includes(entry.activityId))
+    .map(entry => entry.dayDate);
   return (
     <Card>
       <Row top>
@@ -35,16 +39,16 @@ function Figures({ standing, me }: { standing: Standing; me: MyParticipation }):
       {me.pendingPoints > 0 && (
         <Fact icon="clock-outline" text={`${countOf(me.pendingPoints, 'point')} awaiting review`} />
       )}
-      <Fact icon="medal-outline" text={completionNote(standing)} />
+      <Fact icon="medal-outline" text={completionNote(progress)} />
     </Card>
   );
 }
 
 export function useProgressSegment(
-  standing: Standing,
+  progress: ChallengeProgress,
   isShown: boolean,
 ): ListContent<ProgressEntry | OutboxItem> {
-  const { id, me } = standing.challenge;
+  const { id, me } = progress.challenge;
   const entries = useMyEntries(id, isShown);
   const unsent = useOutboxItems('entry').filter(
     item => item.content.challengeId === id && !entries.data?.some(entry => entry.id === item.id),
@@ -56,11 +60,11 @@ export function useProgressSegment(
     },
     keyOf: row => row.id,
     render: row =>
-      'content' in row ? <OutboxCard item={row} /> : <EntryCard entry={row} standing={standing} />,
+      'content' in row ? <OutboxCard item={row} /> : <EntryCard entry={row} progress={progress} />,
     header: me && (
       <>
-        <Figures standing={standing} me={me} />
-        <HeatMap standing={standing} />
+        <Figures progress={progress} me={me} />
+        <HeatMap progress={progress} />
         <SectionTitle title="My entries" />
       </>
     ),

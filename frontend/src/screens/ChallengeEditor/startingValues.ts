@@ -47,14 +47,14 @@ export function valuesOf({
   };
 }
 
-interface Wish {
+interface NewChallengeOptions {
   visibility: Visibility;
   month?: CalendarMonth;
   copyOf?: Challenge;
 }
 
 export function newValues(
-  { visibility, month, copyOf }: Wish,
+  { visibility, month, copyOf }: NewChallengeOptions,
   today: CalendarDate,
 ): ChallengeInput {
   const tomorrow = shiftDate(today, 1);

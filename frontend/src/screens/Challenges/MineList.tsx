@@ -12,7 +12,7 @@ import { EmptyState } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { useMyChallenges } from '../../hooks/useChallenges.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
-import { dateAt } from '../../services/standing.ts';
+import { dateAt } from '../../services/challengeProgress.ts';
 import { serverNow } from '../../services/serverClock.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';

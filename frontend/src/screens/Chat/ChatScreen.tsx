@@ -18,7 +18,7 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { ChatRoom } from '../../services/chat/room.ts';
-import { isWithheld } from '../../services/failures.ts';
+import { isForbiddenOrNotFound } from '../../services/failures.ts';
 import type { LocalPhoto } from '../../services/photos/types.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { MessageBubble, OutgoingBubble } from './Bubble.tsx';
@@ -80,7 +80,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   );
 
   return (
-    <Screen title={challenge?.title ?? 'Chat'} footer={!isWithheld(error) && footer}>
+    <Screen title={challenge?.title ?? 'Chat'} footer={!isForbiddenOrNotFound(error) && footer}>
       {rows.length === 0 ? (
         <ScrollPage>
           {messages ? (

@@ -6,7 +6,7 @@ import { Card } from '../../components/common/Card.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { LinkRow } from '../../components/common/Rows.tsx';
 import { useWholeOutbox } from '../../hooks/useOutboxItems.ts';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
@@ -15,10 +15,10 @@ import { RejectionNotice } from './RejectionNotice.tsx';
 /** What waits for me: unsent items, rejections to answer, proofs to review. */
 export function Attention({
   home,
-  standings,
+  myChallenges,
 }: {
   home: Home | undefined;
-  standings: Standing[];
+  myChallenges: ChallengeProgress[];
 }): ReactElement {
   const { navigate } = useNavigation();
   const items = useWholeOutbox();
@@ -38,8 +38,8 @@ export function Attention({
           action={viewUnsent}
         />
       )}
-      {standings.map(standing => (
-        <RejectionNotice key={standing.challenge.id} standing={standing} />
+      {myChallenges.map(progress => (
+        <RejectionNotice key={progress.challenge.id} progress={progress} />
       ))}
       {home?.monthToPublish && <PublishReminder month={home.monthToPublish} />}
       {home && home.toReview > 0 && (

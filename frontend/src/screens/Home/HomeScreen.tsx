@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/Screen.tsx';
 import { ScrollPage } from '../../components/common/Scrolling.tsx';
 import { EmptyState, Waiting } from '../../components/common/States.tsx';
 import { Badges } from '../../components/profile/Badges.tsx';
-import { standingIn } from '../../services/standing.ts';
+import { progressIn } from '../../services/challengeProgress.ts';
 import { useHome } from '../../hooks/useHome.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
 import { challengesTab } from '../../navigation/routes.ts';
@@ -26,8 +26,8 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const { challenges = [], featured, badges = [] } = home.data ?? {};
   useDayTurns(challenges);
-  const standings = challenges
-    .map(challenge => standingIn(challenge, outbox))
+  const myChallenges = challenges
+    .map(challenge => progressIn(challenge, outbox))
     .filter(({ status }) => status !== 'ended');
   const hasTakenPart = badges.length > 0;
   const browse = (): void =>
@@ -37,11 +37,11 @@ export function HomeScreen(): ReactElement {
     <Screen
       title="Home"
       subtitle={formatDay(today)}
-      floating={<NextActivity standings={standings} />}
+      floating={<NextActivity myChallenges={myChallenges} />}
     >
       <ScrollPage onRefresh={home.refetch}>
         <Greeting />
-        <Attention home={home.data} standings={standings} />
+        <Attention home={home.data} myChallenges={myChallenges} />
         {!home.data && <Waiting on={home} shape="pictures" />}
         {featured?.month === monthOf(today) && (
           <>
@@ -49,11 +49,11 @@ export function HomeScreen(): ReactElement {
             <PictureCard challenge={featured} />
           </>
         )}
-        {standings.length > 0 && <SectionTitle title="My challenges" />}
-        {standings.map(standing => (
-          <MyChallengeCard key={standing.challenge.id} standing={standing} />
+        {myChallenges.length > 0 && <SectionTitle title="My challenges" />}
+        {myChallenges.map(progress => (
+          <MyChallengeCard key={progress.challenge.id} progress={progress} />
         ))}
-        {home.data && standings.length === 0 && (
+        {home.data && myChallenges.length === 0 && (
           <EmptyState
             icon="trophy-outline"
             title={hasTakenPart ? 'Join your next challenge' : 'Join your first challenge'}

@@ -9,12 +9,12 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Touchable } from '../../components/common/Touchable.tsx';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 
 export function MyChallengeCard({
-  standing: { challenge, today, canLog, left, marks },
+  progress: { challenge, today, canLog, left, entries },
 }: {
-  standing: Standing;
+  progress: ChallengeProgress;
 }): ReactElement {
   const { navigate } = useNavigation();
   const { id, title, activities } = challenge;
@@ -42,10 +42,10 @@ export function MyChallengeCard({
       )}
       {canLog &&
         activities.map(activity => {
-          const holder = slotHolder(marks, activity, today);
+          const holder = slotHolder(entries, activity, today);
           return (
             (!holder || holder.queued) && (
-              <ChecklistRow key={activity.id} activity={activity} mark={holder} canLog />
+              <ChecklistRow key={activity.id} activity={activity} entry={holder} canLog />
             )
           );
         })}

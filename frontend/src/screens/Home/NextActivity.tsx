@@ -1,15 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { isDaily } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button.tsx';
-import type { Standing } from '../../services/standing.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { DONE_GRADIENT } from '../../theme/colors.ts';
 
-export function NextActivity({ standings }: { standings: Standing[] }): ReactElement | null {
+export function NextActivity({
+  myChallenges,
+}: {
+  myChallenges: ChallengeProgress[];
+}): ReactElement | null {
   const { navigate } = useNavigation();
-  const running = standings.filter(({ canLog }) => canLog);
+  const running = myChallenges.filter(({ canLog }) => canLog);
   const choices = running.flatMap(({ left }) => left);
   // A daily activity is gone at midnight; a once activity can wait.
-  const next = choices.find(({ frequency }) => frequency === 'daily') ?? choices[0];
+  const next = choices.find(isDaily) ?? choices[0];
   if (next) {
     return (
       <Button

@@ -2,18 +2,18 @@ import type { Activity } from '@wlc/domain';
 import { memo, type ReactElement } from 'react';
 import { ActivityRow } from '../../components/challenge/ActivityRow.tsx';
 import { Touchable } from '../../components/common/Touchable.tsx';
-import type { Mark } from '../../services/standing.ts';
+import type { MyEntry } from '../../services/challengeProgress.ts';
 
 interface Props {
   activity: Activity;
-  mark: Mark | undefined;
+  entry: MyEntry | undefined;
   isChosen: boolean;
   onChoose: (activityId: string) => void;
 }
 
 export const ActivityOption = memo(function ActivityOption({
   activity,
-  mark,
+  entry,
   isChosen,
   onChoose,
 }: Props): ReactElement {
@@ -21,7 +21,7 @@ export const ActivityOption = memo(function ActivityOption({
     <Touchable role="radio" aria-checked={isChosen} onPress={() => onChoose(activity.id)}>
       <ActivityRow
         activity={activity}
-        mark={mark}
+        entry={entry}
         icon={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
         isLit={isChosen}
       />

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   entryInput,
+  fieldRefusal,
   proofAudience,
+  Refusal,
   REFUSALS,
   slotHolder,
   TEXT_LIMITS,
@@ -24,9 +26,9 @@ import { TextField } from '../../components/forms/TextField.tsx';
 import { PhotoField } from '../../components/photos/PhotoField.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { useChallenge } from '../../hooks/useChallenges.ts';
-import { useStanding } from '../../hooks/useEntries.ts';
-import { logActivity } from '../../services/logging.ts';
-import { resubmittable } from '../../services/standing.ts';
+import { useChallengeProgress } from '../../hooks/useEntries.ts';
+import { createEntry } from '../../services/createEntry.ts';
+import { resubmittable } from '../../services/challengeProgress.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { OverRoutes, ScreenProps } from '../../navigation/routes.ts';
 import { useConnection } from '../../store/connection.ts';
@@ -48,7 +50,7 @@ function audienceNote(challenge: Challenge, myId: string): string {
     : 'Only you and the moderators see your photo and note.';
 }
 
-/** They stand still once Submit is tapped, or the new entry itself would read "Already logged". */
+/** The fields stand still once Submit is tapped, or the new entry itself would read "Already logged". */
 const Fields = memo(
   function Fields({ children }: { isSubmitted: boolean; children: ReactNode }): ReactNode {
     return children;
@@ -63,10 +65,10 @@ function LogForm({
   challenge: Challenge;
   params: OverRoutes['LogActivity'];
 }): ReactElement {
-  const standing = useStanding(challenge);
+  const progress = useChallengeProgress(challenge);
   const { activities } = challenge;
   const first =
-    activities.find(({ id }) => id === params.activityId) ?? standing.left[0] ?? activities[0];
+    activities.find(({ id }) => id === params.activityId) ?? progress.left[0] ?? activities[0];
   const form = useForm({
     resolver,
     defaultValues: { activityId: first?.id, note: '', photos: [] },
@@ -86,11 +88,24 @@ function LogForm({
   const photos = useController({ control: form.control, name: 'photos' });
   const activity = activities.find(({ id }) => id === chosenId) ?? (first as Activity);
   // Fixed on opening, so that the entry can never slide silently from the rejected day to today.
-  const [resubmitOf] = useState(() => resubmittable(standing, activity, params.resubmitOf));
-  const dayDate = resubmitOf?.dayDate ?? standing.today;
+  const [resubmitOf] = useState(() => resubmittable(progress, activity, params.resubmitOf));
+  const dayDate = resubmitOf?.dayDate ?? progress.today;
+
+  const isTaken = slotHolder(progress.entries, activity, dayDate) !== undefined;
+
+  function besideItsField(error: unknown): never {
+    const code = error instanceof Refusal && error.code;
+    // A photo is not asked for when it would not help.
+    if (code === 'already_logged' || (code === 'photo_required' && isTaken)) {
+      throw fieldRefusal('already_logged', 'activityId');
+    }
+    throw code === 'photo_required' ? fieldRefusal(code, 'photos') : error;
+  }
 
   const submission = useSubmission(form, async ({ note, photos: [photo] }) => {
-    await logActivity({ challenge, activity, note, photo, resubmitOf });
+    await createEntry({ challenge, activity, note, photo, resubmitOf: resubmitOf?.id }).catch(
+      besideItsField,
+    );
     const outcome = activity.proofRequired
       ? 'Logged. It counts once it is approved.'
       : `Logged: ${countOf(activity.points, 'point')}.`;
@@ -100,7 +115,6 @@ function LogForm({
         : outcome,
     );
   });
-  const isTaken = slotHolder(standing.marks, activity, dayDate) !== undefined;
 
   return (
     <FormScreen
@@ -128,7 +142,7 @@ function LogForm({
                 <ActivityOption
                   key={option.id}
                   activity={option}
-                  mark={slotHolder(standing.marks, option, dayDate)}
+                  entry={slotHolder(progress.entries, option, dayDate)}
                   isChosen={option === activity}
                   onChoose={choose}
                 />

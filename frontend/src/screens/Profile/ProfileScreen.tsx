@@ -99,7 +99,7 @@ export function ProfileScreen(): ReactElement {
             icon="identifier"
             label="Account id"
             detail={id}
-            mark="content-copy"
+            endIcon="content-copy"
             onPress={() => perform(() => copyText(id), { done: 'Account id copied.' })}
           />
           <LinkRow
@@ -108,7 +108,7 @@ export function ProfileScreen(): ReactElement {
             label="Delete account"
             onPress={() => navigate('DeleteAccount')}
           />
-          <LinkRow icon="logout" label="Sign out" mark={null} onPress={confirmSignOut} />
+          <LinkRow icon="logout" label="Sign out" endIcon={null} onPress={confirmSignOut} />
         </Card>
       </ScrollPage>
     </Screen>

@@ -5,10 +5,10 @@ import { useConnection } from '../../store/connection.ts';
 import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
 import { BackOff } from '../backOff.ts';
-import { isWithheld, messageOf, Unreachable } from '../failures.ts';
+import { isForbiddenOrNotFound, messageOf, Unreachable } from '../failures.ts';
 import { newId } from '../ids.ts';
 import type { LocalPhoto } from '../photos/types.ts';
-import { openLine, type Line } from './line.ts';
+import { openChatSocket, type ChatSocket } from './socket.ts';
 import { Transcript } from './transcript.ts';
 
 const ECHO_WAIT_MS = 5000;
@@ -38,7 +38,7 @@ export class ChatRoom {
   private readonly challengeId: string;
   private readonly transcript: Transcript;
   private readonly backOff = new BackOff(1000, 30_000);
-  private line: Line | undefined;
+  private socket: ChatSocket | undefined;
   /** Rises with each try, so that a try that was overtaken can tell. */
   private attempts = 0;
   private stopWatching: (() => void) | undefined;
@@ -51,7 +51,7 @@ export class ChatRoom {
 
   open(): void {
     this.stopWatching = useConnection.subscribe(({ offline }) => {
-      // A line that has opened is left to its heartbeat.
+      // A socket that has opened is left to its heartbeat.
       if (!offline && this.backOff.isWaiting) {
         void this.connect();
       }
@@ -62,19 +62,19 @@ export class ChatRoom {
   close(): void {
     this.stopWatching?.();
     this.backOff.reset();
-    this.hangUp();
+    this.closeSocket();
   }
 
   /** The REST call comes first: it renews a stale token, and says why a socket would be refused. */
   async connect(): Promise<void> {
-    const attempt = this.hangUp();
+    const attempt = this.closeSocket();
     if (await this.catchUp(attempt)) {
-      this.line = openLine(this.challengeId, currentSignIn()?.accessToken ?? '', {
+      this.socket = openChatSocket(this.challengeId, currentSignIn()?.accessToken ?? '', {
         onOpen: () => {
           // For what was said between the call above and now.
           void this.catchUp(attempt).then(caughtUp => caughtUp && this.backOff.reset());
         },
-        onFrame: frame => this.hear(frame),
+        onFrame: frame => this.handleFrame(frame),
         onLost: () => this.tryAgainLater(),
       });
     }
@@ -101,7 +101,7 @@ export class ChatRoom {
         throw new Unreachable();
       }
       const imageKey = photo && (await uploadPhoto(photo));
-      if (!this.line?.send({ type: 'message.send', id, text, imageKey })) {
+      if (!this.socket?.send({ type: 'message.send', id, text, imageKey })) {
         throw new Unreachable();
       }
       await new Promise<void>(resolve => setTimeout(resolve, ECHO_WAIT_MS));
@@ -121,17 +121,17 @@ export class ChatRoom {
 
   async deleteMessage(id: string): Promise<void> {
     await call('deleteMessage', { params: { id } });
-    this.hear({ type: 'message.deleted', id });
+    this.handleFrame({ type: 'message.deleted', id });
   }
 
-  private hangUp(): number {
-    this.line?.hangUp();
-    this.line = undefined;
+  private closeSocket(): number {
+    this.socket?.close();
+    this.socket = undefined;
     return (this.attempts += 1);
   }
 
   private tryAgainLater(): void {
-    this.hangUp();
+    this.closeSocket();
     this.backOff.schedule(() => void this.connect());
   }
 
@@ -144,8 +144,8 @@ export class ChatRoom {
     if (attempt !== this.attempts) {
       return false;
     }
-    if (isWithheld(error)) {
-      this.hangUp();
+    if (isForbiddenOrNotFound(error)) {
+      this.closeSocket();
       this.transcript.forget();
     } else if (error) {
       this.tryAgainLater();
@@ -154,7 +154,7 @@ export class ChatRoom {
     return error === null;
   }
 
-  private hear(frame: ServerFrame): void {
+  private handleFrame(frame: ServerFrame): void {
     if (frame.type === 'message.new') {
       this.transcript.add([frame.message]);
     } else if (frame.type === 'message.deleted') {

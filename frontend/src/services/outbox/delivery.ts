@@ -1,4 +1,4 @@
-import { entryMarkSchema, Refusal, type Post, type ProgressEntry } from '@wlc/domain';
+import { entrySummarySchema, Refusal, type Post, type ProgressEntry } from '@wlc/domain';
 import { useOutbox } from '../../store/outbox.ts';
 import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
@@ -9,7 +9,7 @@ import { DeviceFault } from '../failures.ts';
 import { rememberWaterLogs } from '../hydration.ts';
 import { openKeptPhoto } from '../photos/keptPhotos';
 import type { OutboxItem } from './items.ts';
-import { amendItem } from './shelf.ts';
+import { amendItem } from './outboxStorage.ts';
 
 function headedBy<Item extends { id: string }>(item: Item) {
   return <Page extends { items: Item[] }>(page: Page, pageIndex: number): Page => {
@@ -25,7 +25,7 @@ async function cacheEntry(entry: ProgressEntry): Promise<void> {
     ...challenge,
     me: me && {
       ...me,
-      marks: [...me.marks.filter(mark => mark.id !== id), entryMarkSchema.parse(entry)],
+      marks: [...me.marks.filter(other => other.id !== id), entrySummarySchema.parse(entry)],
     },
   }));
   editCached('listMyEntries', headedBy(entry), { params: { id: challengeId } });

@@ -8,7 +8,7 @@ import type { LocalPhoto } from '../photos/types.ts';
 import { exclusively } from '../storage/tabs';
 import { deliver } from './delivery.ts';
 import type { Content, OutboxItem } from './items.ts';
-import { addItem, amendItem, loadOutbox, readItem, removeItem } from './shelf.ts';
+import { addItem, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';
 
 const GIVE_UP_ON_ERRORS_AFTER_MS = 60 * 60_000;
 

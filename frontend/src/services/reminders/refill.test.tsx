@@ -7,7 +7,7 @@ import { useHydration } from '../../store/hydration.ts';
 import { answerWith } from '../../testing/fakeServer.ts';
 import { loadHydration, saveSettings } from '../hydration.ts';
 import { enqueue } from '../outbox/sender.ts';
-import { loadOutbox } from '../outbox/shelf.ts';
+import { loadOutbox } from '../outbox/outboxStorage.ts';
 import { disk } from '../storage/disk.ts';
 import { exclusively } from '../storage/tabs.ts';
 import { refillReminders, watchHydration } from './refill.ts';

@@ -12,23 +12,27 @@ const HEARTBEAT_MS = 15_000;
 interface Listeners {
   onOpen(): void;
   onFrame(frame: ServerFrame): void;
-  /** Not called after `hangUp`. */
+  /** Not called after `close`. */
   onLost(): void;
 }
 
-export interface Line {
-  /** False when the line is not open. */
+export interface ChatSocket {
+  /** False when the socket is not open. */
   send(frame: ClientFrame): boolean;
-  hangUp(): void;
+  close(): void;
 }
 
 /** One socket. It counts as lost after a whole heartbeat of silence, opening included. */
-export function openLine(challengeId: string, accessToken: string, listeners: Listeners): Line {
+export function openChatSocket(
+  challengeId: string,
+  accessToken: string,
+  listeners: Listeners,
+): ChatSocket {
   const url = `${SERVER_URL.replace(/^http/, 'ws')}${CHAT_PATH}?challengeId=${encodeURIComponent(challengeId)}`;
   const socket = new WebSocket(url, [CHAT_SUBPROTOCOL, accessToken]);
-  let wasHeard = false;
+  let hasReceived = false;
 
-  const line: Line = {
+  const chatSocket: ChatSocket = {
     send(frame) {
       const isOpen = socket.readyState === WebSocket.OPEN;
       if (isOpen) {
@@ -36,35 +40,35 @@ export function openLine(challengeId: string, accessToken: string, listeners: Li
       }
       return isOpen;
     },
-    hangUp() {
+    close() {
       clearInterval(heartbeat);
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();
     },
   };
-  function lose(): void {
-    line.hangUp();
+  function reportLost(): void {
+    chatSocket.close();
     listeners.onLost();
   }
   const heartbeat = setInterval(() => {
-    if (!wasHeard) {
-      return lose();
+    if (!hasReceived) {
+      return reportLost();
     }
-    wasHeard = false;
-    line.send({ type: 'ping' });
+    hasReceived = false;
+    chatSocket.send({ type: 'ping' });
   }, HEARTBEAT_MS);
 
   socket.onopen = () => {
-    wasHeard = true;
+    hasReceived = true;
     listeners.onOpen();
   };
   socket.onmessage = ({ data }: MessageEvent<string>) => {
-    wasHeard = true;
+    hasReceived = true;
     const frame = serverFrameSchema.safeParse(JSON.parse(data)).data;
     if (frame) {
       listeners.onFrame(frame);
     }
   };
-  socket.onclose = lose;
-  return line;
+  socket.onclose = reportLost;
+  return chatSocket;
 }

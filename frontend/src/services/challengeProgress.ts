@@ -9,7 +9,7 @@ import {
   type CalendarDate,
   type Challenge,
   type ChallengeStatus,
-  type EntryMark,
+  type EntrySummary,
 } from '@wlc/domain';
 import { isKind, type OutboxItem } from './outbox/items.ts';
 import { serverNow } from './serverClock.ts';
@@ -21,15 +21,15 @@ export function dateAt(instant: number, challenge?: Challenge): CalendarDate {
     : localDateOf(instant);
 }
 
-/** One still in the outbox holds its slot as a pending entry does. */
-export type Mark = EntryMark & { queued?: OutboxItem<'entry'> };
+/** An entry of mine, on the server or in the outbox. A queued one holds its slot as pending. */
+export type MyEntry = EntrySummary & { queued?: OutboxItem<'entry'> };
 
-// The same item gives the same mark, so that its row need not render again.
-const queuedMarks = new WeakMap<OutboxItem, Mark>();
+// The same item gives the same entry, so that its row need not render again.
+const queuedEntries = new WeakMap<OutboxItem, MyEntry>();
 
-function markOf(queued: OutboxItem<'entry'>): Mark {
+function asEntry(queued: OutboxItem<'entry'>): MyEntry {
   const { activityId, dayDate } = queued.content;
-  const mark = queuedMarks.get(queued) ?? {
+  const entry = queuedEntries.get(queued) ?? {
     id: queued.id,
     activityId,
     dayDate,
@@ -38,28 +38,28 @@ function markOf(queued: OutboxItem<'entry'>): Mark {
     reviewedAt: null,
     queued,
   };
-  queuedMarks.set(queued, mark);
-  return mark;
+  queuedEntries.set(queued, entry);
+  return entry;
 }
 
-/** Where I stand in a challenge today, counting what is still queued. */
-export interface Standing {
+/** My progress in a challenge as of today, counting what is still queued. */
+export interface ChallengeProgress {
   challenge: Challenge;
   today: CalendarDate;
   status: ChallengeStatus;
-  marks: Mark[];
+  entries: MyEntry[];
   canLog: boolean;
   /** Activities that can still be logged today. */
   left: Activity[];
-  /** Those that I can still answer. */
-  rejections: Mark[];
+  /** Rejected entries that I can still resubmit or log afresh. */
+  rejections: MyEntry[];
 }
 
-export function standingIn(
+export function progressIn(
   challenge: Challenge,
   outbox: OutboxItem[],
   today: CalendarDate = dateAt(serverNow(), challenge),
-): Standing {
+): ChallengeProgress {
   const known = challenge.me?.marks ?? [];
   const queued = outbox
     .filter(item => isKind(item, 'entry'))
@@ -67,32 +67,32 @@ export function standingIn(
       ({ id, content, failure }) =>
         content.challengeId === challenge.id &&
         failure === null &&
-        !known.some(mark => mark.id === id),
+        !known.some(entry => entry.id === id),
     )
-    .map(markOf);
-  const marks = [...known, ...queued];
+    .map(asEntry);
+  const entries = [...known, ...queued];
   const status = statusOn(challenge, today);
   const canLog = status === 'active' && challenge.me?.state === 'active';
   return {
     challenge,
     today,
     status,
-    marks,
+    entries,
     canLog,
     left: canLog
-      ? challenge.activities.filter(activity => !slotHolder(marks, activity, today))
+      ? challenge.activities.filter(activity => !slotHolder(entries, activity, today))
       : [],
-    rejections: canLog ? openRejections(challenge, marks, today) : [],
+    rejections: canLog ? openRejections(challenge, entries, today) : [],
   };
 }
 
 /** The rejected entry that a new one would stand in for; none when it must be logged afresh. */
 export function resubmittable(
-  { marks, today, rejections }: Standing,
+  { entries, today, rejections }: ChallengeProgress,
   activity: Activity,
   entryId: string | undefined,
-): Mark | undefined {
+): MyEntry | undefined {
   return rejections.find(
-    mark => mark.id === entryId && canResubmit(marks, activity, mark.dayDate, today),
+    entry => entry.id === entryId && canResubmit(entries, activity, entry.dayDate, today),
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  fieldRefusal,
+  admitEntry,
+  isInSlot,
   proofAudience,
   Refusal,
   slotOf,
@@ -15,6 +16,7 @@ import type { EntryRow } from '../../models/Entry.ts';
 import { flag } from '../../models/table.ts';
 import { lockUser } from '../accounts/users.ts';
 import { activitiesOf, lockChallenge, viewFor, type ChallengeView } from '../challenges/lookup.ts';
+import { presentActivity } from '../challenges/presenter.ts';
 import type { Caller, Context, Created } from '../context.ts';
 import { attachPhotos } from '../media/attachments.ts';
 import { isSamePicture } from '../media/fingerprint.ts';
@@ -22,8 +24,8 @@ import { requireActive } from '../permissions.ts';
 import { createOnce, requireOwnId, tombstone } from '../replay.ts';
 import { enqueue } from '../reviews/queues.ts';
 import { awardPoints, grantBadge } from '../scores/awards.ts';
-import { placeEntry } from './placement.ts';
-import { hasModeratorBesides, marksOf, presentEntry } from './presenter.ts';
+import { dayStartsIn } from '../timeZones.ts';
+import { hasModeratorBesides, entrySummariesOf, presentEntry } from './presenter.ts';
 
 export async function replayEntry(
   db: Reader,
@@ -52,11 +54,10 @@ async function isReusedPhoto(
   const photo = await tx.first<{ fingerprint: string }>(
     sql`SELECT fingerprint FROM media WHERE id = ${photoKey}`,
   );
-  const inOtherSlot = activity.frequency === 'daily' ? sql`OR e.dayDate <> ${dayDate}` : sql``;
-  const others = await tx.select<{ fingerprint: string }>(sql`
-    SELECT m.fingerprint FROM entries e JOIN media m ON m.id = e.photoKey
-    WHERE e.userId = ${userId} AND e.challengeId = ${activity.challengeId}
-      AND (e.activityId <> ${activity.id} ${inOtherSlot})`);
+  const earlier = await tx.select<{ fingerprint: string; activityId: string; dayDate: string }>(sql`
+    SELECT m.fingerprint, e.activityId, e.dayDate FROM entries e JOIN media m ON m.id = e.photoKey
+    WHERE e.userId = ${userId} AND e.challengeId = ${activity.challengeId}`);
+  const others = earlier.filter(entry => !isInSlot(entry, activity, dayDate));
   return (
     photo !== undefined && others.some(other => isSamePicture(photo.fingerprint, other.fingerprint))
   );
@@ -73,23 +74,29 @@ async function storeEntry(
   const photoKey = input.photoKey || null;
   const activities = await activitiesOf(tx, challenge.id);
   const activity = activities.find(candidate => candidate.id === activityId);
-  const earlier = (await marksOf(tx, challenge.id, userId)).filter(
-    mark => mark.activityId === activityId,
-  );
-  if (!activity || (input.resubmitOf && !earlier.some(entry => entry.id === input.resubmitOf))) {
+  if (!activity) {
     throw new Refusal('not_found', 'That activity or entry was not found.');
   }
-  requireActive(participation);
   const now = context.now();
-  const placement = placeEntry({ challenge, activity, participation, earlier, input, now });
-  const { dayDate } = placement;
-  const needsReview = activity.proofRequired === 1;
-  if (needsReview && photoKey === null) {
-    throw fieldRefusal('photo_required', 'photoKey');
+  const admitted = admitEntry({
+    challenge,
+    activity: presentActivity(activity),
+    participation: participation && {
+      ...participation,
+      dayStarts: dayStartsIn(participation.timeZone, challenge),
+    },
+    entries: await entrySummariesOf(tx, challenge.id, userId),
+    hasPhoto: photoKey !== null,
+    resubmitOf: input.resubmitOf ?? null,
+    tappedAt: input.loggedAt ? Date.parse(input.loggedAt) : now,
+    receivedAt: now,
+  });
+  if (admitted instanceof Refusal) {
+    throw admitted;
   }
-  if (placement.isSlotTaken) {
-    throw new Refusal('already_logged');
-  }
+  requireActive(participation);
+  const { dayDate, status } = admitted;
+  const needsReview = status === 'pending';
   await attachPhotos(context, tx, [photoKey], {
     ownerId: userId,
     purpose: 'proof',
@@ -106,17 +113,17 @@ async function storeEntry(
     slot: slotOf(activity, dayDate),
     note,
     photoKey,
-    status: needsReview ? 'pending' : 'approved',
+    status,
     audience: proofAudience(challenge, userId),
     reviewerId: null,
     reason: null,
-    resubmitOf: placement.resubmitOf,
-    resubmittedLater: flag(placement.resubmittedLater),
-    sentLate: flag(placement.sentLate),
+    resubmitOf: admitted.resubmitOf,
+    resubmittedLater: flag(admitted.resubmittedLater),
+    sentLate: flag(admitted.sentLate),
     reusedPhoto: flag(
       needsReview && (await isReusedPhoto(tx, userId, activity, dayDate, photoKey)),
     ),
-    loggedAt: placement.loggedAt,
+    loggedAt: admitted.loggedAt,
     createdAt: now,
     reviewedAt: needsReview ? null : now,
   };
@@ -128,7 +135,7 @@ async function storeEntry(
   return presentEntry(entry, await hasModeratorBesides(tx, userId));
 }
 
-export function logEntry(
+export function createEntry(
   context: Context,
   caller: Caller,
   input: EntryInput,
