@@ -9,6 +9,7 @@ x-node: &node
     DATABASE_URL: mysql://wlc:${MYSQL_PASSWORD:?Set MYSQL_PASSWORD in .env}@mysql:3306/wlc
     REDIS_URL: redis://redis:6379
     SUPPORT_CONTACT: ${SUPPORT_CONTACT:-}
+    OLDEST_APP_VERSION: ${OLDEST_APP_VERSION:-}
   volumes:
     - data:/data
   depends_on:

@@ -2,6 +2,7 @@ import { HEADERS, Refusal } from '@wlc/domain';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { accessLog } from './middleware/accessLog.ts';
+import { refuseOldApps } from './middleware/appVersion.ts';
 import { answerWithRefusal } from './middleware/refusals.ts';
 import { accountRoutes } from './routes/accounts.ts';
 import { challengeRoutes } from './routes/challenges.ts';
@@ -55,6 +56,7 @@ export function createApp(context: Context, webBuildFolder: string): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  app.use(refuseOldApps(context.settings));
   const route = routesOn(app, context);
   ROUTES.forEach(addRoutes => addRoutes(route, context));
   app.get('/', (_request, response) => response.redirect('/app/'));

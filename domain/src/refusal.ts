@@ -26,6 +26,7 @@ export const REFUSALS = {
   challenge_not_started: [422, 'This challenge has not started yet.'],
   challenge_ended: [422, 'This challenge has ended.'],
   too_late: [422, 'It is too late to send this entry.'],
+  app_too_old: [426, 'This version of the app is too old. Please update it.'],
   rate_limited: [429, 'Too many requests. Please try again shortly.'],
   internal: [500, 'Something went wrong on our side. Please try again.'],
   unavailable: [503, 'The server cannot do that right now. Please try again later.'],

@@ -1,5 +1,10 @@
 import path from 'node:path';
+import semver from 'semver';
 import { z } from 'zod';
+import { version as SERVER_VERSION } from '../../package.json';
+
+/** Raise this in a release whose API an earlier app can no longer use. */
+const OLDEST_COMPATIBLE_APP = '0.1.0';
 
 const PORT_ERROR = 'must be a number from 0 to 65535';
 
@@ -23,6 +28,17 @@ const environment = z
       .url({ protocol: /^rediss?$/, error: 'must look like redis://host:6379' })
       .optional(),
     SUPPORT_CONTACT: z.string().optional(),
+    OLDEST_APP_VERSION: z
+      .string()
+      .refine(text => semver.valid(text) === text, {
+        error: 'must be a version such as 1.2.3',
+        abort: true,
+      })
+      .refine(
+        oldest => semver.lte(oldest, SERVER_VERSION),
+        `must be at most ${SERVER_VERSION}, or this server would refuse its own web app`,
+      )
+      .default(OLDEST_COMPATIBLE_APP),
     LOG_LEVEL: z
       .enum(['error', 'warn', 'info', 'http'], 'must be error, warn, info or http')
       .default('info'),
@@ -43,6 +59,7 @@ export interface Settings {
   databaseUrl: string | null;
   redisUrl: string | null;
   supportContact: string | null;
+  oldestAppVersion: string;
   logLevel: string;
 }
 
@@ -76,6 +93,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL ?? null,
     redisUrl: data.REDIS_URL ?? null,
     supportContact: data.SUPPORT_CONTACT ?? null,
+    oldestAppVersion: data.OLDEST_APP_VERSION,
     logLevel: data.LOG_LEVEL,
   };
 }

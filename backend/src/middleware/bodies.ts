@@ -5,6 +5,7 @@ import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+const LARGEST_BODY_BYTES = PHOTO.maxBytes + MULTIPART_OVERHEAD_BYTES;
 const JSON_TOO_LARGE = `A request can hold at most ${MAX_JSON_BYTES / 1024} KB.`;
 const PHOTO_TOO_LARGE = `A photo can be at most ${PHOTO.maxBytes / 1024 / 1024} MB.`;
 const ONE_PHOTO = 'Send one photo as the multipart field "file".';
@@ -16,6 +17,17 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => tr
 function refuseIfDeclaredOver(request: Request, bytes: number, message: string): void {
   if (Number(request.headers['content-length']) > bytes) {
     throw new Refusal('too_large', message);
+  }
+}
+
+/** Lets a body arrive, up to the largest that any route takes, and keeps none of it. */
+export async function discardBody(request: Request): Promise<void> {
+  let bytes = 0;
+  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+    bytes += (chunk as Buffer).length;
+    if (bytes > LARGEST_BODY_BYTES) {
+      return;
+    }
   }
 }
 
@@ -40,7 +52,7 @@ export function uploadsInto(folder: string): WithUpload {
   const limits = { fileSize: PHOTO.maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   const parseMultipart = promisify(multer({ dest: folder, limits }).single('file'));
   return async (request, response, use) => {
-    refuseIfDeclaredOver(request, PHOTO.maxBytes + MULTIPART_OVERHEAD_BYTES, PHOTO_TOO_LARGE);
+    refuseIfDeclaredOver(request, LARGEST_BODY_BYTES, PHOTO_TOO_LARGE);
     await parseMultipart(request, response).catch((error: NodeJS.ErrnoException) => {
       if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
         throw new Refusal('too_large', PHOTO_TOO_LARGE);

@@ -3,6 +3,7 @@ import type { Duplex } from 'node:stream';
 import { CHAT_PATH, CHAT_SUBPROTOCOL, MAX_FRAME_BYTES, Refusal } from '@wlc/domain';
 import { WebSocketServer } from 'ws';
 import { describeError } from '../config/log.ts';
+import { requireServedApp } from '../middleware/appVersion.ts';
 import { refusalFor } from '../middleware/refusals.ts';
 import { identify } from '../services/accounts/signIns.ts';
 import { requireChatAccess } from '../services/chat/messages.ts';
@@ -16,6 +17,7 @@ async function authorise(
   context: Context,
   request: IncomingMessage,
 ): Promise<Pick<Listener, 'caller' | 'challengeId'>> {
+  requireServedApp(context.settings, request);
   const url = URL.parse(request.url ?? '', 'http://localhost');
   if (url?.pathname !== CHAT_PATH) {
     throw new Refusal('not_found');

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
 export const HEADERS = {
+  /** The server refuses an app older than the oldest that it serves. Other programs leave it out. */
+  appVersion: 'X-App-Version',
   timeZone: 'X-Time-Zone',
   utcOffset: 'X-Utc-Offset',
   /** On every reply: sets the app's clock, and tells our replies from a Wi-Fi login page's. */

@@ -12,9 +12,9 @@ export const serverEndpoints = {
   getAbout: {
     method: 'get',
     path: '/about',
-    summary: 'Whom to ask for a reset code',
+    summary: 'Whom to ask for a reset code, and the oldest app that is served',
     open: true,
-    reply: z.object({ supportContact: z.string().nullable() }),
+    reply: z.object({ supportContact: z.string().nullable(), oldestAppVersion: z.string() }),
   },
   getOpenApi: {
     method: 'get',
