@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App.tsx';
-import { startApp } from './src/services/lifecycle.ts';
+import { startApp } from './src/services/startup.ts';
 
 void startApp();
 

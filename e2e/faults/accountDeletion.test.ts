@@ -35,7 +35,7 @@ const endSignInElsewhere = () =>
 async function expectProofSentOnReturn() {
   rig.proxy.decide = () => undefined;
   rig.phone.comeToFront();
-  await eventually(() => expect(rig.phone.app.useLifecycle.getState().openFor).toBeNull());
+  await eventually(() => expect(rig.phone.app.useUserData.getState().loadedFor).toBeNull());
   await eventually(() =>
     expect(rig.proxy.answered).toContain(`GET /users/${rig.ana.id}/deletion 200`),
   );

@@ -13,8 +13,6 @@ globalThis.FormData = class extends FormData {
   }
 };
 
-const from = (file: string) => require(`../../frontend/src/${file}.ts`);
-
 /** The app's real services, over stand-ins for the native modules. Storage outlasts a launch. */
 export class Phone {
   storage = new Map<string, string>();
@@ -129,31 +127,12 @@ export class Phone {
 
     Object.entries(modules).forEach(([name, module]) => jest.doMock(name, () => module));
     jest.doMock('../../frontend/src/services/reminders/scheduler.ts', () =>
-      from('services/reminders/scheduler.web'),
+      require('../../frontend/src/services/reminders/scheduler.web.ts'),
     );
     // Nor does a killed app send or hear anything more.
     const axios = require('axios');
     axios.defaults.adapter = native(axios.getAdapter('http'));
 
-    return {
-      ...(from('services/lifecycle') as typeof import('../../frontend/src/services/lifecycle.ts')),
-      ...(from('services/backOff') as typeof import('../../frontend/src/services/backOff.ts')),
-      ...(from('services/api/call') as typeof import('../../frontend/src/services/api/call.ts')),
-      ...(from(
-        'services/cache/queryClient',
-      ) as typeof import('../../frontend/src/services/cache/queryClient.ts')),
-      ...(from(
-        'services/cache/persistence',
-      ) as typeof import('../../frontend/src/services/cache/persistence.ts')),
-      ...(from(
-        'services/outbox/sender',
-      ) as typeof import('../../frontend/src/services/outbox/sender.ts')),
-      ...(from(
-        'services/createEntry',
-      ) as typeof import('../../frontend/src/services/createEntry.ts')),
-      ...(from('services/hydration') as typeof import('../../frontend/src/services/hydration.ts')),
-      ...(from('store/auth') as typeof import('../../frontend/src/store/auth.ts')),
-      ...(from('store/outbox') as typeof import('../../frontend/src/store/outbox.ts')),
-    };
+    return require('./appServices.ts') as typeof import('./appServices.ts');
   }
 }

@@ -29,7 +29,7 @@ export function rigPerTest() {
     async signIn({ email, id }: Client) {
       const { app } = rig.phone;
       await app.saveSignIn(await app.call('signIn', { body: { email, password: PASSWORD } }));
-      await eventually(() => expect(app.useLifecycle.getState().openFor).toBe(id));
+      await eventually(() => expect(app.useUserData.getState().loadedFor).toBe(id));
     },
 
     /** Through the app's cache, as a screen gets it. */

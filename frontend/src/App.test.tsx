@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from './App.tsx';
 import * as greeting from './screens/Home/Greeting.tsx';
-import { restoreApp } from './services/lifecycle.ts';
+import { restoreApp } from './services/startup.ts';
 import { saveSignIn } from './store/auth.ts';
 import { answerWith, SIGNED_IN } from './testing/fakeServer.ts';
 

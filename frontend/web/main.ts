@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App.tsx';
-import { startApp } from '../src/services/lifecycle.ts';
+import { startApp } from '../src/services/startup.ts';
 
 // Takes hidden tabs out of the keyboard's reach, as phones do by default.
 enableScreens();

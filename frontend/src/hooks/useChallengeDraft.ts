@@ -1,12 +1,14 @@
 import { activityInput, visibilityField, type ChallengeInput } from '@wlc/domain';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
-import { disk, storedFormat, userKey } from '../services/storage/disk.ts';
+import { disk, userKey } from '../storage/disk.ts';
+import { MIGRATIONS } from '../storage/migrations.ts';
+import { storedFormat } from '../storage/storedFormat.ts';
 import { useAccount } from './useAccount.ts';
 
 // A draft has the editor's shape, and none of its limits.
 const format = storedFormat<ChallengeInput>(
-  1,
+  MIGRATIONS.challengeDraft,
   z.object({
     id: z.string().optional(),
     title: z.string(),

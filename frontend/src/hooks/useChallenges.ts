@@ -13,7 +13,7 @@ import {
   refreshChallenges,
 } from '../services/cache/challengeCopies.ts';
 import { cancelFetches, keyFor, queryClient } from '../services/cache/queryClient.ts';
-import { saveTextFile } from '../services/device/sharing';
+import { saveTextFile } from '../device/sharing';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
 import { useAllPages, usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
 

@@ -1,6 +1,6 @@
 import { localDateOf, type CalendarDate, type HydrationSettings } from '@wlc/domain';
 import { useEffect } from 'react';
-import { tapLightly } from '../services/device/haptics';
+import { tapLightly } from '../device/haptics';
 import { drunkOn, firstHistoryDate, rememberWaterLogs } from '../services/hydration.ts';
 import { enqueue } from '../services/outbox/sender.ts';
 import { serverNow } from '../services/serverClock.ts';

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { setOffline, useConnection } from '../store/connection.ts';
 import { call } from './api/call.ts';
 import { BackOff } from './backOff.ts';
-import { onForegroundChange } from './device/foreground.ts';
+import { onForegroundChange } from '../device/foreground.ts';
 
 // An answer that lasts this long ends the outage; one that comes and goes keeps backing off.
 const STEADY_MS = 60_000;

@@ -7,11 +7,11 @@ import {
 } from '@wlc/domain';
 import { useOutbox } from '../store/outbox.ts';
 import { progressIn } from './challengeProgress.ts';
-import { tapLightly } from './device/haptics';
+import { tapLightly } from '../device/haptics';
 import { enqueue } from './outbox/sender.ts';
 import type { LocalPhoto } from './photos/types.ts';
 import { serverNow } from './serverClock.ts';
-import { exclusively } from './storage/tabs';
+import { exclusively } from '../device/locks';
 
 interface EntryTarget {
   challenge: Challenge;

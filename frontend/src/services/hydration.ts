@@ -12,15 +12,17 @@ import { call } from './api/call.ts';
 import { DeviceFault } from './failures.ts';
 import { isKind, type OutboxItem } from './outbox/items.ts';
 import { serverNow } from './serverClock.ts';
-import { storedFormat, userKey } from './storage/disk.ts';
+import { userKey } from '../storage/disk.ts';
+import { MIGRATIONS } from '../storage/migrations.ts';
+import { storedFormat } from '../storage/storedFormat.ts';
 
 export const HISTORY_DAYS = 7;
 
 const settingsFormat = storedFormat(
-  1,
+  MIGRATIONS.hydrationSettings,
   z.object({ settings: hydrationSettingsSchema, unsent: z.boolean() }),
 );
-const logsFormat = storedFormat(1, z.array(waterLogSchema));
+const logsFormat = storedFormat(MIGRATIONS.waterLogs, z.array(waterLogSchema));
 
 function settingsKey(userId: string): string {
   return userKey(userId, 'hydration');

@@ -1,8 +1,12 @@
 import { z } from 'zod';
-import { storedFormat } from './storage/disk.ts';
+import { MIGRATIONS } from '../storage/migrations.ts';
+import { storedFormat } from '../storage/storedFormat.ts';
 
 const KEY = 'clock';
-const format = storedFormat(1, z.object({ offset: z.number(), lastSeen: z.number() }));
+const format = storedFormat(
+  MIGRATIONS.clock,
+  z.object({ offset: z.number(), lastSeen: z.number() }),
+);
 
 let clock = { offset: 0, lastSeen: 0 };
 

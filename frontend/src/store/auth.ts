@@ -1,10 +1,12 @@
 import { signedInSchema, type Account, type SignedIn } from '@wlc/domain';
 import { create } from 'zustand';
-import { disk, storedFormat } from '../services/storage/disk.ts';
-import { tellOtherTabs } from '../services/storage/tabs';
+import { disk } from '../storage/disk.ts';
+import { MIGRATIONS } from '../storage/migrations.ts';
+import { storedFormat } from '../storage/storedFormat.ts';
+import { tellOtherTabs } from '../device/otherTabs';
 
 const KEY = 'signIn';
-const format = storedFormat(1, signedInSchema);
+const format = storedFormat(MIGRATIONS.signIn, signedInSchema);
 
 export const useAuth = create<{ signIn: SignedIn | null }>(() => ({ signIn: null }));
 

@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { inviteLinks } from '../../config/links.ts';
 import { perform } from '../../hooks/useAction.ts';
-import { copyText, shareText } from '../../services/device/sharing';
+import { copyText, shareText } from '../../device/sharing';
 import { showToast } from '../../store/overlays.ts';
 
 export function InviteCard({ title, code }: { title: string; code: string }): ReactElement {

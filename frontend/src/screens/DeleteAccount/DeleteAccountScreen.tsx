@@ -8,7 +8,7 @@ import { Text } from '../../components/common/Text.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { PasswordField } from '../../components/forms/TextField.tsx';
 import { useSubmission } from '../../hooks/useSubmission.ts';
-import { deleteAccount } from '../../services/lifecycle.ts';
+import { deleteAccount } from '../../services/account/signOut.ts';
 import { showToast } from '../../store/overlays.ts';
 
 export function DeleteAccountScreen(): ReactElement {

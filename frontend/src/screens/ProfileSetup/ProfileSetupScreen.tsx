@@ -4,7 +4,7 @@ import { FormFailure } from '../../components/forms/FormFailure.tsx';
 import { AuthCard } from '../../components/profile/AuthCard.tsx';
 import { useProfileForm } from '../../components/profile/useProfileForm.tsx';
 import { perform } from '../../hooks/useAction.ts';
-import { signOut } from '../../services/lifecycle.ts';
+import { signOut } from '../../services/account/signOut.ts';
 
 export function ProfileSetupScreen(): ReactElement {
   const { fields, submission } = useProfileForm();

@@ -9,7 +9,7 @@ import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
 import { ZoomablePhoto } from '../../components/photos/ZoomablePhoto.tsx';
 import { perform } from '../../hooks/useAction.ts';
-import type { Decisions } from '../../hooks/useDecisions.ts';
+import type { Decisions } from '../../services/heldDecisions.ts';
 import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
 import { useEarlierProofs } from '../../hooks/useReviews.ts';
 import { prefetchImages } from '../../services/photos/imageCache';

@@ -8,7 +8,7 @@ import { PagedList } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { perform } from '../../hooks/useAction.ts';
-import type { Decisions } from '../../hooks/useDecisions.ts';
+import type { Decisions } from '../../services/heldDecisions.ts';
 import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
 import type { Paged } from '../../hooks/useQueries.ts';
 import { useReviewCounts, type QueueFilters } from '../../hooks/useReviews.ts';

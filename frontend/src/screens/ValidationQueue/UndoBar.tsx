@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/common/Notice.tsx';
-import type { Decisions } from '../../hooks/useDecisions.ts';
+import type { Decisions } from '../../services/heldDecisions.ts';
 import { countOf } from '../../wording/numbers.ts';
 
 export function UndoBar({

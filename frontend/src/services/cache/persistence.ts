@@ -1,7 +1,9 @@
 import type { Query } from '@tanstack/react-query';
 import { endpoints, type Endpoint } from '@wlc/domain';
 import { z } from 'zod';
-import { disk, keysUnder, readAll, storedFormat, userKey } from '../storage/disk.ts';
+import { disk, keysUnder, readAll, userKey } from '../../storage/disk.ts';
+import { MIGRATIONS } from '../../storage/migrations.ts';
+import { storedFormat } from '../../storage/storedFormat.ts';
 import { isPaged, queryClient } from './queryClient.ts';
 
 const MOST_PER_ROUTE = 12;
@@ -12,7 +14,7 @@ const MOST_CHARACTERS = 600_000;
 const NOT_KEPT = new Set(['listReviews', 'countReviews', 'listEarlierProofs', 'listReports']);
 
 const format = storedFormat(
-  1,
+  MIGRATIONS.cachedReply,
   z.object({
     queryKey: z.tuple([z.string(), z.unknown()]),
     updatedAt: z.number(),

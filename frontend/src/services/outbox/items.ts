@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { storedFormat } from '../storage/disk.ts';
+import { MIGRATIONS } from '../../storage/migrations.ts';
+import { storedFormat } from '../../storage/storedFormat.ts';
 
 const entry = z.object({
   kind: z.literal('entry'),
@@ -41,7 +42,7 @@ const itemSchema = z.object({
   erringMs: z.number(),
 });
 
-export const itemFormat = storedFormat(1, itemSchema);
+export const itemFormat = storedFormat(MIGRATIONS.outboxItem, itemSchema);
 
 export type Content = z.infer<typeof itemSchema>['content'];
 export type Kind = Content['kind'];

@@ -4,12 +4,13 @@ import { newId } from '../ids.ts';
 import { dropKeptPhoto, keepPhoto, listKeptPhotos } from '../photos/keptPhotos';
 import type { LocalPhoto } from '../photos/types.ts';
 import { serverNow } from '../serverClock.ts';
-import { disk, keysUnder, readAll, userKey } from '../storage/disk.ts';
-import { exclusively, tellOtherTabs } from '../storage/tabs';
+import { disk, keysUnder, readAll, userKey } from '../../storage/disk.ts';
+import { exclusively } from '../../device/locks';
+import { tellOtherTabs } from '../../device/otherTabs';
 import { itemFormat, type Content, type OutboxItem, type UnreadableItem } from './items.ts';
 
 // One key an item, so that two tabs never write over each other's. Changes take turns, so that
-// the copy in memory cannot fall behind the disk.
+// the copy in memory cannot fall behind the disk. Tabs of every version must agree on the lock's name.
 const LOCK = 'outbox shelf';
 const FOLDER = 'outbox/';
 

@@ -5,7 +5,7 @@ import { BackOff } from '../backOff.ts';
 import { refreshChallenges } from '../cache/challengeCopies.ts';
 import { DeviceFault } from '../failures.ts';
 import type { LocalPhoto } from '../photos/types.ts';
-import { exclusively } from '../storage/tabs';
+import { exclusively } from '../../device/locks';
 import { deliver } from './delivery.ts';
 import type { Content, OutboxItem } from './items.ts';
 import { addItem, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';

@@ -8,8 +8,8 @@ import { answerWith } from '../../testing/fakeServer.ts';
 import { loadHydration, saveSettings } from '../hydration.ts';
 import { enqueue } from '../outbox/sender.ts';
 import { loadOutbox } from '../outbox/outboxStorage.ts';
-import { disk } from '../storage/disk.ts';
-import { exclusively } from '../storage/tabs.ts';
+import { disk } from '../../storage/disk.ts';
+import { exclusively } from '../../device/locks.ts';
 import { refillReminders, watchHydration } from './refill.ts';
 
 const NOW = new Date(2027, 0, 10, 13).getTime();

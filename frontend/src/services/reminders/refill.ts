@@ -3,7 +3,7 @@ import { useHydration } from '../../store/hydration.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { drunkOn } from '../hydration.ts';
 import { serverNow } from '../serverClock.ts';
-import { exclusively } from '../storage/tabs';
+import { exclusively } from '../../device/locks';
 import { scheduler } from './scheduler';
 
 function isGoalReached(): boolean {

@@ -1,0 +1,1 @@
+export const KEEP_ALIVE = { adapter: 'fetch', fetchOptions: { keepalive: true } };
