@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
-import http from 'node:http';
+import net from 'node:net';
+import { promisify } from 'node:util';
 import { endpoints, fillPath, HEADERS, PHOTO } from '@wlc/domain';
 import semver from 'semver';
 import WebSocket from 'ws';
@@ -48,16 +49,22 @@ describe('a server whose oldest app is 0.1.10', () => {
     },
   );
 
-  test.each([true, false])(
-    'tells the sender of a large upload (keep-alive %s)',
-    async keepAlive => {
-      const ana = await server.member();
-      const agent = new http.Agent({ keepAlive });
-      for (let attempt = 0; attempt < 10; attempt += 1) {
-        const upload = ana.raw('POST /media').agent(agent).set(OLD_APP);
-        await upload.attach('file', Buffer.alloc(PHOTO.maxBytes), 'photo.jpg').expect(426, TOO_OLD);
+  test.each(['keep-alive', 'close'])(
+    'tells an uploader that reads only once it has sent (%s)',
+    async connection => {
+      const socket = net.connect(Number(new URL(server.url).port), '127.0.0.1').pause();
+      const send = promisify<string | Buffer>(socket.write.bind(socket));
+      await send(
+        `POST /media HTTP/1.1\r\nHost: localhost\r\nConnection: ${connection}\r\n` +
+          `${HEADERS.appVersion}: 0.1.9\r\nContent-Length: ${PHOTO.maxBytes}\r\n\r\n`,
+      );
+      for (let part = 0; part < 5; part += 1) {
+        // Another request's round trip gives the server the time to answer, and to close.
+        await server.visitor().ok('GET /health');
+        await send(Buffer.alloc(PHOTO.maxBytes / 5));
       }
-      agent.destroy();
+      expect(String(await once(socket.resume(), 'data'))).toMatch(/^HTTP\/1.1 426 /);
+      socket.destroy();
       expect(await readdir(server.context.folder.incoming)).toEqual([]);
     },
   );

@@ -8,7 +8,7 @@ import { resolveTimeZone } from '../services/timeZones.ts';
 export async function authenticate(context: Context, request: Request): Promise<Caller> {
   const accessToken = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
   const identity = await identify(context, accessToken);
-  await context.limits.spend('requests', identity.id);
+  await context.limits.consume('requests', identity.id);
   const timeZone = resolveTimeZone(request.get(HEADERS.timeZone), request.get(HEADERS.utcOffset));
   return { ...identity, timeZone };
 }
