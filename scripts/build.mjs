@@ -11,7 +11,12 @@ await buildWebApp({
   logLevel: 'error',
 });
 await buildServer({
-  entryPoints: ['backend/src/cli/wlc.ts', 'backend/src/cli/demo.ts'],
+  entryPoints: [
+    'backend/src/cli/wlc.ts',
+    'backend/src/cli/demo.ts',
+    'backend/src/services/media/shrinkJpeg.ts',
+  ],
+  entryNames: '[name]',
   outdir: 'backend/dist',
   bundle: true,
   platform: 'node',

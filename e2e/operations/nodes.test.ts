@@ -156,6 +156,18 @@ test('with Redis down logging and reviewing go on, and on its return chats are t
   ]);
 });
 
+test('with Redis down a node goes on counting from where it was', async () => {
+  const ana = await signUp(nodes[0]!);
+  const guess = () => ana.outcome('POST /challenges/join', { code: '222222' });
+  await times(6, guess);
+  await stop(redis, 'SIGKILL');
+  expect(tallyOf(await times(6, guess))).toEqual({
+    '404 code_not_found': 4,
+    '429 rate_limited': 2,
+  });
+  await startRedis();
+});
+
 test('when one node is killed, clients carry on through the other', async () => {
   const { ana, bo, challenge } = await twoInAChallenge();
   await stop(nodes[0]!.server, 'SIGKILL');

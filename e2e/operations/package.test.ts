@@ -2,7 +2,9 @@ import { execFile } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import sharp from 'sharp';
 import { decide, join, log, times } from '../../backend/src/testing/challenges.ts';
+import { makePhoto } from '../../backend/src/testing/photos.ts';
 import { Installation, ROOT, runningChallenge, scratchFolder, signUp } from './installation.ts';
 
 // Without the variables of the `npm run` that started this test, as in an operator's shell.
@@ -39,7 +41,10 @@ test.each([
     expect(await ana!.outcome(`GET ${script}`)).toBe('200');
     const challenge = await runningChallenge(ana!);
     await join(bo!, challenge);
-    await decide(ana!, await log(bo!, challenge, 'Meal'));
+    // A large progressive photo is decoded by a second program, which the package must hold too.
+    const photo = sharp(await makePhoto(1, 2400, 1600)).jpeg({ progressive: true });
+    const photoKey = await bo!.upload(await photo.toBuffer());
+    await decide(ana!, await log(bo!, challenge, 'Meal', { photoKey }));
     expect((await bo!.ok(`GET /challenges/${challenge.id}/leaderboard`)).me).toMatchObject({
       rank: 1,
       score: 10,

@@ -10,7 +10,7 @@ import type { Route } from './route.ts';
 
 export function accountRoutes(route: Route, context: Context): void {
   route(endpoints.signUp, async ({ body, address }) => {
-    await context.limits.spend('signUps', address());
+    await context.limits.consume('signUps', address());
     return { record: await signUp(context, body), isNew: true };
   });
   route(endpoints.signIn, ({ body, address }) => signIn(context, body, address()));

@@ -10,7 +10,7 @@ export function mediaRoutes(route: Route, context: Context): void {
   const withUpload = uploadsInto(context.folder.incoming);
 
   route(endpoints.uploadMedia, async ({ caller, request, response }) => {
-    await context.limits.spend('uploads', caller.id);
+    await context.limits.consume('uploads', caller.id);
     await requireRoomForPhotos(context.folder);
     const key = await withUpload(request, response, file => storeUpload(context, caller, file));
     return { record: { key }, isNew: true };

@@ -1,128 +1,134 @@
 import { Refusal, type RefusalCode } from '@wlc/domain';
-
-import pLimit, { type Limit } from 'p-limit';
+import AsyncLock from 'async-lock';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Log } from '../config/log.ts';
-import { createCounter, type Counter } from './counters.ts';
 import { connectRedis } from './redis.ts';
 
-const MINUTE = 60_000;
+// rate-limiter-flexible takes durations in seconds.
+const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 
 const RATES = {
-  requests: { most: 1200, windowMs: MINUTE, what: 'requests a minute' },
-  messages: { most: 60, windowMs: MINUTE, what: 'messages a minute' },
-  uploads: { most: 300, windowMs: HOUR, what: 'uploads an hour' },
-  signUps: { most: 300, windowMs: HOUR, what: 'sign-ups an hour from one network' },
-  wrongCodes: { most: 10, windowMs: HOUR, what: 'wrong invite codes an hour' },
+  requests: { points: 1200, duration: MINUTE, what: 'requests a minute' },
+  messages: { points: 60, duration: MINUTE, what: 'messages a minute' },
+  uploads: { points: 300, duration: HOUR, what: 'uploads an hour' },
+  signUps: { points: 300, duration: HOUR, what: 'sign-ups an hour from one network' },
+  wrongCodes: { points: 10, duration: HOUR, what: 'wrong invite codes an hour' },
   wrongCodesByAddress: {
-    most: 300,
-    windowMs: HOUR,
+    points: 300,
+    duration: HOUR,
     what: 'wrong invite codes an hour from one network',
   },
-  wrongSecrets: {
-    most: 10,
-    windowMs: 15 * MINUTE,
+  wrongPasswords: {
+    points: 10,
+    duration: 15 * MINUTE,
     what: 'wrong passwords or reset codes in 15 minutes',
   },
-  wrongSecretsByAddress: {
-    most: 300,
-    windowMs: 15 * MINUTE,
+  wrongPasswordsByAddress: {
+    points: 300,
+    duration: 15 * MINUTE,
     what: 'wrong passwords or reset codes in 15 minutes from one network',
   },
 };
 
-export type Rate = keyof typeof RATES;
+type Rate = keyof typeof RATES;
+type Limiter = RateLimiterMemory | RateLimiterRedis;
 
 export class RateRefusal extends Refusal {
   readonly retryAfterSeconds: number;
 
   constructor(limit: string, waitMs: number) {
-    const minutes = Math.max(1, Math.ceil(waitMs / MINUTE));
-    const wait = minutes > 120 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+    const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+    const minutes = Math.ceil(seconds / MINUTE);
+    const wait = minutes > 120 ? `${Math.ceil(seconds / HOUR)} hours` : `${minutes} min`;
     super('rate_limited', `The limit is ${limit}. Try again in ${wait}.`);
-    this.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+    this.retryAfterSeconds = seconds;
   }
 }
 
-interface Guess {
-  rate: 'wrongCodes' | 'wrongSecrets';
-  guesser: string;
+interface FailureLimit {
+  rate: 'wrongCodes' | 'wrongPasswords';
+  who: string;
   address: string;
-  /** The refusal that means the guess was wrong. */
-  wrong: RefusalCode;
+  /** The refusal that counts as a failed attempt. */
+  failure: RefusalCode;
 }
 
 export interface RateLimits {
   /** Counts one use, and refuses past the limit. */
-  spend(rate: Rate, who: string): Promise<void>;
-  /** Runs `attempt` unless too many have been wrong. Only a wrong one stays counted. */
-  guess<Result>(guess: Guess, attempt: () => Promise<Result>): Promise<Result>;
+  consume(rate: Rate, who: string): Promise<void>;
+  /** Runs `attempt` unless too many have failed. Only a failed attempt stays counted. */
+  limitFailures<Result>(limit: FailureLimit, attempt: () => Promise<Result>): Promise<Result>;
   close(): void;
+}
+
+async function refund(limiter: Limiter, who: string): Promise<void> {
+  // A refund that falls in a new window, or a Redis that missed the use, must leave no credit.
+  if ((await limiter.reward(who)).consumedPoints < 0) {
+    await limiter.penalty(who);
+  }
 }
 
 export function createRateLimits(redisUrl: string | null, log: Log): RateLimits {
   const redis = redisUrl === null ? null : connectRedis(redisUrl, log);
-  const counters = Object.fromEntries(
-    Object.entries(RATES).map(([rate, { windowMs }]) => [
-      rate,
-      createCounter(rate, windowMs, redis),
-    ]),
-  ) as Record<Rate, Counter>;
-  const guessers = new Map<string, { inTurn: Limit; waiting: number }>();
+  const limiters: Partial<Record<Rate, Limiter[]>> = {};
+  const attempts = new AsyncLock({ maxPending: Infinity });
 
-  async function spend(rate: Rate, who: string): Promise<void> {
-    const { most, windowMs, what } = RATES[rate];
-    const { totalHits, resetTime } = await counters[rate].increment(who);
-    if (totalHits > most) {
-      const waitMs = resetTime ? resetTime.getTime() - Date.now() : windowMs;
-      throw new RateRefusal(`${most} ${what}`, waitMs);
+  // The node always counts beside Redis: an `insuranceLimiter` would start from 0 in an outage.
+  function limitersFor(rate: Rate): Limiter[] {
+    return (limiters[rate] ??= [
+      new RateLimiterMemory(RATES[rate]),
+      ...(redis
+        ? [new RateLimiterRedis({ ...RATES[rate], storeClient: redis, keyPrefix: `wlc:${rate}` })]
+        : []),
+    ]);
+  }
+
+  async function consume(rate: Rate, who: string): Promise<void> {
+    const outcomes = await Promise.allSettled(
+      limitersFor(rate).map(limiter => limiter.consume(who)),
+    );
+    // A limiter that rejects with anything but a result could not reach Redis.
+    const waits = outcomes.flatMap(outcome =>
+      outcome.status === 'rejected' && outcome.reason instanceof RateLimiterRes
+        ? [outcome.reason.msBeforeNext]
+        : [],
+    );
+    if (waits.length > 0) {
+      throw new RateRefusal(`${RATES[rate].points} ${RATES[rate].what}`, Math.max(...waits));
     }
   }
 
-  // Counted first and refunded after, so that guesses sent together cannot slip under the limit.
-  async function countIfWrong<Result>(
+  // An attempt is counted first and refunded after, so that a burst cannot slip under the limit.
+  async function countIfFailed<Result>(
     rate: Rate,
     who: string,
-    wrong: RefusalCode,
+    failure: RefusalCode,
     attempt: () => Promise<Result>,
   ): Promise<Result> {
-    let wasWrong = false;
+    let hasFailed = false;
     try {
-      await spend(rate, who);
+      await consume(rate, who);
       return await attempt();
     } catch (error) {
-      wasWrong = error instanceof Refusal && error.code === wrong;
+      hasFailed = error instanceof Refusal && error.code === failure;
       throw error;
     } finally {
-      if (!wasWrong) {
-        await counters[rate].decrement(who);
+      if (!hasFailed) {
+        await Promise.allSettled(limitersFor(rate).map(limiter => refund(limiter, who)));
       }
     }
   }
 
   return {
-    spend,
-    // One guesser's attempts take turns, or a burst of right ones would meet the limit.
-    async guess({ rate, guesser, address, wrong }, attempt) {
-      const turns = guessers.get(guesser) ?? { inTurn: pLimit(1), waiting: 0 };
-      guessers.set(guesser, turns);
-      turns.waiting += 1;
-      try {
-        return await turns.inTurn(() =>
-          countIfWrong(rate, guesser, wrong, () =>
-            countIfWrong(`${rate}ByAddress`, address, wrong, attempt),
-          ),
-        );
-      } finally {
-        turns.waiting -= 1;
-        if (turns.waiting === 0) {
-          guessers.delete(guesser);
-        }
-      }
-    },
-    close() {
-      Object.values(counters).forEach(counter => counter.shutdown());
-      redis?.disconnect();
-    },
+    consume,
+    // One person's attempts take turns, or a burst of right ones would meet the limit.
+    limitFailures: ({ rate, who, address, failure }, attempt) =>
+      attempts.acquire(who, () =>
+        countIfFailed(rate, who, failure, () =>
+          countIfFailed(`${rate}ByAddress`, address, failure, attempt),
+        ),
+      ),
+    close: () => redis?.disconnect(),
   };
 }

@@ -24,7 +24,7 @@ async function authorise(
   }
   const [scheme, token = ''] = request.headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
   const identity = await identify(context, scheme === CHAT_SUBPROTOCOL ? token : '');
-  await context.limits.spend('requests', identity.id);
+  await context.limits.consume('requests', identity.id);
   const challengeId = url.searchParams.get('challengeId')?.trim().toLowerCase() ?? '';
   await requireChatAccess(context.db, identity, challengeId);
   // A participant's status comes from the zone they joined in, so the phone's is not needed.

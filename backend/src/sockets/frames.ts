@@ -41,7 +41,7 @@ async function answer(
       return { type: 'pong' };
     }
     id = typeof frame.id === 'string' ? frame.id : undefined;
-    await context.limits.spend('messages', listener.caller.id);
+    await context.limits.consume('messages', listener.caller.id);
     const { record, isNew } = await store(context, listener, frame);
     return isNew ? undefined : { type: 'message.new', message: record };
   } catch (error) {

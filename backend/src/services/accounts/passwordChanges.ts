@@ -5,7 +5,7 @@ import { sql } from '../../database/sql.ts';
 import type { Caller, Context } from '../context.ts';
 import { randomCode } from '../randomCode.ts';
 import { hashPassword, hashToken, passwordMatches } from './passwords.ts';
-import { CREDENTIALS, guessSecret, type OwnedCredential } from './registration.ts';
+import { CREDENTIALS, limitWrongPasswords, type OwnedCredential } from './registration.ts';
 import { endSignIns } from './signIns.ts';
 import { lockUser } from './users.ts';
 
@@ -23,11 +23,16 @@ export async function confirmPassword(
   if (!credential) {
     throw new Refusal('unauthorized');
   }
-  await guessSecret(context, { email: credential.email, address }, 'wrong_password', async () => {
-    if (!(await passwordMatches(context, password, credential.passwordHash))) {
-      throw fieldRefusal('wrong_password', field);
-    }
-  });
+  await limitWrongPasswords(
+    context,
+    { email: credential.email, address },
+    'wrong_password',
+    async () => {
+      if (!(await passwordMatches(context, password, credential.passwordHash))) {
+        throw fieldRefusal('wrong_password', field);
+      }
+    },
+  );
   return credential;
 }
 
@@ -78,7 +83,7 @@ export function resetPassword(
     WHERE c.email = ${email} AND c.resetCodeHash = ${hashToken(withoutFiller(code))}
       AND c.resetCodeExpiresAt > ${context.now()}`;
 
-  return guessSecret(context, { email, address }, 'invalid_credentials', async () => {
+  return limitWrongPasswords(context, { email, address }, 'invalid_credentials', async () => {
     const passwordHash = await hashPassword(context, password);
     await context.db.write(async tx => {
       const credential = await tx.lock<OwnedCredential>(holdingCode);

@@ -23,14 +23,14 @@ export function findCredential(db: Reader, email: string): Promise<OwnedCredenti
 }
 
 /** Runs a check of a password or reset code under the limits on wrong ones. */
-export function guessSecret<Result>(
+export function limitWrongPasswords<Result>(
   { limits }: Context,
   { email, address }: { email: string; address: string },
-  wrong: 'invalid_credentials' | 'wrong_password',
+  failure: 'invalid_credentials' | 'wrong_password',
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  return limits.guess(
-    { rate: 'wrongSecrets', guesser: `${address} ${email}`, address, wrong },
+  return limits.limitFailures(
+    { rate: 'wrongPasswords', who: `${address} ${email}`, address, failure },
     attempt,
   );
 }
@@ -74,7 +74,7 @@ export function signIn(
   { email, password }: EmailAndPassword,
   address: string,
 ): Promise<SignedIn> {
-  return guessSecret(context, { email, address }, 'invalid_credentials', async () => {
+  return limitWrongPasswords(context, { email, address }, 'invalid_credentials', async () => {
     const credential = await findCredential(context.db, email);
     if (!(await passwordMatches(context, password, credential?.passwordHash)) || !credential) {
       throw new Refusal('invalid_credentials');

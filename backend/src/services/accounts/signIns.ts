@@ -66,7 +66,7 @@ export async function refreshSignIn(context: Context, refreshToken: string): Pro
   if (!signIn) {
     throw new Refusal('unauthorized');
   }
-  await context.limits.spend('requests', signIn.userId);
+  await context.limits.consume('requests', signIn.userId);
   await context.db.write(tx =>
     tx.execute(sql`UPDATE sign_ins SET lastUsedAt = ${now} WHERE id = ${signIn.id}`),
   );

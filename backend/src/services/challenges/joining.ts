@@ -64,13 +64,13 @@ export function joinByCode(
   typed: string,
   address: string,
 ): Promise<Created<Challenge>> {
-  const guess = {
+  const limit = {
     rate: 'wrongCodes',
-    guesser: caller.id,
+    who: caller.id,
     address,
-    wrong: 'code_not_found',
+    failure: 'code_not_found',
   } as const;
-  return context.limits.guess(guess, () =>
+  return context.limits.limitFailures(limit, () =>
     context.db.write(async tx => {
       const challenge = await tx.lock<ChallengeRow>(
         sql`SELECT * FROM challenges WHERE inviteCode = ${readInviteCode(typed)}`,

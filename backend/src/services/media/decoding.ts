@@ -52,9 +52,7 @@ async function rebuild(upload: string): Promise<CleanPhoto> {
     throw new Refusal('too_large', `A photo can have at most ${PHOTO.maxPixels / 1e6} megapixels.`);
   }
   const isHeavy = isProgressive && width * height > PHOTO.longEdge ** 2;
-  const source = isHeavy
-    ? sharp(await shrinkInOwnProcess(upload, READING).catch(refuseAsUnreadable))
-    : original;
+  const source = isHeavy ? sharp(await shrinkInOwnProcess(upload, READING)) : original;
   const full = await shrunk(source, PHOTO.longEdge)
     .jpeg(WRITING)
     .toBuffer()

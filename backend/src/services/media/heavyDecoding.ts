@@ -1,26 +1,46 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
+import path from 'node:path';
 import { promisify } from 'node:util';
-import { PHOTO } from '@wlc/domain';
+import { PHOTO, Refusal } from '@wlc/domain';
 import pLimit from 'p-limit';
 import type { SharpOptions } from 'sharp';
+import { UNREADABLE_EXIT_CODE, type ShrinkJob } from './shrinkJob.ts';
 
 // A large progressive JPEG takes 100 MB to decode, and glibc keeps that much for every thread that
 // has ever done it. A process of its own gives the memory back. The app never sends such a photo.
 
-const SHRINK = `
-  const [sharpPath, file, options, edge] = JSON.parse(process.argv[1]);
-  require(sharpPath)(file, options).resize(edge, edge, { fit: 'inside' }).png({ compressionLevel: 0 }).pipe(process.stdout);`;
+const TIME_LIMIT_MS = 20_000;
+const TOO_SLOW = 'That photo takes too long to read. Please send a smaller one.';
+
+// The build puts the program beside the server's bundle. From source, tsx runs it.
+const PROGRAM = __filename.endsWith('.ts')
+  ? ['--require', 'tsx/cjs', 'shrinkJpeg.ts']
+  : ['shrinkJpeg.js'];
 
 const oneAtATime = pLimit(1);
 
+function refuseOrRethrow(error: ExecFileException): never {
+  if (error.killed) {
+    throw new Refusal('too_large', TOO_SLOW);
+  }
+  throw error.code === UNREADABLE_EXIT_CODE ? new Refusal('not_a_jpeg') : error;
+}
+
 /** Resolves to a PNG of the stored size. */
-export async function shrinkInOwnProcess(file: string, options: SharpOptions): Promise<Buffer> {
-  const job = JSON.stringify([require.resolve('sharp'), file, options, PHOTO.longEdge]);
+export async function shrinkInOwnProcess(
+  file: string,
+  reading: SharpOptions,
+  timeLimitMs = TIME_LIMIT_MS,
+): Promise<Buffer> {
+  const job: ShrinkJob = { file: path.resolve(file), reading, longEdge: PHOTO.longEdge };
   const { stdout } = await oneAtATime(() =>
-    promisify(execFile)(process.execPath, ['-e', SHRINK, job], {
+    promisify(execFile)(process.execPath, [...PROGRAM, JSON.stringify(job)], {
+      cwd: __dirname,
       encoding: 'buffer',
       maxBuffer: Infinity,
+      timeout: timeLimitMs,
+      killSignal: 'SIGKILL',
     }),
-  );
+  ).catch(refuseOrRethrow);
   return stdout;
 }

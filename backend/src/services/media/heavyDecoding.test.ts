@@ -1,0 +1,24 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import sharp from 'sharp';
+import { makePhoto } from '../../testing/photos.ts';
+import { shrinkInOwnProcess } from './heavyDecoding.ts';
+
+const folder = mkdtempSync(path.join(tmpdir(), 'wlc-test-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+test('a decoding that never ends is stopped at the limit, and the next photo gets its turn', async () => {
+  // Reading a pipe that nobody writes to waits for ever.
+  const [endless, photo] = [path.join(folder, 'endless'), path.join(folder, 'photo')];
+  execFileSync('mkfifo', [endless]);
+  writeFileSync(photo, await makePhoto(1, 2000, 1000));
+
+  const [stopped, next] = [shrinkInOwnProcess(endless, {}, 500), shrinkInOwnProcess(photo, {})];
+  await expect(stopped).rejects.toMatchObject({
+    code: 'too_large',
+    message: expect.stringContaining('takes too long'),
+  });
+  expect(await sharp(await next).metadata()).toMatchObject({ width: 1600, height: 800 });
+});
