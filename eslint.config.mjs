@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
@@ -42,7 +45,61 @@ function layer(workspace, folders, above, more = []) {
 
 const NO_HTTP = { regex: '^axios$|/services/api/', message: 'Call a hook: views never see HTTP.' };
 const APP_VIEWS = ['navigation', 'screens', 'components'];
-const SERVER_ENTRANCES = ['routes', 'sockets', 'jobs', 'cli', 'middleware'];
+
+// The server's folders, then its services, from the top down. Each imports only from later ones.
+const SERVER_ENTRANCES = ['cli', 'server.ts', 'app.ts', 'routes', 'sockets', 'jobs', 'middleware'];
+const SERVER_ORDER = [
+  'testing',
+  ...SERVER_ENTRANCES,
+  'demo',
+  'services',
+  'context',
+  'rateLimits',
+  'liveEvents',
+  'redis',
+  'requests',
+  'time',
+  'random',
+  'migrations',
+  'models',
+  'database',
+  'config',
+];
+const SERVICE_ORDER = [
+  'operations',
+  'accountDeletion',
+  'home',
+  'moderation',
+  'challenges',
+  'reviews',
+  'entries',
+  'reviewQueues',
+  'scores',
+  'chat',
+  'groups',
+  'reports',
+  'hydration',
+  'accounts',
+  'media',
+  'lookups',
+  'permissions',
+];
+
+/** Zones that hold all that is in `parent` to one order. */
+function oneWay(parent, order) {
+  const unlisted = readdirSync(path.join(import.meta.dirname, parent)).find(
+    name => !order.includes(name) && !/^\.|\.test\.ts$/.test(name),
+  );
+  if (unlisted) {
+    throw new Error(`Give ${parent}/${unlisted} its place in the order in eslint.config.mjs.`);
+  }
+  const paths = order.map(name => `${parent}/${name}`);
+  return paths.slice(1).map((target, index) => ({
+    target,
+    from: paths.slice(0, index + 1),
+    message: `It is above ${target}: see the order in eslint.config.mjs.`,
+  }));
+}
 
 export default defineConfig(
   { ignores: ['**/dist/', 'frontend/android/', 'frontend/ios/', 'data/', 'demo-data/'] },
@@ -111,11 +168,35 @@ export default defineConfig(
   layer('frontend', ['store', 'services'], [...APP_VIEWS, 'hooks']),
   layer('frontend', ['theme', 'config'], [...APP_VIEWS, 'hooks', 'store', 'services']),
   layer('backend', [''], []),
-  layer('backend', SERVER_ENTRANCES, ['models']),
-  layer('backend', ['services'], SERVER_ENTRANCES),
-  layer(
-    'backend',
-    ['models', 'migrations', 'database', 'config'],
-    [...SERVER_ENTRANCES, 'services'],
-  ),
+  {
+    files: ['{domain,backend,frontend}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.js'] })],
+    },
+    rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['backend/src/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...oneWay('backend/src', SERVER_ORDER),
+            ...oneWay('backend/src/services', SERVICE_ORDER),
+            {
+              target: SERVER_ENTRANCES.map(name => `backend/src/${name}`),
+              from: 'backend/src/models',
+              message: 'Call a service.',
+            },
+          ],
+        },
+      ],
+    },
+  },
 );

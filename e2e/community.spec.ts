@@ -1,6 +1,6 @@
 import { blankMessages, sendMessage } from '../backend/src/services/chat/messages.ts';
 import { sql } from '../backend/src/database/sql.ts';
-import { openContext } from '../backend/src/services/context.ts';
+import { openContext } from '../backend/src/context/context.ts';
 import { joinNew, publishJanuary, times } from '../backend/src/testing/challenges.ts';
 import { openChat } from '../backend/src/testing/chat.ts';
 import { makePhoto } from '../backend/src/testing/photos.ts';

@@ -1,6 +1,7 @@
 import { HEADERS, Refusal } from '@wlc/domain';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import type { Context } from './context/context.ts';
 import { accessLog } from './middleware/accessLog.ts';
 import { refuseOldApps } from './middleware/appVersion.ts';
 import { answerWithRefusal } from './middleware/refusals.ts';
@@ -15,7 +16,6 @@ import { reportRoutes } from './routes/reports.ts';
 import { routesOn } from './routes/route.ts';
 import { serverRoutes } from './routes/server.ts';
 import { webAppRouter } from './routes/webApp.ts';
-import type { Context } from './services/context.ts';
 
 const ROUTES = [
   challengeRoutes,

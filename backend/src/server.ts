@@ -3,13 +3,13 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import { createApp } from './app.ts';
-import { explained } from './config/settings.ts';
+import { asOperatorError } from './config/settings.ts';
 import { loadCertificate } from './config/tls.ts';
+import type { Context } from './context/context.ts';
 import { scheduleUpkeep } from './jobs/upkeep.ts';
-import type { Context } from './services/context.ts';
 import { serveChat } from './sockets/chat.ts';
 
-// Longer than a proxy keeps an idle connection, so that it never reuses one that we are closing.
+// Idle connections stay open longer than a proxy keeps them, so it never reuses a closing one.
 const KEEP_ALIVE_MS = 75_000;
 const STOP_GRACE_MS = 8000;
 
@@ -32,18 +32,21 @@ export async function startServer(
   const server = behindProxy
     ? http.createServer(app)
     : await createTlsServer(context, app).catch(
-        explained(
+        asOperatorError(
           'The certificate cannot be used',
           'Set TLS_CERT and TLS_KEY to a matching pair of PEM files.',
         ),
       );
   server.keepAliveTimeout = KEEP_ALIVE_MS;
-  const lines = new Set<Socket>();
-  server.on('connection', (line: Socket) =>
-    lines.add(line.once('close', () => lines.delete(line))),
+  const connections = new Set<Socket>();
+  server.on('connection', (connection: Socket) =>
+    connections.add(connection.once('close', () => connections.delete(connection))),
   );
   await once(server.listen(port, host), 'listening').catch(
-    explained(`Cannot listen on ${host}:${port}`, 'Stop what is using it, or change HOST or PORT.'),
+    asOperatorError(
+      `Cannot listen on ${host}:${port}`,
+      'Stop what is using it, or change HOST or PORT.',
+    ),
   );
   const chat = serveChat(server, context);
   const upkeep = scheduleUpkeep(context);
@@ -54,10 +57,13 @@ export async function startServer(
     async stop(graceMs = STOP_GRACE_MS) {
       const closed = once(server.close(), 'close');
       chat.close();
-      const hurry = setInterval(() => server.closeIdleConnections(), 50);
-      const deadline = setTimeout(() => lines.forEach(line => line.destroy()), graceMs);
+      const closingIdle = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(
+        () => connections.forEach(connection => connection.destroy()),
+        graceMs,
+      );
       await Promise.all([closed, upkeep.stop()]);
-      clearInterval(hurry);
+      clearInterval(closingIdle);
       clearTimeout(deadline);
     },
   };

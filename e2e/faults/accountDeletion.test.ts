@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eraseDeletedAccounts } from '../../backend/src/services/accounts/deletion.ts';
+import { eraseDeletedAccounts } from '../../backend/src/services/accountDeletion/deletion.ts';
 import { eventually } from '../../backend/src/testing/chat.ts';
 import { PASSWORD } from '../../backend/src/testing/testServer.ts';
 import type { Fault } from './proxy.ts';

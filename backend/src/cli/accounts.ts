@@ -1,8 +1,8 @@
 import { emailField, type Role } from '@wlc/domain';
 import { OperatorError } from '../config/settings.ts';
+import type { Context } from '../context/context.ts';
 import { listModerators, setRole } from '../services/accounts/moderators.ts';
 import { issueResetCode } from '../services/accounts/passwordChanges.ts';
-import type { Context } from '../services/context.ts';
 
 export async function giveRole(context: Context, accountId: string, role: Role): Promise<void> {
   if (!(await setRole(context, accountId.trim().toLowerCase(), role))) {

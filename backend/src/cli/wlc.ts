@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Command } from 'commander';
 import { dataFolderAt } from '../config/dataFolder.ts';
 import { OperatorError, readSettings } from '../config/settings.ts';
-import { openContext, type Context } from '../services/context.ts';
+import { openContext, type Context } from '../context/context.ts';
 import { backUp, restore } from '../services/operations/backup.ts';
 import { findProblems } from '../services/operations/check.ts';
 import { giveRole, printModerators, printResetCode } from './accounts.ts';

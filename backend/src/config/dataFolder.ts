@@ -31,7 +31,7 @@ export function dataFolderAt(root: string): DataFolder {
 export async function createDataFolder(root: string): Promise<DataFolder> {
   const folder = dataFolderAt(root);
   await mkdir(root, { recursive: true });
-  // One that holds other things is not ours to close; all that we put in it is closed anyway.
+  // A folder that holds other things keeps its permissions; all that we put in it is owner-only.
   if ((await readdir(root)).length === 0) {
     await chmod(root, OWNER_ONLY.folder);
   }

@@ -67,7 +67,7 @@ export interface Settings {
 export class OperatorError extends Error {}
 
 /** For `catch`: turns a failure into one that says what could not be done, why, and the fix. */
-export function explained(what: string, fix: string): (error: Error) => never {
+export function asOperatorError(what: string, fix: string): (error: Error) => never {
   return error => {
     throw error instanceof OperatorError
       ? error

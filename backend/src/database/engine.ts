@@ -12,6 +12,6 @@ export interface Engine {
   /** What makes a `SELECT` lock its rows. */
   forUpdate: Sql;
   /** Leaves no copy of deleted rows in the data folder. */
-  scrub(): Promise<void>;
+  checkpoint(): Promise<void>;
   close(): Promise<void>;
 }

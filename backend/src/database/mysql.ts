@@ -64,7 +64,7 @@ export function openMysql(url: string): Engine {
       }
     },
     // MySQL keeps nothing in the data folder.
-    scrub: () => Promise.resolve(),
+    checkpoint: () => Promise.resolve(),
     close: () => sequelize.close(),
   };
 }

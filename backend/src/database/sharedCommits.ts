@@ -11,7 +11,7 @@ interface Write {
   reject(error: unknown): void;
 }
 
-interface Line {
+interface WritingConnection {
   /** Runs one task at a time on the writing connection. */
   inTurn(task: () => Promise<void>): Promise<void>;
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
@@ -22,10 +22,10 @@ interface Line {
  * Writes that wait together share one commit, and so one sync to disk. Each is undone alone if it
  * fails. None is answered before the commit: even a refusal may rest on an earlier one's rows.
  */
-export function sharingCommits({ inTurn, transact, run }: Line): Engine['transact'] {
+export function sharingCommits({ inTurn, transact, run }: WritingConnection): Engine['transact'] {
   const waiting: Write[] = [];
 
-  /** Resolves to the way to answer it. Throws only if the whole transaction is lost. */
+  /** Resolves to a function that answers the write. Throws only if the whole transaction is lost. */
   async function apply(write: Write, transaction: Transaction): Promise<() => void> {
     run('SAVEPOINT one_write');
     let answer: () => void;

@@ -21,7 +21,7 @@ interface Connection {
   select(statement: Sql): unknown[];
 }
 
-function remembered<Value extends object>(make: (text: string) => Value): (text: string) => Value {
+function memoised<Value extends object>(make: (text: string) => Value): (text: string) => Value {
   const values = new LRUCache<string, Value>({ max: 500, memoMethod: text => make(text) });
   return text => values.memo(text);
 }
@@ -44,10 +44,10 @@ function rowReader(statement: Driver.Statement): (values: Sql['values']) => unkn
 function connect(file: string, pragmas: string[]): Connection {
   const handle = new Driver(file, { timeout: BUSY_TIMEOUT_MS });
   [`cache_size = -${CACHE_KB}`, ...pragmas].forEach(pragma => handle.pragma(pragma));
-  const readerFor = remembered(text => rowReader(handle.prepare(text)));
+  const readerFor = memoised(text => rowReader(handle.prepare(text)));
   return {
     handle,
-    prepare: remembered(text => handle.prepare(text)),
+    prepare: memoised(text => handle.prepare(text)),
     select: ({ text, values }) => readerFor(text)(values),
   };
 }
@@ -94,7 +94,7 @@ export function openSqlite(file: string): Engine {
     select: async (statement, transaction) => (transaction ? writer : reader).select(statement),
     execute: async ({ text, values }) => writer.prepare(text).run(values).changes,
     transact: sharingCommits({ inTurn, transact, run }),
-    scrub: () => inTurn(() => void writer.handle.pragma('wal_checkpoint(TRUNCATE)')),
+    checkpoint: () => inTurn(() => void writer.handle.pragma('wal_checkpoint(TRUNCATE)')),
     close: () =>
       inTurn(async () => {
         await sequelize.close();

@@ -1,8 +1,8 @@
 import cron from 'node-cron';
 import { describeError } from '../config/log.ts';
-import { eraseDeletedAccounts } from '../services/accounts/deletion.ts';
+import type { Context } from '../context/context.ts';
+import { eraseDeletedAccounts } from '../services/accountDeletion/deletion.ts';
 import { endIdleSignIns } from '../services/accounts/signIns.ts';
-import type { Context } from '../services/context.ts';
 import { sweepPhotos } from '../services/media/uploads.ts';
 
 /** Each step is safe to repeat, and to run on several nodes at once. */
@@ -10,10 +10,10 @@ export async function runUpkeep(context: Context): Promise<void> {
   await endIdleSignIns(context);
   await eraseDeletedAccounts(context);
   await sweepPhotos(context);
-  await context.db.engine.scrub();
+  await context.db.engine.checkpoint();
 }
 
-/** Runs now, because a server that is often restarted might never reach the hour, then hourly. */
+/** Runs upkeep hourly, and at once, since a server that restarts often may never reach the hour. */
 export function scheduleUpkeep(context: Context): { stop(): Promise<void> } {
   let latest = Promise.resolve();
   function run(): void {

@@ -1,9 +1,10 @@
 import { HEADERS } from '@wlc/domain';
 import type { Request } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
+import type { Context } from '../context/context.ts';
+import type { Caller } from '../requests/caller.ts';
 import { identify } from '../services/accounts/signIns.ts';
-import type { Caller, Context } from '../services/context.ts';
-import { resolveTimeZone } from '../services/timeZones.ts';
+import { resolveTimeZone } from '../time/timeZones.ts';
 
 export async function authenticate(context: Context, request: Request): Promise<Caller> {
   const accessToken = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';

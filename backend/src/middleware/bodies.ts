@@ -10,7 +10,7 @@ const JSON_TOO_LARGE = `A request can hold at most ${MAX_JSON_BYTES / 1024} KB.`
 const PHOTO_TOO_LARGE = `A photo can be at most ${PHOTO.maxBytes / 1024 / 1024} MB.`;
 const ONE_PHOTO = 'Send one photo as the multipart field "file".';
 
-// Whatever type is declared: `curl -d` says that JSON is a form.
+// A body is JSON whatever its declared type: `curl -d` says that JSON is a form.
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => true }));
 
 /** The parsers read an oversized body to its end before they complain. */

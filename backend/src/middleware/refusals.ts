@@ -2,11 +2,11 @@ import { Refusal } from '@wlc/domain';
 import type { ErrorRequestHandler } from 'express';
 import { ConnectionError } from 'sequelize';
 import { describeError } from '../config/log.ts';
-import type { Context } from '../services/context.ts';
-import { RateRefusal } from '../services/rateLimits.ts';
+import type { Context } from '../context/context.ts';
+import { RateRefusal } from '../rateLimits/rateLimits.ts';
 
 // A phone keeps trying after a 503, where an hour of 500s would mark its item "Not sent".
-const PASSING_FAULTS = [
+const TEMPORARY_FAULTS = [
   'ENOSPC',
   'SQLITE_FULL',
   'SQLITE_BUSY',
@@ -16,7 +16,7 @@ const PASSING_FAULTS = [
   'ECONNRESET',
 ];
 
-/** What to tell the caller of any error. One that is not the caller's doing is logged. */
+/** What to tell the caller of any error. An error that is not the caller's doing is logged. */
 export function refusalFor({ log }: Context, error: unknown): Refusal {
   if (error instanceof Refusal) {
     return error;
@@ -28,9 +28,9 @@ export function refusalFor({ log }: Context, error: unknown): Refusal {
   }
   const described = describeError(error);
   log.error('request failed', described);
-  const passing =
-    error instanceof ConnectionError || PASSING_FAULTS.includes(String(described.code));
-  return new Refusal(passing ? 'unavailable' : 'internal');
+  const isTemporary =
+    error instanceof ConnectionError || TEMPORARY_FAULTS.includes(String(described.code));
+  return new Refusal(isTemporary ? 'unavailable' : 'internal');
 }
 
 export function answerWithRefusal(context: Context): ErrorRequestHandler {

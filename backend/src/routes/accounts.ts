@@ -1,11 +1,11 @@
 import { endpoints } from '@wlc/domain';
-import { deleteAccount, wasDeleted } from '../services/accounts/deletion.ts';
+import type { Context } from '../context/context.ts';
+import { deleteAccount, wasDeleted } from '../services/accountDeletion/deletion.ts';
 import { changePassword, resetPassword } from '../services/accounts/passwordChanges.ts';
+import { readAccount, readPublicProfile } from '../services/accounts/presenter.ts';
 import { updateProfile } from '../services/accounts/profile.ts';
 import { signIn, signUp } from '../services/accounts/registration.ts';
 import { refreshSignIn, signOut } from '../services/accounts/signIns.ts';
-import { readAccount, readPublicProfile } from '../services/accounts/users.ts';
-import type { Context } from '../services/context.ts';
 import type { Route } from './route.ts';
 
 export function accountRoutes(route: Route, context: Context): void {

@@ -6,11 +6,11 @@ const server = serverPerTest();
 
 async function statusFrom(
   address: string,
-  line: string,
+  route: string,
   body: object,
   person: Client = server.visitor(),
 ) {
-  return String((await person.raw(line).set('X-Forwarded-For', address).send(body)).status);
+  return String((await person.raw(route).set('X-Forwarded-For', address).send(body)).status);
 }
 
 const login = (index: number) => ({ email: `${index}@example.com`, password: PASSWORD });

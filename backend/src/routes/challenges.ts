@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { endpoints } from '@wlc/domain';
+import type { Context } from '../context/context.ts';
 import {
   createChallenge,
   replayChallenge,
@@ -15,8 +16,7 @@ import {
   readmitParticipant,
   removeParticipant,
 } from '../services/challenges/participants.ts';
-import type { Context } from '../services/context.ts';
-import { readHome } from '../services/home.ts';
+import { readHome } from '../services/home/home.ts';
 import { readLeaderboard } from '../services/scores/leaderboard.ts';
 import { exportResults } from '../services/scores/results.ts';
 import type { Route } from './route.ts';

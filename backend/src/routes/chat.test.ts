@@ -1,5 +1,5 @@
-import { eventually, openChat } from '../testing/chat.ts';
 import { allPages, joinNew, publishJanuary, tallyOf, times } from '../testing/challenges.ts';
+import { eventually, openChat } from '../testing/chat.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();

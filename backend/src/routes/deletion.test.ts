@@ -2,7 +2,6 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join as joinPath } from 'node:path';
 import { Sql } from '../database/sql.ts';
 import { runUpkeep } from '../jobs/upkeep.ts';
-import { openChat } from '../testing/chat.ts';
 import {
   createChallenge,
   decide,
@@ -13,6 +12,7 @@ import {
   log,
   publishJanuary,
 } from '../testing/challenges.ts';
+import { openChat } from '../testing/chat.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();

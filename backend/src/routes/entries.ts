@@ -1,7 +1,7 @@
 import { endpoints } from '@wlc/domain';
-import type { Context } from '../services/context.ts';
-import { listEarlierProofs, listMyEntries } from '../services/entries/history.ts';
+import type { Context } from '../context/context.ts';
 import { createEntry, replayEntry } from '../services/entries/createEntry.ts';
+import { listEarlierProofs, listMyEntries } from '../services/entries/history.ts';
 import { readReviewCounts } from '../services/reviews/counts.ts';
 import { decide } from '../services/reviews/deciding.ts';
 import { listReviews } from '../services/reviews/listing.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { openChat } from '../testing/chat.ts';
 import { allPages, joinNew, publishJanuary, times } from '../testing/challenges.ts';
+import { openChat } from '../testing/chat.ts';
 import { serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();

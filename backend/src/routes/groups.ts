@@ -1,5 +1,5 @@
 import { endpoints } from '@wlc/domain';
-import type { Context } from '../services/context.ts';
+import type { Context } from '../context/context.ts';
 import {
   createComment,
   deleteComment,

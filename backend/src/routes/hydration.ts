@@ -1,12 +1,12 @@
 import { endpoints } from '@wlc/domain';
-import type { Context } from '../services/context.ts';
+import type { Context } from '../context/context.ts';
 import {
   listWaterLogs,
   logWater,
   readHydrationSettings,
   replayWaterLog,
   saveHydrationSettings,
-} from '../services/hydration.ts';
+} from '../services/hydration/hydration.ts';
 import type { Route } from './route.ts';
 
 export function hydrationRoutes(route: Route, context: Context): void {

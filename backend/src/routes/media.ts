@@ -1,6 +1,6 @@
 import { endpoints } from '@wlc/domain';
+import type { Context } from '../context/context.ts';
 import { uploadsInto } from '../middleware/bodies.ts';
-import type { Context } from '../services/context.ts';
 import { visiblePhotoPath } from '../services/media/access.ts';
 import { requireRoomForPhotos } from '../services/media/files.ts';
 import { storeUpload } from '../services/media/uploads.ts';

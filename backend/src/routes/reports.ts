@@ -1,11 +1,11 @@
 import { endpoints } from '@wlc/domain';
-import type { Context } from '../services/context.ts';
+import type { Context } from '../context/context.ts';
 import {
   createReport,
   listOpenReports,
   replayReport,
   resolveReport,
-} from '../services/reports/reports.ts';
+} from '../services/moderation/reports.ts';
 import type { Route } from './route.ts';
 
 export function reportRoutes(route: Route, context: Context): void {

@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { makePhoto } from '../testing/photos.ts';
 import {
   allPages,
   createChallenge,
@@ -11,6 +10,7 @@ import {
   tallyOf,
   times,
 } from '../testing/challenges.ts';
+import { makePhoto } from '../testing/photos.ts';
 import { serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();

@@ -7,10 +7,11 @@ import {
   type Parsed,
 } from '@wlc/domain';
 import type { IRouter, Request, Response } from 'express';
+import type { Context } from '../context/context.ts';
 import { addressOf, authenticate } from '../middleware/authenticate.ts';
 import { readJson } from '../middleware/bodies.ts';
-import type { Caller, Context, Created } from '../services/context.ts';
-import { replayDespite } from '../services/replay.ts';
+import type { Caller } from '../requests/caller.ts';
+import { replayDespite, type Created } from '../requests/replay.ts';
 
 export interface Call<E extends Endpoint> {
   caller: E extends { open: true } ? undefined : Caller;

@@ -1,6 +1,6 @@
 import { endpoints } from '@wlc/domain';
-import type { Context } from '../services/context.ts';
-import { checkHealth } from '../services/health.ts';
+import type { Context } from '../context/context.ts';
+import { checkHealth } from '../services/operations/health.ts';
 import { openApiDocument } from './openApi.ts';
 import type { Route } from './route.ts';
 

@@ -1,7 +1,7 @@
 import { Refusal } from '@wlc/domain';
 import { createLog } from '../config/log.ts';
+import { createRateLimits, type RateLimits } from '../rateLimits/rateLimits.ts';
 import { tallyOf, times } from '../testing/challenges.ts';
-import { createRateLimits, type RateLimits } from './rateLimits.ts';
 
 const MINUTE = 60_000;
 const LIMIT = {

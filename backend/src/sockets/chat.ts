@@ -3,20 +3,20 @@ import type { Duplex } from 'node:stream';
 import { CHAT_PATH, CHAT_SUBPROTOCOL, MAX_FRAME_BYTES, Refusal } from '@wlc/domain';
 import { WebSocketServer } from 'ws';
 import { describeError } from '../config/log.ts';
+import type { Context } from '../context/context.ts';
 import { requireServedApp } from '../middleware/appVersion.ts';
 import { refusalFor } from '../middleware/refusals.ts';
 import { identify } from '../services/accounts/signIns.ts';
 import { requireChatAccess } from '../services/chat/messages.ts';
-import type { Context } from '../services/context.ts';
 import { answerFrames } from './frames.ts';
-import { Rooms, type Listener } from './rooms.ts';
+import { Rooms, type ChatClient } from './rooms.ts';
 
 const HEARTBEAT_MS = 25_000;
 
 async function authorise(
   context: Context,
   request: IncomingMessage,
-): Promise<Pick<Listener, 'caller' | 'challengeId'>> {
+): Promise<Pick<ChatClient, 'caller' | 'challengeId'>> {
   requireServedApp(context.settings, request);
   const url = URL.parse(request.url ?? '', 'http://localhost');
   if (url?.pathname !== CHAT_PATH) {
@@ -31,9 +31,9 @@ async function authorise(
   return { caller: { ...identity, timeZone: 'UTC' }, challengeId };
 }
 
-function refuseUpgrade(line: Duplex, refusal: Refusal): void {
+function refuseUpgrade(connection: Duplex, refusal: Refusal): void {
   const head = `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}\r\nContent-Type: application/json\r\nConnection: close`;
-  line.end(`${head}\r\n\r\n${JSON.stringify(refusal)}`, () => line.destroy());
+  connection.end(`${head}\r\n\r\n${JSON.stringify(refusal)}`, () => connection.destroy());
 }
 
 export function serveChat(server: Server, context: Context): { close(): void } {
@@ -45,18 +45,18 @@ export function serveChat(server: Server, context: Context): { close(): void } {
     handleProtocols: () => CHAT_SUBPROTOCOL,
   });
 
-  server.on('upgrade', (request, line, head) => {
-    line.on('error', () => line.destroy());
+  server.on('upgrade', (request, connection, head) => {
+    connection.on('error', () => connection.destroy());
     authorise(context, request).then(
       admitted =>
-        sockets.handleUpgrade(request, line, head, socket => {
-          const listener = { ...admitted, socket, answeredPing: true };
+        sockets.handleUpgrade(request, connection, head, socket => {
+          const client = { ...admitted, socket, answeredPing: true };
           // ws closes the socket itself, with the code that names the fault.
           socket.on('error', () => undefined);
-          answerFrames(context, listener);
-          rooms.admit(listener).catch(() => socket.terminate());
+          answerFrames(context, client);
+          rooms.add(client).catch(() => socket.terminate());
         }),
-      (error: unknown) => refuseUpgrade(line, refusalFor(context, error)),
+      (error: unknown) => refuseUpgrade(connection, refusalFor(context, error)),
     );
   });
   const heartbeat = setInterval(() => {

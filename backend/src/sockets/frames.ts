@@ -1,10 +1,10 @@
 import { messageInput, parseOrRefuse, Refusal, type Message, type ServerFrame } from '@wlc/domain';
 import { z } from 'zod';
+import type { Context } from '../context/context.ts';
 import { refusalFor } from '../middleware/refusals.ts';
+import { replayDespite, type Created } from '../requests/replay.ts';
 import { replayMessage, sendMessage } from '../services/chat/messages.ts';
-import type { Context, Created } from '../services/context.ts';
-import { replayDespite } from '../services/replay.ts';
-import { deliver, encodeFrame, type Listener } from './rooms.ts';
+import { encodeFrame, sendFrame, type ChatClient } from './rooms.ts';
 
 const envelope = z.looseObject({ type: z.enum(['message.send', 'ping']) });
 
@@ -16,9 +16,9 @@ function readFrame(data: Buffer): z.infer<typeof envelope> {
   }
 }
 
-function store(
+function storeMessage(
   context: Context,
-  { caller, challengeId }: Listener,
+  { caller, challengeId }: ChatClient,
   frame: unknown,
 ): Promise<Created<Message>> {
   try {
@@ -29,9 +29,9 @@ function store(
 }
 
 /** The reply for the sender alone, if any: a new message reaches them with everyone else. */
-async function answer(
+async function replyTo(
   context: Context,
-  listener: Listener,
+  client: ChatClient,
   data: Buffer,
 ): Promise<ServerFrame | undefined> {
   let id: string | undefined;
@@ -41,8 +41,8 @@ async function answer(
       return { type: 'pong' };
     }
     id = typeof frame.id === 'string' ? frame.id : undefined;
-    await context.limits.consume('messages', listener.caller.id);
-    const { record, isNew } = await store(context, listener, frame);
+    await context.limits.consume('messages', client.caller.id);
+    const { record, isNew } = await storeMessage(context, client, frame);
     return isNew ? undefined : { type: 'message.new', message: record };
   } catch (error) {
     return { type: 'error', id, ...refusalFor(context, error).toJSON() };
@@ -50,15 +50,15 @@ async function answer(
 }
 
 /** Answers frames in order, and reads no more while any wait, so a fast sender fills no memory. */
-export function answerFrames(context: Context, listener: Listener): void {
-  const { socket } = listener;
+export function answerFrames(context: Context, client: ChatClient): void {
+  const { socket } = client;
   let latest = Promise.resolve();
   socket.on('message', (data: Buffer) => {
     socket.pause();
     const turn = latest.then(async () => {
-      const reply = socket.readyState === socket.OPEN && (await answer(context, listener, data));
+      const reply = socket.readyState === socket.OPEN && (await replyTo(context, client, data));
       if (reply) {
-        deliver(socket, encodeFrame(reply));
+        sendFrame(socket, encodeFrame(reply));
       }
       if (latest === turn) {
         socket.resume();

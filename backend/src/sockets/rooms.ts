@@ -1,15 +1,16 @@
 import { CHAT_CLOSE_CODES, type ServerFrame } from '@wlc/domain';
 import type { WebSocket } from 'ws';
-import { chatAccessOf } from '../services/chat/audience.ts';
-import type { Caller, Context } from '../services/context.ts';
-import type { LiveEvent } from '../services/liveEvents.ts';
+import type { Context } from '../context/context.ts';
+import type { LiveEvent } from '../liveEvents/liveEvents.ts';
+import type { Caller } from '../requests/caller.ts';
+import { chatAccessOf } from '../services/chat/access.ts';
 
 // A reader this far behind is dropped. Its app reconnects and fills the gap over REST.
 const MOST_UNSENT_BYTES = 256 * 1024;
 const CHECKED_AT_ONCE = 1000;
 const GOING_AWAY = 1001;
 
-export interface Listener {
+export interface ChatClient {
   socket: WebSocket;
   caller: Caller;
   challengeId: string;
@@ -20,7 +21,7 @@ export function encodeFrame(frame: ServerFrame): Buffer {
   return Buffer.from(JSON.stringify(frame));
 }
 
-export function deliver(socket: WebSocket, frame: Buffer): void {
+export function sendFrame(socket: WebSocket, frame: Buffer): void {
   if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
     socket.terminate();
   } else if (socket.readyState === socket.OPEN) {
@@ -30,62 +31,62 @@ export function deliver(socket: WebSocket, frame: Buffer): void {
 
 /** This node's open sockets, by challenge. */
 export class Rooms {
-  private readonly rooms = new Map<string, Set<Listener>>();
+  private readonly rooms = new Map<string, Set<ChatClient>>();
   private readonly context: Context;
 
   constructor(context: Context) {
     this.context = context;
-    context.events.subscribe(event => this.hear(event));
+    context.events.subscribe(event => this.handleEvent(event));
   }
 
-  /** Checks access again once inside, so that a removal during the handshake is not missed. */
-  async admit(listener: Listener): Promise<void> {
-    const { socket, challengeId } = listener;
+  /** Checks access again once the client is in its room, so that a removal during the handshake is not missed. */
+  async add(client: ChatClient): Promise<void> {
+    const { socket, challengeId } = client;
     const room = this.rooms.get(challengeId) ?? new Set();
-    this.rooms.set(challengeId, room.add(listener));
-    socket.on('pong', () => (listener.answeredPing = true));
+    this.rooms.set(challengeId, room.add(client));
+    socket.on('pong', () => (client.answeredPing = true));
     socket.once('close', () => {
-      room.delete(listener);
+      room.delete(client);
       if (room.size === 0) {
         this.rooms.delete(challengeId);
       }
     });
-    await this.dismissOutsiders(challengeId, [listener]);
+    await this.closeWithoutAccess(challengeId, [client]);
   }
 
-  /** Drops dead lines, and anyone whose leaving was announced while the event channel was down. */
+  /** Drops dead sockets, and anyone whose leaving was announced while the event channel was down. */
   async sweep(): Promise<void> {
-    for (const listener of this.everyone()) {
-      if (listener.answeredPing) {
-        listener.answeredPing = false;
-        listener.socket.ping();
+    for (const client of this.allClients()) {
+      if (client.answeredPing) {
+        client.answeredPing = false;
+        client.socket.ping();
       } else {
-        listener.socket.terminate();
+        client.socket.terminate();
       }
     }
     for (const [challengeId, room] of this.rooms) {
       const unchecked = [...room];
       while (unchecked.length > 0) {
-        await this.dismissOutsiders(challengeId, unchecked.splice(0, CHECKED_AT_ONCE));
+        await this.closeWithoutAccess(challengeId, unchecked.splice(0, CHECKED_AT_ONCE));
       }
     }
   }
 
   closeAll(): void {
-    this.everyone().forEach(({ socket }) => socket.close(GOING_AWAY));
+    this.allClients().forEach(({ socket }) => socket.close(GOING_AWAY));
   }
 
-  private everyone(): Listener[] {
+  private allClients(): ChatClient[] {
     return [...this.rooms.values()].flatMap(room => [...room]);
   }
 
-  private async dismissOutsiders(challengeId: string, listeners: Listener[]): Promise<void> {
+  private async closeWithoutAccess(challengeId: string, clients: ChatClient[]): Promise<void> {
     const access = await chatAccessOf(
       this.context.db,
       challengeId,
-      listeners.map(({ caller }) => caller.signInId),
+      clients.map(({ caller }) => caller.signInId),
     );
-    for (const { socket, caller } of listeners) {
+    for (const { socket, caller } of clients) {
       if (!access.get(caller.signInId)) {
         socket.close(
           CHAT_CLOSE_CODES[access.has(caller.signInId) ? 'notParticipant' : 'signedOut'],
@@ -94,13 +95,13 @@ export class Rooms {
     }
   }
 
-  private hear(event: LiveEvent): void {
+  private handleEvent(event: LiveEvent): void {
     if (event.type === 'eventsMissed') {
       return this.closeAll();
     }
     if (event.type === 'signInsEnded') {
       const ended = new Set(event.signInIds);
-      this.everyone()
+      this.allClients()
         .filter(({ caller }) => ended.has(caller.signInId))
         .forEach(({ socket }) => socket.close(CHAT_CLOSE_CODES.signedOut));
       return;
@@ -108,7 +109,7 @@ export class Rooms {
     const room = this.rooms.get(event.challengeId);
     if (event.type === 'chat') {
       const frame = encodeFrame(event.frame);
-      room?.forEach(({ socket }) => deliver(socket, frame));
+      room?.forEach(({ socket }) => sendFrame(socket, frame));
       return;
     }
     room?.forEach(({ socket, caller }) => {

@@ -25,8 +25,8 @@ export class Client {
   }
 
   /** A bare supertest request with this person's headers, and no refresh. */
-  raw(line: string) {
-    const [method, path] = line.split(' ');
+  raw(route: string) {
+    const [method, path] = route.split(' ');
     const request = supertest(this.server.url)[method!.toLowerCase() as Method](path!);
     if (this.server.url.startsWith('https')) {
       request.disableTLSCerts();
@@ -46,19 +46,19 @@ export class Client {
     return this.accessToken;
   }
 
-  async send(line: string, body?: object) {
+  async send(route: string, body?: object) {
     await this.freshToken();
-    return this.raw(line).send(body);
+    return this.raw(route).send(body);
   }
 
   /** The reply's body; throws on a refusal. */
-  async ok(line: string, body?: object) {
-    return bodyOf(line, await this.send(line, body));
+  async ok(route: string, body?: object) {
+    return bodyOf(route, await this.send(route, body));
   }
 
   /** `'201'`, or `'409 already_logged'`. */
-  async outcome(line: string, body?: object) {
-    const reply = await this.send(line, body);
+  async outcome(route: string, body?: object) {
+    const reply = await this.send(route, body);
     return reply.ok ? String(reply.status) : `${reply.status} ${reply.body.code}`;
   }
 
@@ -78,17 +78,17 @@ export class Client {
       .key;
   }
 
-  private async enter(line: string, email: string, password: string) {
-    const { accessToken, refreshToken, user } = await this.ok(line, { email, password });
+  private async enter(route: string, email: string, password: string) {
+    const { accessToken, refreshToken, user } = await this.ok(route, { email, password });
     Object.assign(this, { accessToken, refreshToken, id: user.id, email: user.email });
     this.refreshedAt = this.server.now();
     return this;
   }
 }
 
-function bodyOf(line: string, reply: supertest.Response) {
+function bodyOf(route: string, reply: supertest.Response) {
   if (!reply.ok) {
-    throw new Error(`${line} answered ${reply.status} ${reply.text}`);
+    throw new Error(`${route} answered ${reply.status} ${reply.text}`);
   }
   return reply.body;
 }

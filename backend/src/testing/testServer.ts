@@ -3,12 +3,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import mysql from 'mysql2/promise';
-
 import { readSettings } from '../config/settings.ts';
+import { openContext, type Context } from '../context/context.ts';
 import type { Engine } from '../database/engine.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import { setRole } from '../services/accounts/moderators.ts';
-import { openContext, type Context } from '../services/context.ts';
 import { findProblems } from '../services/operations/check.ts';
 import { Client } from './client.ts';
 
@@ -93,8 +92,7 @@ export class TestServer {
 
   /** Serves the same data on the same port again. */
   async resume() {
-    const surroundings = { now: this.now, passwordCost: 4 };
-    this.context = await openContext(readSettings(this.env), surroundings);
+    this.context = await openContext(readSettings(this.env), { now: this.now, passwordCost: 4 });
     refuseTableScans(this.context.db.engine);
     this.running = await startServer(this.context, this.options.webBuildFolder ?? tmpdir());
   }

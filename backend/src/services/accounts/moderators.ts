@@ -1,6 +1,6 @@
 import type { Account, Role } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import { sql } from '../../database/sql.ts';
-import type { Context } from '../context.ts';
 
 /** False when there is no such account. */
 export async function setRole({ db }: Context, id: string, role: Role): Promise<boolean> {

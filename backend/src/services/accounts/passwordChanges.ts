@@ -1,13 +1,14 @@
 import { fieldRefusal, Refusal, withoutFiller } from '@wlc/domain';
 import { Op } from 'sequelize';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { Caller, Context } from '../context.ts';
-import { randomCode } from '../randomCode.ts';
+import { randomCode } from '../../random/randomCode.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { lockUser } from '../lookups/users.ts';
 import { hashPassword, hashToken, passwordMatches } from './passwords.ts';
 import { CREDENTIALS, limitWrongPasswords, type OwnedCredential } from './registration.ts';
 import { endSignIns } from './signIns.ts';
-import { lockUser } from './users.ts';
 
 const RESET_CODE_MS = 24 * 60 * 60_000;
 

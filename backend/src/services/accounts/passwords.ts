@@ -1,7 +1,7 @@
 import { createHash, createHmac } from 'node:crypto';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
-import type { Context } from '../context.ts';
+import type { Context } from '../../context/context.ts';
 
 // bcrypt shares Node's four worker threads with files and photos, and must not take them all.
 const twoAtATime = pLimit(2);
@@ -28,7 +28,7 @@ export async function passwordMatches(
   return twoAtATime(() => bcrypt.compare(digestOf(password), hash));
 }
 
-/** For secrets that we made at random, which need no slow hash. */
+/** A fast hash, for secrets that we made at random. */
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }

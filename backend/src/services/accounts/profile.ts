@@ -1,8 +1,10 @@
 import type { Account, profileInput } from '@wlc/domain';
 import type { z } from 'zod';
-import type { Caller, Context } from '../context.ts';
+import type { Context } from '../../context/context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { lockUser } from '../lookups/users.ts';
 import { replacePhotos } from '../media/attachments.ts';
-import { lockUser, readAccount } from './users.ts';
+import { readAccount } from './presenter.ts';
 
 export function updateProfile(
   context: Context,

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { fieldRefusal, Refusal, type SignedIn } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { CredentialRow } from '../../models/Credential.ts';
-import type { Context } from '../context.ts';
 import { hashPassword, passwordMatches } from './passwords.ts';
+import { readAccount } from './presenter.ts';
 import { beginSignIn } from './signIns.ts';
-import { readAccount } from './users.ts';
 
 interface EmailAndPassword {
   email: string;

@@ -2,10 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Refusal, type Tokens } from '@wlc/domain';
 import jwt from 'jsonwebtoken';
 import { Op, type WhereOptions } from 'sequelize';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { SignInRow } from '../../models/SignIn.ts';
-import type { Caller, Context } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
 import { hashToken } from './passwords.ts';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;

@@ -11,22 +11,23 @@ import {
   type ChallengeInput,
   type Tombstone,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import { flag } from '../../models/table.ts';
-import { lockUser } from '../accounts/users.ts';
-import type { Caller, Context, Created } from '../context.ts';
-import { requireManager, requireModerator } from '../permissions.ts';
-import { RateRefusal } from '../rateLimits.ts';
-import { createOnce, requireOwnId, tombstone } from '../replay.ts';
+import { RateRefusal } from '../../rateLimits/rateLimits.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
+import { dateIn } from '../../time/timeZones.ts';
+import { activitiesOf, presentActivity } from '../lookups/activities.ts';
+import { findChallenge, lockChallengeFor, statusFor } from '../lookups/challenges.ts';
+import { lockUser } from '../lookups/users.ts';
+import { requireManager, requireModerator } from '../permissions/permissions.ts';
 import { restartStandings } from '../scores/standings.ts';
-import { dateIn } from '../timeZones.ts';
 import { readChallenge } from './browsing.ts';
 import { ensureFeatured } from './featuring.ts';
 import { unusedInviteCode } from './inviteCodes.ts';
-import { activitiesOf, findChallenge, lockChallengeFor, statusFor } from './lookup.ts';
-import { presentActivity } from './presenter.ts';
 import { takeSeat } from './seats.ts';
 
 const PRIVATE_PER_DAY = 10;

@@ -1,11 +1,12 @@
 import { monthOf, type Challenge, type Page, type PageQuery } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { Caller, Context } from '../context.ts';
-import { cutPage, seqAbove, seqBelow } from '../paging.ts';
-import { dateIn } from '../timeZones.ts';
-import { findChallengeFor, findParticipation } from './lookup.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { cutPage, seqAbove, seqBelow } from '../../requests/paging.ts';
+import { dateIn } from '../../time/timeZones.ts';
+import { findChallengeFor, findParticipation } from '../lookups/challenges.ts';
 import { presentChallenge } from './presenter.ts';
 
 export async function readChallenge(
@@ -35,7 +36,7 @@ export function presentChallenges(
 
 type Switch = 'true' | 'false';
 
-/** Mine come newest first; a month's in the order they were published. */
+/** The caller's challenges come newest first; a month's in the order they were published. */
 export async function listChallenges(
   context: Context,
   caller: Caller,

@@ -1,16 +1,22 @@
 import { Refusal } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { list, sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
+import type { Caller } from '../../requests/caller.ts';
 import { deleteChatOf } from '../chat/messages.ts';
-import type { Caller, Context } from '../context.ts';
+import { activitiesOf } from '../lookups/activities.ts';
+import { lockChallengeFor } from '../lookups/challenges.ts';
 import { discardPhotos } from '../media/attachments.ts';
-import { requireManager } from '../permissions.ts';
+import { requireManager } from '../permissions/permissions.ts';
 import { ensureFeatured } from './featuring.ts';
-import { activitiesOf, lockChallengeFor } from './lookup.ts';
 
-/** Whether anyone else is active in it or has an entry. */
-export async function hasOthers(tx: Writer, challengeId: string, userId: string): Promise<boolean> {
+/** Whether anyone else is active in the challenge or has an entry in it. */
+export async function hasOtherParticipants(
+  tx: Writer,
+  challengeId: string,
+  userId: string,
+): Promise<boolean> {
   const other = await tx.first(sql`
     SELECT 1 FROM participations p JOIN users u ON u.id = p.userId
     WHERE p.challengeId = ${challengeId} AND p.userId <> ${userId} AND u.deletionRequestedAt IS NULL
@@ -20,7 +26,7 @@ export async function hasOthers(tx: Writer, challengeId: string, userId: string)
   return other !== undefined;
 }
 
-/** Its words, photos and chat go. Its entries stay, unseen, as the record of the points earned. */
+/** Erases a challenge's text, photos and chat. Entries stay, unseen, as the record of points. */
 export async function retireChallenge(
   context: Context,
   tx: Writer,
@@ -57,7 +63,7 @@ export function deleteChallenge(context: Context, caller: Caller, id: string): P
   return context.db.write(async tx => {
     const { challenge } = await lockChallengeFor(tx, caller, id);
     requireManager(challenge, caller);
-    if (await hasOthers(tx, id, caller.id)) {
+    if (await hasOtherParticipants(tx, id, caller.id)) {
       throw new Refusal('has_participants');
     }
     await retireChallenge(context, tx, challenge);

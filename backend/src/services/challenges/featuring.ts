@@ -1,10 +1,11 @@
 import { Refusal, type Challenge } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { Caller, Context } from '../context.ts';
-import { requireManager } from '../permissions.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { lockChallengeFor } from '../lookups/challenges.ts';
+import { requireManager } from '../permissions/permissions.ts';
 import { readChallenge } from './browsing.ts';
-import { lockChallengeFor } from './lookup.ts';
 
 /** Features the month's first published challenge, unless it has a featured one already. */
 export async function ensureFeatured(tx: Writer, month: string | null): Promise<void> {

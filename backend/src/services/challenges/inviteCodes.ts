@@ -1,11 +1,12 @@
 import { INVITE_CODE_LENGTH, Refusal, type Challenge } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { Caller, Context } from '../context.ts';
-import { requireManager } from '../permissions.ts';
-import { randomCode } from '../randomCode.ts';
+import { randomCode } from '../../random/randomCode.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { lockChallengeFor } from '../lookups/challenges.ts';
+import { requireManager } from '../permissions/permissions.ts';
 import { readChallenge } from './browsing.ts';
-import { lockChallengeFor } from './lookup.ts';
 
 export async function unusedInviteCode(tx: Writer): Promise<string> {
   const code = randomCode(INVITE_CODE_LENGTH);

@@ -5,16 +5,23 @@ import {
   Refusal,
   type Challenge,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import { lockUser } from '../accounts/users.ts';
-import type { Caller, Context, Created } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import type { Created } from '../../requests/replay.ts';
+import {
+  findParticipation,
+  lockChallengeFor,
+  statusFor,
+  type ChallengeView,
+} from '../lookups/challenges.ts';
+import { lockUser } from '../lookups/users.ts';
 import { readChallenge } from './browsing.ts';
-import { findParticipation, lockChallengeFor, statusFor, type ChallengeView } from './lookup.ts';
 import { takeSeat, vacateSeat } from './seats.ts';
 
-async function admit(
+async function joinIfAllowed(
   context: Context,
   tx: Writer,
   caller: Caller,
@@ -54,7 +61,7 @@ export function joinChallenge(
     if (view.challenge.visibility === 'private' && view.participation?.state === 'left') {
       throw new Refusal('forbidden', 'Rejoin this challenge with its invite code.');
     }
-    return admit(context, tx, caller, view);
+    return joinIfAllowed(context, tx, caller, view);
   });
 }
 
@@ -82,7 +89,7 @@ export function joinByCode(
       if (!view || statusFor(context, view, caller) === 'ended') {
         throw fieldRefusal('code_not_found', 'code');
       }
-      return admit(context, tx, caller, view);
+      return joinIfAllowed(context, tx, caller, view);
     }),
   );
 }

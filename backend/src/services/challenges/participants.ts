@@ -1,40 +1,21 @@
 import { Refusal, type Page, type PageQuery, type Participant } from '@wlc/domain';
-import { z } from 'zod';
-import type { Reader, Writer } from '../../database/database.ts';
-import { sql, type Sql } from '../../database/sql.ts';
+import type { Context } from '../../context/context.ts';
+import type { Writer } from '../../database/database.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import { presentName, type PersonColumns } from '../accounts/users.ts';
-import type { Caller, Context } from '../context.ts';
-import { isoOf } from '../instants.ts';
-import { cutPage, readCursor } from '../paging.ts';
-import { requireListAccess, requireManager } from '../permissions.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { cutPage, readCursor } from '../../requests/paging.ts';
+import { isoOf } from '../../time/instants.ts';
 import {
   findChallengeFor,
   findParticipation,
   hasFinalResults,
   lockChallengeFor,
-} from './lookup.ts';
+} from '../lookups/challenges.ts';
+import { joinPosition, participantsAfter } from '../lookups/participants.ts';
+import { presentName } from '../lookups/users.ts';
+import { requireListAccess, requireManager } from '../permissions/permissions.ts';
 import { storeState, vacateSeat } from './seats.ts';
-
-const joinPosition = z.tuple([z.int(), z.string()]);
-export type JoinPosition = z.infer<typeof joinPosition>;
-
-/** Participants in the order they joined, from just after a position. */
-export function participantsAfter<More = unknown>(
-  db: Reader,
-  { challengeId, state }: Pick<ParticipationRow, 'challengeId' | 'state'>,
-  [joinedAt, userId]: JoinPosition = [-1, ''],
-  limit: number,
-  moreColumns: Sql = sql``,
-): Promise<(ParticipationRow & PersonColumns & More)[]> {
-  return db.select(sql`
-    SELECT p.*, u.displayName, u.avatarKey ${moreColumns}
-    FROM participations p JOIN users u ON u.id = p.userId
-    WHERE p.challengeId = ${challengeId} AND p.state = ${state}
-      AND p.joinedAt >= ${joinedAt} AND (p.joinedAt > ${joinedAt} OR p.userId > ${userId})
-    ORDER BY p.joinedAt, p.userId LIMIT ${limit}`);
-}
 
 export async function listParticipants(
   { db }: Context,

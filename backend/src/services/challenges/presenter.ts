@@ -5,23 +5,19 @@ import {
   type Challenge,
   type MyParticipation,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ActivityRow } from '../../models/Activity.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import { presentPerson, type PersonColumns } from '../accounts/users.ts';
-import type { Caller, Context } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { isoOf } from '../../time/instants.ts';
+import { dayStartsIn } from '../../time/timeZones.ts';
 import { entrySummariesOf } from '../entries/presenter.ts';
-import { isoOf } from '../instants.ts';
+import { activitiesOf, presentActivity } from '../lookups/activities.ts';
+import { statusFor, type ChallengeView } from '../lookups/challenges.ts';
+import { presentPerson, type PersonColumns } from '../lookups/users.ts';
 import { rankOf, WHOLE_CHALLENGE } from '../scores/standings.ts';
-import { dayStartsIn } from '../timeZones.ts';
-import { activitiesOf, statusFor, type ChallengeView } from './lookup.ts';
-
-export function presentActivity(row: Omit<ActivityRow, 'position'>): Activity {
-  const { id, challengeId, name, points, frequency } = row;
-  return { id, challengeId, name, points, proofRequired: row.proofRequired === 1, frequency };
-}
 
 async function presentParticipation(
   db: Reader,

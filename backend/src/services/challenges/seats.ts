@@ -1,10 +1,11 @@
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { insertInto, sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import type { Caller, Context } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import type { ChallengeView } from '../lookups/challenges.ts';
 import { enterStandings, leaveStandings } from '../scores/standings.ts';
-import type { ChallengeView } from './lookup.ts';
 
 /** A person's pending entries hold up final results only while they are active. */
 async function countSeat(

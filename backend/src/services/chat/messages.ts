@@ -7,17 +7,18 @@ import {
   type Page,
   type PageQuery,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { insertInto, sql, type Sql } from '../../database/sql.ts';
 import type { MessageRow } from '../../models/Message.ts';
-import { lockUser, presentPerson, type PersonColumns } from '../accounts/users.ts';
-import { findChallengeFor, lockChallengeFor, statusFor } from '../challenges/lookup.ts';
-import type { Caller, Context, Created } from '../context.ts';
-import { isoOf } from '../instants.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
+import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
+import { isoOf } from '../../time/instants.ts';
+import { findChallengeFor, lockChallengeFor, statusFor } from '../lookups/challenges.ts';
+import { lockUser, presentPerson, type PersonColumns } from '../lookups/users.ts';
 import { attachPhotos, discardPhotos } from '../media/attachments.ts';
-import { presentSeqPage, seqBelow } from '../paging.ts';
-import { requireActive, requireAuthor } from '../permissions.ts';
-import { createOnce, requireOwnId } from '../replay.ts';
+import { requireActive, requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
 
 const MESSAGES = sql`
@@ -139,7 +140,7 @@ async function releaseMessages(
   return rows;
 }
 
-/** They keep their place in the chat, and read "Message deleted". */
+/** Blanked messages keep their place in the chat, and read "Message deleted". */
 export async function blankMessages(
   { now, events }: Context,
   tx: Writer,

@@ -9,23 +9,24 @@ import {
   type ProgressEntry,
   type Tombstone,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { insertInto, sql } from '../../database/sql.ts';
 import type { ActivityRow } from '../../models/Activity.ts';
 import type { EntryRow } from '../../models/Entry.ts';
 import { flag } from '../../models/table.ts';
-import { lockUser } from '../accounts/users.ts';
-import { activitiesOf, lockChallenge, viewFor, type ChallengeView } from '../challenges/lookup.ts';
-import { presentActivity } from '../challenges/presenter.ts';
-import type { Caller, Context, Created } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
+import { dayStartsIn } from '../../time/timeZones.ts';
+import { activitiesOf, presentActivity } from '../lookups/activities.ts';
+import { lockChallenge, viewFor, type ChallengeView } from '../lookups/challenges.ts';
+import { lockUser } from '../lookups/users.ts';
 import { attachPhotos } from '../media/attachments.ts';
 import { isSamePicture } from '../media/fingerprint.ts';
-import { requireActive } from '../permissions.ts';
-import { createOnce, requireOwnId, tombstone } from '../replay.ts';
-import { enqueue } from '../reviews/queues.ts';
+import { requireActive } from '../permissions/permissions.ts';
+import { enqueue } from '../reviewQueues/queues.ts';
 import { awardPoints, grantBadge } from '../scores/awards.ts';
-import { dayStartsIn } from '../timeZones.ts';
-import { hasModeratorBesides, entrySummariesOf, presentEntry } from './presenter.ts';
+import { entrySummariesOf, hasModeratorBesides, presentEntry } from './presenter.ts';
 
 export async function replayEntry(
   db: Reader,

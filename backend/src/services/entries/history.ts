@@ -1,11 +1,12 @@
 import { Refusal, type Page, type PageQuery, type ProgressEntry } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import { sql } from '../../database/sql.ts';
 import type { EntryRow } from '../../models/Entry.ts';
-import { findChallengeFor } from '../challenges/lookup.ts';
-import type { Caller, Context } from '../context.ts';
-import { presentSeqPage, seqBelow } from '../paging.ts';
-import { isInAudience } from '../permissions.ts';
-import { findReviewable } from '../reviews/queues.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
+import { findChallengeFor } from '../lookups/challenges.ts';
+import { isInAudience } from '../permissions/permissions.ts';
+import { findReviewable } from '../reviewQueues/queues.ts';
 import { hasModeratorBesides, presentEntry } from './presenter.ts';
 
 export async function listMyEntries(

@@ -2,7 +2,7 @@ import type { EntrySummary, ProgressEntry } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { EntryRow } from '../../models/Entry.ts';
-import { isoOf } from '../instants.ts';
+import { isoOf } from '../../time/instants.ts';
 
 type SummaryRow = Pick<EntryRow, keyof EntrySummary>;
 

@@ -8,15 +8,16 @@ import {
   type Tombstone,
 } from '@wlc/domain';
 import type { z } from 'zod';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { CommentRow } from '../../models/Comment.ts';
-import { presentPerson, type PersonColumns } from '../accounts/users.ts';
-import type { Caller, Context, Created } from '../context.ts';
-import { isoOf } from '../instants.ts';
-import { presentSeqPage, seqAbove } from '../paging.ts';
-import { requireAuthor } from '../permissions.ts';
-import { createOnce, requireOwnId, tombstone } from '../replay.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
+import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
+import { isoOf } from '../../time/instants.ts';
+import { presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
 import { lockPostAndCaller, readPost } from './feeds.ts';
 import { requireGroupMember } from './groups.ts';

@@ -2,15 +2,11 @@ import { Refusal, type Page, type PageQuery, type Post } from '@wlc/domain';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { PostRow } from '../../models/Post.ts';
-import {
-  lockUser,
-  presentPerson,
-  readPublicProfile,
-  type PersonColumns,
-} from '../accounts/users.ts';
-import type { Caller } from '../context.ts';
-import { isoOf } from '../instants.ts';
-import { presentSeqPage, seqBelow } from '../paging.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
+import { isoOf } from '../../time/instants.ts';
+import { readPublicProfile } from '../accounts/presenter.ts';
+import { lockUser, presentPerson, type PersonColumns } from '../lookups/users.ts';
 import { readGroup } from './groups.ts';
 
 type SeenPost = PostRow & PersonColumns & { likedBy: string | null };

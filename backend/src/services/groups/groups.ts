@@ -8,15 +8,16 @@ import {
   type PageQuery,
 } from '@wlc/domain';
 import type { z } from 'zod';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { GroupRow } from '../../models/Group.ts';
-import { lockUser } from '../accounts/users.ts';
-import type { Caller, Context, Created } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
+import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
+import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, replacePhotos } from '../media/attachments.ts';
-import { presentSeqPage, seqAbove } from '../paging.ts';
-import { requireModerator } from '../permissions.ts';
-import { createOnce, requireOwnId } from '../replay.ts';
+import { requireModerator } from '../permissions/permissions.ts';
 
 type SeenGroup = GroupRow & { joinedAt: number | null };
 

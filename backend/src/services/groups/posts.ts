@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Post, postChanges, postInput, Tombstone } from '@wlc/domain';
 import type { z } from 'zod';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { PostRow } from '../../models/Post.ts';
-import { lockUser } from '../accounts/users.ts';
-import type { Caller, Context, Created } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
+import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, discardPhotos, replacePhotos } from '../media/attachments.ts';
-import { requireAuthor } from '../permissions.ts';
-import { createOnce, requireOwnId, tombstone } from '../replay.ts';
+import { requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
 import { blankComments } from './comments.ts';
 import { imageKeysOf, lockPostAndCaller, readPost } from './feeds.ts';
@@ -95,7 +96,7 @@ export function updatePost(
   });
 }
 
-/** Their text, images, likes and comments go. */
+/** Erases the text, images, likes and comments of the posts that match. */
 export async function blankPosts(context: Context, tx: Writer, where: Sql): Promise<void> {
   const posts = await tx.select<PostRow>(
     sql`SELECT id, imageKeys FROM posts WHERE ${where} AND deletedAt IS NULL`,

@@ -1,9 +1,10 @@
 import { Refusal } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { MediaRow } from '../../models/Media.ts';
-import type { Caller, Context } from '../context.ts';
-import { isInAudience } from '../permissions.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { isInAudience } from '../permissions/permissions.ts';
 import { photoPath, type PhotoSize } from './files.ts';
 
 type Photo = Pick<MediaRow, 'id' | 'ownerId' | 'purpose' | 'recordId'>;
@@ -49,7 +50,7 @@ const MAY_SEE: Record<Photo['purpose'], Rule> = {
   },
 };
 
-/** The file of a photo that the caller may see. Any other does not exist for them. */
+/** The file of a photo that the caller may see. Any other photo does not exist for them. */
 export async function visiblePhotoPath(
   { db, folder }: Context,
   caller: Caller,

@@ -1,9 +1,9 @@
 import { fieldRefusal } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import { executeForValues } from '../../database/batches.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { MediaRow } from '../../models/Media.ts';
-import type { Context } from '../context.ts';
 
 export const UNATTACHED_MS = 24 * 60 * 60_000;
 
@@ -40,7 +40,7 @@ export async function attachPhotos(
   }
 }
 
-/** Nobody can see them from now on; `sweepPhotos` deletes the files. */
+/** Nobody can see a discarded photo; `sweepPhotos` deletes the files. */
 export function discardPhotos(tx: Writer, keys: Keys): Promise<void> {
   return executeForValues(
     tx,

@@ -57,7 +57,7 @@ async function rebuild(upload: string): Promise<CleanPhoto> {
     .jpeg(WRITING)
     .toBuffer()
     .catch(refuseAsUnreadable);
-  // From the JPEG, which decodes straight to a fraction of its size: its pixels are never held.
+  // The thumbnail is made from the JPEG, which decodes straight to a fraction of its size.
   const thumb = await shrunk(sharp(full), PHOTO.thumbnailEdge)
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -68,7 +68,7 @@ async function rebuild(upload: string): Promise<CleanPhoto> {
   };
 }
 
-/** Upright, no larger than the limit, and rebuilt from its pixels so that no metadata is left. */
+/** The photo upright, within the size limit, and rebuilt from its pixels to leave no metadata. */
 export function cleanPhoto(file: string): Promise<CleanPhoto> {
   return twoAtATime(() => rebuild(file));
 }

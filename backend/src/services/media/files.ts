@@ -3,14 +3,14 @@ import path from 'node:path';
 import { Refusal } from '@wlc/domain';
 import { flush, OWNER_ONLY, type DataFolder } from '../../config/dataFolder.ts';
 
-// Kept free for the database, so that logging and reviewing go on.
+// Disk space kept free for the database, so that logging and reviewing go on.
 const RESERVE = { bytes: 200 * 1024 * 1024, share: 0.1 };
 const ABANDONED_AFTER_MS = 60 * 60_000;
 
 export const PHOTO_SIZES = ['full', 'thumb'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-/** Spread over 256 folders by the key's first two characters. */
+/** Photos are spread over 256 folders by the key's first two characters. */
 export function photoPath({ media }: DataFolder, key: string, size: PhotoSize): string {
   return path.join(media, key.slice(0, 2), size === 'full' ? `${key}.jpg` : `${key}.thumb.jpg`);
 }
@@ -44,7 +44,7 @@ export async function requireRoomForPhotos({ media }: DataFolder): Promise<void>
   }
 }
 
-/** What a crash left among the incoming uploads. File times are by the real clock. */
+/** Deletes what a crash left among the incoming uploads. File times are by the real clock. */
 export async function deleteAbandonedUploads({ incoming }: DataFolder): Promise<void> {
   for (const file of (await readdir(incoming)).map(name => path.join(incoming, name))) {
     const writtenAt = await stat(file).then(

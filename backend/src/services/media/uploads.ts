@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import type { Context } from '../../context/context.ts';
 import { insertInto, list, sql } from '../../database/sql.ts';
 import type { MediaRow } from '../../models/Media.ts';
-import { lockUser } from '../accounts/users.ts';
-import type { Caller, Context } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { lockUser } from '../lookups/users.ts';
 import { discardPhotos, UNATTACHED_MS } from './attachments.ts';
 import { cleanPhoto } from './decoding.ts';
 import { deleteAbandonedUploads, deletePhotoFiles, savePhotoFiles } from './files.ts';

@@ -10,9 +10,9 @@ import {
   type DataFolder,
 } from '../../config/dataFolder.ts';
 import { OperatorError, type Settings } from '../../config/settings.ts';
+import type { Context } from '../../context/context.ts';
 import { sql } from '../../database/sql.ts';
-import { eraseDeletedAccounts } from '../accounts/deletion.ts';
-import type { Context } from '../context.ts';
+import { eraseDeletedAccounts } from '../accountDeletion/deletion.ts';
 import { PHOTO_SIZES, photoPath } from '../media/files.ts';
 import { IS_ATTACHED, isStillAttached } from './check.ts';
 
@@ -27,7 +27,7 @@ function requireSqlite({ databaseUrl }: Settings): void {
   }
 }
 
-function using<Result>(file: string, work: (database: Sqlite.Database) => Result): Result {
+function withDatabase<Result>(file: string, work: (database: Sqlite.Database) => Result): Result {
   const database = new Sqlite(file, { fileMustExist: true });
   try {
     return work(database);
@@ -37,7 +37,7 @@ function using<Result>(file: string, work: (database: Sqlite.Database) => Result
 }
 
 function attachedKeysIn(file: string): string[] {
-  return using(
+  return withDatabase(
     file,
     database =>
       database.prepare(`SELECT id FROM media WHERE ${IS_ATTACHED.text}`).pluck().all() as string[],
@@ -92,7 +92,7 @@ async function dropOtherPhotos(folder: DataFolder, keys: string[]): Promise<void
   }
 }
 
-/** The lock goes with the process, however that ends. */
+/** The lock on the folder is released with the process, however that ends. */
 async function lockBackupFolder({ db }: Context, root: string): Promise<Sqlite.Database> {
   await mkdir(root, { recursive: true, mode: OWNER_ONLY.folder });
   const marker = path.join(root, MARKER);
@@ -105,7 +105,7 @@ async function lockBackupFolder({ db }: Context, root: string): Promise<Sqlite.D
   // No user row is ever deleted, so any one of them tells whose backup this is.
   const someone =
     existsSync(database) &&
-    using(
+    withDatabase(
       database,
       earlier => earlier.prepare('SELECT id FROM users').pluck().get() as string | undefined,
     );
@@ -132,9 +132,9 @@ export interface BackupReport {
 async function takeSnapshot(context: Context, target: DataFolder): Promise<BackupReport> {
   const draft = `${target.database}.partial`;
   await Promise.all([draft, `${draft}-journal`].map(file => rm(file, { force: true })));
-  using(context.folder.database, live => live.prepare('VACUUM INTO ?').run(draft));
+  withDatabase(context.folder.database, live => live.prepare('VACUUM INTO ?').run(draft));
   // Unattached uploads are left out; a phone uploads again when its key is refused.
-  using(draft, snapshot =>
+  withDatabase(draft, snapshot =>
     snapshot.exec(`PRAGMA secure_delete = ON; DELETE FROM media WHERE NOT (${IS_ATTACHED.text})`),
   );
   const keys = attachedKeysIn(draft);
@@ -180,7 +180,7 @@ export async function restore(settings: Settings, root: string): Promise<void> {
   }
   const isSound = await Promise.resolve(source.database)
     .then(file =>
-      using(file, database => database.pragma('integrity_check', { simple: true }) === 'ok'),
+      withDatabase(file, database => database.pragma('integrity_check', { simple: true }) === 'ok'),
     )
     .catch(() => false);
   if (!isSound) {

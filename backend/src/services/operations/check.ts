@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { Context } from '../context.ts';
 import { PHOTO_SIZES, photoPath } from '../media/files.ts';
 import { recount } from './recount.ts';
 

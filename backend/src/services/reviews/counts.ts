@@ -1,21 +1,21 @@
 import type { ReviewCounts, ReviewQuery, Visibility } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { list, sql, type Sql } from '../../database/sql.ts';
-import type { Caller } from '../context.ts';
-import { queuesOf } from './queues.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { queuesOf } from '../reviewQueues/queues.ts';
 
 const MOST_CHALLENGES_LISTED = 100;
 
 export type Filters = Pick<ReviewQuery, 'challengeId' | 'activityId' | 'visibility'>;
 
-export function narrowedBy({ challengeId, activityId }: Filters): Sql {
+export function filterConditions({ challengeId, activityId }: Filters): Sql {
   return sql`${challengeId ? sql`AND r.challengeId = ${challengeId}` : sql``}
     ${activityId ? sql`AND r.activityId = ${activityId}` : sql``}`;
 }
 
 /** Each queue's length less the caller's own entries, which are not theirs to review. */
 function waitingFor(caller: Caller, filters: Filters): Sql {
-  const inQueues = sql`IN ${list(queuesOf(caller, filters.visibility))} ${narrowedBy(filters)}`;
+  const inQueues = sql`IN ${list(queuesOf(caller, filters.visibility))} ${filterConditions(filters)}`;
   // The LIMIT makes both databases start from the caller's few entries, not from a long queue.
   return sql`(
     SELECT r.activityId, r.total FROM review_counts r WHERE r.queue ${inQueues}

@@ -1,17 +1,14 @@
 import type { Decision, DecisionResult } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { list, sql } from '../../database/sql.ts';
 import type { EntryRow } from '../../models/Entry.ts';
-import {
-  activitiesOf,
-  findChallenge,
-  findParticipation,
-  lockChallenge,
-} from '../challenges/lookup.ts';
-import type { Caller, Context } from '../context.ts';
-import { isInAudience } from '../permissions.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { activitiesOf } from '../lookups/activities.ts';
+import { findChallenge, findParticipation, lockChallenge } from '../lookups/challenges.ts';
+import { isInAudience } from '../permissions/permissions.ts';
+import { dequeue, findReviewable } from '../reviewQueues/queues.ts';
 import { awardPoints } from '../scores/awards.ts';
-import { dequeue, findReviewable } from './queues.ts';
 
 async function lockOwners(tx: Writer, decisions: Decision[]): Promise<void> {
   const owners = await tx.select<Pick<EntryRow, 'challengeId' | 'userId'>>(sql`

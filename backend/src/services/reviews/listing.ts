@@ -5,19 +5,20 @@ import {
   type ReviewQuery,
   type ReviewQueue,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import { list, sql } from '../../database/sql.ts';
 import type { ActivityRow } from '../../models/Activity.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { EntryRow } from '../../models/Entry.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import { presentPerson, type PersonColumns } from '../accounts/users.ts';
-import { presentActivity } from '../challenges/presenter.ts';
-import type { Caller, Context } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { cutPage, seqAbove, seqBelow } from '../../requests/paging.ts';
+import { dateIn } from '../../time/timeZones.ts';
 import { presentEntry } from '../entries/presenter.ts';
-import { cutPage, seqAbove, seqBelow } from '../paging.ts';
-import { dateIn } from '../timeZones.ts';
-import { countToReview, narrowedBy } from './counts.ts';
-import { queuesOf } from './queues.ts';
+import { presentActivity } from '../lookups/activities.ts';
+import { presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { queuesOf } from '../reviewQueues/queues.ts';
+import { countToReview, filterConditions } from './counts.ts';
 
 const OVERDUE_AFTER_MS = 168 * 60 * 60_000;
 
@@ -62,7 +63,7 @@ export async function listReviews(
     queuesOf(caller, query.visibility).map(queue =>
       db.select<{ entrySeq: number }>(sql`
         SELECT r.entrySeq FROM pending_reviews r
-        WHERE r.queue = ${queue} ${narrowedBy(query)} AND r.userId <> ${caller.id} AND ${onward}
+        WHERE r.queue = ${queue} ${filterConditions(query)} AND r.userId <> ${caller.id} AND ${onward}
         LIMIT ${query.limit + 1}`),
     ),
   );

@@ -7,13 +7,13 @@ import {
   streakThrough,
   type BadgeCode,
 } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { insertInto, sql } from '../../database/sql.ts';
 import type { ActivityRow } from '../../models/Activity.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { EntryRow } from '../../models/Entry.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import type { Context } from '../context.ts';
 import { raiseStandings } from './standings.ts';
 
 /** Gives a badge once. `isEarned` is asked only of someone who lacks it. */

@@ -6,15 +6,16 @@ import {
   type PageQuery,
 } from '@wlc/domain';
 import { z } from 'zod';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import { presentName, type PersonColumns } from '../accounts/users.ts';
-import { findChallengeFor, hasFinalResults } from '../challenges/lookup.ts';
-import type { Caller, Context } from '../context.ts';
-import { readCursor, writeCursor } from '../paging.ts';
-import { requireListAccess } from '../permissions.ts';
-import { rankOf, WHOLE_CHALLENGE, type Standing } from './standings.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { readCursor, writeCursor } from '../../requests/paging.ts';
+import { findChallengeFor, hasFinalResults } from '../lookups/challenges.ts';
+import { presentName, type PersonColumns } from '../lookups/users.ts';
+import { requireListAccess } from '../permissions/permissions.ts';
+import { rankOf, WHOLE_CHALLENGE, type StandingRow } from './standings.ts';
 
 const cursorShape = z.object({
   direction: z.enum(['below', 'above']),
@@ -23,7 +24,7 @@ const cursorShape = z.object({
   userId: z.string(),
 });
 type Direction = z.infer<typeof cursorShape>['direction'];
-type Position = Pick<Standing, 'score' | 'joinedAt' | 'userId'>;
+type Position = Pick<StandingRow, 'score' | 'joinedAt' | 'userId'>;
 type Row = Position & PersonColumns;
 type Query = PageQuery & { week?: number; around?: 'me' };
 

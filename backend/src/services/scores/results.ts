@@ -2,12 +2,14 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { percentOf, pointsToComplete, possiblePoints } from '@wlc/domain';
 import { stringify } from 'csv-stringify/sync';
+import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import { activitiesOf, findChallengeFor } from '../challenges/lookup.ts';
-import { participantsAfter, type JoinPosition } from '../challenges/participants.ts';
-import type { Caller, Context } from '../context.ts';
-import { requireManager } from '../permissions.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { activitiesOf } from '../lookups/activities.ts';
+import { findChallengeFor } from '../lookups/challenges.ts';
+import { participantsAfter, type JoinPosition } from '../lookups/participants.ts';
+import { requireManager } from '../permissions/permissions.ts';
 
 // Other requests are served between one batch and the next.
 const BATCH = 250;
@@ -21,7 +23,7 @@ interface Result {
   sentLate: number;
 }
 
-/** Read in join order, which no approval changes, so that everyone appears exactly once. */
+/** Results are read in join order, which no approval changes, so everyone appears exactly once. */
 async function readResults(db: Reader, challengeId: string): Promise<Result[]> {
   const results: Result[] = [];
   let position: JoinPosition | undefined;
@@ -55,7 +57,7 @@ async function* csvOf(results: Result[], possible: number): AsyncGenerator<strin
       const completed = score >= pointsToComplete(possible) ? 'yes' : 'no';
       return [rank, name, score, percentOf(score, possible), completed, sentLate];
     });
-    // Quoted, because some locales' spreadsheets would start a new cell at a semicolon in a name.
+    // A name with a semicolon is quoted, or some locales' spreadsheets would split it.
     yield stringify(records, {
       record_delimiter: 'windows',
       escape_formulas: true,

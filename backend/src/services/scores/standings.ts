@@ -1,10 +1,10 @@
 import { weekCount, weekOf, type Span } from '@wlc/domain';
 import type { Reader, Writer } from '../../database/database.ts';
 import { insertInto, sql } from '../../database/sql.ts';
+import { tally } from '../../database/tallies.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { EntryRow } from '../../models/Entry.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import { tally } from '../tallies.ts';
 
 // `standings` has a row for each active participant in each week, kept in leaderboard order.
 // `score_counts` has how many hold each score, so that a rank costs the same at any size.
@@ -12,7 +12,7 @@ import { tally } from '../tallies.ts';
 /** The `week` under which the whole challenge is ranked. */
 export const WHOLE_CHALLENGE = 0;
 
-export interface Standing {
+export interface StandingRow {
   userId: string;
   challengeSeq: number;
   week: number;
@@ -20,9 +20,9 @@ export interface Standing {
   joinedAt: number;
 }
 
-function countHolder(
+function countScore(
   tx: Writer,
-  { challengeSeq, week, score }: Omit<Standing, 'userId' | 'joinedAt'>,
+  { challengeSeq, week, score }: Omit<StandingRow, 'userId' | 'joinedAt'>,
   change: number,
 ): Promise<void> {
   return tally(tx, sql`score_counts`, { challengeSeq, week, score }, change);
@@ -48,7 +48,7 @@ export async function enterStandings(
   const earned = await tx.select<{ dayDate: string; points: number }>(sql`
     SELECT e.dayDate, a.points FROM entries e JOIN activities a ON a.id = e.activityId
     WHERE e.userId = ${userId} AND e.challengeId = ${challenge.id} AND e.status = 'approved'`);
-  const standings = Array.from({ length: weekCount(challenge) + 1 }, (_, week): Standing => {
+  const standings = Array.from({ length: weekCount(challenge) + 1 }, (_, week): StandingRow => {
     const score = earned
       .filter(({ dayDate }) => week === WHOLE_CHALLENGE || week === weekOf(challenge, dayDate))
       .reduce((sum, { points }) => sum + points, 0);
@@ -56,7 +56,7 @@ export async function enterStandings(
   });
   await tx.execute(insertInto(sql`standings`, ...standings));
   for (const standing of standings) {
-    await countHolder(tx, standing, 1);
+    await countScore(tx, standing, 1);
   }
 }
 
@@ -66,8 +66,8 @@ export async function leaveStandings(
   userId: string,
 ): Promise<void> {
   const theirs = sql`FROM standings WHERE userId = ${userId} AND challengeSeq = ${seq}`;
-  for (const standing of await tx.select<Standing>(sql`SELECT * ${theirs}`)) {
-    await countHolder(tx, standing, -1);
+  for (const standing of await tx.select<StandingRow>(sql`SELECT * ${theirs}`)) {
+    await countScore(tx, standing, -1);
   }
   await tx.execute(sql`DELETE ${theirs}`);
 }
@@ -81,11 +81,11 @@ export async function raiseStandings(
 ): Promise<void> {
   const affected = sql`userId = ${userId} AND challengeSeq = ${challenge.seq}
     AND week IN (${WHOLE_CHALLENGE}, ${weekOf(challenge, dayDate)})`;
-  for (const standing of await tx.select<Standing>(
+  for (const standing of await tx.select<StandingRow>(
     sql`SELECT * FROM standings WHERE ${affected}`,
   )) {
-    await countHolder(tx, standing, -1);
-    await countHolder(tx, { ...standing, score: standing.score + points }, 1);
+    await countScore(tx, standing, -1);
+    await countScore(tx, { ...standing, score: standing.score + points }, 1);
   }
   await tx.execute(sql`UPDATE standings SET score = score + ${points} WHERE ${affected}`);
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@wlc/domain';
-import { sql } from '../database/sql.ts';
-import type { Context } from './context.ts';
+import type { Context } from '../../context/context.ts';
+import { sql } from '../../database/sql.ts';
 
 export async function checkHealth({ db }: Context): Promise<void> {
   await db.first(sql`SELECT 1 FROM migrations`).catch(() => {

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerFrame } from '@wlc/domain';
 import type { Log } from '../config/log.ts';
-import { connectRedis } from './redis.ts';
+import { connectRedis } from '../redis/redis.ts';
 
 const CHANNEL = 'wlc:events';
 const RESYNC_EVERY_MS = 1000;
 
-/** What open sockets must hear of. Publish after the commit. */
+/** A change that open chat sockets must act on. Publish it after the commit. */
 export type LiveEvent =
   | { type: 'chat'; challengeId: string; frame: ServerFrame }
   | { type: 'signInsEnded'; signInIds: string[] }
   | { type: 'participationEnded'; challengeId: string; userId: string }
   | { type: 'challengeDeleted'; challengeId: string }
-  /** Some did not cross between nodes, so apps must reconnect and fill the gap. */
+  /** Some events did not cross between nodes, so apps must reconnect and fill the gap. */
   | { type: 'eventsMissed' };
 
 export interface LiveEvents {
@@ -33,15 +33,17 @@ function withinThisNode(): LiveEvents {
 function acrossNodes(local: LiveEvents, url: string, log: Log): LiveEvents {
   const node = randomUUID();
   const [sender, receiver] = [connectRedis(url, log), connectRedis(url, log)];
-  let hasDropped = false;
+  let hasDroppedEvents = false;
 
-  function tellOthers(event: LiveEvent): void {
-    sender.publish(CHANNEL, JSON.stringify({ from: node, event })).catch(() => (hasDropped = true));
+  function publishToOtherNodes(event: LiveEvent): void {
+    sender
+      .publish(CHANNEL, JSON.stringify({ from: node, event }))
+      .catch(() => (hasDroppedEvents = true));
   }
   const resync = setInterval(() => {
-    if (hasDropped) {
-      hasDropped = false;
-      tellOthers({ type: 'eventsMissed' });
+    if (hasDroppedEvents) {
+      hasDroppedEvents = false;
+      publishToOtherNodes({ type: 'eventsMissed' });
     }
   }, RESYNC_EVERY_MS);
   receiver.on('ready', () => {
@@ -61,7 +63,7 @@ function acrossNodes(local: LiveEvents, url: string, log: Log): LiveEvents {
     ...local,
     publish(event) {
       local.publish(event);
-      tellOthers(event);
+      publishToOtherNodes(event);
     },
     close() {
       clearInterval(resync);

@@ -2,7 +2,7 @@ import { Refusal, type RefusalCode } from '@wlc/domain';
 import AsyncLock from 'async-lock';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Log } from '../config/log.ts';
-import { connectRedis } from './redis.ts';
+import { connectRedis } from '../redis/redis.ts';
 
 // rate-limiter-flexible takes durations in seconds.
 const MINUTE = 60;

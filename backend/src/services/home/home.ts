@@ -1,13 +1,14 @@
 import { monthOf, shiftDate, shiftMonth, type Home } from '@wlc/domain';
-import type { Reader } from '../database/database.ts';
-import { sql } from '../database/sql.ts';
-import type { ChallengeRow } from '../models/Challenge.ts';
-import { readAccount } from './accounts/users.ts';
-import { presentChallenges } from './challenges/browsing.ts';
-import type { Caller, Context } from './context.ts';
-import { readHydrationSettings, waterLogsOn } from './hydration.ts';
-import { countToReview } from './reviews/counts.ts';
-import { dateIn } from './timeZones.ts';
+import type { Context } from '../../context/context.ts';
+import type { Reader } from '../../database/database.ts';
+import { sql } from '../../database/sql.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { dateIn } from '../../time/timeZones.ts';
+import { readAccount } from '../accounts/presenter.ts';
+import { presentChallenges } from '../challenges/browsing.ts';
+import { readHydrationSettings, waterLogsOn } from '../hydration/hydration.ts';
+import { countToReview } from '../reviews/counts.ts';
 
 const REMIND_FROM_DAY = 20;
 // A challenge's zone can be up to 26 hours behind the phone's.

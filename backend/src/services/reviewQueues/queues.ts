@@ -2,10 +2,10 @@ import type { Visibility } from '@wlc/domain';
 import { executeForFound } from '../../database/batches.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
+import { tally } from '../../database/tallies.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { EntryRow } from '../../models/Entry.ts';
-import type { Caller } from '../context.ts';
-import { tally } from '../tallies.ts';
+import type { Caller } from '../../requests/caller.ts';
 
 // Each pending entry waits in one queue: its creator's, named by their id, or one of the
 // moderators' two, named 'public' and 'private'. `review_counts` has each queue's length.

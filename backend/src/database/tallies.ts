@@ -1,5 +1,5 @@
-import type { Writer } from '../database/database.ts';
-import { insertInto, joined, Sql, sql, type SqlValue } from '../database/sql.ts';
+import type { Writer } from './database.ts';
+import { insertInto, joined, Sql, sql, type SqlValue } from './sql.ts';
 
 /** Moves the `total` of one row of a counting table, which holds no zeros. Lock its parent first. */
 export async function tally(

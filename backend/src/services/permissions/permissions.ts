@@ -1,8 +1,8 @@
 import { managesChallenge, outsiderRefusal, Refusal } from '@wlc/domain';
-import type { ChallengeRow } from '../models/Challenge.ts';
-import type { EntryRow } from '../models/Entry.ts';
-import type { ParticipationRow } from '../models/Participation.ts';
-import type { Caller } from './context.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import type { EntryRow } from '../../models/Entry.ts';
+import type { ParticipationRow } from '../../models/Participation.ts';
+import type { Caller } from '../../requests/caller.ts';
 
 type Membership = Pick<ParticipationRow, 'state'> | undefined;
 type Owned = Pick<ChallengeRow, 'visibility' | 'creatorId'>;
@@ -20,7 +20,7 @@ export function requireManager(challenge: Owned, caller: Caller): void {
 }
 
 /** A private challenge does not exist for someone who has never been in it. */
-export function knowsOf(challenge: ChallengeRow, participation: Membership): boolean {
+export function canSeeChallenge(challenge: ChallengeRow, participation: Membership): boolean {
   return (
     challenge.deletedAt === null &&
     (challenge.visibility === 'public' || participation !== undefined)

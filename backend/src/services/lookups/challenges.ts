@@ -1,12 +1,12 @@
 import { deliveryClosesAt, Refusal, statusOn, type ChallengeStatus } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ActivityRow } from '../../models/Activity.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
-import type { Caller, Context } from '../context.ts';
-import { knowsOf } from '../permissions.ts';
-import { dateIn } from '../timeZones.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { dateIn } from '../../time/timeZones.ts';
+import { canSeeChallenge } from '../permissions/permissions.ts';
 
 /** A challenge, and one person's part in it. */
 export interface ChallengeView {
@@ -24,17 +24,11 @@ export function findParticipation(
   );
 }
 
-export function activitiesOf(db: Reader, challengeId: string): Promise<ActivityRow[]> {
-  return db.select(
-    sql`SELECT * FROM activities WHERE challengeId = ${challengeId} ORDER BY position`,
-  );
-}
-
 export function findChallenge(db: Reader, id: string): Promise<ChallengeRow | undefined> {
   return db.first(sql`SELECT * FROM challenges WHERE id = ${id}`);
 }
 
-/** Everything that changes a challenge's seats, entries or scores takes this first. */
+/** Everything that changes a challenge's seats, entries or scores takes this lock first. */
 export function lockChallenge(tx: Writer, id: string): Promise<ChallengeRow | undefined> {
   return tx.lock(sql`SELECT * FROM challenges WHERE id = ${id}`);
 }
@@ -45,7 +39,7 @@ export async function viewFor(
   challenge: ChallengeRow | undefined,
 ): Promise<ChallengeView> {
   const participation = challenge && (await findParticipation(db, challenge.id, userId));
-  if (!challenge || !knowsOf(challenge, participation)) {
+  if (!challenge || !canSeeChallenge(challenge, participation)) {
     throw new Refusal('not_found', 'This challenge was not found.');
   }
   return { challenge, participation };
@@ -67,7 +61,7 @@ export async function lockChallengeFor(
   return viewFor(tx, caller.id, await lockChallenge(tx, id));
 }
 
-/** By the zone they joined in, or by their phone's if they never have. */
+/** A challenge's status in the zone where the caller joined it, or else in their phone's zone. */
 export function statusFor(
   { now }: Context,
   { challenge, participation }: ChallengeView,

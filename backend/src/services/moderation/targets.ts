@@ -1,8 +1,9 @@
 import { Refusal, type ReportTargetType } from '@wlc/domain';
+import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql, type Sql } from '../../database/sql.ts';
+import type { Caller } from '../../requests/caller.ts';
 import { blankMessages, findMessageFor } from '../chat/messages.ts';
-import type { Caller, Context } from '../context.ts';
 import { blankComments, findComment } from '../groups/comments.ts';
 import { readPost } from '../groups/feeds.ts';
 import { blankPosts } from '../groups/posts.ts';
@@ -13,7 +14,7 @@ interface Target {
   /** The same names for every kind, read from `t`. */
   columns: Sql;
   author: Sql;
-  /** Its author's id. Refuses when the caller cannot see it. */
+  /** The id of the item's author. Refuses when the caller cannot see the item. */
   authorSeenBy(db: Reader, caller: Caller, id: string): Promise<string | null>;
   remove(context: Context, tx: Writer, where: Sql): Promise<void>;
 }

@@ -8,16 +8,17 @@ import {
   type waterLogInput,
 } from '@wlc/domain';
 import type { z } from 'zod';
-import type { Reader } from '../database/database.ts';
-import { insertInto, sql } from '../database/sql.ts';
-import type { HydrationSettingsRow } from '../models/HydrationSettings.ts';
-import { flag } from '../models/table.ts';
-import type { WaterLogRow } from '../models/WaterLog.ts';
-import { lockUser } from './accounts/users.ts';
-import type { Caller, Context, Created } from './context.ts';
-import { isoOf } from './instants.ts';
-import { presentSeqPage, seqAbove } from './paging.ts';
-import { createOnce, requireOwnId } from './replay.ts';
+import type { Context } from '../../context/context.ts';
+import type { Reader } from '../../database/database.ts';
+import { insertInto, sql } from '../../database/sql.ts';
+import type { HydrationSettingsRow } from '../../models/HydrationSettings.ts';
+import { flag } from '../../models/table.ts';
+import type { WaterLogRow } from '../../models/WaterLog.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
+import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
+import { isoOf } from '../../time/instants.ts';
+import { lockUser } from '../lookups/users.ts';
 
 export async function readHydrationSettings(
   db: Reader,
@@ -31,7 +32,7 @@ export async function readHydrationSettings(
     : DEFAULT_HYDRATION_SETTINGS;
 }
 
-/** The last save wins, not the last to arrive. Answers with the settings that stand. */
+/** The last save wins, not the last to arrive. Answers with the settings now stored. */
 export function saveHydrationSettings(
   { db, now }: Context,
   { id: userId }: Caller,
@@ -41,8 +42,8 @@ export function saveHydrationSettings(
   return db.write(async tx => {
     const { models, transaction } = tx;
     await lockUser(tx, userId);
-    const standing = await models.HydrationSettings.findByPk(userId, { transaction });
-    if (!standing || standing.savedAt <= savedAt) {
+    const stored = await models.HydrationSettings.findByPk(userId, { transaction });
+    if (!stored || stored.savedAt <= savedAt) {
       await models.HydrationSettings.upsert(
         { ...settings, userId, enabled: flag(settings.enabled), savedAt },
         { transaction },

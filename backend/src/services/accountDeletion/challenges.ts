@@ -1,14 +1,14 @@
+import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { EntryRow } from '../../models/Entry.ts';
-import type { Context } from '../context.ts';
-import { dequeue, handQueueToModerators } from '../reviews/queues.ts';
-import { hasOthers, retireChallenge } from './deletion.ts';
-import { findParticipation, lockChallenge } from './lookup.ts';
-import { vacateSeat } from './seats.ts';
+import { hasOtherParticipants, retireChallenge } from '../challenges/deletion.ts';
+import { vacateSeat } from '../challenges/seats.ts';
+import { findParticipation, lockChallenge } from '../lookups/challenges.ts';
+import { dequeue, handQueueToModerators } from '../reviewQueues/queues.ts';
 
-/** Those they have ever joined or created. */
+/** Locks every challenge that the user has ever joined or created. */
 export async function lockChallengesOf(tx: Writer, userId: string): Promise<ChallengeRow[]> {
   const ids = await tx.select<{ id: string }>(sql`
     SELECT challengeId AS id FROM participations WHERE userId = ${userId}
@@ -32,7 +32,7 @@ export async function withdrawFromChallenges(
       await vacateSeat(context, tx, challenge, participation, 'left');
     }
     const isTheirs = challenge.creatorId === userId && challenge.visibility === 'private';
-    if (isTheirs && !(await hasOthers(tx, challenge.id, userId))) {
+    if (isTheirs && !(await hasOtherParticipants(tx, challenge.id, userId))) {
       await retireChallenge(context, tx, challenge);
     }
   }
@@ -49,7 +49,7 @@ export async function withdrawFromChallenges(
   );
 }
 
-/** Their entries go, and so do the reasons they wrote on other people's. */
+/** Erases a user's entries, and the reasons that they wrote on other people's. */
 export async function eraseChallengeHistory(tx: Writer, userId: string): Promise<void> {
   await tx.execute(sql`DELETE FROM entries WHERE userId = ${userId}`);
   await tx.execute(sql`DELETE FROM participations WHERE userId = ${userId}`);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   Refusal,
-  REPORTS_TO_HIDE_A_POST,
   type OpenReport,
   type Page,
   type PageQuery,
@@ -9,17 +8,19 @@ import {
   type reportInput,
 } from '@wlc/domain';
 import type { z } from 'zod';
-import type { Reader, Writer } from '../../database/database.ts';
+import type { Context } from '../../context/context.ts';
+import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { ReportRow } from '../../models/Report.ts';
-import { lockUser, presentPerson, type PersonColumns } from '../accounts/users.ts';
-import type { Caller, Context, Created } from '../context.ts';
+import type { Caller } from '../../requests/caller.ts';
+import { cutPage, seqAbove } from '../../requests/paging.ts';
+import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
+import { isoOf } from '../../time/instants.ts';
 import { imageKeysOf } from '../groups/feeds.ts';
-import { isoOf } from '../instants.ts';
-import { cutPage, seqAbove } from '../paging.ts';
-import { requireModerator } from '../permissions.ts';
-import { createOnce, requireOwnId } from '../replay.ts';
-import { resolveReportsOn } from './closing.ts';
+import { lockUser, presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { requireModerator } from '../permissions/permissions.ts';
+import { resolveReportsOn } from '../reports/closing.ts';
+import { refreshHiding } from '../reports/hiding.ts';
 import { TARGETS } from './targets.ts';
 
 function presentReport({
@@ -32,15 +33,6 @@ function presentReport({
   createdAt,
 }: Omit<ReportRow, 'seq'>): Report {
   return { id, targetType, targetId, reporterId, reason, state, createdAt: isoOf(createdAt) };
-}
-
-/** A post is hidden for as long as enough people's reports on it are open. */
-export async function refreshHiding(tx: Writer, postId: string): Promise<void> {
-  await tx.execute(sql`
-    UPDATE posts SET hidden = (
-      SELECT COUNT(*) >= ${REPORTS_TO_HIDE_A_POST} FROM reports
-      WHERE targetId = ${postId} AND targetType = 'post' AND state = 'open')
-    WHERE id = ${postId}`);
 }
 
 export async function replayReport(

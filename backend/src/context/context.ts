@@ -1,21 +1,21 @@
 import type { KeyObject } from 'node:crypto';
-import type { Role } from '@wlc/domain';
 import { createDataFolder, loadTokenSecret, type DataFolder } from '../config/dataFolder.ts';
 import { createLog, type Log } from '../config/log.ts';
-import { explained, type Settings } from '../config/settings.ts';
+import { asOperatorError, type Settings } from '../config/settings.ts';
 import { openDatabase, type Database } from '../database/database.ts';
+import { createLiveEvents, type LiveEvents } from '../liveEvents/liveEvents.ts';
 import { migrate } from '../migrations/migrate.ts';
-import { createLiveEvents, type LiveEvents } from './liveEvents.ts';
-import { createRateLimits, type RateLimits } from './rateLimits.ts';
+import { createRateLimits, type RateLimits } from '../rateLimits/rateLimits.ts';
 
-/** What a server takes from its surroundings rather than from its settings. */
-export interface Surroundings {
+/** The parts of a context that no setting changes, and that tests replace. */
+export interface ContextOptions {
   now: () => number;
   /** bcrypt's work factor. */
   passwordCost: number;
 }
 
-export interface Context extends Surroundings {
+/** What services need of the running server. */
+export interface Context extends ContextOptions {
   settings: Settings;
   log: Log;
   folder: DataFolder;
@@ -24,21 +24,6 @@ export interface Context extends Surroundings {
   events: LiveEvents;
   limits: RateLimits;
   close(): Promise<void>;
-}
-
-/** Who is asking. */
-export interface Caller {
-  id: string;
-  role: Role;
-  signInId: string;
-  /** The phone's zone: an IANA name, or an offset such as `+05:30`. */
-  timeZone: string;
-}
-
-/** A record from a create: new, or there already. */
-export interface Created<Record> {
-  record: Record;
-  isNew: boolean;
 }
 
 async function openMigrated(settings: Settings): Promise<Database> {
@@ -53,15 +38,15 @@ async function openMigrated(settings: Settings): Promise<Database> {
 /** Opens the data folder and the database, and brings both up to date. */
 export async function openContext(
   settings: Settings,
-  { now = () => Date.now(), passwordCost = 12 }: Partial<Surroundings> = {},
+  { now = () => Date.now(), passwordCost = 12 }: Partial<ContextOptions> = {},
 ): Promise<Context> {
-  const unusableFolder = explained(
+  const unusableFolder = asOperatorError(
     `The data folder ${settings.dataDir} cannot be used`,
     'Set DATA_DIR to a folder that this user can write.',
   );
   const folder = await createDataFolder(settings.dataDir).catch(unusableFolder);
   const db = await openMigrated(settings).catch(
-    explained(
+    asOperatorError(
       'The database cannot be opened',
       settings.databaseUrl === null
         ? 'Check DATA_DIR, or restore from a backup.'

@@ -1,5 +1,10 @@
 import { idField, Refusal, type Tombstone } from '@wlc/domain';
-import type { Created } from './context.ts';
+
+/** A record from a create: new, or there already. */
+export interface Created<Record> {
+  record: Record;
+  isNew: boolean;
+}
 
 /** A create's id may be repeated by its owner alone. */
 export function requireOwnId(ownerId: string | null, callerId: string): void {

@@ -1,38 +1,17 @@
 import {
   BADGES,
   levelOf,
-  mediaUrl,
   Refusal,
   type Account,
   type EarnedBadge,
-  type Person,
   type PublicProfile,
 } from '@wlc/domain';
-import type { Reader, Writer } from '../../database/database.ts';
+import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { UserRow } from '../../models/User.ts';
 import type { UserBadgeRow } from '../../models/UserBadge.ts';
-import { isoOf } from '../instants.ts';
-
-/** What a list joins from `users` to show someone. */
-export type PersonColumns = Pick<UserRow, 'displayName' | 'avatarKey'>;
-
-export function presentName({ displayName, avatarKey }: PersonColumns): Omit<Person, 'id'> {
-  return { displayName, avatarUrl: avatarKey && mediaUrl(avatarKey) };
-}
-
-export function presentPerson(id: string, columns: PersonColumns): Person {
-  return { id, ...presentName(columns) };
-}
-
-/** Every write for a user takes this, so that none lands after the account is deleted. */
-export async function lockUser(tx: Writer, id: string): Promise<UserRow> {
-  const user = await tx.lock<UserRow>(sql`SELECT * FROM users WHERE id = ${id}`);
-  if (!user || user.deletionRequestedAt !== null) {
-    throw new Refusal('unauthorized');
-  }
-  return user;
-}
+import { isoOf } from '../../time/instants.ts';
+import { presentPerson } from '../lookups/users.ts';
 
 async function badgesOf(db: Reader, userId: string): Promise<EarnedBadge[]> {
   const rows = await db.select<UserBadgeRow>(sql`
