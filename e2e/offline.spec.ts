@@ -83,7 +83,7 @@ test('a refused entry stays as Not sent, with its reason, note and photo, and si
   const { creator, challenge, path } = await publishJanuary(server);
   const [ana, bo] = [await joinNew(server, challenge, 'Ana'), await server.member('Bo')];
   const page = await phone(ana);
-  await button(page, 'Log Meal').click();
+  await Promise.all([page.waitForResponse(path), button(page, 'Log Meal').click()]);
   await field(page, 'Note (optional)').fill('Lentil soup');
   await creator.ok(`DELETE ${path}/participants/${ana.id}`);
   await submitWithPhoto(page, 1);

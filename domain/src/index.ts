@@ -1,5 +1,6 @@
 export * from './api/endpoint.ts';
 export * from './api/index.ts';
+export * from './api/readReply.ts';
 export * from './limits.ts';
 export * from './refusal.ts';
 export * from './rules/admission.ts';

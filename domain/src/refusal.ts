@@ -35,7 +35,8 @@ export const REFUSALS = {
 export type RefusalCode = keyof typeof REFUSALS;
 
 export const refusalSchema = z.object({
-  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+  // Any text, because a newer server has codes that an installed app does not know.
+  code: z.string().meta({ examples: Object.keys(REFUSALS) }),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });
@@ -44,17 +45,23 @@ export type FieldMessages = Record<string, string>;
 
 /** A "no" whose message is fit to show. The server throws it and the app rebuilds it. */
 export class Refusal extends Error {
-  readonly code: RefusalCode;
+  readonly code: RefusalCode | 'unrecognised';
+  readonly status: number;
   readonly fields: FieldMessages | undefined;
 
   constructor(code: RefusalCode, message: string = REFUSALS[code][1], fields?: FieldMessages) {
     super(message);
     this.code = code;
+    this.status = REFUSALS[code][0];
     this.fields = fields;
   }
 
-  get status(): number {
-    return REFUSALS[this.code][0];
+  /** A refusal as it arrived. Its status and message hold even when its code is new. */
+  static fromReply(status: number, { code, message, fields }: RefusalBody): Refusal {
+    return Object.assign(new Refusal('internal', message, fields), {
+      status,
+      code: Object.keys(REFUSALS).includes(code) ? code : 'unrecognised',
+    });
   }
 
   toJSON(): RefusalBody {

@@ -5,9 +5,8 @@ import { PASSWORD, TestServer } from '../../backend/src/testing/testServer.ts';
 
 export { expect };
 
-const webBuildFolder = path.resolve(process.env.WEB_BUILD ?? 'frontend/dist');
-
 interface Fixtures {
+  webBuildFolder: string;
   /** The real server, over TLS. Its clock starts at 2027-01-10T12:00Z and runs. */
   server: TestServer;
   /** Opens the app on a phone of its own: signed in as `person`, or on the Welcome screen. */
@@ -40,8 +39,9 @@ export async function choosePhotos(page: Page, open: () => Promise<void>, ...jpe
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
+  webBuildFolder: path.resolve(process.env.WEB_BUILD ?? 'frontend/dist'),
+
+  async server({ webBuildFolder }, use) {
     const env = { BEHIND_PROXY: 'false', SUPPORT_CONTACT: 'help@example.com' };
     const server = await new TestServer().start({ ticking: true, env, webBuildFolder });
     await use(server);

@@ -3,7 +3,13 @@ import { TEXT_LIMITS } from '../limits.ts';
 import { BADGE_CODES } from '../rules/badges.ts';
 import { ROLES } from '../rules/roles.ts';
 import { cleanText } from '../rules/text.ts';
-import { mediaKeyField, nameField, optionalTextField, withLength } from './fields.ts';
+import {
+  enumWithFallback,
+  mediaKeyField,
+  nameField,
+  optionalTextField,
+  withLength,
+} from './fields.ts';
 
 const EMAIL_ERROR = 'Enter an e-mail address such as name@example.com.';
 
@@ -66,7 +72,7 @@ export const accountSchema = publicProfileSchema.extend({
   authId: z.string(),
   email: z.string(),
   goal: z.string().nullable(),
-  role: z.enum(ROLES),
+  role: enumWithFallback(ROLES, 'member'),
   points: z.number(),
   createdAt: z.string(),
   deletionRequestedAt: z.string().nullable(),

@@ -6,13 +6,20 @@ import { PARTICIPATION_STATES } from '../rules/membership.ts';
 import { VISIBILITIES } from '../rules/roles.ts';
 import { ENTRY_STATUSES, FREQUENCIES, type EntrySummary } from '../rules/slots.ts';
 import { personSchema } from './account.ts';
-import { dateField, idField, nameField, textField, wholeNumberField } from './fields.ts';
+import {
+  dateField,
+  enumWithFallback,
+  idField,
+  nameField,
+  textField,
+  wholeNumberField,
+} from './fields.ts';
 
 const { activities: activityCount, challengeDays } = NUMBER_LIMITS;
 
 export const visibilityField = z.enum(VISIBILITIES, 'Choose public or private.');
 const frequencyField = z.enum(FREQUENCIES, 'Choose once or daily.');
-export const participationStateField = z.enum(PARTICIPATION_STATES);
+export const participationStateField = enumWithFallback(PARTICIPATION_STATES, 'left');
 
 export const activityInput = z.object({
   name: nameField(TEXT_LIMITS.activityName),
@@ -107,7 +114,8 @@ export const challengeSchema = z.object({
   /** Null, like `creator`, once that account is deleted. */
   creatorId: z.string().nullable(),
   creator: personSchema.nullable(),
-  status: z.enum(CHALLENGE_STATUSES),
+  /** For outside programs: the app works it out from the dates, also offline. */
+  status: enumWithFallback(CHALLENGE_STATUSES, 'scheduled'),
   activities: z.array(activitySchema),
   participantCount: z.number(),
   possiblePoints: z.number(),

@@ -74,6 +74,17 @@ export function numberParameter(range: Range): z.ZodType<number, string | number
     .pipe(wholeNumberField(range));
 }
 
+/** A word in a reply, whose record the app cannot do without. A new word reads as `fallback`. */
+export function enumWithFallback<Word extends string>(
+  words: readonly Word[],
+  fallback: NoInfer<Word>,
+): z.ZodType<Word> {
+  return z.preprocess(
+    word => (typeof word === 'string' && !words.includes(word as Word) ? fallback : word),
+    z.enum(words),
+  );
+}
+
 export const pageQuery = z.object({
   cursor: z.string().max(500, 'This is not a cursor from this list.').optional(),
   limit: numberParameter(NUMBER_LIMITS.pageSize).default(DEFAULT_PAGE_SIZE),

@@ -47,7 +47,7 @@ export function useSupportContact(): string | null | undefined {
     ?.supportContact;
 }
 
-export async function enter(
+export async function authenticate(
   way: 'signIn' | 'signUp',
   body: Arguments<'signIn'>['body'],
 ): Promise<void> {

@@ -3,9 +3,9 @@ import { messageOf } from '../services/failures.ts';
 import { ask, showToast, type MenuAction, type Question } from '../store/overlays.ts';
 
 interface Extras {
-  /** Asked first. */
+  /** A confirmation that the person must accept before the work starts. */
   question?: Question;
-  /** Said afterwards. */
+  /** Shown as a toast on success. */
   done?: string;
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ChosenPhoto } from '../services/photos/types.ts';
+import { useUnsavedWork } from './useUnsavedWork.ts';
 
 interface Chosen {
   photos: ChosenPhoto[];
@@ -11,5 +12,6 @@ interface Chosen {
 export function useChosenPhotos(savedKeys: string[] = []): Chosen {
   const [chosen, setPhotos] = useState<ChosenPhoto[]>();
   const [saved] = useState(() => savedKeys.map(key => ({ key })));
+  useUnsavedWork(chosen !== undefined);
   return { photos: chosen ?? saved, setPhotos, isChanged: chosen !== undefined };
 }

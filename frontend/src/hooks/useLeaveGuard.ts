@@ -1,8 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { ask } from '../store/overlays.ts';
+import { useUnsavedWork } from './useUnsavedWork.ts';
 
 export function useLeaveGuard(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
+  useUnsavedWork(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     void ask({
       title: 'Discard this?',

@@ -9,7 +9,7 @@ function rest(): () => void {
   return () => undefined;
 }
 
-/** In sending order. Like a query, it rests while its screen is covered. */
+/** Every outbox item, in sending order. Like a query, the hook rests while its screen is covered. */
 export function useWholeOutbox(): OutboxItem[] {
   return useSyncExternalStore(
     useIsFocused() ? useOutbox.subscribe : rest,
@@ -17,7 +17,7 @@ export function useWholeOutbox(): OutboxItem[] {
   );
 }
 
-/** Newest first, as lists show them. */
+/** The outbox items of one kind, newest first, as lists show them. */
 export function useOutboxItems<K extends Kind>(kind: K): OutboxItem<K>[] {
   return useWholeOutbox()
     .filter(item => isKind(item, kind))

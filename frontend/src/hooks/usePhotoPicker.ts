@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { messageOf } from '../services/failures.ts';
 import { pickPhotos } from '../services/photos/picking.ts';
 import type { LocalPhoto, PhotoSource } from '../services/photos/types.ts';
+import { asUnsavedWork } from '../store/unsavedWork.ts';
 
 export interface PhotoPicker {
   pick: (source: PhotoSource) => Promise<void>;
@@ -15,7 +16,7 @@ export function usePhotoPicker(
   const [problem, setProblem] = useState<PhotoPicker['problem']>(null);
   async function pick(source: PhotoSource): Promise<void> {
     try {
-      const picked = await pickPhotos(source, limit);
+      const picked = await asUnsavedWork(pickPhotos(source, limit));
       setProblem(picked === 'denied' ? { denied: source } : null);
       if (picked !== 'denied' && picked.length > 0) {
         onPicked(picked);

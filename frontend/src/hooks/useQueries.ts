@@ -6,7 +6,7 @@ import { call, type Arguments, type Reply } from '../services/api/call.ts';
 import { keyFor } from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
 
-// These refetch whenever their screen comes into focus, and rest while it is covered.
+// These hooks refetch whenever their screen comes into focus, and rest while it is covered.
 
 export interface Loaded<Data> {
   /** Cached data stays through a failure, unless the server now withholds it. */

@@ -1,12 +1,13 @@
 import { Refusal } from '@wlc/domain';
 import { useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useUnsavedWork } from './useUnsavedWork.ts';
 
 export interface Submission {
   submit: () => void;
   isBusy: boolean;
   isDone: boolean;
-  /** One that no field shows; otherwise null. */
+  /** The error of the last save, unless it is shown beside a field; otherwise null. */
   failure: unknown;
 }
 
@@ -22,6 +23,7 @@ export function useSubmission<Values extends FieldValues, Output>(
   });
   // State lags a render behind, and a double tap does not.
   const isRunning = useRef(false);
+  useUnsavedWork(form.formState.isDirty || state.isBusy);
 
   function placeOnFields(error: unknown): boolean {
     const fields = Object.entries((error instanceof Refusal && error.fields) || {}).filter(

@@ -14,7 +14,7 @@ export function useToday(challenge?: Challenge): CalendarDate {
   return useSyncExternalStore(everySecond, () => dateAt(serverNow(), challenge));
 }
 
-/** Renders again when any of their days turns. */
+/** Renders again when the day turns on the phone or in any of these challenges. */
 export function useDayTurns(challenges: Challenge[]): void {
   useSyncExternalStore(everySecond, () =>
     [undefined, ...challenges].map(challenge => dateAt(serverNow(), challenge)).join(),

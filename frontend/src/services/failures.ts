@@ -7,12 +7,19 @@ export class Unreachable extends Error {
   }
 }
 
+/** Our server did what was asked, and answered in a form that this app cannot read. */
+export class UnreadableReply extends Error {
+  constructor() {
+    super('The app could not read the server’s answer. Please update the app.');
+  }
+}
+
 /** A fault on this device, with a message fit to show. */
 export class DeviceFault extends Error {}
 
 export function messageOf(error: unknown): string {
-  return error instanceof Refusal || error instanceof Unreachable || error instanceof DeviceFault
-    ? error.message
+  return [Refusal, Unreachable, UnreadableReply, DeviceFault].some(kind => error instanceof kind)
+    ? (error as Error).message
     : 'Something went wrong. Please try again.';
 }
 

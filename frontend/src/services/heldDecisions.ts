@@ -1,14 +1,14 @@
 import { NUMBER_LIMITS, type Decision } from '@wlc/domain';
 import { createStore, type StoreApi } from 'zustand';
 import { tapLightly } from '../device/haptics';
-import { useConnection } from '../store/connection.ts';
 import { showToast } from '../store/overlays.ts';
 import { countOf } from '../wording/numbers.ts';
 import { call } from './api/call.ts';
 import { KEEP_ALIVE } from './api/keepAlive';
 import { refreshChallenges } from './cache/challengeCopies.ts';
 import { refresh } from './cache/queryClient.ts';
-import { messageOf, Unreachable } from './failures.ts';
+import { requireConnection } from './connection.ts';
+import { messageOf } from './failures.ts';
 
 const UNDO_MS = 5000;
 
@@ -36,7 +36,7 @@ async function send(batch: Decision[], giveBack: (failed: Decision[]) => void): 
       unsent.splice(0, decisions.length);
     }
     if (overtaken > 0) {
-      showToast(`${countOf(overtaken, 'proof')} had already been decided or withdrawn.`, 'info');
+      showToast(`${countOf(overtaken, 'proof')} could no longer be decided.`, 'info');
     }
   } catch (error) {
     giveBack(unsent);
@@ -71,9 +71,7 @@ export function holdDecisions(): StoreApi<Decisions> {
       held: [],
       decidedIds: new Set(),
       decide(batch) {
-        if (useConnection.getState().offline) {
-          throw new Unreachable();
-        }
+        requireConnection();
         tapLightly();
         set(({ held, decidedIds }) => ({
           held: [...held, batch],

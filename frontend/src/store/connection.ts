@@ -1,10 +1,15 @@
 import { create } from 'zustand';
 
-/** Offline means that our server's last word was silence, whatever the phone's radio says. */
-export const useConnection = create<{ offline: boolean }>(() => ({ offline: false }));
+/**
+ * How the last request ended, whatever the phone's radio says: with our server's answer, with
+ * none, or with word that this app is too old to be served.
+ */
+export type ConnectionStatus = 'online' | 'offline' | 'outdated';
 
-export function setOffline(offline: boolean): void {
-  if (useConnection.getState().offline !== offline) {
-    useConnection.setState({ offline });
+export const useConnection = create<{ status: ConnectionStatus }>(() => ({ status: 'online' }));
+
+export function setConnectionStatus(status: ConnectionStatus): void {
+  if (useConnection.getState().status !== status) {
+    useConnection.setState({ status });
   }
 }

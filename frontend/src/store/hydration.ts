@@ -5,9 +5,9 @@ import type { ReminderPermission } from '../services/reminders/types.ts';
 interface HydrationState {
   userId: string | null;
   settings: HydrationSettings;
-  /** Saved on this device, and not yet on the server. */
+  /** The settings are saved on this device, and not yet on the server. */
   unsent: boolean;
-  /** The last week's that the server has. Those still queued are in the outbox. */
+  /** The last week's cups that the server has. Those still queued are in the outbox. */
   logs: WaterLog[];
   permission: ReminderPermission;
 }

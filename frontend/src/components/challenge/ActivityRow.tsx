@@ -9,7 +9,7 @@ import { EntryPill } from './Pills.tsx';
 
 interface Props {
   activity: Activity;
-  /** Its entry for the day in question. */
+  /** The activity's entry for the day shown. */
   entry: MyEntry | undefined;
   icon: IconName;
   isLit: boolean;

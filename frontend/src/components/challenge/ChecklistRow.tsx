@@ -7,7 +7,7 @@ import { ActivityRow } from './ActivityRow.tsx';
 
 interface Props {
   activity: Activity;
-  /** Its latest entry for today. */
+  /** The activity's latest entry for today. */
   entry: MyEntry | undefined;
   canLog: boolean;
 }

@@ -20,7 +20,7 @@ interface Props extends TouchableProps {
   kind?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   busy?: boolean;
-  /** Its share of a row. */
+  /** The button's share of a row. */
   flex?: number;
   pill?: boolean;
   stops?: Stops;

@@ -3,40 +3,25 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useConnection } from '../../store/connection.ts';
 import { COLUMN_WIDTH, SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { IconButton } from './Button.tsx';
-import { Icon } from './Icon.tsx';
+import { ConnectionBanner } from './ConnectionBanner.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
 
 interface Props {
   title: string;
-  /** A tab's first screen has one, and no back button. */
+  /** A tab's first screen has a subtitle, and no back button. */
   subtitle?: string;
   actions?: ReactNode;
   /** Pinned under the content, above the keyboard. */
   footer?: ReactNode;
-  /** Over the foot of the content. */
+  /** A button that floats over the foot of the content. */
   floating?: ReactNode;
   wide?: boolean;
   onBack?: () => void;
   children: ReactNode;
-}
-
-function OfflineBanner(): ReactElement | false {
-  const styles = useStyles();
-  return (
-    useConnection(state => state.offline) && (
-      <Row role="status" style={styles.banner}>
-        <Icon name="wifi-off" size="chip" color="danger" />
-        <Text variant="chip" color="danger">
-          Offline
-        </Text>
-      </Row>
-    )
-  );
 }
 
 export function Screen({
@@ -87,7 +72,7 @@ export function Screen({
           </Column>
           {actions}
         </Row>
-        <OfflineBanner />
+        <ConnectionBanner />
         <Column gap="none" grow style={column}>
           {children}
           {floating && <View style={styles.floating}>{floating}</View>}
@@ -109,7 +94,6 @@ const useStyles = themedStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: COLUMN_WIDTH.usual, alignSelf: 'center' },
   wide: { maxWidth: COLUMN_WIDTH.wide },
   header: { minHeight: 56, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  banner: { justifyContent: 'center', padding: SPACE.xs, backgroundColor: colors.dangerTint },
   floating: {
     position: 'absolute',
     left: SPACE.lg,

@@ -14,7 +14,7 @@ interface Props {
   canSend: boolean;
   onChange: (text: string) => void;
   onSend: () => unknown;
-  /** Before the box. */
+  /** Buttons shown before the text box. */
   children?: ReactNode;
 }
 

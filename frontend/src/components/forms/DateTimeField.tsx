@@ -5,7 +5,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { Field } from './Field.tsx';
 import type { Bound } from './TextField.tsx';
 
-/** Takes its share of a row: they come in pairs. */
+/** Date and time fields come in pairs, so each takes its share of a row. */
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
   name,

@@ -11,7 +11,7 @@ interface Props {
   path: string;
   thumb?: boolean;
   fit?: 'cover' | 'contain';
-  /** Empty for decoration. */
+  /** The screen reader's words for the photo; empty for decoration. */
   label: string;
   style?: StyleProp<ViewStyle>;
   onLoad?: () => void;
@@ -32,10 +32,10 @@ export function RemoteImage({
 }: Props): ReactElement {
   const styles = useStyles();
   const accessToken = useAuth(state => state.signIn?.accessToken);
-  const offline = useConnection(state => state.offline);
+  const connection = useConnection(state => state.status);
   const [failedUnder, setFailedUnder] = useState<string>();
   const source = thumb ? thumbnailOf(path) : path;
-  const conditions = `${source} ${accessToken} ${offline}`;
+  const conditions = `${source} ${accessToken} ${connection}`;
   return (
     <View
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}

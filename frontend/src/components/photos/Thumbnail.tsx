@@ -17,7 +17,7 @@ interface Props {
   size?: Pick<ImageStyle, 'width' | 'height' | 'flex'>;
 }
 
-/** One that is on the server opens full size on a tap. */
+/** A photo that is on the server opens full size on a tap. */
 export function Thumbnail({
   photo,
   label,

@@ -19,7 +19,7 @@ import { PhotoStrip } from './PhotoStrip.tsx';
 
 const FOLDED_LINES = 3;
 
-/** In a feed its text is folded; `whole` is for its own screen. */
+/** A post's text is folded in a feed; `whole` is for the post's own screen. */
 export function PostCard({ post, whole }: { post: Post; whole?: boolean }): ReactElement {
   const { navigate, goBack } = useNavigation();
   const { perform, isBusy } = useAction();

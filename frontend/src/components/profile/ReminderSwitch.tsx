@@ -7,7 +7,7 @@ import { useHydration } from '../../store/hydration.ts';
 import { Notice } from '../common/Notice.tsx';
 import { SwitchRow } from '../forms/SwitchRow.tsx';
 
-/** Saves at once. Reminders read as off for as long as the phone would not show them. */
+/** The switch saves at once. Reminders read as off for as long as the phone would not show them. */
 export function ReminderSwitch(): ReactElement {
   const { settings, permission } = useHydration();
   const { enabled, intervalMin, startTime, endTime } = settings;

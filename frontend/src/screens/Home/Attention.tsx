@@ -9,6 +9,7 @@ import { useWholeOutbox } from '../../hooks/useOutboxItems.ts';
 import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
+import { SENDING_RESUMES } from '../../wording/connection.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
 import { RejectionNotice } from './RejectionNotice.tsx';
 
@@ -24,17 +25,17 @@ export function Attention({
   const items = useWholeOutbox();
   const waiting = items.filter(item => item.failure === null).length;
   const notSent = items.length - waiting + useOutbox(state => state.unreadable.length);
-  const offline = useConnection(state => state.offline);
+  const connection = useConnection(state => state.status);
   const viewUnsent = { label: 'View', onPress: () => navigate('Unsent') };
   return (
     <>
       {notSent > 0 && (
         <Notice tone="danger" text={`${countOf(notSent, 'item')} not sent`} action={viewUnsent} />
       )}
-      {offline && waiting > 0 && (
+      {connection !== 'online' && waiting > 0 && (
         <Notice
           icon="tray-full"
-          text={`${countOf(waiting, 'item')} queued until you are back online`}
+          text={`${countOf(waiting, 'item')} queued until ${SENDING_RESUMES[connection]}`}
           action={viewUnsent}
         />
       )}

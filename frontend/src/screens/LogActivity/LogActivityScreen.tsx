@@ -33,6 +33,7 @@ import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { OverRoutes, ScreenProps } from '../../navigation/routes.ts';
 import { useConnection } from '../../store/connection.ts';
 import { showToast } from '../../store/overlays.ts';
+import { SENDING_RESUMES } from '../../wording/connection.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
@@ -109,10 +110,9 @@ function LogForm({
     const outcome = activity.proofRequired
       ? 'Logged. It counts once it is approved.'
       : `Logged: ${countOf(activity.points, 'point')}.`;
+    const { status } = useConnection.getState();
     showToast(
-      useConnection.getState().offline
-        ? 'Saved. It will be sent when you are back online.'
-        : outcome,
+      status === 'online' ? outcome : `Saved. It will be sent when ${SENDING_RESUMES[status]}.`,
     );
   });
 

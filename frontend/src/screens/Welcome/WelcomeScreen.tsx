@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button.tsx';
 import { Segments } from '../../components/common/Choices.tsx';
 import { AuthCard } from '../../components/profile/AuthCard.tsx';
-import { EntryForm } from './EntryForm.tsx';
+import { SignInForm } from './SignInForm.tsx';
 import { ResetForm } from './ResetForm.tsx';
 
 export function WelcomeScreen(): ReactElement {
@@ -25,7 +25,7 @@ export function WelcomeScreen(): ReactElement {
           { value: 'signUp', label: 'Sign up' },
         ]}
       />
-      <EntryForm way={view} />
+      <SignInForm way={view} />
       {view === 'signIn' && (
         <Button kind="quiet" label="Forgot your password?" onPress={() => setView('reset')} />
       )}

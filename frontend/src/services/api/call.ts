@@ -8,6 +8,7 @@ import {
   type Sent,
 } from '@wlc/domain';
 import type { AxiosRequestConfig } from 'axios';
+import { asUnsavedWork } from '../../store/unsavedWork.ts';
 import { bodyOf, transmit, transmitSignedIn } from './client.ts';
 
 type Named<Name extends EndpointName> = (typeof endpoints)[Name];
@@ -25,7 +26,7 @@ export interface CallOptions extends AxiosRequestConfig {
   userId?: string;
 }
 
-/** Calls a route by its name in `endpoints`. Throws a `Refusal` or `Unreachable`. */
+/** Calls a route by its name in `endpoints`. Throws `Refusal`, `Unreachable` or `UnreadableReply`. */
 export async function call<Name extends EndpointName>(
   name: Name,
   { params, query, body }: Arguments<Name> = {},
@@ -36,6 +37,7 @@ export async function call<Name extends EndpointName>(
     encodeURIComponent((params as Record<string, string>)[key] ?? ''),
   );
   const request = { method, url, params: query, data: body, ...options };
-  const answer = await (open ? transmit(request) : transmitSignedIn(request, userId));
+  const sending = open ? transmit(request) : transmitSignedIn(request, userId);
+  const answer = await (method === 'get' ? sending : asUnsavedWork(sending));
   return bodyOf(answer, reply) as Reply<Name>;
 }

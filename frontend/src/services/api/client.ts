@@ -1,11 +1,22 @@
-import { endpoints, HEADERS, Refusal, refusalSchema, type SignedIn } from '@wlc/domain';
+import {
+  endpoints,
+  HEADERS,
+  readReply,
+  Refusal,
+  REFUSALS,
+  refusalSchema,
+  type SignedIn,
+} from '@wlc/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { SERVER_URL } from '../../config/server';
+import { APP_VERSION } from '../../config/version.ts';
 import { amendSignIn, currentSignIn, saveSignIn } from '../../store/auth.ts';
-import { setOffline } from '../../store/connection.ts';
-import { Unreachable } from '../failures.ts';
+import { setConnectionStatus } from '../../store/connection.ts';
+import { Unreachable, UnreadableReply } from '../failures.ts';
 import { noteServerTime } from '../serverClock.ts';
+
+const [TOO_OLD_STATUS] = REFUSALS.app_too_old;
 
 const http = axios.create({ baseURL: SERVER_URL, timeout: 20_000, validateStatus: null });
 
@@ -21,6 +32,7 @@ export async function transmit(
   const sentAt = Date.now();
   const headers = {
     Authorization: accessToken && `Bearer ${accessToken}`,
+    [HEADERS.appVersion]: APP_VERSION,
     [HEADERS.timeZone]: phoneTimeZone(),
     [HEADERS.utcOffset]: -new Date().getTimezoneOffset(),
     ...request.headers,
@@ -28,23 +40,23 @@ export async function transmit(
   const reply = await http.request<unknown>({ ...request, headers }).catch(() => undefined);
   const serverTime = Date.parse(String(reply?.headers[HEADERS.serverTime.toLowerCase()]));
   if (!reply || Number.isNaN(serverTime)) {
-    setOffline(true);
+    setConnectionStatus('offline');
     throw new Unreachable();
   }
   noteServerTime(serverTime, sentAt);
-  setOffline(false);
+  setConnectionStatus(reply.status === TOO_OLD_STATUS ? 'outdated' : 'online');
   return reply;
 }
 
 /** A reply's body, or the refusal that it carries. */
 export function bodyOf({ status, data }: AxiosResponse<unknown>, schema?: z.ZodType): unknown {
   if (status >= 300) {
-    const refusal = refusalSchema.safeParse(data).data;
-    throw refusal ? new Refusal(refusal.code, refusal.message, refusal.fields) : new Unreachable();
+    const unexplained = { code: '', message: `The server could not do that (error ${status}).` };
+    throw Refusal.fromReply(status, refusalSchema.safeParse(data).data ?? unexplained);
   }
-  const parsed = schema?.safeParse(data) ?? { success: true, data };
+  const parsed = schema ? readReply(schema, data) : { success: true, data };
   if (!parsed.success) {
-    throw new Unreachable();
+    throw new UnreadableReply();
   }
   return parsed.data;
 }

@@ -40,7 +40,7 @@ export async function uploadPhoto(
   }
 }
 
-/** Its key, uploading it first if it is still only on this device. */
+/** A photo's key, after uploading the photo if it is still only on this device. */
 export async function keyOf(photo: ChosenPhoto): Promise<string> {
   return 'key' in photo ? photo.key : uploadPhoto(photo);
 }

@@ -34,7 +34,7 @@ export function newerCopyOf(id: string, than: number): Challenge | undefined {
     .find((challenge): challenge is Challenge => challenge?.id === id);
 }
 
-/** After anything that moves seats, entries or scores. */
+/** Refetches what is on screen, after anything that moves seats, entries or scores. */
 export function refreshChallenges(): void {
   refresh(
     ...CHALLENGE_HOLDERS,

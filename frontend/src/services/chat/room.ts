@@ -5,6 +5,7 @@ import { useConnection } from '../../store/connection.ts';
 import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
 import { BackOff } from '../backOff.ts';
+import { requireConnection } from '../connection.ts';
 import { isForbiddenOrNotFound, messageOf, Unreachable } from '../failures.ts';
 import { newId } from '../ids.ts';
 import type { LocalPhoto } from '../photos/types.ts';
@@ -18,7 +19,7 @@ export interface Outgoing {
   id: string;
   text: string;
   photo: LocalPhoto | undefined;
-  /** Null while it is being sent. */
+  /** Why the message failed; null while it is being sent. */
   failure: string | null;
 }
 
@@ -50,9 +51,9 @@ export class ChatRoom {
   }
 
   open(): void {
-    this.stopWatching = useConnection.subscribe(({ offline }) => {
+    this.stopWatching = useConnection.subscribe(({ status }) => {
       // A socket that has opened is left to its heartbeat.
-      if (!offline && this.backOff.isWaiting) {
+      if (status === 'online' && this.backOff.isWaiting) {
         void this.connect();
       }
     });
@@ -87,7 +88,7 @@ export class ChatRoom {
     );
   }
 
-  /** Sending one again keeps its id, so the server stores it once. */
+  /** Sending a message again keeps its id, so the server stores it once. */
   async send({
     id = newId(),
     text,
@@ -97,12 +98,10 @@ export class ChatRoom {
     this.discard(id);
     this.store.setState(({ outgoing }) => ({ outgoing: [message, ...outgoing] }));
     try {
-      if (useConnection.getState().offline) {
-        throw new Unreachable();
-      }
+      requireConnection();
       const imageKey = photo && (await uploadPhoto(photo));
       if (!this.socket?.send({ type: 'message.send', id, text, imageKey })) {
-        throw new Unreachable();
+        throw this.store.getState().error ?? new Unreachable();
       }
       await new Promise<void>(resolve => setTimeout(resolve, ECHO_WAIT_MS));
       if (this.store.getState().outgoing.includes(message)) {
@@ -135,7 +134,7 @@ export class ChatRoom {
     this.backOff.schedule(() => void this.connect());
   }
 
-  /** False if it failed or was overtaken. */
+  /** Fetches missed messages. False if that failed, or a later attempt overtook this one. */
   private async catchUp(attempt: number): Promise<boolean> {
     const error = await this.transcript.catchUp().then(
       () => null,

@@ -1,6 +1,7 @@
 import {
   CHAT_PATH,
   CHAT_SUBPROTOCOL,
+  readReply,
   serverFrameSchema,
   type ClientFrame,
   type ServerFrame,
@@ -64,7 +65,7 @@ export function openChatSocket(
   };
   socket.onmessage = ({ data }: MessageEvent<string>) => {
     hasReceived = true;
-    const frame = serverFrameSchema.safeParse(JSON.parse(data)).data;
+    const frame = readReply(serverFrameSchema, JSON.parse(data)).data;
     if (frame) {
       listeners.onFrame(frame);
     }

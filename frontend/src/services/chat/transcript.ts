@@ -80,7 +80,7 @@ export class Transcript {
     queryClient.setQueryData(keyFor('listMessages', { params: this.params }), kept);
   }
 
-  /** For someone who is no longer let in. */
+  /** Drops the messages, once their reader is no longer let into the chat. */
   forget(): void {
     this.messages = undefined;
     queryClient.removeQueries({ queryKey: keyFor('listMessages', { params: this.params }) });

@@ -4,8 +4,8 @@ import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
 import { CHALLENGE_HOLDERS, editChallenge, refreshChallenges } from '../cache/challengeCopies.ts';
 import { cacheSaved } from '../cache/persistence.ts';
-import { cancelFetches, editCached, refresh } from '../cache/queryClient.ts';
-import { DeviceFault } from '../failures.ts';
+import { cancelFetches, editCached, queryClient, refresh } from '../cache/queryClient.ts';
+import { DeviceFault, UnreadableReply } from '../failures.ts';
 import { rememberWaterLogs } from '../hydration.ts';
 import { openKeptPhoto } from '../photos/keptPhotos';
 import type { OutboxItem } from './items.ts';
@@ -81,9 +81,14 @@ async function uploadPhotos(userId: string, { id, photos }: OutboxItem): Promise
 }
 
 export async function deliver(userId: string, item: OutboxItem): Promise<void> {
+  const keys = await uploadPhotos(userId, item);
   try {
-    await create(userId, item, await uploadPhotos(userId, item));
+    await create(userId, item, keys);
   } catch (error) {
+    if (error instanceof UnreadableReply) {
+      // The status says that the server has the record, and it would answer the same again.
+      return void queryClient.invalidateQueries();
+    }
     if (error instanceof Refusal && error.code === 'bad_media_key') {
       // A key has expired, so the next try uploads again.
       await amendItem(userId, item.id, {

@@ -3,7 +3,7 @@ import { currentSignIn } from '../../store/auth.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { BackOff } from '../backOff.ts';
 import { refreshChallenges } from '../cache/challengeCopies.ts';
-import { DeviceFault } from '../failures.ts';
+import { DeviceFault, messageOf, UnreadableReply } from '../failures.ts';
 import type { LocalPhoto } from '../photos/types.ts';
 import { exclusively } from '../../device/locks';
 import { deliver } from './delivery.ts';
@@ -11,26 +11,26 @@ import type { Content, OutboxItem } from './items.ts';
 import { addItem, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';
 
 const GIVE_UP_ON_ERRORS_AFTER_MS = 60 * 60_000;
+// Signed out, timed out, app too old and rate limited: none of these is about the item.
+const PASSING_STATUSES = [401, 408, 426, 429];
 
 const backOff = new BackOff(1000, 5 * 60_000);
 
-/** Worth trying again, but not for ever. */
+/** A fault of the server's that is worth trying again, but not for ever. */
 function isServerFault(error: unknown): boolean {
-  return error instanceof Refusal && (error.code === 'internal' || error.code === 'bad_media_key');
+  return (
+    error instanceof UnreadableReply ||
+    (error instanceof Refusal && (error.status === 500 || error.code === 'bad_media_key'))
+  );
 }
 
 /** Why this item should stop being tried, or null if the trouble may pass. */
 function lastingFailure(error: unknown, item: OutboxItem): string | null {
-  if (error instanceof DeviceFault) {
-    return error.message;
-  }
-  if (!(error instanceof Refusal)) {
-    return null;
-  }
-  const mayPass = isServerFault(error)
-    ? item.erringMs < GIVE_UP_ON_ERRORS_AFTER_MS
-    : error.status > 500 || [401, 429].includes(error.status);
-  return mayPass ? null : error.message;
+  const isLasting = isServerFault(error)
+    ? item.erringMs >= GIVE_UP_ON_ERRORS_AFTER_MS
+    : error instanceof DeviceFault ||
+      (error instanceof Refusal && error.status < 500 && !PASSING_STATUSES.includes(error.status));
+  return isLasting ? messageOf(error) : null;
 }
 
 /** Throws when the whole queue should wait. */

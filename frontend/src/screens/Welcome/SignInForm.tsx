@@ -5,16 +5,16 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/common/Button.tsx';
 import { FormFailure } from '../../components/forms/FormFailure.tsx';
 import { EmailField, PasswordField } from '../../components/forms/TextField.tsx';
-import { enter } from '../../hooks/useAccount.ts';
+import { authenticate } from '../../hooks/useAccount.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 
-export function EntryForm({ way }: { way: 'signIn' | 'signUp' }): ReactElement {
+export function SignInForm({ way }: { way: 'signIn' | 'signUp' }): ReactElement {
   const isNew = way === 'signUp';
   const form = useForm({
     resolver: zodResolver(isNew ? signUpInput : signInInput),
     defaultValues: { email: '', password: '' },
   });
-  const submission = useSubmission(form, body => enter(way, body));
+  const submission = useSubmission(form, body => authenticate(way, body));
   return (
     <>
       <EmailField

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useConnection } from '../../store/connection.ts';
+import { SPACE } from '../../theme/scales.ts';
+import { useTheme } from '../../theme/theme.ts';
+import { Icon } from './Icon.tsx';
+import { Row } from './Layout.tsx';
+import { Text } from './Text.tsx';
+
+const BANNERS = {
+  offline: { tone: 'danger', icon: 'wifi-off', text: 'Offline' },
+  outdated: {
+    tone: 'warning',
+    icon: 'update',
+    text: 'Please update the app. What you log is kept until then.',
+  },
+} as const;
+
+export function ConnectionBanner(): ReactElement | null {
+  const { colors } = useTheme();
+  const status = useConnection(state => state.status);
+  if (status === 'online') {
+    return null;
+  }
+  const { tone, icon, text } = BANNERS[status];
+  return (
+    <Row role="status" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Icon name={icon} size="chip" color={tone} />
+      <Text variant="chip" color={tone} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { justifyContent: 'center', paddingVertical: SPACE.xs, paddingHorizontal: SPACE.lg },
+  text: { flexShrink: 1 },
+});
