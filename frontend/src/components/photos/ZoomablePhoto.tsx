@@ -1,6 +1,13 @@
 import { mediaUrl } from '@wlc/domain';
 import { useRef, useState, type ReactElement } from 'react';
-import { PanResponder, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
 import { SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { IconButton } from '../common/Button.tsx';
@@ -10,9 +17,11 @@ const WHOLE = { scale: 1, x: 0, y: 0 };
 const BUTTON_SCALE = 2.5;
 const MOST_SCALE = 5;
 
-function fingerSpread({ nativeEvent: { touches } }: GestureResponderEvent): number | undefined {
-  const [first, second] = touches;
-  return first && second && Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY);
+/** Since a gesture's last event. */
+interface Movement {
+  scaleChange?: number;
+  changeX?: number;
+  changeY?: number;
 }
 
 function within(value: number, least: number, most: number): number {
@@ -32,45 +41,50 @@ export function ZoomablePhoto({
   const styles = useStyles();
   const [view, setView] = useState(WHOLE);
   const frame = useRef({ width: 0, height: 0 });
-  const last = useRef<{ dx: number; dy: number; spread?: number }>({ dx: 0, dy: 0 });
-  const [gestures] = useState(() =>
-    PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderGrant: () => (last.current = { dx: 0, dy: 0 }),
-      onPanResponderMove(event, { dx, dy }) {
-        const before = last.current;
-        const spread = fingerSpread(event);
-        last.current = { dx, dy, spread };
-        setView(({ scale: earlier, x, y }) => {
-          const scale = within(
-            spread && before.spread ? (earlier * spread) / before.spread : earlier,
-            1,
-            MOST_SCALE,
-          );
-          const slackX = (frame.current.width * (scale - 1)) / 2;
-          const slackY = (frame.current.height * (scale - 1)) / 2;
-          return {
-            scale,
-            x: within(x + dx - before.dx, -slackX, slackX),
-            y: within(y + dy - before.dy, -slackY, slackY),
-          };
-        });
-      },
+  const isZoomed = view.scale > 1;
+
+  function adjust({ scaleChange = 1, changeX = 0, changeY = 0 }: Movement): void {
+    setView(before => {
+      const scale = within(before.scale * scaleChange, 1, MOST_SCALE);
+      const slackX = (frame.current.width * (scale - 1)) / 2;
+      const slackY = (frame.current.height * (scale - 1)) / 2;
+      return {
+        scale,
+        x: within(before.x + changeX, -slackX, slackX),
+        y: within(before.y + changeY, -slackY, slackY),
+      };
+    });
+  }
+  const gestures = useSimultaneousGestures(
+    usePinchGesture({ testID: 'pinch', onUpdate: adjust }),
+    usePanGesture({
+      testID: 'drag',
+      // One finger on the whole photo is left to the navigator's swipe back.
+      minPointers: isZoomed ? 1 : 2,
+      minDistance: 1,
+      averageTouches: true,
+      onUpdate: adjust,
     }),
   );
-  const isZoomed = view.scale > 1;
+
   const transform = [{ translateX: view.x }, { translateY: view.y }, { scale: view.scale }];
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => (frame.current = nativeEvent.layout)}>
-      <View style={StyleSheet.absoluteFill} {...gestures.panHandlers}>
-        <RemoteImage
-          path={mediaUrl(photoKey)}
-          fit="contain"
-          label={label}
-          onLoad={onLoad}
-          style={[StyleSheet.absoluteFill, { transform }]}
-        />
-      </View>
+    // A root of its own, because on Android the navigator's does not reach into a Modal.
+    <GestureHandlerRootView
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => (frame.current = nativeEvent.layout)}
+    >
+      <GestureDetector gesture={gestures}>
+        <View style={StyleSheet.absoluteFill}>
+          <RemoteImage
+            path={mediaUrl(photoKey)}
+            fit="contain"
+            label={label}
+            onLoad={onLoad}
+            style={[StyleSheet.absoluteFill, { transform }]}
+          />
+        </View>
+      </GestureDetector>
       <IconButton
         filled
         icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
@@ -78,7 +92,7 @@ export function ZoomablePhoto({
         onPress={() => setView(isZoomed ? WHOLE : { ...WHOLE, scale: BUTTON_SCALE })}
         style={styles.zoom}
       />
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
