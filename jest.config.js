@@ -7,6 +7,7 @@ module.exports = {
     { ...node, displayName: 'backend', rootDir: 'backend' },
     { ...node, displayName: 'faults', rootDir: 'e2e/faults' },
     { ...node, displayName: 'operations', rootDir: 'e2e/operations' },
+    { ...node, displayName: 'released', rootDir: 'e2e/released' },
     'frontend/jest.config.js',
   ],
 };
