@@ -13,7 +13,7 @@ const mostly = <Value>(usual: fc.Arbitrary<Value>, rare: fc.Arbitrary<Value>, we
   fc.oneof({ arbitrary: usual, weight }, rare);
 
 const step = fc.record({
-  hoursLater: mostly(fc.nat(5), fc.nat(70)),
+  hoursLater: mostly(fc.nat(5), fc.nat(40)),
   /** Milliseconds from the next midnight, for a step that lands on one. */
   atMidnight: mostly<number | null>(fc.constant(null), fc.constantFrom(-1, 0), 10),
   membership: mostly(fc.constant('join'), fc.constantFrom('leave', 'remove'), 12),
@@ -74,9 +74,10 @@ test('the app and the server give the same answer to any attempt at an entry', a
     // Havana's clocks skip midnight on 14 March, and repeat it on 7 November.
     startDate: fc.constantFrom('2027-03-12', '2027-11-05'),
     steps: fc.array(step, { minLength: 40, maxLength: 40 }),
+    longAfter: step,
   });
   await fc.assert(
-    fc.asyncProperty(history, async ({ timeZone, startDate, steps }) => {
+    fc.asyncProperty(history, async ({ timeZone, startDate, steps, longAfter }) => {
       server.travelTo(Date.parse(startDate) - 20 * HOUR);
       rig.moderator = await server.moderator();
       const member = await server.member('Member', timeZone);
@@ -93,7 +94,7 @@ test('the app and the server give the same answer to any attempt at an entry', a
         ),
       });
       await rig.signIn(member);
-      for (const attempt of steps) {
+      for (const attempt of [...steps, { ...longAfter, hoursLater: 240, hoursQueued: 320 }]) {
         server.travelTo(server.now() + attempt.hoursLater * HOUR);
         await changeMembership(member, challenge, attempt.membership);
         const known = await rig.fetchChallenge(challenge.id);

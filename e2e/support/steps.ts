@@ -21,6 +21,8 @@ export async function submitWithPhoto(page: Page, seed: number) {
   await addPhotos(page, seed);
   await button(page, 'Submit').click();
   await expect(button(page, 'Submit')).toBeHidden();
+  // The address follows the screen a moment later, and a reload goes by the address.
+  await expect(page).not.toHaveURL(/\/log\//);
 }
 
 export async function chooseFromMenu(page: Page, opener: string | RegExp, action: string) {

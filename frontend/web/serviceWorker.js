@@ -17,7 +17,9 @@ self.addEventListener('activate', event => {
 self.addEventListener('fetch', event => {
   const { request } = event;
   if (new URL(request.url).pathname.startsWith(PAGE)) {
-    const kept = caches.match(request.mode === 'navigate' ? PAGE : request, { ignoreVary: true });
+    // The last build's cache is still there for a moment after this worker takes over.
+    const options = { cacheName: SHELL, ignoreVary: true };
+    const kept = caches.match(request.mode === 'navigate' ? PAGE : request, options);
     event.respondWith(kept.then(response => response ?? fetch(request)));
   }
 });
