@@ -88,10 +88,8 @@ export async function recordPhone(
   await eventually(() => expect(phone.items[1]!.photos[0]!.key).not.toBeNull());
 
   proxy.decide = () => 'drop request';
-  const { items } = await ana.ok(`GET /challenges/${challenges.january}/entries`);
-  const resubmitOf = items.find(({ id }) => id === community.rejectedEntryId);
   await log(ana, challenges.office, 'Meal', { note: 'Salad 🥗' });
-  await log(ana, challenges.january, 'Meal', { resubmitOf });
+  await log(ana, challenges.january, 'Meal', { resubmitOf: community.rejectedEntryId });
   await log(ana, challenges.january, 'Walk');
   await post(groups.running, 'Running', 'From the air');
   const loggedAt = community.recordedAt;
