@@ -1,32 +1,25 @@
 import type { Writer } from './database.ts';
 import { list, type Sql, type SqlValue } from './sql.ts';
 
-const VALUES_PER_STATEMENT = 500;
+const ITEMS_PER_STATEMENT = 500;
 
-/** Runs `change` on any number of values, a bracketed list of them at a time. */
-export async function executeForValues(
-  tx: Writer,
-  values: SqlValue[],
-  change: (batch: Sql) => Sql,
-): Promise<void> {
-  for (let start = 0; start < values.length; start += VALUES_PER_STATEMENT) {
-    await tx.execute(change(list(values.slice(start, start + VALUES_PER_STATEMENT))));
-  }
+/** Cuts any number of values or rows into lots that each fit one statement. */
+export function inBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / ITEMS_PER_STATEMENT) }, (_, index) =>
+    items.slice(index * ITEMS_PER_STATEMENT, (index + 1) * ITEMS_PER_STATEMENT),
+  );
 }
 
 /**
- * Runs `change` on the values of a one-column query. It stands in for `IN (SELECT …)` in an
- * `UPDATE` or `DELETE`, for which MariaDB reads the whole table.
+ * Runs `change` on any number of values, a bracketed list of them at a time. It stands in for
+ * `IN (SELECT …)` in an `UPDATE` or `DELETE`, for which MariaDB reads the whole table.
  */
-export async function executeForFound(
+export async function executeForValues(
   tx: Writer,
-  query: Sql,
+  values: readonly SqlValue[],
   change: (batch: Sql) => Sql,
 ): Promise<void> {
-  const rows = await tx.select<Record<string, SqlValue>>(query);
-  await executeForValues(
-    tx,
-    rows.flatMap(row => Object.values(row)),
-    change,
-  );
+  for (const batch of inBatches(values)) {
+    await tx.execute(change(list(batch)));
+  }
 }

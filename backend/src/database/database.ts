@@ -1,30 +1,45 @@
 import type { Transaction } from 'sequelize';
 import { dataFolderAt } from '../config/dataFolder.ts';
 import type { Settings } from '../config/settings.ts';
-import { defineModels, type Models } from '../models/index.ts';
-import type { Engine } from './engine.ts';
+import { INTEGER } from './columns.ts';
+import type { Engine, LockMode } from './engine.ts';
+import { insertInto } from './inserts.ts';
 import { openMysql } from './mysql.ts';
+import { computed, type Selection } from './selection.ts';
 import { sql, type Sql } from './sql.ts';
 import { openSqlite } from './sqlite.ts';
+import { modelOf, type ModelOf, type NewRow, type Table } from './table.ts';
 
-/** Somewhere to read from: the database, or a transaction in it. */
+/** The database, or a transaction in it. `from` is the rest of a query, from its `FROM` on. */
 export interface Reader {
-  models: Models;
-  /** Pass to every model call. */
-  transaction: Transaction | undefined;
-  select<Row>(statement: Sql): Promise<Row[]>;
-  first<Row>(statement: Sql): Promise<Row | undefined>;
+  select<Row>(selection: Selection<Row>, from: Sql): Promise<Row[]>;
+  first<Row>(selection: Selection<Row>, from: Sql): Promise<Row | undefined>;
+  /** The values of one column. */
+  pluck<Row, Name extends keyof Row & string>(
+    table: Selection<Row>,
+    name: Name,
+    from: Sql,
+  ): Promise<Row[Name][]>;
+  exists(from: Sql): Promise<boolean>;
 }
 
 export interface Writer extends Reader {
+  model<Row extends object>(table: Table<Row>): ModelOf<Row>;
+  /** Pass it to every call on a model. */
   transaction: Transaction;
   /** Resolves to the number of rows matched. */
   execute(statement: Sql): Promise<number>;
   /**
-   * Like `first`, and holds the row until the commit. Lock parents before touching their children,
-   * and in this order: challenges, groups, posts, users; several of one kind by id.
+   * For frequent writes, where a model's `create` costs more than the write itself. Resolves to
+   * the row's `seq`, if its table has one.
    */
-  lock<Row>(statement: Sql): Promise<Row | undefined>;
+  insert<Row>(table: Table<Row>, row: NewRow<NoInfer<Row>>): Promise<number>;
+  /**
+   * Like `select`, and holds the rows until the commit. Take rows in this order: challenges,
+   * groups, posts, users; several of one table by id. Changing a row takes it too, and so does
+   * inserting one that refers to it. The test server checks every transaction for this.
+   */
+  lock<Row>(selection: Selection<Row>, from: Sql, mode?: LockMode): Promise<Row[]>;
   afterCommit(effect: () => void): void;
 }
 
@@ -34,18 +49,21 @@ export interface Database extends Reader {
   write<Result>(work: (tx: Writer) => Promise<Result>): Promise<Result>;
 }
 
+const FOUND = computed('found', INTEGER, sql`1`);
+
 export function openDatabase({ databaseUrl, dataDir }: Settings): Database {
   const engine =
     databaseUrl === null ? openSqlite(dataFolderAt(dataDir).database) : openMysql(databaseUrl);
-  const models = defineModels(engine.sequelize);
 
   function readerIn(transaction?: Transaction): Reader {
+    const select: Reader['select'] = (selection, from) =>
+      engine.select(selection, from, transaction);
     return {
-      models,
-      transaction,
-      select: <Row>(statement: Sql) => engine.select(statement, transaction) as Promise<Row[]>,
-      first: async <Row>(statement: Sql) =>
-        (await engine.select(statement, transaction))[0] as Row | undefined,
+      select,
+      first: async (selection, from) => (await select(selection, from))[0],
+      pluck: async (table, name, from) =>
+        (await select(table.pick(name), from)).map(row => row[name]),
+      exists: async from => (await select(FOUND, sql`${from} LIMIT 1`)).length > 0,
     };
   }
 
@@ -57,9 +75,13 @@ export function openDatabase({ databaseUrl, dataDir }: Settings): Database {
       effects = [];
       return work({
         ...reader,
+        model: table => modelOf(engine.sequelize, table),
         transaction,
-        execute: statement => engine.execute(statement, transaction),
-        lock: statement => reader.first(sql`${statement} ${engine.forUpdate}`),
+        execute: async statement => (await engine.execute(statement, transaction)).matchedRows,
+        insert: async (table, row) =>
+          (await engine.execute(insertInto(table, [row]), transaction)).insertedSeq,
+        lock: (selection, from, mode = 'exclusive') =>
+          reader.select(selection, sql`${from} ${engine.lockClauses[mode]}`),
         afterCommit: effect => effects.push(effect),
       });
     });

@@ -1,17 +1,28 @@
 import type { Sequelize, Transaction } from 'sequelize';
+import type { Selection } from './selection.ts';
 import type { Sql } from './sql.ts';
 
-/** What differs between SQLite and MySQL. */
+/** A shared lock is what a new row's foreign key takes on its parent. */
+export type LockMode = 'exclusive' | 'shared';
+
+export interface Executed {
+  matchedRows: number;
+  insertedSeq: number;
+}
+
+/**
+ * What differs between SQLite and MySQL. On both, Sequelize runs the transactions and models, and
+ * a read outside a transaction has a connection of its own.
+ */
 export interface Engine {
   sequelize: Sequelize;
-  /** These two go straight to the driver: Sequelize's own raw query costs several times as much. */
-  select(statement: Sql, transaction?: Transaction): Promise<unknown[]>;
-  /** Resolves to the number of rows matched. */
-  execute(statement: Sql, transaction: Transaction): Promise<number>;
+  /** `select` and `execute` go straight to the driver: `sequelize.query` costs several times more. */
+  select<Row>(selection: Selection<Row>, from: Sql, transaction?: Transaction): Promise<Row[]>;
+  execute(statement: Sql, transaction: Transaction): Promise<Executed>;
   transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** What makes a `SELECT` lock its rows. */
-  forUpdate: Sql;
-  /** Leaves no copy of deleted rows in the data folder. */
+  lockClauses: Record<LockMode, Sql>;
+  /** Empties SQLite's write-ahead log, so that no copy of a deleted row stays in the data folder. */
   checkpoint(): Promise<void>;
   close(): Promise<void>;
 }

@@ -3,15 +3,17 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import fc from 'fast-check';
 import { readSettings } from '../config/settings.ts';
+import { INTEGER, primaryKey } from './columns.ts';
 import { openDatabase, type Database, type Writer } from './database.ts';
 import { sql } from './sql.ts';
+import { defineTable } from './table.ts';
 
 let folder: string;
 let db: Database;
 
 const store = (tx: Writer, id: number) => tx.execute(sql`INSERT INTO notes (id) VALUES (${id})`);
-const storedIds = async () =>
-  (await db.select<{ id: number }>(sql`SELECT id FROM notes ORDER BY id`)).map(({ id }) => id);
+const NOTES = defineTable('notes', { id: primaryKey(INTEGER) });
+const storedIds = () => db.pluck(NOTES, 'id', sql`FROM notes ORDER BY id`);
 
 beforeEach(async () => {
   folder = mkdtempSync(path.join(tmpdir(), 'wlc-test-'));
@@ -61,7 +63,7 @@ test('writes that wait together share a commit, and one that fails is undone alo
 test.each([
   ['the commit fails', sql`INSERT INTO notes (id, parent) VALUES (2, 99)`, /FOREIGN KEY/],
   ['SQLite gives up the transaction', sql`INSERT OR ROLLBACK INTO notes (id) VALUES (1)`, /UNIQUE/],
-])('when %s, nobody in it hears of success, and later writes go on', async (_, fatal, cause) => {
+])('when %s, nobody in it is told of success, and later writes go on', async (_, fatal, cause) => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const effect = jest.fn();
   const outcomes = await Promise.allSettled([

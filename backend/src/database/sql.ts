@@ -42,13 +42,3 @@ export function joined(parts: readonly Sql[], separator: ', ' | ' AND '): Sql {
     parts.flatMap(part => part.values),
   );
 }
-
-/** A plain `INSERT` for hot paths, where a model's `create` costs more than the write itself. */
-export function insertInto<Row extends Record<keyof Row, SqlValue>>(
-  table: Sql,
-  ...rows: Row[]
-): Sql {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
-  const tuples = rows.map(row => list(columns.map(column => row[column])));
-  return sql`INSERT INTO ${table} (${new Sql(columns.join(', '))}) VALUES ${joined(tuples, ', ')}`;
-}

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { Sequelize, Transaction } from 'sequelize';
 import { OWNER_ONLY } from '../config/dataFolder.ts';
 import type { Engine } from './engine.ts';
+import type { Selection } from './selection.ts';
 import { sharingCommits } from './sharedCommits.ts';
 import { sql, type Sql } from './sql.ts';
 import { sqlite3Over, type Prepare } from './sqlite3Adapter.ts';
@@ -70,7 +71,7 @@ export function openSqlite(file: string): Engine {
   const sequelize = new Sequelize({
     dialect: 'sqlite',
     storage: file,
-    dialectModule: sqlite3Over(reader.prepare, writer.prepare),
+    dialectModule: sqlite3Over(writer.prepare),
     transactionType: Transaction.TYPES.IMMEDIATE,
     logging: false,
   });
@@ -90,9 +91,14 @@ export function openSqlite(file: string): Engine {
 
   return {
     sequelize,
-    forUpdate: sql``,
-    select: async (statement, transaction) => (transaction ? writer : reader).select(statement),
-    execute: async ({ text, values }) => writer.prepare(text).run(values).changes,
+    // The one writer holds the whole database.
+    lockClauses: { exclusive: sql``, shared: sql`` },
+    select: async <Row>({ clause }: Selection<Row>, from: Sql, transaction?: Transaction) =>
+      (transaction ? writer : reader).select(sql`${clause} ${from}`) as Row[],
+    async execute({ text, values }) {
+      const { changes, lastInsertRowid } = writer.prepare(text).run(values);
+      return { matchedRows: changes, insertedSeq: Number(lastInsertRowid) };
+    },
     transact: sharingCommits({ inTurn, transact, run }),
     checkpoint: () => inTurn(() => void writer.handle.pragma('wal_checkpoint(TRUNCATE)')),
     close: () =>

@@ -12,12 +12,9 @@ function withoutSigils(bindings: Bindings): Bindings {
     : Object.fromEntries(Object.entries(bindings).map(([name, value]) => [name.slice(1), value]));
 }
 
-/** As much of the `sqlite3` package's interface as Sequelize uses, over two open connections. */
-export function sqlite3Over(reader: Prepare, writer: Prepare): object {
+/** Sequelize's `dialectModule`: as much of the `sqlite3` package as it uses, on one connection. */
+export function sqlite3Over(prepare: Prepare): object {
   class Database {
-    /** Sequelize sets this on the connection of a transaction. */
-    uuid: string | undefined;
-
     constructor(_file: string, _mode: number, opened: (error: null) => void) {
       queueMicrotask(() => opened(null));
     }
@@ -25,7 +22,7 @@ export function sqlite3Over(reader: Prepare, writer: Prepare): object {
     all(text: string, second: Bindings | Callback = [], third?: Callback): void {
       const [bindings, done] = typeof second === 'function' ? [[], second] : [second, third];
       try {
-        const statement = (this.uuid === undefined ? reader : writer)(text);
+        const statement = prepare(text);
         if (statement.reader) {
           done?.call({}, null, statement.all(withoutSigils(bindings)));
         } else {

@@ -1,25 +1,27 @@
 import type { Writer } from './database.ts';
-import { insertInto, joined, Sql, sql, type SqlValue } from './sql.ts';
+import { joined, sql, type SqlValue } from './sql.ts';
+import type { Table } from './table.ts';
 
 /** Moves the `total` of one row of a counting table, which holds no zeros. Lock its parent first. */
-export async function tally(
+export async function tally<Row extends { total: number }>(
   tx: Writer,
-  table: Sql,
-  key: Record<string, SqlValue>,
+  table: Table<Row>,
+  key: Omit<NoInfer<Row>, 'total'>,
   change: number,
 ): Promise<void> {
+  const row = { ...key, total: change } as Row & Record<string, SqlValue>;
   const matches = joined(
-    Object.entries(key).map(([column, value]) => sql`${new Sql(column)} = ${value}`),
+    table.fields
+      .filter(({ column }) => column.primaryKey)
+      .map(({ name, expression }) => sql`${expression} = ${row[name] ?? null}`),
     ' AND ',
   );
   const moved = await tx.execute(
-    sql`UPDATE ${table} SET total = total + ${change} WHERE ${matches} AND total <> ${-change}`,
+    sql`UPDATE ${table.name} SET total = total + ${change} WHERE ${matches} AND total <> ${-change}`,
   );
   if (moved === 0) {
-    await tx.execute(
-      change > 0
-        ? insertInto(table, { ...key, total: change })
-        : sql`DELETE FROM ${table} WHERE ${matches}`,
-    );
+    await (change > 0
+      ? tx.insert(table, row)
+      : tx.execute(sql`DELETE FROM ${table.name} WHERE ${matches}`));
   }
 }

@@ -2,41 +2,39 @@ import { Umzug } from 'umzug';
 import { OperatorError } from '../config/settings.ts';
 import type { Database } from '../database/database.ts';
 import { sql } from '../database/sql.ts';
+import { MIGRATIONS } from '../models/Migration.ts';
 import { createAccountTables } from './001-accounts.ts';
 import { createChallengeTables } from './002-challenges.ts';
 import { createCommunityTables } from './003-community.ts';
 import { createTable, type MigrationContext } from './table.ts';
 
-const MIGRATIONS: Record<string, (context: MigrationContext) => Promise<void>> = {
+const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
   '001-accounts': createAccountTables,
   '002-challenges': createChallengeTables,
   '003-community': createCommunityTables,
 };
 
-// Held by name in MySQL, where a change of schema ends the transaction and its row locks.
+// The lock is held by name in MySQL, where a change of schema would release a row lock.
 const LOCK_NAME = sql`MD5(CONCAT(DATABASE(), ' migrations'))`;
 const LOCK_WAIT_SECONDS = 24 * 60 * 60;
 
 async function runPending(context: MigrationContext): Promise<void> {
   const { tx } = context;
   await createTable(context, 'migrations', { columns: 'name VARCHAR(100) PRIMARY KEY' });
-  const executed = (await tx.select<{ name: string }>(sql`SELECT name FROM migrations`)).map(
-    row => row.name,
-  );
-  const unknown = executed.find(name => !(name in MIGRATIONS));
+  const executed = await tx.pluck(MIGRATIONS, 'name', sql`FROM migrations`);
+  const unknown = executed.find(name => !(name in STEPS));
   if (unknown !== undefined) {
     throw new OperatorError(
       `The database is newer than this program (it has migration ${unknown}), and was left untouched. Upgrade the program.`,
     );
   }
   await new Umzug({
-    migrations: Object.entries(MIGRATIONS).map(([name, up]) => ({ name, up: () => up(context) })),
+    migrations: Object.entries(STEPS).map(([name, up]) => ({ name, up: () => up(context) })),
     storage: {
       executed: async () => executed,
-      logMigration: async ({ name }) =>
-        void (await tx.execute(sql`INSERT INTO migrations (name) VALUES (${name})`)),
+      logMigration: async ({ name }) => void (await tx.insert(MIGRATIONS, { name })),
       unlogMigration: async ({ name }) =>
-        void (await tx.execute(sql`DELETE FROM migrations WHERE name = ${name}`)),
+        void (await tx.model(MIGRATIONS).destroy({ where: { name }, transaction: tx.transaction })),
     },
     logger: undefined,
   }).up();
@@ -49,9 +47,7 @@ export function migrate(db: Database): Promise<void> {
     if (dialect === 'sqlite') {
       return runPending({ tx, dialect });
     }
-    await tx.select(sql`SELECT GET_LOCK(${LOCK_NAME}, ${LOCK_WAIT_SECONDS})`);
-    await runPending({ tx, dialect }).finally(() =>
-      tx.select(sql`SELECT RELEASE_LOCK(${LOCK_NAME})`),
-    );
+    await tx.execute(sql`DO GET_LOCK(${LOCK_NAME}, ${LOCK_WAIT_SECONDS})`);
+    await runPending({ tx, dialect }).finally(() => tx.execute(sql`DO RELEASE_LOCK(${LOCK_NAME})`));
   });
 }

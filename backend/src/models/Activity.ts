@@ -1,25 +1,16 @@
 import type { Activity } from '@wlc/domain';
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Flag, type Table } from './table.ts';
+import { FLAG, INTEGER, oneOf, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface ActivityRow {
-  id: string;
-  challengeId: string;
-  position: number;
-  name: string;
-  points: number;
-  proofRequired: Flag;
-  frequency: Activity['frequency'];
-}
+export const ACTIVITIES = defineTable('activities', {
+  id: primaryKey(TEXT),
+  challengeId: TEXT,
+  position: INTEGER,
+  name: TEXT,
+  points: INTEGER,
+  proofRequired: FLAG,
+  frequency: oneOf<Activity['frequency']>(),
+});
 
-export function defineActivity(sequelize: Sequelize): Table<ActivityRow> {
-  return defineTable<ActivityRow>(sequelize, 'activities', {
-    id: 'key',
-    challengeId: 'text',
-    position: 'number',
-    name: 'text',
-    points: 'number',
-    proofRequired: 'number',
-    frequency: 'text',
-  });
-}
+export type ActivityRow = RowOf<typeof ACTIVITIES>;

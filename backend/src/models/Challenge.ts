@@ -1,45 +1,28 @@
 import type { Visibility } from '@wlc/domain';
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, INTEGER, nullable, oneOf, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface ChallengeRow {
-  seq: number;
-  id: string;
-  title: string;
-  description: string;
-  visibility: Visibility;
+export const CHALLENGES = defineTable('challenges', {
+  seq: SEQ,
+  id: TEXT,
+  title: TEXT,
+  description: TEXT,
+  visibility: oneOf<Visibility>(),
   /** Null unless public and not deleted. */
-  month: string | null;
-  /** Equals `month` on the featured one; its unique key allows no second. */
-  featuredMonth: string | null;
-  startDate: string;
-  endDate: string;
-  inviteCode: string | null;
-  /** Null once that account is deleted. */
-  creatorId: string | null;
-  participantCount: number;
+  month: nullable(TEXT),
+  /** Equals `month` on the featured challenge; its unique key allows no second. */
+  featuredMonth: nullable(TEXT),
+  startDate: TEXT,
+  endDate: TEXT,
+  inviteCode: nullable(TEXT),
+  /** Null once the creator's account is deleted. */
+  creatorId: nullable(TEXT),
+  participantCount: INTEGER,
   /** Pending entries of active participants. */
-  pendingCount: number;
-  createdAt: Instant;
-  deletedAt: Instant | null;
-}
+  pendingCount: INTEGER,
+  createdAt: INSTANT,
+  deletedAt: nullable(INSTANT),
+});
 
-export function defineChallenge(sequelize: Sequelize): Table<ChallengeRow> {
-  return defineTable<ChallengeRow>(sequelize, 'challenges', {
-    seq: 'seq',
-    id: 'text',
-    title: 'text',
-    description: 'text',
-    visibility: 'text',
-    month: 'text',
-    featuredMonth: 'text',
-    startDate: 'text',
-    endDate: 'text',
-    inviteCode: 'text',
-    creatorId: 'text',
-    participantCount: 'number',
-    pendingCount: 'number',
-    createdAt: 'number',
-    deletedAt: 'number',
-  });
-}
+export type ChallengeRow = RowOf<typeof CHALLENGES>;

@@ -1,24 +1,15 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, nullable, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface CommentRow {
-  seq: number;
-  id: string;
-  postId: string;
-  authorId: string;
-  text: string;
-  createdAt: Instant;
-  deletedAt: Instant | null;
-}
+export const COMMENTS = defineTable('comments', {
+  seq: SEQ,
+  id: TEXT,
+  postId: TEXT,
+  authorId: TEXT,
+  text: TEXT,
+  createdAt: INSTANT,
+  deletedAt: nullable(INSTANT),
+});
 
-export function defineComment(sequelize: Sequelize): Table<CommentRow> {
-  return defineTable<CommentRow>(sequelize, 'comments', {
-    seq: 'seq',
-    id: 'text',
-    postId: 'text',
-    authorId: 'text',
-    text: 'text',
-    createdAt: 'number',
-    deletedAt: 'number',
-  });
-}
+export type CommentRow = RowOf<typeof COMMENTS>;

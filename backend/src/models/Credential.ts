@@ -1,21 +1,14 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, nullable, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-/** Apart from the user, so that deleting an account frees its e-mail at once. */
-export interface CredentialRow {
-  authId: string;
-  email: string;
-  passwordHash: string;
-  resetCodeHash: string | null;
-  resetCodeExpiresAt: Instant | null;
-}
+/** Credentials are kept apart from the user, so that a deleted account's e-mail is free at once. */
+export const CREDENTIALS = defineTable('credentials', {
+  authId: primaryKey(TEXT),
+  email: TEXT,
+  passwordHash: TEXT,
+  resetCodeHash: nullable(TEXT),
+  resetCodeExpiresAt: nullable(INSTANT),
+});
 
-export function defineCredential(sequelize: Sequelize): Table<CredentialRow> {
-  return defineTable<CredentialRow>(sequelize, 'credentials', {
-    authId: 'key',
-    email: 'text',
-    passwordHash: 'text',
-    resetCodeHash: 'text',
-    resetCodeExpiresAt: 'number',
-  });
-}
+export type CredentialRow = RowOf<typeof CREDENTIALS>;

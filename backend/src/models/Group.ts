@@ -1,24 +1,15 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Table } from './table.ts';
+import { INTEGER, nullable, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface GroupRow {
-  seq: number;
-  id: string;
-  name: string;
-  description: string;
-  coverKey: string | null;
-  memberCount: number;
-  creatorId: string;
-}
+export const TOPIC_GROUPS = defineTable('topic_groups', {
+  seq: SEQ,
+  id: TEXT,
+  name: TEXT,
+  description: TEXT,
+  coverKey: nullable(TEXT),
+  memberCount: INTEGER,
+  creatorId: TEXT,
+});
 
-export function defineGroup(sequelize: Sequelize): Table<GroupRow> {
-  return defineTable<GroupRow>(sequelize, 'topic_groups', {
-    seq: 'seq',
-    id: 'text',
-    name: 'text',
-    description: 'text',
-    coverKey: 'text',
-    memberCount: 'number',
-    creatorId: 'text',
-  });
-}
+export type GroupRow = RowOf<typeof TOPIC_GROUPS>;

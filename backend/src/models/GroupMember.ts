@@ -1,16 +1,11 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface GroupMemberRow {
-  userId: string;
-  groupId: string;
-  joinedAt: Instant;
-}
+export const GROUP_MEMBERS = defineTable('group_members', {
+  userId: primaryKey(TEXT),
+  groupId: primaryKey(TEXT),
+  joinedAt: INSTANT,
+});
 
-export function defineGroupMember(sequelize: Sequelize): Table<GroupMemberRow> {
-  return defineTable<GroupMemberRow>(sequelize, 'group_members', {
-    userId: 'key',
-    groupId: 'key',
-    joinedAt: 'number',
-  });
-}
+export type GroupMemberRow = RowOf<typeof GROUP_MEMBERS>;

@@ -1,26 +1,16 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Flag, type Instant, type Table } from './table.ts';
+import { FLAG, INSTANT, INTEGER, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface HydrationSettingsRow {
-  userId: string;
-  goalMl: number;
-  cupMl: number;
-  startTime: string;
-  endTime: string;
-  intervalMin: number;
-  enabled: Flag;
-  savedAt: Instant;
-}
+export const HYDRATION_SETTINGS = defineTable('hydration_settings', {
+  userId: primaryKey(TEXT),
+  goalMl: INTEGER,
+  cupMl: INTEGER,
+  startTime: TEXT,
+  endTime: TEXT,
+  intervalMin: INTEGER,
+  enabled: FLAG,
+  savedAt: INSTANT,
+});
 
-export function defineHydrationSettings(sequelize: Sequelize): Table<HydrationSettingsRow> {
-  return defineTable<HydrationSettingsRow>(sequelize, 'hydration_settings', {
-    userId: 'key',
-    goalMl: 'number',
-    cupMl: 'number',
-    startTime: 'text',
-    endTime: 'text',
-    intervalMin: 'number',
-    enabled: 'number',
-    savedAt: 'number',
-  });
-}
+export type HydrationSettingsRow = RowOf<typeof HYDRATION_SETTINGS>;

@@ -1,26 +1,17 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, nullable, oneOf, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface MediaRow {
-  seq: number;
+export const MEDIA = defineTable('media', {
+  seq: SEQ,
   /** The key that records store. */
-  id: string;
-  ownerId: string;
-  /** A job deletes the files of a discarded one. */
-  purpose: 'unattached' | 'avatar' | 'proof' | 'post' | 'cover' | 'message' | 'discarded';
-  recordId: string | null;
-  fingerprint: string;
-  createdAt: Instant;
-}
+  id: TEXT,
+  ownerId: TEXT,
+  /** A job deletes the files of a discarded photo. */
+  purpose: oneOf<'unattached' | 'avatar' | 'proof' | 'post' | 'cover' | 'message' | 'discarded'>(),
+  recordId: nullable(TEXT),
+  fingerprint: TEXT,
+  createdAt: INSTANT,
+});
 
-export function defineMedia(sequelize: Sequelize): Table<MediaRow> {
-  return defineTable<MediaRow>(sequelize, 'media', {
-    seq: 'seq',
-    id: 'text',
-    ownerId: 'text',
-    purpose: 'text',
-    recordId: 'text',
-    fingerprint: 'text',
-    createdAt: 'number',
-  });
-}
+export type MediaRow = RowOf<typeof MEDIA>;

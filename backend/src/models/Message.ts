@@ -1,29 +1,18 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, nullable, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface MessageRow {
-  seq: number;
-  id: string;
-  challengeId: string;
-  senderId: string | null;
-  text: string;
-  imageKey: string | null;
-  createdAt: Instant;
-  /** Its creation or its deletion, whichever is later. */
-  changedAt: Instant;
-  deletedAt: Instant | null;
-}
+export const MESSAGES = defineTable('messages', {
+  seq: SEQ,
+  id: TEXT,
+  challengeId: TEXT,
+  senderId: nullable(TEXT),
+  text: TEXT,
+  imageKey: nullable(TEXT),
+  createdAt: INSTANT,
+  /** When the message was sent or, later, deleted. */
+  changedAt: INSTANT,
+  deletedAt: nullable(INSTANT),
+});
 
-export function defineMessage(sequelize: Sequelize): Table<MessageRow> {
-  return defineTable<MessageRow>(sequelize, 'messages', {
-    seq: 'seq',
-    id: 'text',
-    challengeId: 'text',
-    senderId: 'text',
-    text: 'text',
-    imageKey: 'text',
-    createdAt: 'number',
-    changedAt: 'number',
-    deletedAt: 'number',
-  });
-}
+export type MessageRow = RowOf<typeof MESSAGES>;

@@ -1,24 +1,16 @@
 import type { ParticipationState } from '@wlc/domain';
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, INTEGER, oneOf, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface ParticipationRow {
-  userId: string;
-  challengeId: string;
-  /** Of the first join, like `timeZone`. */
-  joinedAt: Instant;
-  timeZone: string;
-  score: number;
-  state: ParticipationState;
-}
+export const PARTICIPATIONS = defineTable('participations', {
+  userId: primaryKey(TEXT),
+  challengeId: primaryKey(TEXT),
+  /** `joinedAt` and `timeZone` are from the first join: a return changes neither. */
+  joinedAt: INSTANT,
+  timeZone: TEXT,
+  score: INTEGER,
+  state: oneOf<ParticipationState>(),
+});
 
-export function defineParticipation(sequelize: Sequelize): Table<ParticipationRow> {
-  return defineTable<ParticipationRow>(sequelize, 'participations', {
-    userId: 'key',
-    challengeId: 'key',
-    joinedAt: 'number',
-    timeZone: 'text',
-    score: 'number',
-    state: 'text',
-  });
-}
+export type ParticipationRow = RowOf<typeof PARTICIPATIONS>;

@@ -1,38 +1,23 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Flag, type Instant, type Table } from './table.ts';
+import { FLAG, INSTANT, INTEGER, nullable, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
 /** A deleted post keeps its row, emptied, so that a replay cannot bring it back. */
-export interface PostRow {
-  seq: number;
-  id: string;
-  groupId: string;
-  authorId: string;
-  title: string;
-  description: string;
+export const POSTS = defineTable('posts', {
+  seq: SEQ,
+  id: TEXT,
+  groupId: TEXT,
+  authorId: TEXT,
+  title: TEXT,
+  description: TEXT,
   /** A JSON array. */
-  imageKeys: string;
-  likeCount: number;
-  commentCount: number;
-  hidden: Flag;
-  createdAt: Instant;
-  editedAt: Instant | null;
-  deletedAt: Instant | null;
-}
+  imageKeys: TEXT,
+  likeCount: INTEGER,
+  commentCount: INTEGER,
+  hidden: FLAG,
+  createdAt: INSTANT,
+  editedAt: nullable(INSTANT),
+  deletedAt: nullable(INSTANT),
+});
 
-export function definePost(sequelize: Sequelize): Table<PostRow> {
-  return defineTable<PostRow>(sequelize, 'posts', {
-    seq: 'seq',
-    id: 'text',
-    groupId: 'text',
-    authorId: 'text',
-    title: 'text',
-    description: 'text',
-    imageKeys: 'text',
-    likeCount: 'number',
-    commentCount: 'number',
-    hidden: 'number',
-    createdAt: 'number',
-    editedAt: 'number',
-    deletedAt: 'number',
-  });
-}
+export type PostRow = RowOf<typeof POSTS>;

@@ -1,14 +1,10 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Table } from './table.ts';
+import { primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface PostLikeRow {
-  userId: string;
-  postId: string;
-}
+export const POST_LIKES = defineTable('post_likes', {
+  userId: primaryKey(TEXT),
+  postId: primaryKey(TEXT),
+});
 
-export function definePostLike(sequelize: Sequelize): Table<PostLikeRow> {
-  return defineTable<PostLikeRow>(sequelize, 'post_likes', {
-    userId: 'key',
-    postId: 'key',
-  });
-}
+export type PostLikeRow = RowOf<typeof POST_LIKES>;

@@ -1,27 +1,17 @@
 import type { Report, ReportTargetType } from '@wlc/domain';
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, oneOf, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface ReportRow {
-  seq: number;
-  id: string;
-  targetType: ReportTargetType;
-  targetId: string;
-  reporterId: string;
-  reason: string;
-  state: Report['state'];
-  createdAt: Instant;
-}
+export const REPORTS = defineTable('reports', {
+  seq: SEQ,
+  id: TEXT,
+  targetType: oneOf<ReportTargetType>(),
+  targetId: TEXT,
+  reporterId: TEXT,
+  reason: TEXT,
+  state: oneOf<Report['state']>(),
+  createdAt: INSTANT,
+});
 
-export function defineReport(sequelize: Sequelize): Table<ReportRow> {
-  return defineTable<ReportRow>(sequelize, 'reports', {
-    seq: 'seq',
-    id: 'text',
-    targetType: 'text',
-    targetId: 'text',
-    reporterId: 'text',
-    reason: 'text',
-    state: 'text',
-    createdAt: 'number',
-  });
-}
+export type ReportRow = RowOf<typeof REPORTS>;

@@ -1,18 +1,12 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface SignInRow {
-  id: string;
-  userId: string;
-  refreshTokenHash: string;
-  lastUsedAt: Instant;
-}
+export const SIGN_INS = defineTable('sign_ins', {
+  id: primaryKey(TEXT),
+  userId: TEXT,
+  refreshTokenHash: TEXT,
+  lastUsedAt: INSTANT,
+});
 
-export function defineSignIn(sequelize: Sequelize): Table<SignInRow> {
-  return defineTable<SignInRow>(sequelize, 'sign_ins', {
-    id: 'key',
-    userId: 'text',
-    refreshTokenHash: 'text',
-    lastUsedAt: 'number',
-  });
-}
+export type SignInRow = RowOf<typeof SIGN_INS>;

@@ -1,17 +1,12 @@
 import type { BadgeCode } from '@wlc/domain';
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, oneOf, primaryKey, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface UserBadgeRow {
-  userId: string;
-  badgeCode: BadgeCode;
-  earnedAt: Instant;
-}
+export const USER_BADGES = defineTable('user_badges', {
+  userId: primaryKey(TEXT),
+  badgeCode: primaryKey(oneOf<BadgeCode>()),
+  earnedAt: INSTANT,
+});
 
-export function defineUserBadge(sequelize: Sequelize): Table<UserBadgeRow> {
-  return defineTable<UserBadgeRow>(sequelize, 'user_badges', {
-    userId: 'key',
-    badgeCode: 'key',
-    earnedAt: 'number',
-  });
-}
+export type UserBadgeRow = RowOf<typeof USER_BADGES>;

@@ -1,22 +1,14 @@
-import type { Sequelize } from 'sequelize';
-import { defineTable, type Instant, type Table } from './table.ts';
+import { INSTANT, INTEGER, SEQ, TEXT } from '../database/columns.ts';
+import type { RowOf } from '../database/selection.ts';
+import { defineTable } from '../database/table.ts';
 
-export interface WaterLogRow {
-  seq: number;
-  id: string;
-  userId: string;
-  amountMl: number;
-  loggedAt: Instant;
-  dayDate: string;
-}
+export const WATER_LOGS = defineTable('water_logs', {
+  seq: SEQ,
+  id: TEXT,
+  userId: TEXT,
+  amountMl: INTEGER,
+  loggedAt: INSTANT,
+  dayDate: TEXT,
+});
 
-export function defineWaterLog(sequelize: Sequelize): Table<WaterLogRow> {
-  return defineTable<WaterLogRow>(sequelize, 'water_logs', {
-    seq: 'seq',
-    id: 'text',
-    userId: 'text',
-    amountMl: 'number',
-    loggedAt: 'number',
-    dayDate: 'text',
-  });
-}
+export type WaterLogRow = RowOf<typeof WATER_LOGS>;

@@ -1,5 +1,5 @@
 import { accountSchema } from '@wlc/domain';
-import { setRole } from '../services/accounts/moderators.ts';
+import { listModerators, setRole } from '../services/accounts/moderators.ts';
 import { issueResetCode } from '../services/accounts/passwordChanges.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
 
@@ -167,4 +167,9 @@ test('the OpenAPI document carries the limits that requests are checked against'
   const { paths } = await server.visitor().ok('GET /openapi.json');
   const { schema } = paths['/challenges'].post.requestBody.content['application/json'];
   expect(schema.properties.title).toMatchObject({ minLength: 3, maxLength: 60 });
+});
+
+test('the list of moderators leaves out members', async () => {
+  const [{ id, email }] = [await server.moderator('Mo'), await server.member()];
+  expect(await listModerators(server.context)).toEqual([{ id, email, displayName: 'Mo' }]);
 });

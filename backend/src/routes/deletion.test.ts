@@ -1,6 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join as joinPath } from 'node:path';
-import { Sql } from '../database/sql.ts';
 import { runUpkeep } from '../jobs/upkeep.ts';
 import {
   createChallenge,
@@ -22,11 +21,9 @@ const SECRET = 'zebrafish';
 /** Every row of every table, and every byte in the data folder. */
 async function allThatIsStored() {
   const { db, settings } = server.context;
-  const listing = settings.databaseUrl
-    ? 'SHOW TABLES'
-    : "SELECT name FROM sqlite_master WHERE type = 'table'";
-  const tables = (await db.select<object>(new Sql(listing))).map(row => Object.values(row)[0]);
-  const rows = await Promise.all(tables.map(table => db.select(new Sql(`SELECT * FROM ${table}`))));
+  const { sequelize } = db.engine;
+  const tables = await sequelize.getQueryInterface().showAllTables();
+  const rows = await Promise.all(tables.map(table => sequelize.query(`SELECT * FROM ${table}`)));
   const files = (await readdir(settings.dataDir, { recursive: true, withFileTypes: true })).filter(
     entry => entry.isFile(),
   );
@@ -177,4 +174,16 @@ test('writes that race a deletion leave nothing behind', async () => {
     (await creator.ok(`GET ${path}`)).participantCount,
     (await creator.ok(`GET /challenges/${other.id}`)).participantCount,
   ]).toEqual([0, 0]);
+});
+
+test('deletion takes the covers that the person uploaded, and no other', async () => {
+  const [leaver, stayer] = [await server.moderator(), await server.moderator()];
+  const createGroup = async (name: string) =>
+    leaver.ok('POST /groups', { name, description: '', coverKey: await leaver.upload() });
+  await createGroup('Running');
+  const [cooking, coverKey] = [await createGroup('Cooking'), await stayer.upload()];
+  await stayer.ok(`PATCH /groups/${cooking.id}`, { coverKey });
+  await leaver.ok('DELETE /account', { password: PASSWORD });
+  expect((await stayer.ok('GET /groups')).items).toMatchObject([{ coverKey: null }, { coverKey }]);
+  expect(await stayer.outcome(`GET /media/${coverKey}`)).toBe('200');
 });

@@ -1,3 +1,4 @@
+import { CHALLENGES } from '../models/Challenge.ts';
 import {
   allPages,
   createChallenge,
@@ -120,8 +121,11 @@ test('someone removed cannot come back until readmitted', async () => {
 test('a code is found however it is typed, and is shown to the creator alone', async () => {
   const { challenge } = await publishJanuary(server, PRIVATE);
   expect(challenge.inviteCode).toMatch(/^[2-9A-HJKMNP-Z]{6}$/);
-  await server.context.db.write(({ models, transaction }) =>
-    models.Challenge.update({ inviteCode: 'K7M2QX' }, { where: { id: challenge.id }, transaction }),
+  await server.context.db.write(({ model, transaction }) =>
+    model(CHALLENGES).update(
+      { inviteCode: 'K7M2QX' },
+      { where: { id: challenge.id }, transaction },
+    ),
   );
   expect(
     await (await server.member()).ok('POST /challenges/join', { code: ' k7m-2qx ' }),

@@ -5,11 +5,12 @@ import path from 'node:path';
 import mysql from 'mysql2/promise';
 import { readSettings } from '../config/settings.ts';
 import { openContext, type Context } from '../context/context.ts';
-import type { Engine } from '../database/engine.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import { setRole } from '../services/accounts/moderators.ts';
 import { findProblems } from '../services/operations/check.ts';
 import { Client } from './client.ts';
+import { watchLockOrder } from './lockOrder.ts';
+import { watchQueries } from './queryChecks.ts';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -36,20 +37,13 @@ export async function createScratchDatabase() {
   return { url: new URL(`/${name}`, serverUrl).href, drop: () => run(`DROP DATABASE ${name}`) };
 }
 
-/** Tables here are too small to show what such a statement costs on MariaDB. */
-function refuseTableScans(engine: Engine) {
-  const { execute } = engine;
-  engine.execute = (statement, transaction) =>
-    /^\s*(UPDATE|DELETE)\b.*\bIN\s*\(\s*SELECT/s.test(statement.text)
-      ? Promise.reject(new Error(`Use executeForFound for: ${statement.text}`))
-      : execute(statement, transaction);
-}
-
 /** The real server on a scratch folder and a loopback port, with a clock that the test moves. */
 export class TestServer {
   context!: Context;
-  /** Its settings, for a second node or a `wlc` command on the same data. */
+  /** The server's settings, for a second node or a `wlc` command on the same data. */
   env!: Record<string, string>;
+  /** What `watchQueries` and `watchLockOrder` have found since the start. */
+  queryFaults = new Set<string>();
   private running!: RunningServer;
   private options: Options = {};
   private dropDatabase = async () => {};
@@ -68,6 +62,7 @@ export class TestServer {
 
   async start(options: Options = {}) {
     this.options = options;
+    this.queryFaults.clear();
     this.travelTo(options.now ?? '2027-01-10T12:00:00Z');
     const database = await createScratchDatabase();
     this.dropDatabase = database.drop;
@@ -93,7 +88,11 @@ export class TestServer {
   /** Serves the same data on the same port again. */
   async resume() {
     this.context = await openContext(readSettings(this.env), { now: this.now, passwordCost: 4 });
-    refuseTableScans(this.context.db.engine);
+    const report = (fault: string) => void this.queryFaults.add(fault);
+    watchQueries(this.context.db.engine, report);
+    if (this.context.settings.databaseUrl === null) {
+      await watchLockOrder(this.context.db, report);
+    }
     this.running = await startServer(this.context, this.options.webBuildFolder ?? tmpdir());
   }
 
@@ -131,7 +130,7 @@ export function serverPerTest(options?: Options) {
   // Whatever a test did, all that is stored for speed must still match the records.
   afterEach(async () => {
     const problems = await findProblems(server.context).finally(() => server.stop());
-    expect(problems).toEqual([]);
+    expect([...problems, ...server.queryFaults]).toEqual([]);
   });
   return server;
 }

@@ -1,4 +1,4 @@
-import type { Instant } from '../models/table.ts';
+import type { Instant } from '../database/columns.ts';
 
 export function isoOf(instant: Instant): string;
 export function isoOf(instant: Instant | null): string | null;

@@ -1,11 +1,18 @@
 import type { Context } from '../../context/context.ts';
 import { sql } from '../../database/sql.ts';
+import { COMMENTS } from '../../models/Comment.ts';
+import { CREDENTIALS } from '../../models/Credential.ts';
+import { HYDRATION_SETTINGS } from '../../models/HydrationSettings.ts';
+import { MEDIA } from '../../models/Media.ts';
+import { USERS } from '../../models/User.ts';
+import { USER_BADGES } from '../../models/UserBadge.ts';
+import { WATER_LOGS } from '../../models/WaterLog.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { confirmPassword } from '../accounts/passwordChanges.ts';
 import { endSignIns } from '../accounts/signIns.ts';
 import { lockUser } from '../lookups/users.ts';
 import { eraseChallengeHistory, lockChallengesOf, withdrawFromChallenges } from './challenges.ts';
-import { withdrawFromCommunity } from './community.ts';
+import { lockCommunityOf, withdrawFromCommunity } from './community.ts';
 
 /** Takes away at once all that others could see. `eraseDeletedAccounts` does the rest. */
 export async function deleteAccount(
@@ -21,18 +28,20 @@ export async function deleteAccount(
   });
   const userId = caller.id;
   await context.db.write(async tx => {
-    const { models, transaction } = tx;
+    const { model, transaction } = tx;
     await lockChallengesOf(tx, userId);
+    await lockCommunityOf(tx, userId);
     await lockUser(tx, userId);
     await endSignIns(context, tx, { userId });
-    await withdrawFromChallenges(context, tx, userId);
-    await withdrawFromCommunity(context, tx, userId);
-    await models.Media.update(
+    // The lists are read again, because the user could add to them until their own row was locked.
+    await withdrawFromChallenges(context, tx, userId, await lockChallengesOf(tx, userId));
+    await withdrawFromCommunity(context, tx, userId, await lockCommunityOf(tx, userId));
+    await model(MEDIA).update(
       { purpose: 'discarded' },
       { where: { ownerId: userId }, transaction },
     );
-    await models.Credential.destroy({ where: { authId }, transaction });
-    await models.User.update(
+    await model(CREDENTIALS).destroy({ where: { authId }, transaction });
+    await model(USERS).update(
       {
         displayName: null,
         avatarKey: null,
@@ -46,29 +55,29 @@ export async function deleteAccount(
 }
 
 /** Phones wipe an outbox on this word, so an id that this database never knew is not deleted. */
-export async function wasDeleted({ db }: Context, id: string): Promise<boolean> {
-  return Boolean(
-    await db.first(sql`SELECT 1 FROM users WHERE id = ${id} AND deletionRequestedAt IS NOT NULL`),
-  );
+export function wasDeleted({ db }: Context, id: string): Promise<boolean> {
+  return db.exists(sql`FROM users WHERE id = ${id} AND deletionRequestedAt IS NOT NULL`);
 }
 
 /** One transaction an account, so that other writes get their turn. */
 export async function eraseDeletedAccounts({ db, now }: Context): Promise<void> {
-  const deleted = await db.select<{ id: string }>(
-    sql`SELECT id FROM users WHERE erasedAt IS NULL AND deletionRequestedAt IS NOT NULL`,
+  const deleted = await db.pluck(
+    USERS,
+    'id',
+    sql`FROM users WHERE erasedAt IS NULL AND deletionRequestedAt IS NOT NULL`,
   );
-  for (const { id } of deleted) {
+  for (const userId of deleted) {
     await db.write(async tx => {
-      await eraseChallengeHistory(tx, id);
-      for (const statement of [
-        sql`DELETE FROM comments WHERE authorId = ${id}`,
-        sql`DELETE FROM user_badges WHERE userId = ${id}`,
-        sql`DELETE FROM water_logs WHERE userId = ${id}`,
-        sql`DELETE FROM hydration_settings WHERE userId = ${id}`,
-        sql`UPDATE users SET points = 0, erasedAt = ${now()} WHERE id = ${id}`,
-      ]) {
-        await tx.execute(statement);
-      }
+      const { model, transaction } = tx;
+      await eraseChallengeHistory(tx, userId);
+      await model(COMMENTS).destroy({ where: { authorId: userId }, transaction });
+      await model(USER_BADGES).destroy({ where: { userId }, transaction });
+      await model(WATER_LOGS).destroy({ where: { userId }, transaction });
+      await model(HYDRATION_SETTINGS).destroy({ where: { userId }, transaction });
+      await model(USERS).update(
+        { points: 0, erasedAt: now() },
+        { where: { id: userId }, transaction },
+      );
     });
   }
 }

@@ -2,12 +2,14 @@ import { fieldRefusal, Refusal, withoutFiller } from '@wlc/domain';
 import { Op } from 'sequelize';
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
-import { sql } from '../../database/sql.ts';
+import { lockRows } from '../../database/locks.ts';
+import { CREDENTIALS } from '../../models/Credential.ts';
+import { USERS } from '../../models/User.ts';
 import { randomCode } from '../../random/randomCode.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { lockUser } from '../lookups/users.ts';
+import { findCredential, limitWrongPasswords, type OwnedCredential } from './credentials.ts';
 import { hashPassword, hashToken, passwordMatches } from './passwords.ts';
-import { CREDENTIALS, limitWrongPasswords, type OwnedCredential } from './registration.ts';
 import { endSignIns } from './signIns.ts';
 
 const RESET_CODE_MS = 24 * 60 * 60_000;
@@ -18,9 +20,7 @@ export async function confirmPassword(
   caller: Caller,
   { password, field, address }: { password: string; field: string; address: string },
 ): Promise<OwnedCredential> {
-  const credential = await context.db.first<OwnedCredential>(
-    sql`${CREDENTIALS} WHERE u.id = ${caller.id}`,
-  );
+  const credential = await findCredential(context.db, { userId: caller.id });
   if (!credential) {
     throw new Refusal('unauthorized');
   }
@@ -38,10 +38,12 @@ export async function confirmPassword(
 }
 
 async function storePassword(tx: Writer, authId: string, passwordHash: string): Promise<void> {
-  await tx.models.Credential.update(
-    { passwordHash, resetCodeHash: null, resetCodeExpiresAt: null },
-    { where: { authId }, transaction: tx.transaction },
-  );
+  await tx
+    .model(CREDENTIALS)
+    .update(
+      { passwordHash, resetCodeHash: null, resetCodeExpiresAt: null },
+      { where: { authId }, transaction: tx.transaction },
+    );
 }
 
 export async function changePassword(
@@ -66,8 +68,8 @@ export async function changePassword(
 /** Replaces any earlier code. Null when no account has that e-mail. */
 export async function issueResetCode({ db, now }: Context, email: string): Promise<string | null> {
   const code = [randomCode(4), randomCode(4), randomCode(4)].join('-');
-  const [matched] = await db.write(({ models, transaction }) =>
-    models.Credential.update(
+  const [matched] = await db.write(({ model, transaction }) =>
+    model(CREDENTIALS).update(
       { resetCodeHash: hashToken(withoutFiller(code)), resetCodeExpiresAt: now() + RESET_CODE_MS },
       { where: { email }, transaction },
     ),
@@ -80,15 +82,16 @@ export function resetPassword(
   { email, code, password }: { email: string; code: string; password: string },
   address: string,
 ): Promise<void> {
-  const holdingCode = sql`${CREDENTIALS}
-    WHERE c.email = ${email} AND c.resetCodeHash = ${hashToken(withoutFiller(code))}
-      AND c.resetCodeExpiresAt > ${context.now()}`;
+  const [codeHash, now] = [hashToken(withoutFiller(code)), context.now()];
 
   return limitWrongPasswords(context, { email, address }, 'invalid_credentials', async () => {
     const passwordHash = await hashPassword(context, password);
     await context.db.write(async tx => {
-      const credential = await tx.lock<OwnedCredential>(holdingCode);
-      if (!credential) {
+      const owner = await findCredential(tx, { email });
+      await lockRows(tx, USERS, owner ? [owner.userId] : []);
+      // The code is read under the lock, so that two requests cannot both use it.
+      const credential = await findCredential(tx, { email });
+      if (credential?.resetCodeHash !== codeHash || (credential.resetCodeExpiresAt ?? 0) <= now) {
         throw fieldRefusal('invalid_credentials', 'code', 'That code is wrong, used or expired.');
       }
       await storePassword(tx, credential.authId, passwordHash);

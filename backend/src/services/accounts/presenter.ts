@@ -8,14 +8,19 @@ import {
 } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { UserRow } from '../../models/User.ts';
-import type { UserBadgeRow } from '../../models/UserBadge.ts';
+import { CREDENTIALS } from '../../models/Credential.ts';
+import { USERS, type UserRow } from '../../models/User.ts';
+import { USER_BADGES } from '../../models/UserBadge.ts';
 import { isoOf } from '../../time/instants.ts';
 import { presentPerson } from '../lookups/users.ts';
 
+const ACCOUNT = USERS.as('u').and(CREDENTIALS.as('c').pick('email'));
+
 async function badgesOf(db: Reader, userId: string): Promise<EarnedBadge[]> {
-  const rows = await db.select<UserBadgeRow>(sql`
-    SELECT * FROM user_badges WHERE userId = ${userId} ORDER BY earnedAt DESC, badgeCode`);
+  const rows = await db.select(
+    USER_BADGES,
+    sql`FROM user_badges WHERE userId = ${userId} ORDER BY earnedAt DESC, badgeCode`,
+  );
   return rows.map(({ badgeCode, earnedAt }) => ({
     code: badgeCode,
     title: BADGES[badgeCode].title,
@@ -32,8 +37,9 @@ async function presentProfile(db: Reader, user: UserRow): Promise<PublicProfile>
 }
 
 export async function readPublicProfile(db: Reader, id: string): Promise<PublicProfile> {
-  const user = await db.first<UserRow>(
-    sql`SELECT * FROM users WHERE id = ${id} AND deletionRequestedAt IS NULL`,
+  const user = await db.first(
+    USERS,
+    sql`FROM users WHERE id = ${id} AND deletionRequestedAt IS NULL`,
   );
   if (!user) {
     throw new Refusal('not_found');
@@ -42,8 +48,10 @@ export async function readPublicProfile(db: Reader, id: string): Promise<PublicP
 }
 
 export async function readAccount(db: Reader, id: string): Promise<Account> {
-  const user = await db.first<UserRow & { email: string }>(sql`
-    SELECT u.*, c.email FROM users u JOIN credentials c ON c.authId = u.authId WHERE u.id = ${id}`);
+  const user = await db.first(
+    ACCOUNT,
+    sql`FROM users u JOIN credentials c ON c.authId = u.authId WHERE u.id = ${id}`,
+  );
   if (!user) {
     throw new Refusal('unauthorized');
   }

@@ -1,6 +1,7 @@
 import type { Account, profileInput } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
+import { USERS } from '../../models/User.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { lockUser } from '../lookups/users.ts';
 import { replacePhotos } from '../media/attachments.ts';
@@ -24,10 +25,12 @@ export function updateProfile(
       recordId: user.id,
       field: 'avatarKey',
     });
-    await tx.models.User.update(
-      { displayName, goal, avatarKey },
-      { where: { id: user.id }, transaction: tx.transaction },
-    );
+    await tx
+      .model(USERS)
+      .update(
+        { displayName, goal, avatarKey },
+        { where: { id: user.id }, transaction: tx.transaction },
+      );
     return readAccount(tx, user.id);
   });
 }

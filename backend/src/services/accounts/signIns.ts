@@ -5,12 +5,15 @@ import { Op, type WhereOptions } from 'sequelize';
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { SignInRow } from '../../models/SignIn.ts';
+import { SIGN_INS, type SignInRow } from '../../models/SignIn.ts';
+import { USERS } from '../../models/User.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { hashToken } from './passwords.ts';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 const SIGN_IN_IDLE_MS = 90 * 24 * 60 * 60_000;
+
+const IDENTITY = USERS.as('u').pick('id', 'role').and(SIGN_INS.as('s').pickAs('id', 'signInId'));
 
 function secondsNow({ now }: Context): number {
   return Math.floor(now() / 1000);
@@ -39,9 +42,11 @@ export async function identify(
   context: Context,
   accessToken: string,
 ): Promise<Omit<Caller, 'timeZone'>> {
-  const caller = await context.db.first<Omit<Caller, 'timeZone'>>(sql`
-    SELECT u.id, u.role, s.id AS signInId FROM sign_ins s JOIN users u ON u.id = s.userId
-    WHERE s.id = ${signInIdOf(context, accessToken)}`);
+  const caller = await context.db.first(
+    IDENTITY,
+    sql`FROM sign_ins s JOIN users u ON u.id = s.userId
+    WHERE s.id = ${signInIdOf(context, accessToken)}`,
+  );
   if (!caller) {
     throw new Refusal('unauthorized');
   }
@@ -51,19 +56,23 @@ export async function identify(
 export async function beginSignIn(context: Context, tx: Writer, userId: string): Promise<Tokens> {
   const id = randomUUID();
   const refreshToken = randomBytes(32).toString('base64url');
-  await tx.models.SignIn.create(
-    { id, userId, refreshTokenHash: hashToken(refreshToken), lastUsedAt: context.now() },
-    { transaction: tx.transaction },
-  );
+  await tx
+    .model(SIGN_INS)
+    .create(
+      { id, userId, refreshTokenHash: hashToken(refreshToken), lastUsedAt: context.now() },
+      { transaction: tx.transaction },
+    );
   return { accessToken: issueAccessToken(context, id), refreshToken };
 }
 
 /** The refresh token does not rotate, so a lost reply or a second tab locks nobody out. */
 export async function refreshSignIn(context: Context, refreshToken: string): Promise<Tokens> {
   const now = context.now();
-  const signIn = await context.db.first<{ id: string; userId: string }>(sql`
-    SELECT id, userId FROM sign_ins
-    WHERE refreshTokenHash = ${hashToken(refreshToken)} AND lastUsedAt > ${now - SIGN_IN_IDLE_MS}`);
+  const signIn = await context.db.first(
+    SIGN_INS,
+    sql`FROM sign_ins
+    WHERE refreshTokenHash = ${hashToken(refreshToken)} AND lastUsedAt > ${now - SIGN_IN_IDLE_MS}`,
+  );
   if (!signIn) {
     throw new Refusal('unauthorized');
   }
@@ -80,9 +89,9 @@ export async function endSignIns(
   tx: Writer,
   where: WhereOptions<SignInRow>,
 ): Promise<void> {
-  const { models, transaction } = tx;
-  const ended = await models.SignIn.findAll({ attributes: ['id'], where, transaction });
-  await models.SignIn.destroy({ where, transaction });
+  const { model, transaction } = tx;
+  const ended = await model(SIGN_INS).findAll({ attributes: ['id'], where, transaction });
+  await model(SIGN_INS).destroy({ where, transaction });
   tx.afterCommit(() =>
     events.publish({ type: 'signInsEnded', signInIds: ended.map(row => row.id) }),
   );

@@ -12,21 +12,23 @@ import {
   type Tombstone,
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
+import { flag } from '../../database/columns.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
-import { flag } from '../../models/table.ts';
+import { ACTIVITIES } from '../../models/Activity.ts';
+import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
+import { PARTICIPATIONS } from '../../models/Participation.ts';
 import { RateRefusal } from '../../rateLimits/rateLimits.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { dateIn } from '../../time/timeZones.ts';
 import { activitiesOf, presentActivity } from '../lookups/activities.ts';
-import { findChallenge, lockChallengeFor, statusFor } from '../lookups/challenges.ts';
+import { findChallenge, statusFor } from '../lookups/challenges.ts';
 import { lockUser } from '../lookups/users.ts';
 import { requireManager, requireModerator } from '../permissions/permissions.ts';
 import { restartStandings } from '../scores/standings.ts';
 import { readChallenge } from './browsing.ts';
-import { ensureFeatured } from './featuring.ts';
+import { ensureFeatured, lockChallengeWithItsMonth, lockFeatureCandidates } from './featuring.ts';
 import { unusedInviteCode } from './inviteCodes.ts';
 import { takeSeat } from './seats.ts';
 
@@ -43,22 +45,24 @@ async function saveActivities(
   challengeId: string,
   activities: ActivityInput[],
 ): Promise<void> {
-  const { models, transaction } = tx;
+  const { model, transaction } = tx;
   const ids = new Map((await activitiesOf(tx, challengeId)).map(({ name, id }) => [name, id]));
   const rows = activities.map((activity, position) => {
     const id = ids.get(activity.name) ?? randomUUID();
     ids.delete(activity.name);
     return { ...activity, id, challengeId, position, proofRequired: flag(activity.proofRequired) };
   });
-  await models.Activity.destroy({ where: { challengeId }, transaction });
-  await models.Activity.bulkCreate(rows, { transaction });
+  await model(ACTIVITIES).destroy({ where: { challengeId }, transaction });
+  await model(ACTIVITIES).bulkCreate(rows, { transaction });
 }
 
 async function requireDailyAllowance(tx: Writer, creatorId: string, now: number): Promise<void> {
-  const [oldest, ...others] = await tx.select<{ createdAt: number }>(sql`
-    SELECT createdAt FROM challenges
+  const [oldest, ...others] = await tx.select(
+    CHALLENGES.pick('createdAt'),
+    sql`FROM challenges
     WHERE creatorId = ${creatorId} AND createdAt > ${now - DAY_MS} AND visibility = 'private'
-    ORDER BY createdAt`);
+    ORDER BY createdAt`,
+  );
   if (oldest && others.length + 1 >= PRIVATE_PER_DAY) {
     throw new RateRefusal(
       `${PRIVATE_PER_DAY} new private challenges a day`,
@@ -97,7 +101,7 @@ async function storeChallenge(
     requireModerator(caller);
   }
   parseOrRefuse(challengeInputOn(dateIn(caller.timeZone, now)), input);
-  const created = await tx.models.Challenge.create(
+  const created = await tx.model(CHALLENGES).create(
     {
       id,
       title,
@@ -131,6 +135,7 @@ export function createChallenge(
 ): Promise<Created<Challenge | Tombstone>> {
   const { id = randomUUID() } = input;
   return context.db.write(async tx => {
+    await lockFeatureCandidates(tx, [monthFor(input)]);
     await lockUser(tx, caller.id);
     return createOnce(await replayChallenge(context, caller, id, tx), () =>
       storeChallenge(context, tx, caller, id, input),
@@ -143,14 +148,16 @@ async function hasStartedForAnyone(
   tx: Writer,
   challenge: ChallengeRow,
 ): Promise<boolean> {
-  const zones = await tx.select<{ timeZone: string }>(sql`
-    SELECT DISTINCT timeZone FROM participations WHERE challengeId = ${challenge.id} AND state = 'active'`);
-  const logged = await tx.first(sql`
-    SELECT 1 FROM activities a JOIN entries e ON e.activityId = a.id
-    WHERE a.challengeId = ${challenge.id} LIMIT 1`);
+  const zones = await tx.pluck(
+    PARTICIPATIONS,
+    'timeZone',
+    sql`FROM participations WHERE challengeId = ${challenge.id} AND state = 'active' GROUP BY timeZone`,
+  );
+  const hasEntries = await tx.exists(sql`FROM activities a JOIN entries e ON e.activityId = a.id
+    WHERE a.challengeId = ${challenge.id}`);
   return (
-    logged !== undefined ||
-    zones.some(({ timeZone }) => statusOn(challenge, dateIn(timeZone, now())) !== 'scheduled')
+    hasEntries ||
+    zones.some(timeZone => statusOn(challenge, dateIn(timeZone, now())) !== 'scheduled')
   );
 }
 
@@ -161,7 +168,7 @@ export function updateChallenge(
   changes: ChallengeChanges,
 ): Promise<Challenge> {
   return context.db.write(async tx => {
-    const view = await lockChallengeFor(tx, caller, id);
+    const view = await lockChallengeWithItsMonth(tx, caller, id, changes.startDate);
     const { challenge } = view;
     requireManager(challenge, caller);
     if (
@@ -178,10 +185,12 @@ export function updateChallenge(
     const { title, description, startDate, endDate } = edited;
     const month = monthFor(edited);
     const featuredMonth = month === challenge.month ? challenge.featuredMonth : null;
-    await tx.models.Challenge.update(
-      { title, description, startDate, endDate, month, featuredMonth },
-      { where: { id }, transaction: tx.transaction },
-    );
+    await tx
+      .model(CHALLENGES)
+      .update(
+        { title, description, startDate, endDate, month, featuredMonth },
+        { where: { id }, transaction: tx.transaction },
+      );
     await saveActivities(tx, id, edited.activities);
     await restartStandings(tx, challenge, edited);
     await ensureFeatured(tx, challenge.month);

@@ -2,7 +2,7 @@ import { monthOf, type Challenge, type Page, type PageQuery } from '@wlc/domain'
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
+import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { cutPage, seqAbove, seqBelow } from '../../requests/paging.ts';
 import { dateIn } from '../../time/timeZones.ts';
@@ -34,6 +34,8 @@ export function presentChallenges(
   );
 }
 
+const LISTED_CHALLENGE = CHALLENGES.as('c');
+
 type Switch = 'true' | 'false';
 
 /** The caller's challenges come newest first; a month's in the order they were published. */
@@ -53,8 +55,9 @@ export async function listChallenges(
               ${query.includeLeft === 'true' ? leftWithEntries : sql``})
           ORDER BY c.seq DESC`
       : sql`challenges c WHERE c.month = ${month} AND c.seq > ${seqAbove(query)} ORDER BY c.seq`;
-  const rows = await context.db.select<ChallengeRow>(
-    sql`SELECT c.* FROM ${source} LIMIT ${query.limit + 1}`,
+  const rows = await context.db.select(
+    LISTED_CHALLENGE,
+    sql`FROM ${source} LIMIT ${query.limit + 1}`,
   );
   const { items, nextCursor } = cutPage(rows, query, row => row.seq);
   return { items: await presentChallenges(context, caller, items), nextCursor };

@@ -10,7 +10,7 @@ import { readChallenge } from './browsing.ts';
 
 export async function unusedInviteCode(tx: Writer): Promise<string> {
   const code = randomCode(INVITE_CODE_LENGTH);
-  const taken = await tx.first(sql`SELECT 1 FROM challenges WHERE inviteCode = ${code}`);
+  const taken = await tx.exists(sql`FROM challenges WHERE inviteCode = ${code}`);
   return taken ? unusedInviteCode(tx) : code;
 }
 

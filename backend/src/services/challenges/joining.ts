@@ -8,11 +8,12 @@ import {
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
+import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
 import type { Caller } from '../../requests/caller.ts';
 import type { Created } from '../../requests/replay.ts';
 import {
   findParticipation,
+  lockChallenge,
   lockChallengeFor,
   statusFor,
   type ChallengeView,
@@ -65,6 +66,16 @@ export function joinChallenge(
   });
 }
 
+async function lockChallengeWithCode(
+  tx: Writer,
+  code: string | null,
+): Promise<ChallengeRow | undefined> {
+  // The lock goes through the id, as all others do: through the code's index it could deadlock.
+  const [id] = await tx.pluck(CHALLENGES, 'id', sql`FROM challenges WHERE inviteCode = ${code}`);
+  const challenge = id === undefined ? undefined : await lockChallenge(tx, id);
+  return challenge?.inviteCode === code ? challenge : undefined;
+}
+
 export function joinByCode(
   context: Context,
   caller: Caller,
@@ -79,9 +90,7 @@ export function joinByCode(
   } as const;
   return context.limits.limitFailures(limit, () =>
     context.db.write(async tx => {
-      const challenge = await tx.lock<ChallengeRow>(
-        sql`SELECT * FROM challenges WHERE inviteCode = ${readInviteCode(typed)}`,
-      );
+      const challenge = await lockChallengeWithCode(tx, readInviteCode(typed));
       const view = challenge && {
         challenge,
         participation: await findParticipation(tx, challenge.id, caller.id),

@@ -2,7 +2,7 @@ import { Refusal, type Page, type PageQuery, type Participant } from '@wlc/domai
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { ParticipationRow } from '../../models/Participation.ts';
+import { PARTICIPATIONS, type ParticipationRow } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { cutPage, readCursor } from '../../requests/paging.ts';
 import { isoOf } from '../../time/instants.ts';
@@ -13,9 +13,11 @@ import {
   lockChallengeFor,
 } from '../lookups/challenges.ts';
 import { joinPosition, participantsAfter } from '../lookups/participants.ts';
-import { presentName } from '../lookups/users.ts';
+import { PERSON, presentName } from '../lookups/users.ts';
 import { requireListAccess, requireManager } from '../permissions/permissions.ts';
 import { storeState, vacateSeat } from './seats.ts';
+
+const PARTICIPANT = PARTICIPATIONS.as('p').pick('userId', 'score', 'joinedAt').and(PERSON);
 
 export async function listParticipants(
   { db }: Context,
@@ -31,6 +33,7 @@ export async function listParticipants(
   requireListAccess(challenge, participation, caller);
   const rows = await participantsAfter(
     db,
+    PARTICIPANT,
     { challengeId, state },
     readCursor(query, joinPosition),
     query.limit + 1,

@@ -16,7 +16,7 @@ import { dayStartsIn } from '../../time/timeZones.ts';
 import { entrySummariesOf } from '../entries/presenter.ts';
 import { activitiesOf, presentActivity } from '../lookups/activities.ts';
 import { statusFor, type ChallengeView } from '../lookups/challenges.ts';
-import { presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { PERSON, presentPerson } from '../lookups/users.ts';
 import { rankOf, WHOLE_CHALLENGE } from '../scores/standings.ts';
 
 async function presentParticipation(
@@ -47,9 +47,7 @@ export async function presentChallenge(
   const { challenge, participation } = view;
   const { id, title, description, visibility, month, startDate, endDate, creatorId } = challenge;
   const activities = (await activitiesOf(db, id)).map(presentActivity);
-  const creator = await db.first<PersonColumns>(
-    sql`SELECT displayName, avatarKey FROM users WHERE id = ${creatorId}`,
-  );
+  const creator = await db.first(PERSON, sql`FROM users u WHERE u.id = ${creatorId}`);
   return {
     id,
     title,

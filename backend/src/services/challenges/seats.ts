@@ -1,8 +1,8 @@
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
-import { insertInto, sql } from '../../database/sql.ts';
+import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { ParticipationRow } from '../../models/Participation.ts';
+import { PARTICIPATIONS, type ParticipationRow } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 import type { ChallengeView } from '../lookups/challenges.ts';
 import { enterStandings, leaveStandings } from '../scores/standings.ts';
@@ -46,9 +46,7 @@ export async function takeSeat(
     score: 0,
     state: 'active',
   };
-  await (earlier
-    ? storeState(tx, earlier, 'active')
-    : tx.execute(insertInto(sql`participations`, participation)));
+  await (earlier ? storeState(tx, earlier, 'active') : tx.insert(PARTICIPATIONS, participation));
   await countSeat(tx, participation, 1);
   await enterStandings(tx, challenge, participation);
 }

@@ -9,22 +9,23 @@ import {
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
-import { insertInto, sql, type Sql } from '../../database/sql.ts';
-import type { MessageRow } from '../../models/Message.ts';
+import type { RowOf } from '../../database/selection.ts';
+import { sql, type Sql } from '../../database/sql.ts';
+import { MESSAGES, type MessageRow } from '../../models/Message.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
 import { isoOf } from '../../time/instants.ts';
 import { findChallengeFor, lockChallengeFor, statusFor } from '../lookups/challenges.ts';
-import { lockUser, presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { lockUser, PERSON, presentPerson } from '../lookups/users.ts';
 import { attachPhotos, discardPhotos } from '../media/attachments.ts';
 import { requireActive, requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
 
-const MESSAGES = sql`
-  SELECT m.*, u.displayName, u.avatarKey FROM messages m LEFT JOIN users u ON u.id = m.senderId`;
+const SHOWN_MESSAGE = MESSAGES.as('m').and(PERSON.orNull());
+const FROM_MESSAGES = sql`FROM messages m LEFT JOIN users u ON u.id = m.senderId`;
 
-function presentMessage(row: MessageRow & PersonColumns): Message {
+function presentMessage(row: RowOf<typeof SHOWN_MESSAGE>): Message {
   const { id, challengeId, seq, senderId, imageKey } = row;
   const deleted = row.deletedAt !== null;
   return {
@@ -45,7 +46,7 @@ export async function replayMessage(
   caller: Caller,
   id: string,
 ): Promise<Message | undefined> {
-  const stored = await db.first<MessageRow & PersonColumns>(sql`${MESSAGES} WHERE m.id = ${id}`);
+  const stored = await db.first(SHOWN_MESSAGE, sql`${FROM_MESSAGES} WHERE m.id = ${id}`);
   if (!stored) {
     return undefined;
   }
@@ -72,8 +73,9 @@ export async function listMessages(
   const range = query.since
     ? sql`m.changedAt >= ${Date.parse(query.since)} AND m.seq + 0 < ${seqBelow(query)} ORDER BY m.seq + 0 DESC`
     : sql`m.seq < ${seqBelow(query)} ORDER BY m.seq DESC`;
-  const rows = await db.select<MessageRow & PersonColumns>(
-    sql`${MESSAGES} WHERE m.challengeId = ${challengeId} AND ${range} LIMIT ${query.limit + 1}`,
+  const rows = await db.select(
+    SHOWN_MESSAGE,
+    sql`${FROM_MESSAGES} WHERE m.challengeId = ${challengeId} AND ${range} LIMIT ${query.limit + 1}`,
   );
   return presentSeqPage(rows, query, presentMessage);
 }
@@ -101,17 +103,16 @@ export function sendMessage(
         field: 'imageKey',
       });
       const now = context.now();
-      await tx.execute(
-        insertInto(sql`messages`, {
-          id,
-          challengeId,
-          senderId: caller.id,
-          text,
-          imageKey,
-          createdAt: now,
-          changedAt: now,
-        }),
-      );
+      await tx.insert(MESSAGES, {
+        id,
+        challengeId,
+        senderId: caller.id,
+        text,
+        imageKey,
+        createdAt: now,
+        changedAt: now,
+        deletedAt: null,
+      });
       const message = (await replayMessage(tx, caller, id)) as Message;
       tx.afterCommit(() =>
         context.events.publish({
@@ -125,12 +126,14 @@ export function sendMessage(
   });
 }
 
+/** Discards the photos of the messages that match, and closes the reports on them. */
 async function releaseMessages(
   tx: Writer,
   where: Sql,
 ): Promise<Pick<MessageRow, 'id' | 'challengeId' | 'imageKey'>[]> {
-  const rows = await tx.select<MessageRow>(
-    sql`SELECT id, challengeId, imageKey FROM messages WHERE ${where}`,
+  const rows = await tx.select(
+    MESSAGES.pick('id', 'challengeId', 'imageKey'),
+    sql`FROM messages WHERE ${where}`,
   );
   await discardPhotos(
     tx,
@@ -160,9 +163,11 @@ export async function blankMessages(
 
 /** A message that the caller can read, or wrote. */
 export async function findMessageFor(db: Reader, caller: Caller, id: string): Promise<MessageRow> {
-  const message = await db.first<MessageRow>(sql`
-    SELECT m.* FROM messages m JOIN participations p ON p.challengeId = m.challengeId
-    WHERE m.id = ${id} AND p.userId = ${caller.id} AND (p.state = 'active' OR m.senderId = p.userId)`);
+  const message = await db.first(
+    MESSAGES.as('m'),
+    sql`FROM messages m JOIN participations p ON p.challengeId = m.challengeId
+    WHERE m.id = ${id} AND p.userId = ${caller.id} AND (p.state = 'active' OR m.senderId = p.userId)`,
+  );
   if (!message) {
     throw new Refusal('not_found');
   }

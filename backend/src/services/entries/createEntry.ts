@@ -10,11 +10,14 @@ import {
   type Tombstone,
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
+import { flag } from '../../database/columns.ts';
 import type { Reader, Writer } from '../../database/database.ts';
-import { insertInto, sql } from '../../database/sql.ts';
-import type { ActivityRow } from '../../models/Activity.ts';
-import type { EntryRow } from '../../models/Entry.ts';
-import { flag } from '../../models/table.ts';
+import { sql } from '../../database/sql.ts';
+import type { NewRow } from '../../database/table.ts';
+import { ACTIVITIES, type ActivityRow } from '../../models/Activity.ts';
+import { CHALLENGES } from '../../models/Challenge.ts';
+import { ENTRIES, type EntryRow } from '../../models/Entry.ts';
+import { MEDIA } from '../../models/Media.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { dayStartsIn } from '../../time/timeZones.ts';
@@ -26,15 +29,27 @@ import { isSamePicture } from '../media/fingerprint.ts';
 import { requireActive } from '../permissions/permissions.ts';
 import { enqueue } from '../reviewQueues/queues.ts';
 import { awardPoints, grantBadge } from '../scores/awards.ts';
-import { entrySummariesOf, hasModeratorBesides, presentEntry } from './presenter.ts';
+import {
+  awaitsModerator,
+  entrySummariesOf,
+  hasModeratorBesides,
+  presentEntry,
+} from './presenter.ts';
+
+const REPLAYED_ENTRY = ENTRIES.as('e').and(CHALLENGES.as('c').pick('deletedAt'));
+const FINGERPRINT = MEDIA.as('m').pick('fingerprint');
+const EARLIER_PHOTO = ENTRIES.as('e').pick('activityId', 'dayDate').and(FINGERPRINT);
+const CHALLENGE_OF_ACTIVITY = ACTIVITIES.pick('challengeId');
 
 export async function replayEntry(
   db: Reader,
   caller: Caller,
   id: string,
 ): Promise<ProgressEntry | Tombstone | undefined> {
-  const stored = await db.first<EntryRow & { deletedAt: number | null }>(sql`
-    SELECT e.*, c.deletedAt FROM entries e JOIN challenges c ON c.id = e.challengeId WHERE e.id = ${id}`);
+  const stored = await db.first(
+    REPLAYED_ENTRY,
+    sql`FROM entries e JOIN challenges c ON c.id = e.challengeId WHERE e.id = ${id}`,
+  );
   if (!stored) {
     return undefined;
   }
@@ -52,12 +67,12 @@ async function isReusedPhoto(
   dayDate: string,
   photoKey: string | null,
 ): Promise<boolean> {
-  const photo = await tx.first<{ fingerprint: string }>(
-    sql`SELECT fingerprint FROM media WHERE id = ${photoKey}`,
+  const photo = await tx.first(FINGERPRINT, sql`FROM media m WHERE m.id = ${photoKey}`);
+  const earlier = await tx.select(
+    EARLIER_PHOTO,
+    sql`FROM entries e JOIN media m ON m.id = e.photoKey
+    WHERE e.userId = ${userId} AND e.challengeId = ${activity.challengeId}`,
   );
-  const earlier = await tx.select<{ fingerprint: string; activityId: string; dayDate: string }>(sql`
-    SELECT m.fingerprint, e.activityId, e.dayDate FROM entries e JOIN media m ON m.id = e.photoKey
-    WHERE e.userId = ${userId} AND e.challengeId = ${activity.challengeId}`);
   const others = earlier.filter(entry => !isInSlot(entry, activity, dayDate));
   return (
     photo !== undefined && others.some(other => isSamePicture(photo.fingerprint, other.fingerprint))
@@ -72,6 +87,7 @@ async function storeEntry(
   input: EntryInput & { id: string },
 ): Promise<ProgressEntry> {
   const { id, activityId, note = null } = input;
+  const { visibility, creatorId } = challenge;
   const photoKey = input.photoKey || null;
   const activities = await activitiesOf(tx, challenge.id);
   const activity = activities.find(candidate => candidate.id === activityId);
@@ -105,7 +121,7 @@ async function storeEntry(
     field: 'photoKey',
   });
 
-  const entry: Omit<EntryRow, 'seq'> = {
+  const entry: NewRow<EntryRow> = {
     id,
     challengeId: challenge.id,
     activityId,
@@ -128,12 +144,12 @@ async function storeEntry(
     createdAt: now,
     reviewedAt: needsReview ? null : now,
   };
-  await tx.execute(insertInto(sql`entries`, entry));
+  const seq = await tx.insert(ENTRIES, entry);
   await grantBadge(context, tx, userId, 'first_entry');
   await (needsReview
-    ? enqueue(tx, challenge, entry)
+    ? enqueue(tx, { ...entry, seq, visibility, creatorId })
     : awardPoints(context, tx, { challenge, activities, activity, participation, dayDate }));
-  return presentEntry(entry, await hasModeratorBesides(tx, userId));
+  return presentEntry(entry, !awaitsModerator(entry) || (await hasModeratorBesides(tx, userId)));
 }
 
 export function createEntry(
@@ -143,8 +159,9 @@ export function createEntry(
 ): Promise<Created<ProgressEntry | Tombstone>> {
   const { id = randomUUID(), activityId } = input;
   return context.db.write(async tx => {
-    const owner = await tx.first<{ challengeId: string }>(
-      sql`SELECT challengeId FROM activities WHERE id = ${activityId}`,
+    const owner = await tx.first(
+      CHALLENGE_OF_ACTIVITY,
+      sql`FROM activities WHERE id = ${activityId}`,
     );
     const locked = owner && (await lockChallenge(tx, owner.challengeId));
     await lockUser(tx, caller.id);

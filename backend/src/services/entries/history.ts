@@ -1,12 +1,18 @@
-import { Refusal, type Page, type PageQuery, type ProgressEntry } from '@wlc/domain';
+import {
+  mayReview,
+  PROOF_AUDIENCES,
+  Refusal,
+  type Page,
+  type PageQuery,
+  type ProgressEntry,
+} from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
-import { sql } from '../../database/sql.ts';
-import type { EntryRow } from '../../models/Entry.ts';
+import { list, sql } from '../../database/sql.ts';
+import { ENTRIES } from '../../models/Entry.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
 import { findChallengeFor } from '../lookups/challenges.ts';
-import { isInAudience } from '../permissions/permissions.ts';
-import { findReviewable } from '../reviewQueues/queues.ts';
+import { findReviewable } from '../lookups/entries.ts';
 import { hasModeratorBesides, presentEntry } from './presenter.ts';
 
 export async function listMyEntries(
@@ -16,15 +22,17 @@ export async function listMyEntries(
   query: PageQuery,
 ): Promise<Page<ProgressEntry>> {
   await findChallengeFor(db, caller, challengeId);
-  const rows = await db.select<EntryRow>(sql`
-    SELECT * FROM entries
+  const rows = await db.select(
+    ENTRIES,
+    sql`FROM entries
     WHERE userId = ${caller.id} AND challengeId = ${challengeId} AND seq < ${seqBelow(query)}
-    ORDER BY seq DESC LIMIT ${query.limit + 1}`);
+    ORDER BY seq DESC LIMIT ${query.limit + 1}`,
+  );
   const hasModerator = await hasModeratorBesides(db, caller.id);
   return presentSeqPage(rows, query, row => presentEntry(row, hasModerator));
 }
 
-/** Those with the same audience, so a takeover shows moderators nothing that the creator decided. */
+/** A member's proofs from before this entry, as far as the caller may review each. */
 export async function listEarlierProofs(
   { db }: Context,
   caller: Caller,
@@ -32,13 +40,17 @@ export async function listEarlierProofs(
   query: PageQuery,
 ): Promise<Page<ProgressEntry>> {
   const entry = await findReviewable(db, entryId);
-  if (!entry || entry.userId === caller.id || !isInAudience(entry, caller)) {
+  if (!entry || !mayReview(caller, entry)) {
     throw new Refusal('not_found');
   }
-  const rows = await db.select<EntryRow>(sql`
-    SELECT * FROM entries
-    WHERE userId = ${entry.userId} AND challengeId = ${entry.challengeId} AND audience = ${entry.audience}
+  // After a takeover, this keeps from moderators what the creator decided.
+  const audiences = PROOF_AUDIENCES.filter(audience => mayReview(caller, { ...entry, audience }));
+  const rows = await db.select(
+    ENTRIES,
+    sql`FROM entries
+    WHERE userId = ${entry.userId} AND challengeId = ${entry.challengeId} AND audience IN ${list(audiences)}
       AND photoKey IS NOT NULL AND seq < ${Math.min(entry.seq, seqBelow(query))}
-    ORDER BY seq DESC LIMIT ${query.limit + 1}`);
+    ORDER BY seq DESC LIMIT ${query.limit + 1}`,
+  );
   return presentSeqPage(rows, query, presentEntry);
 }

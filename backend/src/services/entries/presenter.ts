@@ -1,10 +1,19 @@
 import type { EntrySummary, ProgressEntry } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
-import type { EntryRow } from '../../models/Entry.ts';
+import type { NewRow } from '../../database/table.ts';
+import { ENTRIES, type EntryRow } from '../../models/Entry.ts';
 import { isoOf } from '../../time/instants.ts';
 
-type SummaryRow = Pick<EntryRow, keyof EntrySummary>;
+const SUMMARY = ENTRIES.pick(
+  'id',
+  'activityId',
+  'dayDate',
+  'status',
+  'resubmittedLater',
+  'reviewedAt',
+);
 
 function presentSummary({
   id,
@@ -13,7 +22,7 @@ function presentSummary({
   status,
   resubmittedLater,
   reviewedAt,
-}: SummaryRow): EntrySummary {
+}: RowOf<typeof SUMMARY>): EntrySummary {
   return {
     id,
     activityId,
@@ -29,13 +38,20 @@ export async function entrySummariesOf(
   challengeId: string,
   userId: string,
 ): Promise<EntrySummary[]> {
-  const rows = await db.select<SummaryRow>(sql`
-    SELECT id, activityId, dayDate, status, resubmittedLater, reviewedAt FROM entries
-    WHERE userId = ${userId} AND challengeId = ${challengeId} ORDER BY seq`);
+  const rows = await db.select(
+    SUMMARY,
+    sql`FROM entries
+    WHERE userId = ${userId} AND challengeId = ${challengeId} ORDER BY seq`,
+  );
   return rows.map(presentSummary);
 }
 
-export function presentEntry(row: Omit<EntryRow, 'seq'>, hasModerator = true): ProgressEntry {
+/** Whether nobody but a moderator can decide the entry. */
+export function awaitsModerator({ status, audience }: NewRow<EntryRow>): boolean {
+  return status === 'pending' && audience === 'moderators';
+}
+
+export function presentEntry(row: NewRow<EntryRow>, hasModerator = true): ProgressEntry {
   const { challengeId, userId, note, photoKey, reviewerId, reason, resubmitOf } = row;
   return {
     ...presentSummary(row),
@@ -48,15 +64,10 @@ export function presentEntry(row: Omit<EntryRow, 'seq'>, hasModerator = true): P
     resubmitOf,
     loggedAt: isoOf(row.loggedAt),
     createdAt: isoOf(row.createdAt),
-
-    needsAnotherModerator:
-      row.status === 'pending' && row.audience === 'moderators' && !hasModerator,
+    needsAnotherModerator: awaitsModerator(row) && !hasModerator,
   };
 }
 
-export async function hasModeratorBesides(db: Reader, userId: string): Promise<boolean> {
-  const moderator = await db.first(
-    sql`SELECT 1 FROM users WHERE role = 'moderator' AND id <> ${userId} LIMIT 1`,
-  );
-  return moderator !== undefined;
+export function hasModeratorBesides(db: Reader, userId: string): Promise<boolean> {
+  return db.exists(sql`FROM users WHERE role = 'moderator' AND id <> ${userId}`);
 }

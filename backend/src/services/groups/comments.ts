@@ -10,23 +10,25 @@ import {
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
+import { lockRows } from '../../database/locks.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
-import type { CommentRow } from '../../models/Comment.ts';
+import { COMMENTS, type CommentRow } from '../../models/Comment.ts';
+import { POSTS } from '../../models/Post.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { isoOf } from '../../time/instants.ts';
-import { presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { PERSON, presentPerson } from '../lookups/users.ts';
 import { requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
 import { lockPostAndCaller, readPost } from './feeds.ts';
 import { requireGroupMember } from './groups.ts';
 
-type SeenComment = CommentRow & PersonColumns;
+const SHOWN_COMMENT = COMMENTS.as('c').and(PERSON);
+const FROM_COMMENTS = sql`FROM comments c JOIN users u ON u.id = c.authorId`;
 
-const COMMENTS = sql`SELECT c.*, u.displayName, u.avatarKey FROM comments c JOIN users u ON u.id = c.authorId`;
-
-function presentComment(row: SeenComment): Comment {
+function presentComment(row: RowOf<typeof SHOWN_COMMENT>): Comment {
   const { id, postId, authorId, text } = row;
   return {
     id,
@@ -45,9 +47,11 @@ export async function listComments(
   query: PageQuery,
 ): Promise<Page<Comment>> {
   await readPost(db, caller, postId);
-  const rows = await db.select<SeenComment>(sql`
-    ${COMMENTS} WHERE c.postId = ${postId} AND c.deletedAt IS NULL AND c.seq > ${seqAbove(query)}
-    ORDER BY c.seq LIMIT ${query.limit + 1}`);
+  const rows = await db.select(
+    SHOWN_COMMENT,
+    sql`${FROM_COMMENTS} WHERE c.postId = ${postId} AND c.deletedAt IS NULL AND c.seq > ${seqAbove(query)}
+    ORDER BY c.seq LIMIT ${query.limit + 1}`,
+  );
   return presentSeqPage(rows, query, presentComment);
 }
 
@@ -56,7 +60,7 @@ export async function replayComment(
   caller: Caller,
   id: string,
 ): Promise<Comment | Tombstone | undefined> {
-  const stored = await db.first<SeenComment>(sql`${COMMENTS} WHERE c.id = ${id}`);
+  const stored = await db.first(SHOWN_COMMENT, sql`${FROM_COMMENTS} WHERE c.id = ${id}`);
   if (!stored) {
     return undefined;
   }
@@ -74,28 +78,24 @@ export function createComment(
     await lockPostAndCaller(tx, caller, postId);
     return createOnce(await replayComment(tx, caller, id), async () => {
       await requireGroupMember(tx, caller, (await readPost(tx, caller, postId)).groupId);
-      await tx.models.Comment.create(
-        { id, postId, authorId: caller.id, text, createdAt: now(), deletedAt: null },
-        { transaction: tx.transaction },
-      );
+      await tx
+        .model(COMMENTS)
+        .create(
+          { id, postId, authorId: caller.id, text, createdAt: now(), deletedAt: null },
+          { transaction: tx.transaction },
+        );
       await tx.execute(sql`UPDATE posts SET commentCount = commentCount + 1 WHERE id = ${postId}`);
       return (await replayComment(tx, caller, id)) as Comment;
     });
   });
 }
 
+/** Erases the text of the comments that match. Their posts must be locked. */
 export async function blankComments({ now }: Context, tx: Writer, where: Sql): Promise<void> {
   const live = sql`${where} AND deletedAt IS NULL`;
-  const posts = await tx.select<{ postId: string }>(
-    sql`SELECT DISTINCT postId FROM comments WHERE ${live} ORDER BY postId`,
-  );
-  await resolveReportsOn(
-    tx,
-    'comment',
-    await tx.select(sql`SELECT id FROM comments WHERE ${live}`),
-  );
-  for (const { postId } of posts) {
-    await tx.lock(sql`SELECT id FROM posts WHERE id = ${postId}`);
+  const comments = await tx.select(COMMENTS.pick('id', 'postId'), sql`FROM comments WHERE ${live}`);
+  await resolveReportsOn(tx, 'comment', comments);
+  for (const postId of new Set(comments.map(comment => comment.postId))) {
     const blanked = await tx.execute(
       sql`UPDATE comments SET text = '', deletedAt = ${now()} WHERE postId = ${postId} AND ${live}`,
     );
@@ -106,10 +106,10 @@ export async function blankComments({ now }: Context, tx: Writer, where: Sql): P
 }
 
 export async function findComment(db: Reader, id: string): Promise<CommentRow> {
-  const comment = await db.models.Comment.findOne({
-    where: { id, deletedAt: null },
-    transaction: db.transaction,
-  });
+  const comment = await db.first(
+    COMMENTS,
+    sql`FROM comments WHERE id = ${id} AND deletedAt IS NULL`,
+  );
   if (!comment) {
     throw new Refusal('not_found', 'This comment is no longer there.');
   }
@@ -118,7 +118,9 @@ export async function findComment(db: Reader, id: string): Promise<CommentRow> {
 
 export function deleteComment(context: Context, caller: Caller, id: string): Promise<void> {
   return context.db.write(async tx => {
-    requireAuthor((await findComment(tx, id)).authorId, caller);
+    const { authorId, postId } = await findComment(tx, id);
+    requireAuthor(authorId, caller);
+    await lockRows(tx, POSTS, [postId]);
     await blankComments(context, tx, sql`id = ${id}`);
   });
 }

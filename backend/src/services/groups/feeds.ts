@@ -1,20 +1,24 @@
 import { Refusal, type Page, type PageQuery, type Post } from '@wlc/domain';
 import type { Reader, Writer } from '../../database/database.ts';
+import { lockRows } from '../../database/locks.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
-import type { PostRow } from '../../models/Post.ts';
+import { POSTS, type PostRow } from '../../models/Post.ts';
+import { POST_LIKES } from '../../models/PostLike.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
 import { isoOf } from '../../time/instants.ts';
 import { readPublicProfile } from '../accounts/presenter.ts';
-import { lockUser, presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { lockUser, PERSON, presentPerson } from '../lookups/users.ts';
 import { readGroup } from './groups.ts';
 
-type SeenPost = PostRow & PersonColumns & { likedBy: string | null };
+const SHOWN_POST = POSTS.as('p')
+  .and(PERSON)
+  .and(POST_LIKES.as('l').pickAs('userId', 'likedBy').orNull());
 
 /** A post hidden by reports is still its author's to see. */
 function postsSeenBy(caller: Caller): Sql {
-  return sql`SELECT p.*, u.displayName, u.avatarKey, l.userId AS likedBy
-    FROM posts p JOIN users u ON u.id = p.authorId
+  return sql`FROM posts p JOIN users u ON u.id = p.authorId
     LEFT JOIN post_likes l ON l.postId = p.id AND l.userId = ${caller.id}
     WHERE p.deletedAt IS NULL AND (p.hidden = 0 OR p.authorId = ${caller.id})`;
 }
@@ -23,7 +27,7 @@ export function imageKeysOf({ imageKeys }: Pick<PostRow, 'imageKeys'>): string[]
   return JSON.parse(imageKeys) as string[];
 }
 
-function presentPost(row: SeenPost): Post {
+function presentPost(row: RowOf<typeof SHOWN_POST>): Post {
   const { id, groupId, authorId, title, description, likeCount, commentCount } = row;
   return {
     id,
@@ -43,16 +47,15 @@ function presentPost(row: SeenPost): Post {
 }
 
 export async function readPost(db: Reader, caller: Caller, id: string): Promise<Post> {
-  const row = await db.first<SeenPost>(sql`${postsSeenBy(caller)} AND p.id = ${id}`);
+  const row = await db.first(SHOWN_POST, sql`${postsSeenBy(caller)} AND p.id = ${id}`);
   if (!row) {
     throw new Refusal('not_found', 'This post is no longer there.');
   }
   return presentPost(row);
 }
 
-/** Everything that changes a post or its counts takes this first. */
 export async function lockPostAndCaller(tx: Writer, caller: Caller, id: string): Promise<void> {
-  await tx.lock(sql`SELECT id FROM posts WHERE id = ${id}`);
+  await lockRows(tx, POSTS, [id]);
   await lockUser(tx, caller.id);
 }
 
@@ -62,9 +65,11 @@ async function feedOf(
   source: Sql,
   query: PageQuery,
 ): Promise<Page<Post>> {
-  const rows = await db.select<SeenPost>(sql`
-    ${postsSeenBy(caller)} AND ${source} AND p.seq < ${seqBelow(query)}
-    ORDER BY p.seq DESC LIMIT ${query.limit + 1}`);
+  const rows = await db.select(
+    SHOWN_POST,
+    sql`${postsSeenBy(caller)} AND ${source} AND p.seq < ${seqBelow(query)}
+    ORDER BY p.seq DESC LIMIT ${query.limit + 1}`,
+  );
   return presentSeqPage(rows, query, presentPost);
 }
 

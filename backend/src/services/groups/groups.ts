@@ -10,8 +10,11 @@ import {
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
+import { lockRows } from '../../database/locks.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
-import type { GroupRow } from '../../models/Group.ts';
+import { TOPIC_GROUPS } from '../../models/Group.ts';
+import { GROUP_MEMBERS } from '../../models/GroupMember.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
@@ -19,11 +22,10 @@ import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, replacePhotos } from '../media/attachments.ts';
 import { requireModerator } from '../permissions/permissions.ts';
 
-type SeenGroup = GroupRow & { joinedAt: number | null };
+const SHOWN_GROUP = TOPIC_GROUPS.as('g').and(GROUP_MEMBERS.as('m').pick('joinedAt').orNull());
 
 function groupsSeenBy(caller: Caller): Sql {
-  return sql`SELECT g.*, m.joinedAt FROM topic_groups g
-    LEFT JOIN group_members m ON m.groupId = g.id AND m.userId = ${caller.id}`;
+  return sql`FROM topic_groups g LEFT JOIN group_members m ON m.groupId = g.id AND m.userId = ${caller.id}`;
 }
 
 function presentGroup({
@@ -33,12 +35,12 @@ function presentGroup({
   coverKey,
   memberCount,
   joinedAt,
-}: SeenGroup): Group {
+}: RowOf<typeof SHOWN_GROUP>): Group {
   return { id, name, description, coverKey, memberCount, joined: joinedAt !== null };
 }
 
 export async function readGroup(db: Reader, caller: Caller, id: string): Promise<Group> {
-  const row = await db.first<SeenGroup>(sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
+  const row = await db.first(SHOWN_GROUP, sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
   if (!row) {
     throw new Refusal('not_found', 'This group was not found.');
   }
@@ -46,7 +48,7 @@ export async function readGroup(db: Reader, caller: Caller, id: string): Promise
 }
 
 async function lockGroup(tx: Writer, caller: Caller, id: string): Promise<Group> {
-  await tx.lock(sql`SELECT id FROM topic_groups WHERE id = ${id}`);
+  await lockRows(tx, TOPIC_GROUPS, [id]);
   await lockUser(tx, caller.id);
   return readGroup(tx, caller, id);
 }
@@ -66,7 +68,8 @@ export async function listGroups(
   caller: Caller,
   query: PageQuery,
 ): Promise<Page<Group>> {
-  const rows = await db.select<SeenGroup>(
+  const rows = await db.select(
+    SHOWN_GROUP,
     sql`${groupsSeenBy(caller)} WHERE g.seq > ${seqAbove(query)} ORDER BY g.seq LIMIT ${query.limit + 1}`,
   );
   return presentSeqPage(rows, query, presentGroup);
@@ -77,7 +80,7 @@ export async function replayGroup(
   caller: Caller,
   id: string,
 ): Promise<Group | undefined> {
-  const stored = await db.first<SeenGroup>(sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
+  const stored = await db.first(SHOWN_GROUP, sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
   if (!stored) {
     return undefined;
   }
@@ -100,10 +103,12 @@ export function createGroup(
         recordId: id,
         field: 'coverKey',
       });
-      await tx.models.Group.create(
-        { id, name, description, coverKey, memberCount: 0, creatorId: caller.id },
-        { transaction: tx.transaction },
-      );
+      await tx
+        .model(TOPIC_GROUPS)
+        .create(
+          { id, name, description, coverKey, memberCount: 0, creatorId: caller.id },
+          { transaction: tx.transaction },
+        );
       return readGroup(tx, caller, id);
     });
   });
@@ -125,10 +130,9 @@ export function updateGroup(
       recordId: id,
       field: 'coverKey',
     });
-    await tx.models.Group.update(
-      { name, description, coverKey },
-      { where: { id }, transaction: tx.transaction },
-    );
+    await tx
+      .model(TOPIC_GROUPS)
+      .update({ name, description, coverKey }, { where: { id }, transaction: tx.transaction });
     return readGroup(tx, caller, id);
   });
 }
@@ -140,14 +144,14 @@ export function setGroupMembership(
   joined: boolean,
 ): Promise<void> {
   return db.write(async tx => {
-    const { models, transaction } = tx;
+    const { model, transaction } = tx;
     if ((await lockGroup(tx, caller, groupId)).joined === joined) {
       return;
     }
     const member = { groupId, userId: caller.id };
     await (joined
-      ? models.GroupMember.create({ ...member, joinedAt: now() }, { transaction })
-      : models.GroupMember.destroy({ where: member, transaction }));
+      ? model(GROUP_MEMBERS).create({ ...member, joinedAt: now() }, { transaction })
+      : model(GROUP_MEMBERS).destroy({ where: member, transaction }));
     await tx.execute(
       sql`UPDATE topic_groups SET memberCount = memberCount + ${joined ? 1 : -1} WHERE id = ${groupId}`,
     );

@@ -3,8 +3,11 @@ import type { Post, postChanges, postInput, Tombstone } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
+import { lockRows } from '../../database/locks.ts';
 import { sql, type Sql } from '../../database/sql.ts';
-import type { PostRow } from '../../models/Post.ts';
+import { TOPIC_GROUPS } from '../../models/Group.ts';
+import { POSTS } from '../../models/Post.ts';
+import { POST_LIKES } from '../../models/PostLike.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { lockUser } from '../lookups/users.ts';
@@ -20,7 +23,7 @@ export async function replayPost(
   caller: Caller,
   id: string,
 ): Promise<Post | Tombstone | undefined> {
-  const stored = await db.models.Post.findOne({ where: { id }, transaction: db.transaction });
+  const stored = await db.first(POSTS, sql`FROM posts WHERE id = ${id}`);
   if (!stored) {
     return undefined;
   }
@@ -35,6 +38,7 @@ export function createPost(
   { id = randomUUID(), title, description, imageKeys }: z.output<typeof postInput>,
 ): Promise<Created<Post | Tombstone>> {
   return context.db.write(async tx => {
+    await lockRows(tx, TOPIC_GROUPS, [groupId], 'shared');
     await lockUser(tx, caller.id);
     return createOnce(await replayPost(tx, caller, id), async () => {
       await requireGroupMember(tx, caller, groupId);
@@ -44,7 +48,7 @@ export function createPost(
         recordId: id,
         field: 'imageKeys',
       });
-      await tx.models.Post.create(
+      await tx.model(POSTS).create(
         {
           id,
           groupId,
@@ -88,18 +92,21 @@ export function updatePost(
       recordId: id,
       field: 'imageKeys',
     });
-    await tx.models.Post.update(
-      { title, description, imageKeys: JSON.stringify(imageKeys), editedAt: context.now() },
-      { where: { id }, transaction: tx.transaction },
-    );
+    await tx
+      .model(POSTS)
+      .update(
+        { title, description, imageKeys: JSON.stringify(imageKeys), editedAt: context.now() },
+        { where: { id }, transaction: tx.transaction },
+      );
     return readPost(tx, caller, id);
   });
 }
 
-/** Erases the text, images, likes and comments of the posts that match. */
+/** Erases the text, images, likes and comments of the posts that match, which must be locked. */
 export async function blankPosts(context: Context, tx: Writer, where: Sql): Promise<void> {
-  const posts = await tx.select<PostRow>(
-    sql`SELECT id, imageKeys FROM posts WHERE ${where} AND deletedAt IS NULL`,
+  const posts = await tx.select(
+    POSTS.pick('id', 'imageKeys'),
+    sql`FROM posts WHERE ${where} AND deletedAt IS NULL`,
   );
   for (const post of posts) {
     await discardPhotos(tx, imageKeysOf(post));
@@ -126,7 +133,7 @@ export function setLike(
   liked: boolean,
 ): Promise<void> {
   return db.write(async tx => {
-    const { models, transaction } = tx;
+    const { model, transaction } = tx;
     await lockPostAndCaller(tx, caller, postId);
     const post = await readPost(tx, caller, postId);
     if (post.liked === liked) {
@@ -135,9 +142,9 @@ export function setLike(
     const like = { postId, userId: caller.id };
     if (liked) {
       await requireGroupMember(tx, caller, post.groupId);
-      await models.PostLike.create(like, { transaction });
+      await model(POST_LIKES).create(like, { transaction });
     } else {
-      await models.PostLike.destroy({ where: like, transaction });
+      await model(POST_LIKES).destroy({ where: like, transaction });
     }
     await tx.execute(
       sql`UPDATE posts SET likeCount = likeCount + ${liked ? 1 : -1} WHERE id = ${postId}`,

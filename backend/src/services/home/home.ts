@@ -2,7 +2,7 @@ import { monthOf, shiftDate, shiftMonth, type Home } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
+import { CHALLENGES } from '../../models/Challenge.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { dateIn } from '../../time/timeZones.ts';
 import { readAccount } from '../accounts/presenter.ts';
@@ -14,25 +14,27 @@ const REMIND_FROM_DAY = 20;
 // A challenge's zone can be up to 26 hours behind the phone's.
 const MOST_DAYS_BEHIND = 2;
 
+const JOINED_CHALLENGE = CHALLENGES.as('c');
+
 async function monthToPublish(db: Reader, caller: Caller, today: string): Promise<string | null> {
   if (caller.role !== 'moderator' || Number(today.slice(8)) < REMIND_FROM_DAY) {
     return null;
   }
   const next = shiftMonth(monthOf(today), 1);
-  return (await db.first(sql`SELECT 1 FROM challenges WHERE featuredMonth = ${next}`))
-    ? null
-    : next;
+  return (await db.exists(sql`FROM challenges WHERE featuredMonth = ${next}`)) ? null : next;
 }
 
 export async function readHome(context: Context, caller: Caller): Promise<Home> {
   const { db } = context;
   const today = dateIn(caller.timeZone, context.now());
   const month = monthOf(today);
-  const joined = await db.select<ChallengeRow>(sql`
-    SELECT c.* FROM participations p JOIN challenges c ON c.id = p.challengeId
+  const joined = await db.select(
+    JOINED_CHALLENGE,
+    sql`FROM participations p JOIN challenges c ON c.id = p.challengeId
     WHERE p.userId = ${caller.id} AND p.state = 'active'
       AND c.endDate >= ${shiftDate(today, -MOST_DAYS_BEHIND)}
-    ORDER BY c.startDate, c.seq`);
+    ORDER BY c.startDate, c.seq`,
+  );
   const mine = await presentChallenges(context, caller, joined);
   const featured =
     mine.find(challenge => challenge.featured && challenge.month === month) ??
@@ -40,7 +42,7 @@ export async function readHome(context: Context, caller: Caller): Promise<Home> 
       await presentChallenges(
         context,
         caller,
-        await db.select(sql`SELECT * FROM challenges WHERE featuredMonth = ${month}`),
+        await db.select(CHALLENGES, sql`FROM challenges WHERE featuredMonth = ${month}`),
       )
     )[0];
   const account = await readAccount(db, caller.id);

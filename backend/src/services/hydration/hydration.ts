@@ -9,24 +9,33 @@ import {
 } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
+import { flag } from '../../database/columns.ts';
 import type { Reader } from '../../database/database.ts';
-import { insertInto, sql } from '../../database/sql.ts';
-import type { HydrationSettingsRow } from '../../models/HydrationSettings.ts';
-import { flag } from '../../models/table.ts';
-import type { WaterLogRow } from '../../models/WaterLog.ts';
+import { sql } from '../../database/sql.ts';
+import type { NewRow } from '../../database/table.ts';
+import { HYDRATION_SETTINGS } from '../../models/HydrationSettings.ts';
+import { WATER_LOGS, type WaterLogRow } from '../../models/WaterLog.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
 import { isoOf } from '../../time/instants.ts';
 import { lockUser } from '../lookups/users.ts';
 
+const SETTINGS = HYDRATION_SETTINGS.pick(
+  'goalMl',
+  'cupMl',
+  'startTime',
+  'endTime',
+  'intervalMin',
+  'enabled',
+  'savedAt',
+);
+
 export async function readHydrationSettings(
   db: Reader,
   userId: string,
 ): Promise<HydrationSettings> {
-  const row = await db.first<Omit<HydrationSettingsRow, 'userId'>>(sql`
-    SELECT goalMl, cupMl, startTime, endTime, intervalMin, enabled, savedAt
-    FROM hydration_settings WHERE userId = ${userId}`);
+  const row = await db.first(SETTINGS, sql`FROM hydration_settings WHERE userId = ${userId}`);
   return row
     ? { ...row, enabled: row.enabled === 1, savedAt: isoOf(row.savedAt) }
     : DEFAULT_HYDRATION_SETTINGS;
@@ -40,11 +49,11 @@ export function saveHydrationSettings(
 ): Promise<HydrationSettings> {
   const savedAt = Math.min(now(), settings.savedAt ? Date.parse(settings.savedAt) : Infinity);
   return db.write(async tx => {
-    const { models, transaction } = tx;
+    const { model, transaction } = tx;
     await lockUser(tx, userId);
-    const stored = await models.HydrationSettings.findByPk(userId, { transaction });
+    const stored = await model(HYDRATION_SETTINGS).findByPk(userId, { transaction });
     if (!stored || stored.savedAt <= savedAt) {
-      await models.HydrationSettings.upsert(
+      await model(HYDRATION_SETTINGS).upsert(
         { ...settings, userId, enabled: flag(settings.enabled), savedAt },
         { transaction },
       );
@@ -59,7 +68,7 @@ function presentWaterLog({
   amountMl,
   loggedAt,
   dayDate,
-}: Omit<WaterLogRow, 'seq'>): WaterLog {
+}: NewRow<WaterLogRow>): WaterLog {
   return { id, userId, amountMl, loggedAt: isoOf(loggedAt), dayDate };
 }
 
@@ -68,8 +77,9 @@ export async function waterLogsOn(
   userId: string,
   dayDate: string,
 ): Promise<WaterLog[]> {
-  const rows = await db.select<WaterLogRow>(
-    sql`SELECT * FROM water_logs WHERE userId = ${userId} AND dayDate = ${dayDate}`,
+  const rows = await db.select(
+    WATER_LOGS,
+    sql`FROM water_logs WHERE userId = ${userId} AND dayDate = ${dayDate}`,
   );
   return rows.map(presentWaterLog);
 }
@@ -80,10 +90,12 @@ export async function listWaterLogs(
   query: PageQuery & { from?: string; to?: string },
 ): Promise<Page<WaterLog>> {
   const { from = '0000-01-01', to = '9999-12-31' } = query;
-  const rows = await db.select<WaterLogRow>(sql`
-    SELECT * FROM water_logs
+  const rows = await db.select(
+    WATER_LOGS,
+    sql`FROM water_logs
     WHERE userId = ${caller.id} AND dayDate BETWEEN ${from} AND ${to} AND seq > ${seqAbove(query)}
-    ORDER BY seq LIMIT ${query.limit + 1}`);
+    ORDER BY seq LIMIT ${query.limit + 1}`,
+  );
   return presentSeqPage(rows, query, presentWaterLog);
 }
 
@@ -92,7 +104,7 @@ export async function replayWaterLog(
   caller: Caller,
   id: string,
 ): Promise<WaterLog | undefined> {
-  const stored = await db.first<WaterLogRow>(sql`SELECT * FROM water_logs WHERE id = ${id}`);
+  const stored = await db.first(WATER_LOGS, sql`FROM water_logs WHERE id = ${id}`);
   if (!stored) {
     return undefined;
   }
@@ -109,7 +121,7 @@ export function logWater(
     await lockUser(tx, caller.id);
     return createOnce(await replayWaterLog(tx, caller, id), async () => {
       const row = { id, userId: caller.id, amountMl, loggedAt: Date.parse(loggedAt), dayDate };
-      await tx.execute(insertInto(sql`water_logs`, row));
+      await tx.insert(WATER_LOGS, row);
       return presentWaterLog(row);
     });
   });

@@ -1,11 +1,12 @@
 import type { Activity } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ActivityRow } from '../../models/Activity.ts';
+import { ACTIVITIES, type ActivityRow } from '../../models/Activity.ts';
 
 export function activitiesOf(db: Reader, challengeId: string): Promise<ActivityRow[]> {
   return db.select(
-    sql`SELECT * FROM activities WHERE challengeId = ${challengeId} ORDER BY position`,
+    ACTIVITIES,
+    sql`FROM activities WHERE challengeId = ${challengeId} ORDER BY position`,
   );
 }
 

@@ -2,8 +2,8 @@ import { deliveryClosesAt, Refusal, statusOn, type ChallengeStatus } from '@wlc/
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { ParticipationRow } from '../../models/Participation.ts';
+import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
+import { PARTICIPATIONS, type ParticipationRow } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { dateIn } from '../../time/timeZones.ts';
 import { canSeeChallenge } from '../permissions/permissions.ts';
@@ -20,17 +20,18 @@ export function findParticipation(
   userId: string,
 ): Promise<ParticipationRow | undefined> {
   return db.first(
-    sql`SELECT * FROM participations WHERE userId = ${userId} AND challengeId = ${challengeId}`,
+    PARTICIPATIONS,
+    sql`FROM participations WHERE userId = ${userId} AND challengeId = ${challengeId}`,
   );
 }
 
 export function findChallenge(db: Reader, id: string): Promise<ChallengeRow | undefined> {
-  return db.first(sql`SELECT * FROM challenges WHERE id = ${id}`);
+  return db.first(CHALLENGES, sql`FROM challenges WHERE id = ${id}`);
 }
 
 /** Everything that changes a challenge's seats, entries or scores takes this lock first. */
-export function lockChallenge(tx: Writer, id: string): Promise<ChallengeRow | undefined> {
-  return tx.lock(sql`SELECT * FROM challenges WHERE id = ${id}`);
+export async function lockChallenge(tx: Writer, id: string): Promise<ChallengeRow | undefined> {
+  return (await tx.lock(CHALLENGES, sql`FROM challenges WHERE id = ${id}`))[0];
 }
 
 export async function viewFor(

@@ -1,10 +1,12 @@
 import { mediaUrl, Refusal, type Person } from '@wlc/domain';
 import type { Writer } from '../../database/database.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
-import type { UserRow } from '../../models/User.ts';
+import { USERS, type UserRow } from '../../models/User.ts';
 
-/** What a list joins from `users` to show someone. */
-export type PersonColumns = Pick<UserRow, 'displayName' | 'avatarKey'>;
+/** What a list joins from `users u` to show someone. */
+export const PERSON = USERS.as('u').pick('displayName', 'avatarKey');
+type PersonColumns = RowOf<typeof PERSON>;
 
 export function presentName({ displayName, avatarKey }: PersonColumns): Omit<Person, 'id'> {
   return { displayName, avatarUrl: avatarKey && mediaUrl(avatarKey) };
@@ -14,9 +16,9 @@ export function presentPerson(id: string, columns: PersonColumns): Person {
   return { id, ...presentName(columns) };
 }
 
-/** Every write for a user takes this, so that none lands after the account is deleted. */
+/** A write that adds something of a user's takes this lock, so none lands after their deletion. */
 export async function lockUser(tx: Writer, id: string): Promise<UserRow> {
-  const user = await tx.lock<UserRow>(sql`SELECT * FROM users WHERE id = ${id}`);
+  const [user] = await tx.lock(USERS, sql`FROM users WHERE id = ${id}`);
   if (!user || user.deletionRequestedAt !== null) {
     throw new Refusal('unauthorized');
   }

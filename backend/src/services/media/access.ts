@@ -1,13 +1,16 @@
-import { Refusal } from '@wlc/domain';
+import { mayReview, Refusal } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
-import type { MediaRow } from '../../models/Media.ts';
+import { MEDIA } from '../../models/Media.ts';
 import type { Caller } from '../../requests/caller.ts';
-import { isInAudience } from '../permissions/permissions.ts';
+import { findReviewable } from '../lookups/entries.ts';
 import { photoPath, type PhotoSize } from './files.ts';
 
-type Photo = Pick<MediaRow, 'id' | 'ownerId' | 'purpose' | 'recordId'>;
+const PHOTO_USE = MEDIA.pick('id', 'ownerId', 'purpose', 'recordId');
+
+type Photo = RowOf<typeof PHOTO_USE>;
 type Rule = (db: Reader, caller: Caller, photo: Photo) => boolean | Promise<boolean>;
 
 async function isReportedTo(
@@ -17,9 +20,8 @@ async function isReportedTo(
 ): Promise<boolean> {
   return (
     caller.role === 'moderator' &&
-    (await db.first(sql`
-      SELECT 1 FROM reports
-      WHERE targetId = ${recordId} AND targetType = ${purpose} AND state = 'open'`)) !== undefined
+    (await db.exists(sql`FROM reports
+      WHERE targetId = ${recordId} AND targetType = ${purpose} AND state = 'open'`))
   );
 }
 
@@ -32,21 +34,20 @@ const MAY_SEE: Record<Photo['purpose'], Rule> = {
     if (photo.ownerId === caller.id) {
       return true;
     }
-    const entry = await db.first<Parameters<typeof isInAudience>[0]>(sql`
-      SELECT e.audience, c.creatorId FROM entries e JOIN challenges c ON c.id = e.challengeId
-      WHERE e.id = ${photo.recordId}`);
-    return entry !== undefined && isInAudience(entry, caller);
+    const entry = await findReviewable(db, photo.recordId);
+    return entry !== undefined && mayReview(caller, entry);
   },
   async post(db, caller, photo) {
-    const visible = await db.first(sql`
-      SELECT 1 FROM posts WHERE id = ${photo.recordId} AND (hidden = 0 OR authorId = ${caller.id})`);
-    return visible !== undefined || isReportedTo(db, caller, photo);
+    const visible = await db.exists(
+      sql`FROM posts WHERE id = ${photo.recordId} AND (hidden = 0 OR authorId = ${caller.id})`,
+    );
+    return visible || isReportedTo(db, caller, photo);
   },
   async message(db, caller, photo) {
-    const inChat = await db.first(sql`
-      SELECT 1 FROM messages m JOIN participations p ON p.challengeId = m.challengeId
+    const inChat =
+      await db.exists(sql`FROM messages m JOIN participations p ON p.challengeId = m.challengeId
       WHERE m.id = ${photo.recordId} AND p.userId = ${caller.id} AND p.state = 'active'`);
-    return inChat !== undefined || isReportedTo(db, caller, photo);
+    return inChat || isReportedTo(db, caller, photo);
   },
 };
 
@@ -57,9 +58,7 @@ export async function visiblePhotoPath(
   key: string,
   size: PhotoSize,
 ): Promise<string> {
-  const photo = await db.first<Photo>(
-    sql`SELECT id, ownerId, purpose, recordId FROM media WHERE id = ${key}`,
-  );
+  const photo = await db.first(PHOTO_USE, sql`FROM media WHERE id = ${key}`);
   if (!photo || !(await MAY_SEE[photo.purpose](db, caller, photo))) {
     throw new Refusal('not_found');
   }

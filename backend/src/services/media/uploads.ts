@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Context } from '../../context/context.ts';
-import { insertInto, list, sql } from '../../database/sql.ts';
-import type { MediaRow } from '../../models/Media.ts';
+import { list, sql } from '../../database/sql.ts';
+import { MEDIA } from '../../models/Media.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { lockUser } from '../lookups/users.ts';
 import { discardPhotos, UNATTACHED_MS } from './attachments.ts';
@@ -17,22 +17,20 @@ export async function storeUpload(context: Context, caller: Caller, file: string
   // The row goes first, so that a crash leaves no file that the sweep does not know of.
   await context.db.write(async tx => {
     await lockUser(tx, caller.id);
-    const unattached = await tx.select<{ id: string }>(sql`
-      SELECT id FROM media WHERE ownerId = ${caller.id} AND purpose = 'unattached' ORDER BY seq DESC`);
-    await discardPhotos(
-      tx,
-      unattached.slice(UNATTACHED_KEPT - 1).map(row => row.id),
+    const unattached = await tx.pluck(
+      MEDIA,
+      'id',
+      sql`FROM media WHERE ownerId = ${caller.id} AND purpose = 'unattached' ORDER BY seq DESC`,
     );
-    await tx.execute(
-      insertInto<Omit<MediaRow, 'seq'>>(sql`media`, {
-        id: key,
-        ownerId: caller.id,
-        purpose: 'unattached',
-        recordId: null,
-        fingerprint,
-        createdAt: context.now(),
-      }),
-    );
+    await discardPhotos(tx, unattached.slice(UNATTACHED_KEPT - 1));
+    await tx.insert(MEDIA, {
+      id: key,
+      ownerId: caller.id,
+      purpose: 'unattached',
+      recordId: null,
+      fingerprint,
+      createdAt: context.now(),
+    });
   });
   await savePhotoFiles(context.folder, key, jpegs);
   return key;
@@ -47,13 +45,14 @@ export async function sweepPhotos({ db, folder, now }: Context): Promise<void> {
       WHERE purpose = 'unattached' AND createdAt <= ${now() - UNATTACHED_MS}`),
   );
   for (;;) {
-    const discarded = await db.select<{ id: string }>(
-      sql`SELECT id FROM media WHERE purpose = 'discarded' LIMIT ${SWEEP_BATCH}`,
+    const keys = await db.pluck(
+      MEDIA,
+      'id',
+      sql`FROM media WHERE purpose = 'discarded' LIMIT ${SWEEP_BATCH}`,
     );
-    if (discarded.length === 0) {
+    if (keys.length === 0) {
       return;
     }
-    const keys = discarded.map(row => row.id);
     await Promise.all(keys.map(key => deletePhotoFiles(folder, key)));
     await db.write(tx => tx.execute(sql`DELETE FROM media WHERE id IN ${list(keys)}`));
   }

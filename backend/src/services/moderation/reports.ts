@@ -11,13 +11,13 @@ import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
-import type { ReportRow } from '../../models/Report.ts';
+import type { NewRow } from '../../database/table.ts';
+import { REPORTS, type ReportRow } from '../../models/Report.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { cutPage, seqAbove } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
 import { isoOf } from '../../time/instants.ts';
-import { imageKeysOf } from '../groups/feeds.ts';
-import { lockUser, presentPerson, type PersonColumns } from '../lookups/users.ts';
+import { lockUser } from '../lookups/users.ts';
 import { requireModerator } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
 import { refreshHiding } from '../reports/hiding.ts';
@@ -31,7 +31,7 @@ function presentReport({
   reason,
   state,
   createdAt,
-}: Omit<ReportRow, 'seq'>): Report {
+}: NewRow<ReportRow>): Report {
   return { id, targetType, targetId, reporterId, reason, state, createdAt: isoOf(createdAt) };
 }
 
@@ -40,7 +40,7 @@ export async function replayReport(
   caller: Caller,
   id: string,
 ): Promise<Report | undefined> {
-  const stored = await db.models.Report.findOne({ where: { id }, transaction: db.transaction });
+  const stored = await db.first(REPORTS, sql`FROM reports WHERE id = ${id}`);
   if (!stored) {
     return undefined;
   }
@@ -57,16 +57,16 @@ export function createReport(
   const target = TARGETS[targetType];
   const subject = { targetType, targetId, reporterId: caller.id };
   return db.write(async tx => {
-    const { models, transaction } = tx;
-    await tx.lock(sql`SELECT id FROM ${target.table} WHERE id = ${targetId}`);
+    const { model, transaction } = tx;
+    await target.lock(tx, targetId);
     await lockUser(tx, caller.id);
-    const repeated = await models.Report.findOne({ where: subject, transaction });
+    const repeated = await model(REPORTS).findOne({ where: subject, transaction });
     return createOnce(await replayReport(tx, caller, repeated?.id ?? id), async () => {
       if ((await target.authorSeenBy(tx, caller, targetId)) === caller.id) {
         throw new Refusal('forbidden', 'You cannot report what you wrote. Delete it instead.');
       }
       const row = { ...subject, id, reason, state: 'open' as const, createdAt: now() };
-      await models.Report.create(row, { transaction });
+      await model(REPORTS).create(row, { transaction });
       if (targetType === 'post') {
         await refreshHiding(tx, targetId);
       }
@@ -75,30 +75,9 @@ export function createReport(
   });
 }
 
-interface TargetRow extends PersonColumns {
-  authorId: string;
-  text: string;
-  title?: string;
-  imageKeys?: string;
-  imageKey?: string | null;
-  hidden?: number;
-}
-
 async function withTarget(db: Reader, report: ReportRow): Promise<OpenReport[]> {
-  const { table, columns, author } = TARGETS[report.targetType];
-  const rows = await db.select<TargetRow>(sql`
-    SELECT ${columns}, u.id AS authorId, u.displayName, u.avatarKey
-    FROM ${table} t JOIN users u ON u.id = ${author} WHERE t.id = ${report.targetId}`);
-  return rows.map(({ title = null, text, imageKeys = '[]', imageKey, hidden, ...row }) => ({
-    ...presentReport(report),
-    target: {
-      author: presentPerson(row.authorId, row),
-      title,
-      text,
-      imageKeys: imageKey ? [imageKey] : imageKeysOf({ imageKeys }),
-      hidden: hidden === 1,
-    },
-  }));
+  const target = await TARGETS[report.targetType].present(db, report.targetId);
+  return target ? [{ ...presentReport(report), target }] : [];
 }
 
 export async function listOpenReports(
@@ -107,8 +86,10 @@ export async function listOpenReports(
   query: PageQuery,
 ): Promise<Page<OpenReport>> {
   requireModerator(caller);
-  const rows = await db.select<ReportRow>(sql`
-    SELECT * FROM reports WHERE state = 'open' AND seq > ${seqAbove(query)} ORDER BY seq LIMIT ${query.limit + 1}`);
+  const rows = await db.select(
+    REPORTS,
+    sql`FROM reports WHERE state = 'open' AND seq > ${seqAbove(query)} ORDER BY seq LIMIT ${query.limit + 1}`,
+  );
   const { items, nextCursor } = cutPage(rows, query, row => row.seq);
   return {
     items: (await Promise.all(items.map(report => withTarget(db, report)))).flat(),
@@ -124,13 +105,13 @@ export function resolveReport(
 ): Promise<void> {
   requireModerator(caller);
   return context.db.write(async tx => {
-    const report = await tx.models.Report.findOne({ where: { id }, transaction: tx.transaction });
+    const report = await tx.model(REPORTS).findOne({ where: { id }, transaction: tx.transaction });
     if (!report) {
       throw new Refusal('not_found');
     }
     const { targetType, targetId } = report;
-    await tx.lock(sql`SELECT id FROM ${TARGETS[targetType].table} WHERE id = ${targetId}`);
-    if (!(await tx.first(sql`SELECT 1 FROM reports WHERE id = ${id} AND state = 'open'`))) {
+    await TARGETS[targetType].lock(tx, targetId);
+    if (!(await tx.exists(sql`FROM reports WHERE id = ${id} AND state = 'open'`))) {
       return;
     }
     await resolveReportsOn(tx, targetType, [{ id: targetId }]);

@@ -109,7 +109,7 @@ async function lockBackupFolder({ db }: Context, root: string): Promise<Sqlite.D
       database,
       earlier => earlier.prepare('SELECT id FROM users').pluck().get() as string | undefined,
     );
-  if (someone && !(await db.first(sql`SELECT 1 FROM users WHERE id = ${someone}`))) {
+  if (someone && !(await db.exists(sql`FROM users WHERE id = ${someone}`))) {
     throw new OperatorError(
       `${root} holds the backup of another installation. Check DATA_DIR, or choose an empty folder.`,
     );

@@ -3,7 +3,7 @@ import type { Context } from '../../context/context.ts';
 import { sql } from '../../database/sql.ts';
 
 export async function checkHealth({ db }: Context): Promise<void> {
-  await db.first(sql`SELECT 1 FROM migrations`).catch(() => {
+  await db.exists(sql`FROM migrations`).catch(() => {
     throw new Refusal('unavailable', 'The database does not answer.');
   });
 }

@@ -1,10 +1,26 @@
-import { spanOfWeek, weekCount } from '@wlc/domain';
+import { entryQueues, proofAudience, spanOfWeek, weekCount } from '@wlc/domain';
+import { nullable, TEXT } from '../../database/columns.ts';
 import type { Reader } from '../../database/database.ts';
+import { computed } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
+import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
+import { ENTRIES } from '../../models/Entry.ts';
+import { OWNERSHIP } from '../lookups/entries.ts';
 import { WHOLE_CHALLENGE } from '../scores/standings.ts';
 
 const EXAMPLES_SHOWN = 5;
+
+const WRONG_ID = computed('id', TEXT, sql`CAST(wrong.id AS CHAR)`);
+const QUEUED_ENTRY = ENTRIES.as('e')
+  .pick('id', 'userId', 'audience')
+  .and(OWNERSHIP)
+  .and(
+    computed(
+      'queues',
+      nullable(TEXT),
+      sql`(SELECT GROUP_CONCAT(queue) FROM pending_reviews WHERE entrySeq = e.seq)`,
+    ),
+  );
 
 function earned(where: Sql): Sql {
   return sql`(SELECT COALESCE(SUM(a.points), 0) FROM entries e JOIN activities a ON a.id = e.activityId
@@ -16,8 +32,8 @@ function unbalanced(rows: Sql): Sql {
   return sql`SELECT id FROM (${rows}) sides GROUP BY id, part HAVING SUM(total) <> 0`;
 }
 
-// Each is one statement, so it sees one moment even while the server writes. Each selects the ids
-// of the rows that are wrong.
+// Each check is one statement, so it sees one moment even while the server writes. It selects the
+// ids of the rows that are wrong.
 const CHECKS: Record<string, Sql> = {
   'points of user': sql`SELECT id FROM users u WHERE points <> ${earned(sql`e.userId = u.id`)}`,
   'score of participant': sql`SELECT userId AS id FROM participations p
@@ -27,9 +43,10 @@ const CHECKS: Record<string, Sql> = {
   'pending count of challenge': sql`SELECT id FROM challenges c WHERE pendingCount <> (
     SELECT COUNT(*) FROM pending_reviews r JOIN participations p ON p.userId = r.userId AND p.challengeId = r.challengeId
     WHERE r.challengeId = c.id AND p.state = 'active')`,
-  'place in the review queue of entry': sql`SELECT e.id FROM entries e
-    JOIN challenges c ON c.id = e.challengeId LEFT JOIN pending_reviews r ON r.entrySeq = e.seq
-    WHERE (e.status = 'pending' AND c.deletedAt IS NULL) <> (r.entrySeq IS NOT NULL)`,
+  'place in a review queue of entry': sql`SELECT e.id FROM pending_reviews r
+    JOIN entries e ON e.seq = r.entrySeq JOIN challenges c ON c.id = e.challengeId
+    WHERE e.status <> 'pending' OR c.deletedAt IS NOT NULL
+      OR r.challengeId <> e.challengeId OR r.activityId <> e.activityId OR r.userId <> e.userId`,
   'review count of activity': unbalanced(sql`
     SELECT activityId AS id, queue AS part, total FROM review_counts
     UNION ALL SELECT activityId, queue, -1 FROM pending_reviews`),
@@ -72,15 +89,32 @@ function standingsChecks(challenge: ChallengeRow): [string, Sql][] {
   }).flat();
 }
 
+/** Holds each pending entry's audience and queues against the rule of who reviews it. */
+async function misqueuedEntries(db: Reader): Promise<string[]> {
+  const pending = await db.select(
+    QUEUED_ENTRY,
+    sql`FROM entries e JOIN challenges c ON c.id = e.challengeId
+      WHERE e.status = 'pending' AND c.deletedAt IS NULL`,
+  );
+  return pending
+    .filter(
+      entry =>
+        entry.audience !== proofAudience(entry, entry.userId) ||
+        entry.queues?.split(',').sort().join() !== entryQueues(entry).sort().join(),
+    )
+    .slice(0, EXAMPLES_SHOWN)
+    .map(({ id }) => `Wrong reviewers of entry ${id}`);
+}
+
 /** Recounts all that is stored for speed from the records behind it, and describes what differs. */
 export async function recount(db: Reader): Promise<string[]> {
-  const challenges = await db.select<ChallengeRow>(sql`SELECT * FROM challenges`);
-  const problems: string[] = [];
+  const challenges = await db.select(CHALLENGES, sql`FROM challenges`);
+  const problems = await misqueuedEntries(db);
   for (const [subject, wrongRows] of [
     ...Object.entries(CHECKS),
     ...challenges.flatMap(standingsChecks),
   ]) {
-    const rows = await db.select<{ id: string }>(sql`${wrongRows} LIMIT ${EXAMPLES_SHOWN}`);
+    const rows = await db.select(WRONG_ID, sql`FROM (${wrongRows}) wrong LIMIT ${EXAMPLES_SHOWN}`);
     problems.push(...rows.map(({ id }) => `Wrong ${subject} ${id}`));
   }
   return problems;

@@ -1,11 +1,9 @@
-import { managesChallenge, outsiderRefusal, Refusal } from '@wlc/domain';
+import { managesChallenge, outsiderRefusal, Refusal, type ChallengeOwnership } from '@wlc/domain';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { EntryRow } from '../../models/Entry.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 
 type Membership = Pick<ParticipationRow, 'state'> | undefined;
-type Owned = Pick<ChallengeRow, 'visibility' | 'creatorId'>;
 
 export function requireModerator(caller: Caller): void {
   if (caller.role !== 'moderator') {
@@ -13,7 +11,7 @@ export function requireModerator(caller: Caller): void {
   }
 }
 
-export function requireManager(challenge: Owned, caller: Caller): void {
+export function requireManager(challenge: ChallengeOwnership, caller: Caller): void {
   if (!managesChallenge(challenge, caller)) {
     throw new Refusal('forbidden', 'Only whoever manages this challenge can do that.');
   }
@@ -35,23 +33,15 @@ export function requireActive<Row extends NonNullable<Membership>>(
   }
 }
 
-/** The participant list and the leaderboard. */
+/** Refuses whoever may not see the participant list and the leaderboard. */
 export function requireListAccess(
-  challenge: Owned,
+  challenge: ChallengeOwnership,
   participation: Membership,
   caller: Caller,
 ): void {
   if (challenge.visibility === 'private' && !managesChallenge(challenge, caller)) {
     requireActive(participation);
   }
-}
-
-/** Whether an entry goes to this caller for review. Its owner is refused apart from this. */
-export function isInAudience(
-  { audience, creatorId }: Pick<EntryRow, 'audience'> & Pick<ChallengeRow, 'creatorId'>,
-  caller: Caller,
-): boolean {
-  return audience === 'moderators' ? caller.role === 'moderator' : creatorId === caller.id;
 }
 
 export function requireAuthor(authorId: string | null, caller: Caller): void {

@@ -1,78 +1,102 @@
-import type { Visibility } from '@wlc/domain';
-import { executeForFound } from '../../database/batches.ts';
-import type { Reader, Writer } from '../../database/database.ts';
-import { sql } from '../../database/sql.ts';
+import {
+  entryQueues,
+  PROOF_AUDIENCES,
+  proofAudience,
+  reviewerQueues,
+  type ProofAudience,
+} from '@wlc/domain';
+import { inBatches } from '../../database/batches.ts';
+import type { Writer } from '../../database/database.ts';
+import { insertInto } from '../../database/inserts.ts';
+import { list, sql, type Sql } from '../../database/sql.ts';
 import { tally } from '../../database/tallies.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { EntryRow } from '../../models/Entry.ts';
-import type { Caller } from '../../requests/caller.ts';
+import { PENDING_REVIEWS, type PendingReviewRow } from '../../models/PendingReview.ts';
+import { REVIEW_COUNTS } from '../../models/ReviewCount.ts';
+import { REVIEWABLE, type Reviewable } from '../lookups/entries.ts';
 
-// Each pending entry waits in one queue: its creator's, named by their id, or one of the
-// moderators' two, named 'public' and 'private'. `review_counts` has each queue's length.
+// A pending entry has a row of `pending_reviews` in each queue that `entryQueues` names, and
+// `review_counts` has the queues' lengths. The entry's challenge must be locked to change them.
 
-export function queuesOf(caller: Caller, visibility?: Visibility): string[] {
-  const moderators = caller.role === 'moderator' ? ['public', 'private'] : [];
-  return [...moderators, caller.id].filter(
-    queue => !visibility || (queue === 'public') === (visibility === 'public'),
-  );
+function placesOf(entry: Reviewable): PendingReviewRow[] {
+  const { seq: entrySeq, challengeId, activityId, userId } = entry;
+  return entryQueues(entry).map(queue => ({ entrySeq, queue, challengeId, activityId, userId }));
 }
 
-export type Reviewable = EntryRow & Pick<ChallengeRow, 'creatorId'>;
-
-/** Undefined once its challenge or its owner's account is deleted. */
-export function findReviewable(db: Reader, entryId: string): Promise<Reviewable | undefined> {
-  return db.first(sql`
-    SELECT e.*, c.creatorId FROM entries e
-    JOIN challenges c ON c.id = e.challengeId JOIN users u ON u.id = e.userId
-    WHERE e.id = ${entryId} AND c.deletedAt IS NULL AND u.deletionRequestedAt IS NULL`);
+async function countPlaces(tx: Writer, places: PendingReviewRow[], step: 1 | -1): Promise<void> {
+  const changes = new Map<string, { place: PendingReviewRow; change: number }>();
+  for (const place of places) {
+    const key = `${place.queue} ${place.activityId}`;
+    changes.set(key, { place, change: (changes.get(key)?.change ?? 0) + step });
+  }
+  for (const { place, change } of changes.values()) {
+    await tally(tx, REVIEW_COUNTS, place, change);
+  }
 }
 
-export async function enqueue(
-  tx: Writer,
-  { visibility, creatorId }: ChallengeRow,
-  { id, audience, challengeId, activityId }: Omit<EntryRow, 'seq'>,
-): Promise<void> {
-  const queue = audience === 'creator' ? creatorId : visibility;
-  await tx.execute(sql`
-    INSERT INTO pending_reviews (entrySeq, queue, challengeId, activityId, userId)
-    SELECT seq, ${queue}, challengeId, activityId, userId FROM entries WHERE id = ${id}`);
-  await tally(tx, sql`review_counts`, { queue, challengeId, activityId }, 1);
+async function addPlaces(tx: Writer, places: PendingReviewRow[]): Promise<void> {
+  await tx.execute(insertInto(PENDING_REVIEWS, places));
+  await countPlaces(tx, places, 1);
+}
+
+/** Resolves to whether any row matched. */
+async function removePlaces(tx: Writer, where: Sql): Promise<boolean> {
+  const matching = sql`FROM pending_reviews WHERE ${where}`;
+  await countPlaces(tx, await tx.select(PENDING_REVIEWS, matching), -1);
+  return (await tx.execute(sql`DELETE ${matching}`)) > 0;
+}
+
+export async function enqueue(tx: Writer, entry: Reviewable): Promise<void> {
+  await addPlaces(tx, placesOf(entry));
   await tx.execute(
-    sql`UPDATE challenges SET pendingCount = pendingCount + 1 WHERE id = ${challengeId}`,
+    sql`UPDATE challenges SET pendingCount = pendingCount + 1 WHERE id = ${entry.challengeId}`,
   );
 }
 
 export async function dequeue(
   tx: Writer,
-  { seq, challengeId, activityId, userId }: EntryRow,
+  { seq, challengeId, userId }: Pick<EntryRow, 'seq' | 'challengeId' | 'userId'>,
 ): Promise<void> {
-  const waiting = await tx.first<{ queue: string }>(
-    sql`SELECT queue FROM pending_reviews WHERE entrySeq = ${seq}`,
-  );
-  if (!waiting) {
-    return;
+  if (await removePlaces(tx, sql`entrySeq = ${seq}`)) {
+    await tx.execute(sql`
+      UPDATE challenges SET pendingCount = pendingCount - 1
+      WHERE id = ${challengeId} AND EXISTS (
+        SELECT 1 FROM participations
+        WHERE userId = ${userId} AND challengeId = ${challengeId} AND state = 'active')`);
   }
-  await tx.execute(sql`DELETE FROM pending_reviews WHERE entrySeq = ${seq}`);
-  await tally(tx, sql`review_counts`, { queue: waiting.queue, challengeId, activityId }, -1);
-  await tx.execute(sql`
-    UPDATE challenges SET pendingCount = pendingCount - 1
-    WHERE id = ${challengeId} AND EXISTS (
-      SELECT 1 FROM participations
-      WHERE userId = ${userId} AND challengeId = ${challengeId} AND state = 'active')`);
 }
 
-/** What a deleted creator had not decided yet. */
-export async function handQueueToModerators(tx: Writer, creatorId: string): Promise<void> {
-  const counts = await tx.select<{ challengeId: string; activityId: string; total: number }>(sql`
-    SELECT challengeId, activityId, total FROM review_counts WHERE queue = ${creatorId}`);
-  for (const { total, ...key } of counts) {
-    await tally(tx, sql`review_counts`, { queue: 'private', ...key }, total);
+export async function dequeueChallenge(tx: Writer, challengeId: string): Promise<void> {
+  await removePlaces(tx, sql`challengeId = ${challengeId}`);
+}
+
+/** Gives pending entries another audience, and moves them to its queues. */
+async function changeAudience(
+  tx: Writer,
+  entries: Reviewable[],
+  audience: ProofAudience,
+): Promise<void> {
+  for (const batch of inBatches(entries)) {
+    const seqs = list(batch.map(({ seq }) => seq));
+    await removePlaces(tx, sql`entrySeq IN ${seqs}`);
+    await tx.execute(sql`UPDATE entries SET audience = ${audience} WHERE seq IN ${seqs}`);
+    await addPlaces(
+      tx,
+      batch.flatMap(entry => placesOf({ ...entry, audience })),
+    );
   }
-  await tx.execute(sql`DELETE FROM review_counts WHERE queue = ${creatorId}`);
-  await executeForFound(
-    tx,
-    sql`SELECT entrySeq FROM pending_reviews WHERE queue = ${creatorId}`,
-    seqs => sql`UPDATE entries SET audience = 'moderators' WHERE seq IN ${seqs}`,
+}
+
+/** Passes on what a deleted creator had not decided. Call it once their challenges have no creator. */
+export async function handOverQueue(tx: Writer, formerCreatorId: string): Promise<void> {
+  const ownQueues = reviewerQueues({ id: formerCreatorId, role: 'member' });
+  const waiting = await tx.select(
+    REVIEWABLE,
+    sql`FROM pending_reviews r JOIN entries e ON e.seq = r.entrySeq
+      JOIN challenges c ON c.id = e.challengeId WHERE r.queue IN ${list(ownQueues)}`,
   );
-  await tx.execute(sql`UPDATE pending_reviews SET queue = 'private' WHERE queue = ${creatorId}`);
+  for (const audience of PROOF_AUDIENCES) {
+    const entries = waiting.filter(entry => proofAudience(entry, entry.userId) === audience);
+    await changeAudience(tx, entries, audience);
+  }
 }

@@ -1,52 +1,66 @@
-import type { Decision, DecisionResult } from '@wlc/domain';
+import { mayReview, type Decision, type DecisionResult } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
+import { lockRows } from '../../database/locks.ts';
 import { list, sql } from '../../database/sql.ts';
-import type { EntryRow } from '../../models/Entry.ts';
+import type { ChallengeRow } from '../../models/Challenge.ts';
+import { ENTRIES } from '../../models/Entry.ts';
+import { USERS } from '../../models/User.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { activitiesOf } from '../lookups/activities.ts';
-import { findChallenge, findParticipation, lockChallenge } from '../lookups/challenges.ts';
-import { isInAudience } from '../permissions/permissions.ts';
-import { dequeue, findReviewable } from '../reviewQueues/queues.ts';
+import { findParticipation, lockChallenge } from '../lookups/challenges.ts';
+import { findReviewable, type Reviewable } from '../lookups/entries.ts';
+import { dequeue } from '../reviewQueues/queues.ts';
 import { awardPoints } from '../scores/awards.ts';
 
-async function lockOwners(tx: Writer, decisions: Decision[]): Promise<void> {
-  const owners = await tx.select<Pick<EntryRow, 'challengeId' | 'userId'>>(sql`
-    SELECT challengeId, userId FROM entries WHERE id IN ${list(decisions.map(({ entryId }) => entryId))}`);
+const OWNERS = ENTRIES.pick('challengeId', 'userId');
+
+type LockedChallenges = Map<string, ChallengeRow | undefined>;
+
+/** Locks the challenges and the members that the decided entries belong to. */
+async function lockOwners(tx: Writer, decisions: Decision[]): Promise<LockedChallenges> {
+  const entryIds = decisions.map(({ entryId }) => entryId);
+  const owners = await tx.select(OWNERS, sql`FROM entries WHERE id IN ${list(entryIds)}`);
+  const challenges: LockedChallenges = new Map();
   for (const id of new Set(owners.map(owner => owner.challengeId).sort())) {
-    await lockChallenge(tx, id);
+    challenges.set(id, await lockChallenge(tx, id));
   }
-  await tx.lock(
-    sql`SELECT id FROM users WHERE id IN ${list(owners.map(owner => owner.userId))} ORDER BY id`,
+  await lockRows(
+    tx,
+    USERS,
+    owners.map(owner => owner.userId),
   );
+  return challenges;
 }
 
-async function payFor(
+async function awardEntry(
   context: Context,
   tx: Writer,
-  { challengeId, activityId, userId, dayDate }: EntryRow,
+  challenge: ChallengeRow,
+  { challengeId, activityId, userId, dayDate }: Reviewable,
 ): Promise<void> {
-  const challenge = await findChallenge(tx, challengeId);
   const participation = await findParticipation(tx, challengeId, userId);
   const activities = await activitiesOf(tx, challengeId);
   const activity = activities.find(({ id }) => id === activityId);
-  if (!challenge || !participation || !activity) {
+  if (!participation || !activity) {
     throw new Error('An entry outlived a row that its foreign keys require.');
   }
   await awardPoints(context, tx, { challenge, activities, activity, participation, dayDate });
 }
 
-async function apply(
+async function applyDecision(
   context: Context,
   tx: Writer,
   caller: Caller,
+  challenges: LockedChallenges,
   { entryId, status, reason = null }: Decision,
 ): Promise<DecisionResult['outcome']> {
   const entry = await findReviewable(tx, entryId);
   if (entry?.userId === caller.id) {
     return 'own_entry';
   }
-  if (!entry || !isInAudience(entry, caller)) {
+  const challenge = entry && challenges.get(entry.challengeId);
+  if (!entry || !challenge || !mayReview(caller, entry)) {
     return 'not_found';
   }
   if (entry.status !== 'pending') {
@@ -58,7 +72,7 @@ async function apply(
     WHERE seq = ${entry.seq}`);
   await dequeue(tx, entry);
   if (status === 'approved') {
-    await payFor(context, tx, entry);
+    await awardEntry(context, tx, challenge, entry);
   }
   return 'applied';
 }
@@ -69,12 +83,12 @@ export function decide(
   decisions: Decision[],
 ): Promise<DecisionResult[]> {
   return context.db.write(async tx => {
-    await lockOwners(tx, decisions);
+    const challenges = await lockOwners(tx, decisions);
     const results: DecisionResult[] = [];
     for (const decision of decisions) {
       results.push({
         entryId: decision.entryId,
-        outcome: await apply(context, tx, caller, decision),
+        outcome: await applyDecision(context, tx, caller, challenges, decision),
       });
     }
     return results;

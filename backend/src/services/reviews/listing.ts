@@ -1,34 +1,37 @@
 import {
   isAnswerable,
+  reviewerQueues,
   type ReviewFlag,
   type ReviewItem,
   type ReviewQuery,
   type ReviewQueue,
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { list, sql } from '../../database/sql.ts';
-import type { ActivityRow } from '../../models/Activity.ts';
-import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { EntryRow } from '../../models/Entry.ts';
-import type { ParticipationRow } from '../../models/Participation.ts';
+import { ACTIVITIES } from '../../models/Activity.ts';
+import { CHALLENGES } from '../../models/Challenge.ts';
+import { ENTRIES } from '../../models/Entry.ts';
+import { PARTICIPATIONS } from '../../models/Participation.ts';
+import { PENDING_REVIEWS } from '../../models/PendingReview.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { cutPage, seqAbove, seqBelow } from '../../requests/paging.ts';
 import { dateIn } from '../../time/timeZones.ts';
 import { presentEntry } from '../entries/presenter.ts';
 import { presentActivity } from '../lookups/activities.ts';
-import { presentPerson, type PersonColumns } from '../lookups/users.ts';
-import { queuesOf } from '../reviewQueues/queues.ts';
+import { PERSON, presentPerson } from '../lookups/users.ts';
 import { countToReview, filterConditions } from './counts.ts';
 
 const OVERDUE_AFTER_MS = 168 * 60 * 60_000;
 
-type QueueRow = EntryRow &
-  PersonColumns &
-  Pick<ActivityRow, 'name' | 'points' | 'proofRequired' | 'frequency'> &
-  Pick<ChallengeRow, 'title' | 'visibility' | 'startDate' | 'endDate'> &
-  Pick<ParticipationRow, 'timeZone' | 'state'>;
+const QUEUE_PLACE = PENDING_REVIEWS.as('r').pick('entrySeq');
+const QUEUE_ITEM = ENTRIES.as('e')
+  .and(PERSON)
+  .and(ACTIVITIES.as('a').pick('name', 'points', 'proofRequired', 'frequency'))
+  .and(CHALLENGES.as('c').pick('title', 'visibility', 'startDate', 'endDate'))
+  .and(PARTICIPATIONS.as('p').pick('timeZone', 'state'));
 
-function presentItem(row: QueueRow, now: number): ReviewItem {
+function presentItem(row: RowOf<typeof QUEUE_ITEM>, now: number): ReviewItem {
   const entry = presentEntry(row);
   const activity = presentActivity({ ...row, id: row.activityId });
   const flags: Record<ReviewFlag, boolean> = {
@@ -60,11 +63,13 @@ export async function listReviews(
       : [-1, sql`r.entrySeq < ${seqBelow(query)} ORDER BY r.entrySeq DESC`];
   // One index range a queue, merged here: together they would need a sort of all that waits.
   const heads = await Promise.all(
-    queuesOf(caller, query.visibility).map(queue =>
-      db.select<{ entrySeq: number }>(sql`
-        SELECT r.entrySeq FROM pending_reviews r
+    reviewerQueues(caller, query.visibility).map(queue =>
+      db.select(
+        QUEUE_PLACE,
+        sql`FROM pending_reviews r
         WHERE r.queue = ${queue} ${filterConditions(query)} AND r.userId <> ${caller.id} AND ${onward}
-        LIMIT ${query.limit + 1}`),
+        LIMIT ${query.limit + 1}`,
+      ),
     ),
   );
   const inOrder = heads
@@ -72,13 +77,13 @@ export async function listReviews(
     .map(row => row.entrySeq)
     .sort((a, b) => (a - b) * direction);
   const { items: seqs, nextCursor } = cutPage(inOrder, query, seq => seq);
-  const rows = await db.select<QueueRow>(sql`
-    SELECT e.*, u.displayName, u.avatarKey, a.name, a.points, a.proofRequired, a.frequency,
-      c.title, c.visibility, c.startDate, c.endDate, p.timeZone, p.state
-    FROM entries e JOIN users u ON u.id = e.userId JOIN activities a ON a.id = e.activityId
+  const rows = await db.select(
+    QUEUE_ITEM,
+    sql`FROM entries e JOIN users u ON u.id = e.userId JOIN activities a ON a.id = e.activityId
     JOIN challenges c ON c.id = e.challengeId
     JOIN participations p ON p.userId = e.userId AND p.challengeId = e.challengeId
-    WHERE e.seq IN ${list(seqs)} ORDER BY e.seq * ${direction}`);
+    WHERE e.seq IN ${list(seqs)} ORDER BY e.seq * ${direction}`,
+  );
   return {
     items: rows.map(row => presentItem(row, now())),
     nextCursor,

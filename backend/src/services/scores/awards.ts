@@ -9,12 +9,15 @@ import {
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
-import { insertInto, sql } from '../../database/sql.ts';
+import { sql } from '../../database/sql.ts';
 import type { ActivityRow } from '../../models/Activity.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { EntryRow } from '../../models/Entry.ts';
+import { ENTRIES, type EntryRow } from '../../models/Entry.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
+import { USER_BADGES } from '../../models/UserBadge.ts';
 import { raiseStandings } from './standings.ts';
+
+const ENTRY_DAY = ENTRIES.pick('dayDate');
 
 /** Gives a badge once. `isEarned` is asked only of someone who lacks it. */
 export async function grantBadge(
@@ -24,20 +27,22 @@ export async function grantBadge(
   badgeCode: BadgeCode,
   isEarned: () => boolean | Promise<boolean> = () => true,
 ): Promise<void> {
-  const held = await tx.first(
-    sql`SELECT 1 FROM user_badges WHERE userId = ${userId} AND badgeCode = ${badgeCode}`,
+  const held = await tx.exists(
+    sql`FROM user_badges WHERE userId = ${userId} AND badgeCode = ${badgeCode}`,
   );
   if (!held && (await isEarned())) {
-    await tx.execute(insertInto(sql`user_badges`, { userId, badgeCode, earnedAt: now() }));
+    await tx.insert(USER_BADGES, { userId, badgeCode, earnedAt: now() });
   }
 }
 
 async function completesStreak(tx: Writer, userId: string, dayDate: string): Promise<boolean> {
   const reach = STREAK_BADGE_DAYS - 1;
-  const nearby = await tx.select<{ dayDate: string }>(sql`
-    SELECT dayDate FROM entries
+  const nearby = await tx.select(
+    ENTRY_DAY,
+    sql`FROM entries
     WHERE userId = ${userId} AND status = 'approved'
-      AND slot BETWEEN ${shiftDate(dayDate, -reach)} AND ${shiftDate(dayDate, reach)}`);
+      AND slot BETWEEN ${shiftDate(dayDate, -reach)} AND ${shiftDate(dayDate, reach)}`,
+  );
   return streakThrough(new Set(nearby.map(row => row.dayDate)), dayDate) >= STREAK_BADGE_DAYS;
 }
 
@@ -45,7 +50,7 @@ export interface Approval {
   challenge: ChallengeRow;
   activities: ActivityRow[];
   activity: ActivityRow;
-  /** As it was before this approval. */
+  /** The participation as it was before this approval. */
   participation: ParticipationRow;
   dayDate: EntryRow['dayDate'];
 }

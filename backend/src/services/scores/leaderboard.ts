@@ -1,6 +1,7 @@
 import {
   fieldRefusal,
   weekCount,
+  withSharedRanks,
   type Leaderboard,
   type LeaderboardRow,
   type PageQuery,
@@ -8,14 +9,18 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
+import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
+import { STANDINGS, type StandingRow } from '../../models/Standing.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { readCursor, writeCursor } from '../../requests/paging.ts';
 import { findChallengeFor, hasFinalResults } from '../lookups/challenges.ts';
-import { presentName, type PersonColumns } from '../lookups/users.ts';
+import { PERSON, presentName } from '../lookups/users.ts';
 import { requireListAccess } from '../permissions/permissions.ts';
-import { rankOf, WHOLE_CHALLENGE, type StandingRow } from './standings.ts';
+import { rankOf, WHOLE_CHALLENGE } from './standings.ts';
+
+const BOARD_ROW = STANDINGS.as('s').pick('userId', 'score', 'joinedAt').and(PERSON);
 
 const cursorShape = z.object({
   direction: z.enum(['below', 'above']),
@@ -25,7 +30,7 @@ const cursorShape = z.object({
 });
 type Direction = z.infer<typeof cursorShape>['direction'];
 type Position = Pick<StandingRow, 'score' | 'joinedAt' | 'userId'>;
-type Row = Position & PersonColumns;
+type Row = RowOf<typeof BOARD_ROW>;
 type Query = PageQuery & { week?: number; around?: 'me' };
 
 interface Board {
@@ -42,10 +47,11 @@ const WALKS = {
 };
 
 function rowsWhere({ db, challenge, week }: Board, rest: Sql): Promise<Row[]> {
-  return db.select(sql`
-    SELECT s.userId, s.score, s.joinedAt, u.displayName, u.avatarKey
-    FROM standings s JOIN users u ON u.id = s.userId
-    WHERE s.challengeSeq = ${challenge.seq} AND s.week = ${week} AND ${rest}`);
+  return db.select(
+    BOARD_ROW,
+    sql`FROM standings s JOIN users u ON u.id = s.userId
+    WHERE s.challengeSeq = ${challenge.seq} AND s.week = ${week} AND ${rest}`,
+  );
 }
 
 /** Rows next to a position, nearest first. Ties, then other scores: each is one index range. */
@@ -117,16 +123,16 @@ async function presentRows({ db, challenge, week }: Board, rows: Row[]): Promise
     return [];
   }
   const topRank = await rankOf(db, challenge, week, top.score);
-  // Only the top score can have holders before these rows; below it, place follows position.
+  // The first row with a lower score has its position for a rank, and so places the top row.
   const firstBelow = rows.findIndex(row => row.score < top.score);
-  const nextRank = firstBelow === -1 ? topRank : await rankOf(db, challenge, week, top.score - 1);
-  let rank = topRank;
-  return rows.map((row, at) => {
-    if (at > 0 && row.score !== rows[at - 1]?.score) {
-      rank = nextRank + at - firstBelow;
-    }
-    return { rank, userId: row.userId, ...presentName(row), score: row.score };
-  });
+  const position =
+    firstBelow === -1 ? topRank : (await rankOf(db, challenge, week, top.score - 1)) - firstBelow;
+  return withSharedRanks(rows, { rank: topRank, position }).map(({ rank, row }) => ({
+    rank,
+    userId: row.userId,
+    ...presentName(row),
+    score: row.score,
+  }));
 }
 
 function cursorFrom(direction: Direction, row: Row | undefined): string | null {

@@ -1,21 +1,35 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { percentOf, pointsToComplete, possiblePoints } from '@wlc/domain';
+import {
+  percentOf,
+  pointsToComplete,
+  possiblePoints,
+  withSharedRanks,
+  type Ranked,
+} from '@wlc/domain';
 import { stringify } from 'csv-stringify/sync';
 import type { Context } from '../../context/context.ts';
+import { INTEGER } from '../../database/columns.ts';
 import type { Reader } from '../../database/database.ts';
+import { computed } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
+import { PARTICIPATIONS } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { activitiesOf } from '../lookups/activities.ts';
 import { findChallengeFor } from '../lookups/challenges.ts';
 import { participantsAfter, type JoinPosition } from '../lookups/participants.ts';
+import { PERSON } from '../lookups/users.ts';
 import { requireManager } from '../permissions/permissions.ts';
 
 // Other requests are served between one batch and the next.
 const BATCH = 250;
 const HEADINGS = ['rank', 'name', 'score', 'percent', 'completed', 'entries sent late'];
-const SENT_LATE = sql`, (SELECT COUNT(*) FROM entries e
-  WHERE e.userId = p.userId AND e.challengeId = p.challengeId AND e.sentLate = 1) AS sentLate`;
+const SENT_LATE = sql`(SELECT COUNT(*) FROM entries e
+  WHERE e.userId = p.userId AND e.challengeId = p.challengeId AND e.sentLate = 1)`;
+const RESULT = PARTICIPATIONS.as('p')
+  .pick('userId', 'score', 'joinedAt')
+  .and(PERSON.pick('displayName'))
+  .and(computed('sentLate', INTEGER, SENT_LATE));
 
 interface Result {
   name: string | null;
@@ -28,12 +42,12 @@ async function readResults(db: Reader, challengeId: string): Promise<Result[]> {
   const results: Result[] = [];
   let position: JoinPosition | undefined;
   do {
-    const rows = await participantsAfter<{ sentLate: number }>(
+    const rows = await participantsAfter(
       db,
+      RESULT,
       { challengeId, state: 'active' },
       position,
       BATCH,
-      SENT_LATE,
     );
     results.push(
       ...rows.map(({ displayName, score, sentLate }) => ({ name: displayName, score, sentLate })),
@@ -45,15 +59,13 @@ async function readResults(db: Reader, challengeId: string): Promise<Result[]> {
   return results.sort((a, b) => b.score - a.score);
 }
 
-async function* csvOf(results: Result[], possible: number): AsyncGenerator<string> {
+async function* csvOf(results: Ranked<Result>[], possible: number): AsyncGenerator<string> {
   // The byte-order mark makes Excel read UTF-8.
   yield stringify([HEADINGS], { bom: true, record_delimiter: 'windows' });
-  let rank = 0;
+
   for (let start = 0; start < results.length; start += BATCH) {
-    const records = results.slice(start, start + BATCH).map(({ name, score, sentLate }, offset) => {
-      if (score !== results[start + offset - 1]?.score) {
-        rank = start + offset + 1;
-      }
+    const records = results.slice(start, start + BATCH).map(({ rank, row }) => {
+      const { name, score, sentLate } = row;
       const completed = score >= pointsToComplete(possible) ? 'yes' : 'no';
       return [rank, name, score, percentOf(score, possible), completed, sentLate];
     });
@@ -75,5 +87,5 @@ export async function exportResults(
   const { challenge } = await findChallengeFor(db, caller, id);
   requireManager(challenge, caller);
   const possible = possiblePoints({ ...challenge, activities: await activitiesOf(db, id) });
-  return Readable.from(csvOf(await readResults(db, id), possible));
+  return Readable.from(csvOf(withSharedRanks(await readResults(db, id)), possible));
 }

@@ -1,10 +1,16 @@
 import { weekCount, weekOf, type Span } from '@wlc/domain';
+import { INTEGER, nullable } from '../../database/columns.ts';
 import type { Reader, Writer } from '../../database/database.ts';
-import { insertInto, sql } from '../../database/sql.ts';
+import { insertInto, insertSelected } from '../../database/inserts.ts';
+import { computed } from '../../database/selection.ts';
+import { sql } from '../../database/sql.ts';
 import { tally } from '../../database/tallies.ts';
+import { ACTIVITIES } from '../../models/Activity.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
-import type { EntryRow } from '../../models/Entry.ts';
+import { ENTRIES, type EntryRow } from '../../models/Entry.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
+import { SCORE_COUNTS } from '../../models/ScoreCount.ts';
+import { STANDINGS, type StandingRow } from '../../models/Standing.ts';
 
 // `standings` has a row for each active participant in each week, kept in leaderboard order.
 // `score_counts` has how many hold each score, so that a rank costs the same at any size.
@@ -12,21 +18,8 @@ import type { ParticipationRow } from '../../models/Participation.ts';
 /** The `week` under which the whole challenge is ranked. */
 export const WHOLE_CHALLENGE = 0;
 
-export interface StandingRow {
-  userId: string;
-  challengeSeq: number;
-  week: number;
-  score: number;
-  joinedAt: number;
-}
-
-function countScore(
-  tx: Writer,
-  { challengeSeq, week, score }: Omit<StandingRow, 'userId' | 'joinedAt'>,
-  change: number,
-): Promise<void> {
-  return tally(tx, sql`score_counts`, { challengeSeq, week, score }, change);
-}
+const TOTAL = computed('total', nullable(INTEGER), sql`SUM(total)`);
+const EARNED = ENTRIES.as('e').pick('dayDate').and(ACTIVITIES.as('a').pick('points'));
 
 export async function rankOf(
   db: Reader,
@@ -34,9 +27,11 @@ export async function rankOf(
   week: number,
   score: number,
 ): Promise<number> {
-  const ahead = await db.first<{ total: number | null }>(sql`
-    SELECT SUM(total) AS total FROM score_counts
-    WHERE challengeSeq = ${seq} AND week = ${week} AND score > ${score}`);
+  const ahead = await db.first(
+    TOTAL,
+    sql`FROM score_counts
+    WHERE challengeSeq = ${seq} AND week = ${week} AND score > ${score}`,
+  );
   return (ahead?.total ?? 0) + 1;
 }
 
@@ -45,18 +40,20 @@ export async function enterStandings(
   challenge: ChallengeRow,
   { userId, joinedAt }: ParticipationRow,
 ): Promise<void> {
-  const earned = await tx.select<{ dayDate: string; points: number }>(sql`
-    SELECT e.dayDate, a.points FROM entries e JOIN activities a ON a.id = e.activityId
-    WHERE e.userId = ${userId} AND e.challengeId = ${challenge.id} AND e.status = 'approved'`);
+  const earned = await tx.select(
+    EARNED,
+    sql`FROM entries e JOIN activities a ON a.id = e.activityId
+    WHERE e.userId = ${userId} AND e.challengeId = ${challenge.id} AND e.status = 'approved'`,
+  );
   const standings = Array.from({ length: weekCount(challenge) + 1 }, (_, week): StandingRow => {
     const score = earned
       .filter(({ dayDate }) => week === WHOLE_CHALLENGE || week === weekOf(challenge, dayDate))
       .reduce((sum, { points }) => sum + points, 0);
     return { userId, challengeSeq: challenge.seq, week, score, joinedAt };
   });
-  await tx.execute(insertInto(sql`standings`, ...standings));
+  await tx.execute(insertInto(STANDINGS, standings));
   for (const standing of standings) {
-    await countScore(tx, standing, 1);
+    await tally(tx, SCORE_COUNTS, standing, 1);
   }
 }
 
@@ -66,8 +63,8 @@ export async function leaveStandings(
   userId: string,
 ): Promise<void> {
   const theirs = sql`FROM standings WHERE userId = ${userId} AND challengeSeq = ${seq}`;
-  for (const standing of await tx.select<StandingRow>(sql`SELECT * ${theirs}`)) {
-    await countScore(tx, standing, -1);
+  for (const standing of await tx.select(STANDINGS, theirs)) {
+    await tally(tx, SCORE_COUNTS, standing, -1);
   }
   await tx.execute(sql`DELETE ${theirs}`);
 }
@@ -81,11 +78,9 @@ export async function raiseStandings(
 ): Promise<void> {
   const affected = sql`userId = ${userId} AND challengeSeq = ${challenge.seq}
     AND week IN (${WHOLE_CHALLENGE}, ${weekOf(challenge, dayDate)})`;
-  for (const standing of await tx.select<StandingRow>(
-    sql`SELECT * FROM standings WHERE ${affected}`,
-  )) {
-    await countScore(tx, standing, -1);
-    await countScore(tx, { ...standing, score: standing.score + points }, 1);
+  for (const standing of await tx.select(STANDINGS, sql`FROM standings WHERE ${affected}`)) {
+    await tally(tx, SCORE_COUNTS, standing, -1);
+    await tally(tx, SCORE_COUNTS, { ...standing, score: standing.score + points }, 1);
   }
   await tx.execute(sql`UPDATE standings SET score = score + ${points} WHERE ${affected}`);
 }
@@ -102,11 +97,10 @@ export async function restartStandings(
   await tx.execute(sql`DELETE FROM score_counts WHERE challengeSeq = ${seq} AND week > ${weeks}`);
   const whole = sql`WHERE challengeSeq = ${seq} AND week = ${WHOLE_CHALLENGE}`;
   for (let week = weekCount(challenge) + 1; week <= weeks; week += 1) {
-    await tx.execute(sql`
-      INSERT INTO standings (userId, challengeSeq, week, score, joinedAt)
-      SELECT userId, challengeSeq, ${week}, score, joinedAt FROM standings ${whole}`);
-    await tx.execute(sql`
-      INSERT INTO score_counts (challengeSeq, week, score, total)
-      SELECT challengeSeq, ${week}, score, total FROM score_counts ${whole}`);
+    const newWeek = computed('week', INTEGER, sql`${week}`);
+    const standings = STANDINGS.pick('userId', 'challengeSeq', 'score', 'joinedAt').and(newWeek);
+    const counts = SCORE_COUNTS.pick('challengeSeq', 'score', 'total').and(newWeek);
+    await tx.execute(insertSelected(STANDINGS, standings, sql`FROM standings ${whole}`));
+    await tx.execute(insertSelected(SCORE_COUNTS, counts, sql`FROM score_counts ${whole}`));
   }
 }

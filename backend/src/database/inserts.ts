@@ -1,0 +1,27 @@
+import type { Selection } from './selection.ts';
+import { joined, list, Sql, sql, type SqlValue } from './sql.ts';
+import type { NewRow, Table } from './table.ts';
+
+function insertClause({ name }: Table<unknown>, columns: readonly string[]): Sql {
+  return new Sql(`INSERT INTO ${name.text} (${columns.join(', ')})`);
+}
+
+export function insertInto<Row>(table: Table<Row>, rows: readonly NewRow<NoInfer<Row>>[]): Sql {
+  const columns = table.fields
+    .filter(({ column }) => !column.autoIncrement)
+    .map(({ name }) => name);
+  const tuples = (rows as readonly Record<string, SqlValue>[]).map(row =>
+    list(columns.map(column => row[column] ?? null)),
+  );
+  return sql`${insertClause(table, columns)} VALUES ${joined(tuples, ', ')}`;
+}
+
+/** `INSERT … SELECT`, for rows too many to pass through the server. */
+export function insertSelected<Row>(
+  table: Table<Row>,
+  selection: Selection<NewRow<NoInfer<Row>>>,
+  from: Sql,
+): Sql {
+  const columns = selection.fields.map(({ name }) => name);
+  return sql`${insertClause(table, columns)} ${selection.clause} ${from}`;
+}
