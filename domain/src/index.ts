@@ -18,6 +18,7 @@ export * from './rules/scoring.ts';
 export * from './rules/slots.ts';
 export * from './rules/streaks.ts';
 export * from './rules/text.ts';
+export * from './rules/typedNumber.ts';
 export * from './schemas/account.ts';
 export * from './schemas/challenge.ts';
 export * from './schemas/chat.ts';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { emailField, profileInput } from '../schemas/account.ts';
 import { textField } from '../schemas/fields.ts';
-import { countCharacters, wholeNumberFromTyping } from './text.ts';
+import { countCharacters } from './text.ts';
 
 const isName = (displayName: string) => profileInput.safeParse({ displayName }).success;
 
@@ -44,13 +44,4 @@ test('an e-mail address is cleaned as it is pasted, or refused', () => {
       'ana@example,com',
     ].filter(typed => emailField.safeParse(typed).success),
   ).toEqual([]);
-});
-
-test('a whole number is read as people type it, and never guessed at', () => {
-  expect(
-    ['2000', ' 2,000 ', '2.000', '2\u202F000 ml', '２０００', '2000ML'].map(wholeNumberFromTyping),
-  ).toEqual(Array(6).fill(2000));
-  expect(['', '2.5', '2,5', '0.250', '2 l', '-5', '1e3', 'ten'].map(wholeNumberFromTyping)).toEqual(
-    Array(8).fill(NaN),
-  );
 });

@@ -27,10 +27,7 @@ export function isStorable(text: string): boolean {
   return !text.includes('\0') && !/\p{Cs}/u.test(text);
 }
 
-/** Reads "2000", " 2,000 ", "2 000 ml" and full-width digits. Anything else, "2.5" too, is NaN. */
-export function wholeNumberFromTyping(typed: string): number {
-  const number = /^(\d+|[1-9]\d{0,2}(?:[\s,.'’]\d{3})+)\s*(?:ml|min|pts?|points?)?$/i.exec(
-    typed.normalize('NFKC').trim(),
-  )?.[1];
-  return number === undefined ? NaN : Number(number.replace(/\D/g, ''));
+/** Drops what draws nothing, such as the direction marks that come along with a paste. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '');
 }

@@ -1,4 +1,4 @@
-import { countCharacters, wholeNumberFromTyping, type Range } from '@wlc/domain';
+import { countCharacters, readTypedNumber, type FieldUnit, type Range } from '@wlc/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -95,28 +95,42 @@ export function PasswordField<Values extends FieldValues, Output>({
   );
 }
 
-/** The form holds a number, NaN for what is not one; the box keeps the text as typed. */
+const DIGITS_KEYPAD: Partial<InputProps> = { inputMode: 'numeric' };
+// "2.5 l" needs a letter. iOS opens the full keyboard at its digits; elsewhere it is the usual one.
+const VOLUME_KEYPAD: Partial<InputProps> = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+/** The form holds a number of `unit`, or NaN; the box keeps the text as typed. */
 export function NumberField<Values extends FieldValues, Output>({
   control,
   name,
   icon,
   hint,
+  unit,
   ...input
-}: Props<Values, Output>): ReactElement {
+}: Props<Values, Output> & { unit: FieldUnit }): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const [typed, setTyped] = useState('');
   const number = field.value as number;
+  const reading = readTypedNumber(typed, unit);
+  // A reset gives the form a number that was never typed.
+  const isAsTyped = Object.is(reading.value, number);
+  const problem = isAsTyped ? reading.problem : undefined;
+  const error = fieldState.error && (problem ?? fieldState.error.message);
   function type(text: string): void {
     setTyped(text);
-    field.onChange(wholeNumberFromTyping(text));
+    field.onChange(readTypedNumber(text, unit).value);
   }
   return (
-    <Field label={input.label} icon={icon} hint={hint} error={fieldState.error?.message}>
+    <Field label={input.label} icon={icon} hint={hint} error={error}>
       <Input
         {...input}
+        {...(unit === 'millilitres' ? VOLUME_KEYPAD : DIGITS_KEYPAD)}
         ref={field.ref}
-        inputMode="numeric"
-        value={Object.is(wholeNumberFromTyping(typed), number) ? typed : String(number)}
+        value={isAsTyped ? typed : String(number)}
         invalid={fieldState.invalid}
         onChangeText={type}
       />

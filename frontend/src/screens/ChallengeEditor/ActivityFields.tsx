@@ -56,7 +56,12 @@ function OneActivity({
         />
         <Row top gap="md">
           <Column grow>
-            <NumberField control={control} name={`activities.${index}.points`} label="Points" />
+            <NumberField
+              control={control}
+              name={`activities.${index}.points`}
+              label="Points"
+              unit="points"
+            />
           </Column>
           <Column grow>
             <Field label="How often">

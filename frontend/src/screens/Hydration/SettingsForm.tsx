@@ -38,17 +38,17 @@ export function SettingsForm({ settings }: { settings: HydrationSettings }): Rea
       <ReminderSwitch />
       <Row top gap="md">
         <Column grow>
-          <NumberField control={control} name="goalMl" label="Daily goal (ml)" />
+          <NumberField control={control} name="goalMl" label="Daily goal (ml)" unit="millilitres" />
         </Column>
         <Column grow>
-          <NumberField control={control} name="cupMl" label="Cup size (ml)" />
+          <NumberField control={control} name="cupMl" label="Cup size (ml)" unit="millilitres" />
         </Column>
       </Row>
       <Row top gap="md">
         <DateTimeField control={control} name="startTime" mode="time" label="From" />
         <DateTimeField control={control} name="endTime" mode="time" label="Until" />
       </Row>
-      <NumberField control={control} name="intervalMin" label="Interval (minutes)" />
+      <NumberField control={control} name="intervalMin" label="Interval (minutes)" unit="minutes" />
       <FormFailure submission={submission} />
       <Button
         kind="plain"
