@@ -7,6 +7,7 @@ import {
   pageQuery,
   tombstoneSchema,
 } from '../schemas/fields.ts';
+import { joinByCodeInput } from '../schemas/inviteCode.ts';
 import { leaderboardSchema, participantSchema } from '../schemas/leaderboard.ts';
 import type { Endpoint } from './endpoint.ts';
 
@@ -34,7 +35,7 @@ export const challengeEndpoints = {
     method: 'post',
     path: '/challenges/join',
     summary: 'Join a private challenge',
-    body: z.object({ code: z.string('Enter the invite code.') }),
+    body: joinByCodeInput,
     creates: true,
     reply: challengeSchema,
   },

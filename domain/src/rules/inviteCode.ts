@@ -1,13 +1,24 @@
+import { withoutInvisibles } from './text.ts';
+
 /** No 0, O, 1, I or L, which are mistaken for each other. */
 export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 6;
 
 const WELL_FORMED = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
-const FILLER = /[\p{White_Space}\p{Dash}\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u30FC]/gu;
 
-/** A code as people type it: case, width, spaces, dashes and invisible characters do not matter. */
+// These read upper-cased text. A script without capitals ends a word, as it may have no spaces.
+const FILLER = /[^\p{Lu}\p{Nd}]/gu;
+const WORD = /([\p{Lu}\p{Nd}]+)/gu;
+const DASHED_WORD = /([\p{Lu}\p{Nd}-]+)/gu;
+const IN_LINK = /(?:\/|%2F)JOIN(?:\/|%2F)([A-Z\d]+)/g;
+const WEB_ADDRESS = /:\/\/\S+/g;
+// A comma or the end of a sentence cuts the label off: "K7M2QX is the code, thanks".
+const AFTER_LABEL = /\bCODE(?: IS)?[^A-Z\d,.;!?]+([A-Z\d-]+)/g;
+const SPACED_AFTER_LABEL = /(?:\bCODE(?: IS\b)?|:)[^A-Z\d,.;!?]*([A-Z\d -]+)/g;
+
+/** A code as people type it: only its letters and digits matter, in any case or width. */
 export function withoutFiller(typed: string): string {
-  return typed.normalize('NFKC').replace(FILLER, '').toUpperCase();
+  return typed.normalize('NFKC').toUpperCase().replace(FILLER, '');
 }
 
 /** Where an invite link points, below the app's address. */
@@ -15,9 +26,41 @@ export function invitePath(code: string): string {
   return `join/${code}`;
 }
 
-/** The code in what someone typed or pasted, an invite link included; null when there is none. */
+function captures(text: string, ...patterns: RegExp[]): string[] {
+  return patterns.flatMap(pattern => Array.from(text.matchAll(pattern), match => match[1] ?? ''));
+}
+
+function codesAmong(pieces: string[]): string[] {
+  return [...new Set(pieces.map(withoutFiller))].filter(code => WELL_FORMED.test(code));
+}
+
+/** A label can head a list, "Code: K7M2QX or 8HJ3PW", so what follows counts if it is no word. */
+function labelledCodes(prose: string): string[] {
+  const labelled = codesAmong(captures(prose, AFTER_LABEL));
+  if (labelled.length === 0) {
+    return [];
+  }
+  const later = captures(prose.slice(prose.search(AFTER_LABEL)), WORD);
+  return [...labelled, ...later.filter(word => /\d/.test(word))];
+}
+
+/** Each code that a text may mean. Words such as "summer" fit too, so the surest sign decides. */
+export function possibleInviteCodes(typed: string): string[] {
+  const text = withoutInvisibles(typed.normalize('NFKC'))
+    .toUpperCase()
+    .replace(/[\p{Dash}\u30FC]/gu, '-');
+  const prose = text.replace(WEB_ADDRESS, ' ');
+  const surestFirst = [
+    captures(text, IN_LINK),
+    [text],
+    labelledCodes(prose),
+    captures(prose, WORD, DASHED_WORD, SPACED_AFTER_LABEL),
+  ];
+  return surestFirst.map(codesAmong).find(codes => codes.length > 0) ?? [];
+}
+
+/** The code in what someone typed or pasted; null unless there is exactly one. */
 export function readInviteCode(typed: string): string | null {
-  const linked = /\/join\/(\w+)/.exec(typed)?.[1];
-  const code = withoutFiller(linked ?? typed);
-  return WELL_FORMED.test(code) ? code : null;
+  const [code = null, ...others] = possibleInviteCodes(typed);
+  return others.length === 0 ? code : null;
 }

@@ -1,0 +1,60 @@
+import { publishJanuary } from '../backend/src/testing/challenges.ts';
+import { button, expect, field, tab, test } from './support/fixtures.ts';
+import { expectShown, openChallenge } from './support/steps.ts';
+
+test('two possible codes get a message, and the whole pasted invitation joins', async ({
+  server,
+  phone,
+}) => {
+  const { creator, challenge } = await publishJanuary(server, {
+    visibility: 'private',
+    title: 'SUMMER streak',
+  });
+  const host = await phone(creator, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await openChallenge(host, challenge);
+  await button(host, 'Share invitation').click();
+  await expectShown(host, /^Invitation copied/);
+  const invitation = await host.evaluate(() => navigator.clipboard.readText());
+
+  for (const [index, pasted] of [invitation, invitation.split('\n')[0]!].entries()) {
+    const page = await phone(await server.member());
+    await tab(page, 'Challenges').click();
+    await field(page, 'Join with code').fill(`summer ${challenge.inviteCode}`);
+    await button(page, 'Join').click();
+    await expectShown(page, /^Both SUMMER and \w{6} could be the code/);
+    await field(page, 'Join with code').fill(pasted);
+    await button(page, 'Join').click();
+    await expectShown(page, `${index + 2} of 50 participants`);
+  }
+});
+
+test('water settings take litres and any digits, and name the cause of a doubt', async ({
+  server,
+  phone,
+}) => {
+  const ana = await server.member('Ana');
+  const page = await phone(ana);
+  await page.goto('/app/home/hydration');
+  const goal = field(page, 'Daily goal (ml)');
+  const interval = field(page, 'Interval (minutes)');
+  async function save(goalText: string, cupText: string, intervalText: string) {
+    await goal.fill(goalText);
+    await field(page, 'Cup size (ml)').fill(cupText);
+    await interval.fill(intervalText);
+    await button(page, 'Save settings').click();
+  }
+  await expect(interval).toHaveAttribute('inputmode', 'numeric');
+  await expect(goal).not.toHaveAttribute('inputmode');
+
+  await save('1.500 l', '0.3', '90 ml');
+  await expectShown(
+    page,
+    '1.500 could mean 1.5 or 1500. Enter it in millilitres.',
+    'This is not a whole number of millilitres. For litres, add "l".',
+    'Use minutes here, not "ml".',
+  );
+  await save('2,5 l', '٣٠٠', '90.0');
+  await expect
+    .poll(() => ana.ok('GET /hydration/settings'))
+    .toMatchObject({ goalMl: 2500, cupMl: 300, intervalMin: 90 });
+});
