@@ -1,4 +1,5 @@
 import { publishJanuary } from '../backend/src/testing/challenges.ts';
+import { PASSWORD } from '../backend/src/testing/testServer.ts';
 import { button, expect, field, tab, test } from './support/fixtures.ts';
 import { expectShown, openChallenge } from './support/steps.ts';
 
@@ -57,4 +58,17 @@ test('water settings take litres and any digits, and name the cause of a doubt',
   await expect
     .poll(() => ana.ok('GET /hydration/settings'))
     .toMatchObject({ goalMl: 2500, cupMl: 300, intervalMin: 90 });
+});
+
+test('a common password is refused beside its field', async ({ phone }) => {
+  const page = await phone();
+  await tab(page, 'Sign up').click();
+  await field(page, 'E-mail').fill('ana@example.com');
+  await field(page, 'Password').fill('password');
+  await button(page, 'Create account').click();
+  await expectShown(page, /^This password is too common/);
+  await expect(field(page, 'Password')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await expectShown(page, 'Set up your profile');
 });

@@ -1,6 +1,8 @@
 import { accountSchema } from '@wlc/domain';
+import { sql } from '../database/sql.ts';
 import { listModerators, setRole } from '../services/accounts/moderators.ts';
 import { issueResetCode } from '../services/accounts/passwordChanges.ts';
+import { hashPassword } from '../services/accounts/passwords.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();
@@ -126,6 +128,32 @@ test('ten wrong passwords stop further tries, even sent together, and right ones
     .send('POST /auth/login', { email: ana.email, password: PASSWORD });
   expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
   expect(refused.body.message).toContain('10 wrong passwords');
+});
+
+test('a common password cannot be chosen anywhere, and one already in use still works', async () => {
+  const ana = await server.member();
+  const { email } = ana;
+  const code = await issueResetCode(server.context, email);
+  const password = 'PassWord';
+  for (const reply of [
+    await server.visitor().send('POST /auth/signup', { email: 'bo@example.com', password }),
+    await ana.send('POST /account/password', { currentPassword: PASSWORD, password }),
+    await server.visitor().send('POST /auth/reset', { email, code, password }),
+  ]) {
+    expect(reply.body).toMatchObject({
+      code: 'invalid',
+      fields: { password: expect.stringContaining('too common') },
+    });
+  }
+
+  const hash = await hashPassword(server.context, password);
+  await server.context.db.write(tx =>
+    tx.execute(sql`UPDATE credentials SET passwordHash = ${hash}`),
+  );
+  expect(await logIn(email, password)).toBe('200');
+  expect(
+    await ana.outcome('POST /account/password', { currentPassword: password, password: PASSWORD }),
+  ).toBe('204');
 });
 
 test('a profile keeps what a change leaves out, and others see only part of it', async () => {

@@ -178,3 +178,28 @@ test('ten wrong codes stop even the right one, while an office of 50 mistyping t
   });
   expect(await guess(guesser, challenge.inviteCode)).toBe('429 rate_limited');
 });
+
+test('a code is found in pasted text, and text with two codes costs no guess', async () => {
+  const { challenge } = await publishJanuary(server, PRIVATE);
+  const { inviteCode } = challenge;
+  const ana = await server.member();
+  const paste = (code: string) => ana.send('POST /challenges/join', { code });
+  for (const { body } of await times(11, () => paste(`${inviteCode} or SUMMER`))) {
+    expect(body).toMatchObject({
+      code: 'invalid',
+      fields: { code: `Both ${inviteCode} and SUMMER could be the code. Enter only the code.` },
+    });
+  }
+  expect((await paste('code '.repeat(40_000))).body.fields).toEqual({
+    code: 'This is too long. Enter only the invite code.',
+  });
+  for (const text of [
+    `${inviteCode}.`,
+    `“${inviteCode}”`,
+    `#${inviteCode}`,
+    `Code: ${inviteCode}`,
+    `Join "SUMMER" on Weight Loss Community with code ${inviteCode}.`,
+  ]) {
+    expect((await paste(text)).body.id).toBe(challenge.id);
+  }
+});

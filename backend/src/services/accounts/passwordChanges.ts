@@ -9,7 +9,7 @@ import { randomCode } from '../../random/randomCode.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { lockUser } from '../lookups/users.ts';
 import { findCredential, limitWrongPasswords, type OwnedCredential } from './credentials.ts';
-import { hashPassword, hashToken, passwordMatches } from './passwords.ts';
+import { hashPassword, hashToken, passwordMatches, refuseCommonPassword } from './passwords.ts';
 import { endSignIns } from './signIns.ts';
 
 const RESET_CODE_MS = 24 * 60 * 60_000;
@@ -52,6 +52,7 @@ export async function changePassword(
   { currentPassword, password }: { currentPassword: string; password: string },
   address: string,
 ): Promise<void> {
+  refuseCommonPassword(password);
   const { authId } = await confirmPassword(context, caller, {
     password: currentPassword,
     field: 'currentPassword',
@@ -77,11 +78,12 @@ export async function issueResetCode({ db, now }: Context, email: string): Promi
   return matched === 0 ? null : code;
 }
 
-export function resetPassword(
+export async function resetPassword(
   context: Context,
   { email, code, password }: { email: string; code: string; password: string },
   address: string,
 ): Promise<void> {
+  refuseCommonPassword(password);
   const [codeHash, now] = [hashToken(withoutFiller(code)), context.now()];
 
   return limitWrongPasswords(context, { email, address }, 'invalid_credentials', async () => {

@@ -5,7 +5,7 @@ import { lockRows } from '../../database/locks.ts';
 import { CREDENTIALS } from '../../models/Credential.ts';
 import { USERS } from '../../models/User.ts';
 import { findCredential, limitWrongPasswords } from './credentials.ts';
-import { hashPassword, passwordMatches } from './passwords.ts';
+import { hashPassword, passwordMatches, refuseCommonPassword } from './passwords.ts';
 import { readAccount } from './presenter.ts';
 import { beginSignIn } from './signIns.ts';
 
@@ -18,6 +18,7 @@ export async function signUp(
   context: Context,
   { email, password }: EmailAndPassword,
 ): Promise<SignedIn> {
+  refuseCommonPassword(password);
   const passwordHash = await hashPassword(context, password);
   return context.db.write(async tx => {
     const { model, transaction } = tx;
