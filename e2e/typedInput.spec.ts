@@ -1,6 +1,7 @@
-import { publishJanuary } from '../backend/src/testing/challenges.ts';
+import { issueResetCode } from '../backend/src/services/accounts/passwordChanges.ts';
+import { publishJanuary, times } from '../backend/src/testing/challenges.ts';
 import { PASSWORD } from '../backend/src/testing/testServer.ts';
-import { button, expect, field, tab, test } from './support/fixtures.ts';
+import { button, expect, field, signIn, tab, test } from './support/fixtures.ts';
 import { expectShown, openChallenge } from './support/steps.ts';
 
 test('two possible codes get a message, and the whole pasted invitation joins', async ({
@@ -71,4 +72,28 @@ test('a common password is refused beside its field', async ({ phone }) => {
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
   await expectShown(page, 'Set up your profile');
+});
+
+test('after ten wrong passwords, a reset code lets the person in at once', async ({
+  server,
+  phone,
+}) => {
+  const { email } = await server.visitor().signUp('ana@example.com', 'long forgotten');
+  await times(10, () => server.visitor().send('POST /auth/login', { email, password: 'a guess' }));
+  const page = await phone();
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill('another guess');
+  await button(page, 'Sign in').click();
+  await expectShown(page, /^The limit is 10 wrong passwords/);
+
+  await button(page, 'Forgot your password?').click();
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Reset code').fill((await issueResetCode(server.context, email))!);
+  await field(page, 'New password').fill('iloveyou');
+  await button(page, 'Set password').click();
+  await expectShown(page, /^This password is too common/);
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Set password').click();
+  await expectShown(page, 'Forgot your password?');
+  await signIn(page, email);
 });

@@ -19,15 +19,17 @@ const RATES = {
     duration: HOUR,
     what: 'wrong invite codes an hour from one network',
   },
-  wrongPasswords: {
-    points: 10,
-    duration: 15 * MINUTE,
-    what: 'wrong passwords or reset codes in 15 minutes',
-  },
+  wrongPasswords: { points: 10, duration: 15 * MINUTE, what: 'wrong passwords in 15 minutes' },
   wrongPasswordsByAddress: {
     points: 300,
     duration: 15 * MINUTE,
-    what: 'wrong passwords or reset codes in 15 minutes from one network',
+    what: 'wrong passwords in 15 minutes from one network',
+  },
+  wrongResetCodes: { points: 10, duration: 15 * MINUTE, what: 'wrong reset codes in 15 minutes' },
+  wrongResetCodesByAddress: {
+    points: 300,
+    duration: 15 * MINUTE,
+    what: 'wrong reset codes in 15 minutes from one network',
   },
 };
 
@@ -47,7 +49,7 @@ export class RateRefusal extends Refusal {
 }
 
 interface FailureLimit {
-  rate: 'wrongCodes' | 'wrongPasswords';
+  rate: 'wrongCodes' | 'wrongPasswords' | 'wrongResetCodes';
   who: string;
   address: string;
   /** The refusal that counts as a failed attempt. */

@@ -3,6 +3,7 @@ import { sql } from '../database/sql.ts';
 import { listModerators, setRole } from '../services/accounts/moderators.ts';
 import { issueResetCode } from '../services/accounts/passwordChanges.ts';
 import { hashPassword } from '../services/accounts/passwords.ts';
+import { tallyOf, times } from '../testing/challenges.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();
@@ -108,7 +109,7 @@ test('a reset code works once, for 24 hours, however it is typed', async () => {
   server.travelTo(server.now() + DAY);
   expect(await reset(expired)).toBe('401 invalid_credentials');
   const code = (await issueResetCode(server.context, ana.email))!;
-  expect(await reset(` ${code.toLowerCase().replaceAll('-', ' ')}`)).toBe('204');
+  expect(await reset(` “${code.toLowerCase().replaceAll('-', ' ')}”.`)).toBe('204');
   expect(await reset(code)).toBe('401 invalid_credentials');
   expect(await ana.outcome('GET /account')).toBe('401 unauthorized');
   expect(await logIn(ana.email, 'a new password')).toBe('200');
@@ -154,6 +155,41 @@ test('a common password cannot be chosen anywhere, and one already in use still 
   expect(
     await ana.outcome('POST /account/password', { currentPassword: password, password: PASSWORD }),
   ).toBe('204');
+});
+
+test.each(['192.0.2.1', '192.0.2.2'])(
+  'after ten wrong passwords from 192.0.2.1, a reset from %s lets the person in at once',
+  async resetAddress => {
+    const { email } = await server.member();
+    const statusFrom = async (address: string, route: string, body: object) =>
+      String((await server.visitor().raw(route).set('X-Forwarded-For', address).send(body)).status);
+    const tryPassword = (password: string) =>
+      statusFrom('192.0.2.1', 'POST /auth/login', { email, password });
+    const guessEleven = async () => tallyOf(await times(11, () => tryPassword('a guess')));
+
+    expect(await guessEleven()).toEqual({ 401: 10, 429: 1 });
+    const code = await issueResetCode(server.context, email);
+    expect(await tryPassword(PASSWORD)).toBe('429');
+    const password = 'a new password';
+    expect(await statusFrom(resetAddress, 'POST /auth/reset', { email, code, password })).toBe(
+      '204',
+    );
+    expect(await tryPassword(password)).toBe('200');
+    expect(await guessEleven()).toEqual({ 401: 10, 429: 1 });
+  },
+);
+
+test('ten wrong reset codes stop further codes, and not the password', async () => {
+  const { email } = await server.member();
+  const reset = (code: string | null) =>
+    server.visitor().outcome('POST /auth/reset', { email, code, password: 'a new password' });
+  const code = await issueResetCode(server.context, email);
+  expect(tallyOf(await times(12, () => reset('2222-2222-2222')))).toEqual({
+    '401 invalid_credentials': 10,
+    '429 rate_limited': 2,
+  });
+  expect(await reset(code)).toBe('429 rate_limited');
+  expect(await logIn(email, PASSWORD)).toBe('200');
 });
 
 test('a profile keeps what a change leaves out, and others see only part of it', async () => {

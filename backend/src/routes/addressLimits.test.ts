@@ -32,6 +32,12 @@ test('one network tries 300 wrong passwords, whatever the accounts', async () =>
   ).toEqual({ 401: 300, 429: 2 });
 });
 
+test('one network tries 300 wrong reset codes, whatever the accounts', async () => {
+  const reset = (index: number) =>
+    statusFrom('192.0.2.1', 'POST /auth/reset', { ...login(index), code: '2222-2222-2222' });
+  expect(tallyOf(await times(302, reset))).toEqual({ 401: 300, 429: 2 });
+});
+
 test('one network tries 300 wrong invite codes, whatever the accounts', async () => {
   const members = await times(31, () => server.member());
   expect(

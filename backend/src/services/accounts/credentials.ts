@@ -4,6 +4,7 @@ import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
 import { CREDENTIALS } from '../../models/Credential.ts';
 import { USERS } from '../../models/User.ts';
+import { hashToken } from './passwords.ts';
 
 const OWNED_CREDENTIAL = CREDENTIALS.as('c').and(USERS.as('u').pickAs('id', 'userId'));
 export type OwnedCredential = RowOf<typeof OWNED_CREDENTIAL>;
@@ -19,15 +20,16 @@ export function findCredential(
   );
 }
 
-/** Runs a check of a password or reset code under the limits on wrong ones. */
+/**
+ * Runs a check of a password under the limits on wrong ones. They count against the stored hash,
+ * so a new password starts afresh on every node and from every address, with nothing to clear.
+ */
 export function limitWrongPasswords<Result>(
   { limits }: Context,
-  { email, address }: { email: string; address: string },
+  { email, passwordHash, address }: { email: string; passwordHash?: string; address: string },
   failure: 'invalid_credentials' | 'wrong_password',
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  return limits.limitFailures(
-    { rate: 'wrongPasswords', who: `${address} ${email}`, address, failure },
-    attempt,
-  );
+  const who = `${address} ${hashToken(passwordHash ?? email)}`;
+  return limits.limitFailures({ rate: 'wrongPasswords', who, address, failure }, attempt);
 }

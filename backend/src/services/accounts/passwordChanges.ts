@@ -24,16 +24,11 @@ export async function confirmPassword(
   if (!credential) {
     throw new Refusal('unauthorized');
   }
-  await limitWrongPasswords(
-    context,
-    { email: credential.email, address },
-    'wrong_password',
-    async () => {
-      if (!(await passwordMatches(context, password, credential.passwordHash))) {
-        throw fieldRefusal('wrong_password', field);
-      }
-    },
-  );
+  await limitWrongPasswords(context, { ...credential, address }, 'wrong_password', async () => {
+    if (!(await passwordMatches(context, password, credential.passwordHash))) {
+      throw fieldRefusal('wrong_password', field);
+    }
+  });
   return credential;
 }
 
@@ -85,8 +80,15 @@ export async function resetPassword(
 ): Promise<void> {
   refuseCommonPassword(password);
   const [codeHash, now] = [hashToken(withoutFiller(code)), context.now()];
+  // Counted apart from wrong passwords, which whoever forgot theirs has just used up.
+  const limit = {
+    rate: 'wrongResetCodes',
+    who: `${address} ${email}`,
+    address,
+    failure: 'invalid_credentials',
+  } as const;
 
-  return limitWrongPasswords(context, { email, address }, 'invalid_credentials', async () => {
+  return context.limits.limitFailures(limit, async () => {
     const passwordHash = await hashPassword(context, password);
     await context.db.write(async tx => {
       const owner = await findCredential(tx, { email });

@@ -49,13 +49,14 @@ export async function signUp(
   });
 }
 
-export function signIn(
+export async function signIn(
   context: Context,
   { email, password }: EmailAndPassword,
   address: string,
 ): Promise<SignedIn> {
-  return limitWrongPasswords(context, { email, address }, 'invalid_credentials', async () => {
-    const credential = await findCredential(context.db, { email });
+  const credential = await findCredential(context.db, { email });
+  const target = { email, passwordHash: credential?.passwordHash, address };
+  return limitWrongPasswords(context, target, 'invalid_credentials', async () => {
     if (!(await passwordMatches(context, password, credential?.passwordHash)) || !credential) {
       throw new Refusal('invalid_credentials');
     }
