@@ -105,6 +105,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await visit(`profile/member/${host.id}`, 'member', 'Sunday batch cooking');
     await visit('profile/notifications', 'notifications', 'Reminders need the phone app.');
     await visit('edit-profile', 'edit-profile', 'Display name');
+    await visit('change-email', 'change-email', 'You will sign in with this address.');
     await visit('change-password', 'change-password', 'Current password');
     await visit('delete-account', 'delete-account', 'This cannot be undone');
 

@@ -97,3 +97,27 @@ test('after ten wrong passwords, a reset code lets the person in at once', async
   await expectShown(page, 'Forgot your password?');
   await signIn(page, email);
 });
+
+test('a misspelt e-mail is changed in the profile, with the password', async ({
+  server,
+  phone,
+}) => {
+  const ana = await server.visitor().signUp('aan@example.com', PASSWORD);
+  await ana.ok('PATCH /account', { displayName: 'Ana' });
+  const page = await phone(ana);
+  await tab(page, 'Profile').click();
+  await button(page, 'Change e-mail').click();
+  await expect(field(page, 'E-mail')).toHaveValue(ana.email);
+  async function save(email: string, password: string) {
+    await field(page, 'E-mail').fill(email);
+    await field(page, 'Password').fill(password);
+    await button(page, 'Save').click();
+  }
+  await save('ana@example.com', 'not my password');
+  await expectShown(page, 'That password is not right.');
+  await save((await server.member()).email, PASSWORD);
+  await expectShown(page, 'An account with this e-mail already exists.');
+  await save('Ana@example.com', PASSWORD);
+  await expectShown(page, 'Your e-mail is ana@example.com.', 'ana@example.com');
+  expect((await server.visitor().signIn('ana@example.com', PASSWORD)).id).toBe(ana.id);
+});

@@ -1,6 +1,7 @@
 import { endpoints } from '@wlc/domain';
 import type { Context } from '../context/context.ts';
 import { deleteAccount, wasDeleted } from '../services/accountDeletion/deletion.ts';
+import { changeEmail } from '../services/accounts/emailChanges.ts';
 import { changePassword, resetPassword } from '../services/accounts/passwordChanges.ts';
 import { readAccount, readPublicProfile } from '../services/accounts/presenter.ts';
 import { updateProfile } from '../services/accounts/profile.ts';
@@ -19,6 +20,9 @@ export function accountRoutes(route: Route, context: Context): void {
   route(endpoints.resetPassword, ({ body, address }) => resetPassword(context, body, address()));
   route(endpoints.changePassword, ({ caller, body, address }) =>
     changePassword(context, caller, body, address()),
+  );
+  route(endpoints.changeEmail, ({ caller, body, address }) =>
+    changeEmail(context, caller, body, address()),
   );
   route(endpoints.getAccount, ({ caller }) => readAccount(context.db, caller.id));
   route(endpoints.updateProfile, ({ caller, body }) => updateProfile(context, caller, body));

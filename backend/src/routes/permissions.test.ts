@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints, fillPath, type EndpointName } from '@wlc/domain';
 import { createChallenge, entryFor, JANUARY, join, log } from '../testing/challenges.ts';
 import { openChat } from '../testing/chat.ts';
@@ -127,6 +128,12 @@ const TABLE: Record<EndpointName, Case[]> = {
   signOut: [{ is: SIGNED_IN(204) }],
   changePassword: [
     { is: SIGNED_IN(204), body: () => ({ currentPassword: PASSWORD, password: PASSWORD }) },
+  ],
+  changeEmail: [
+    {
+      is: SIGNED_IN(200),
+      body: () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD }),
+    },
   ],
   getAccount: [{ is: SIGNED_IN(200) }],
   updateProfile: [{ is: SIGNED_IN(200), body: () => ({ goal: 'Walk' }) }],

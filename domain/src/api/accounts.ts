@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   accountSchema,
+  changeEmailInput,
   changePasswordInput,
   deleteAccountInput,
   profileInput,
@@ -54,6 +55,13 @@ export const accountEndpoints = {
     path: '/account/password',
     summary: 'Change my password',
     body: changePasswordInput,
+  },
+  changeEmail: {
+    method: 'post',
+    path: '/account/email',
+    summary: 'Change my e-mail address',
+    body: changeEmailInput,
+    reply: accountSchema,
   },
   getAccount: { method: 'get', path: '/account', summary: 'My account', reply: accountSchema },
   updateProfile: {

@@ -38,6 +38,7 @@ export const changePasswordInput = z.object({
   currentPassword: existingPassword,
   password: newPassword,
 });
+export const changeEmailInput = z.object({ email: emailField, password: existingPassword });
 export const deleteAccountInput = z.object({ password: existingPassword });
 
 export const profileInput = z.object({

@@ -62,6 +62,10 @@ export async function changePassword(body: Arguments<'changePassword'>['body']):
   await call('changePassword', { body });
 }
 
+export async function changeEmail(body: Arguments<'changeEmail'>['body']): Promise<void> {
+  rememberAccount(await call('changeEmail', { body }));
+}
+
 export async function saveProfile(
   profile: Arguments<'updateProfile'>['body'],
   avatar: ChosenPhoto | undefined,

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { ChallengeEditorScreen } from '../screens/ChallengeEditor/ChallengeEditorScreen.tsx';
+import { ChangeEmailScreen } from '../screens/ChangeEmail/ChangeEmailScreen.tsx';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen.tsx';
 import { ChatScreen } from '../screens/Chat/ChatScreen.tsx';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen.tsx';
@@ -38,6 +39,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="PostEditor" component={PostEditorScreen} />
         <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>

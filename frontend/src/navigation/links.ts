@@ -49,6 +49,7 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       PostEditor: 'post-editor/:groupId',
       GroupEditor: 'group-editor',
       EditProfile: 'edit-profile',
+      ChangeEmail: 'change-email',
       ChangePassword: 'change-password',
       DeleteAccount: 'delete-account',
     },

@@ -43,6 +43,7 @@ export type OverRoutes = {
   PostEditor: { groupId: string; postId?: string };
   GroupEditor: Partial<ById> | undefined;
   EditProfile: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };

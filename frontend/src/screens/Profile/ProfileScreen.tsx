@@ -91,6 +91,11 @@ export function ProfileScreen(): ReactElement {
             onPress={() => navigate('Notifications')}
           />
           <LinkRow
+            icon="email-outline"
+            label="Change e-mail"
+            onPress={() => navigate('ChangeEmail')}
+          />
+          <LinkRow
             icon="key-outline"
             label="Change password"
             onPress={() => navigate('ChangePassword')}
