@@ -121,3 +121,25 @@ test('a misspelt e-mail is changed in the profile, with the password', async ({
   await expectShown(page, 'Your e-mail is ana@example.com.', 'ana@example.com');
   expect((await server.visitor().signIn('ana@example.com', PASSWORD)).id).toBe(ana.id);
 });
+
+test('the second of two activities with one name gets the message', async ({ server, phone }) => {
+  const ana = await server.member('Ana');
+  const page = await phone(ana);
+  await page.goto('/app/challenge-editor');
+  await field(page, 'Title').fill('Walking club');
+  await field(page, 'Name').fill('Walk 5 km');
+  await button(page, 'Add activity').click();
+  await field(page, 'Name').nth(1).fill('walk 5km');
+  await field(page, 'Points').nth(1).fill('२५');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Activity 2', exact: true })).toContainText(
+    'Activity 1 already has this name.',
+  );
+  await expect(field(page, 'Name').first()).toHaveAttribute('aria-invalid', 'false');
+  await field(page, 'Name').nth(1).fill('Walk 10 km');
+  await button(page, 'Save').click();
+  await expectShown(page, 'Saved.');
+  expect((await ana.ok('GET /challenges?mine=true')).items).toMatchObject([
+    { activities: [{ name: 'Walk 5 km' }, { name: 'Walk 10 km', points: 25 }] },
+  ]);
+});

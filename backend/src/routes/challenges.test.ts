@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { homeSchema } from '@wlc/domain';
+import { sql } from '../database/sql.ts';
 import {
   createChallenge,
   JANUARY,
@@ -57,6 +58,27 @@ test('an edit changes only what it names, and gives the leaderboard its new week
   });
   expect(reordered.activities).toEqual([...challenge.activities].reverse());
   expect(await creator.outcome(`PATCH ${path}`, { startDate: '2027-01-13' })).toBe('422 invalid');
+});
+
+test('the second of two activities with one name is refused, and stored twins stop no other edit', async () => {
+  const later = { ...JANUARY, startDate: '2027-01-05' };
+  const { creator, path } = await publishJanuary(server, later);
+  const activities = [...JANUARY.activities, { ...JANUARY.activities[1], name: ' ＭＥ al' }];
+  for (const route of ['POST /challenges', `PATCH ${path}`]) {
+    const { status, body } = await creator.send(route, { ...later, activities });
+    expect([status, body.fields]).toEqual([
+      422,
+      { 'activities.2.name': 'Activity 1 already has this name.' },
+    ]);
+  }
+
+  await server.context.db.write(tx => tx.execute(sql`UPDATE activities SET name = 'Meal'`));
+  const stored = await creator.ok(`GET ${path}`);
+  expect(stored.activities).toMatchObject([{ name: 'Meal' }, { name: 'Meal' }]);
+  expect(await creator.ok(`PATCH ${path}`, { title: 'Two meals' })).toEqual({
+    ...stored,
+    title: 'Two meals',
+  });
 });
 
 test('editing stops once it has started for the editor or for any participant', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { emailField, profileInput } from '../schemas/account.ts';
 import { textField } from '../schemas/fields.ts';
-import { countCharacters } from './text.ts';
+import { comparableName, countCharacters } from './text.ts';
 
 const isName = (displayName: string) => profileInput.safeParse({ displayName }).success;
 
@@ -44,4 +44,24 @@ test('an e-mail address is cleaned as it is pasted, or refused', () => {
       'ana@example,com',
     ].filter(typed => emailField.safeParse(typed).success),
   ).toEqual([]);
+});
+
+test('names compare equal whatever their case, spacing and width, and not otherwise', () => {
+  const wide = (letter: string) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
+  const typedLetter = fc.record({
+    letter: fc.constantFrom(...'abcxyz019-'),
+    style: fc.constantFrom(String, wide, (letter: string) => letter.toUpperCase()),
+    gap: fc.constantFrom('', ' ', '\u00A0', '\u3000', '\u200B'),
+  });
+  fc.assert(
+    fc.property(fc.array(typedLetter), letters => {
+      const name = letters.map(({ letter }) => letter).join('');
+      const retyped = letters.map(({ letter, style, gap }) => gap + style(letter)).join('');
+      expect(comparableName(retyped)).toBe(comparableName(name));
+      expect(comparableName(`${retyped} 2`)).not.toBe(comparableName(name));
+    }),
+    { seed: 1 },
+  );
+  expect(comparableName('Fußball')).toBe(comparableName('FUSSBALL'));
+  expect(new Set(['Café', 'Cafe', '🏃', '🚴'].map(comparableName)).size).toBe(4);
 });

@@ -31,3 +31,9 @@ export function isStorable(text: string): boolean {
 export function withoutInvisibles(text: string): string {
   return text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '');
 }
+
+/** Equal for names that differ only in case, spacing, width or invisible characters. */
+export function comparableName(name: string): string {
+  // Through both cases, so that "ß" meets "SS" and "ς" meets "σ".
+  return withoutInvisibles(name).normalize('NFKC').replace(/\s/g, '').toLowerCase().toUpperCase();
+}

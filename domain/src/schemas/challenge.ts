@@ -5,6 +5,7 @@ import { CHALLENGE_STATUSES, dayCount } from '../rules/challengeDays.ts';
 import { PARTICIPATION_STATES } from '../rules/membership.ts';
 import { VISIBILITIES } from '../rules/roles.ts';
 import { ENTRY_STATUSES, FREQUENCIES, type EntrySummary } from '../rules/slots.ts';
+import { comparableName } from '../rules/text.ts';
 import { personSchema } from './account.ts';
 import {
   dateField,
@@ -29,15 +30,31 @@ export const activityInput = z.object({
 });
 export type ActivityInput = z.output<typeof activityInput>;
 
+const activityList = z
+  .array(activityInput, 'Add at least one activity.')
+  .min(activityCount.min, 'Add at least one activity.')
+  .max(activityCount.max, `Use at most ${activityCount.max} activities.`);
+
+function refuseRepeatedNames(activities: ActivityInput[], context: z.RefinementCtx): void {
+  const names = activities.map(({ name }) => comparableName(name));
+  names.forEach((name, index) => {
+    const first = names.indexOf(name);
+    if (name !== '' && first < index) {
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'name'],
+        message: `Activity ${first + 1} already has this name.`,
+      });
+    }
+  });
+}
+
 const editableFields = z.object({
   title: nameField(TEXT_LIMITS.challengeTitle),
   description: textField(TEXT_LIMITS.challengeDescription),
   startDate: dateField,
   endDate: dateField,
-  activities: z
-    .array(activityInput, 'Add at least one activity.')
-    .min(activityCount.min, 'Add at least one activity.')
-    .max(activityCount.max, `Use at most ${activityCount.max} activities.`),
+  activities: activityList.superRefine(refuseRepeatedNames),
 });
 
 export const challengeChanges = editableFields.partial();
@@ -59,9 +76,16 @@ export const challengeInput = editableFields
   });
 export type ChallengeInput = z.output<typeof challengeInput>;
 
+// Stored activities may share a name, which must not stop an edit that leaves them as they are.
+const inputKeepingActivities = challengeInput.safeExtend({ activities: activityList });
+
 /** `challengeInput` for someone whose date is `today`. */
-export function challengeInputOn(today: CalendarDate): typeof challengeInput {
-  return challengeInput.refine(({ startDate }) => startDate >= today, {
+export function challengeInputOn(
+  today: CalendarDate,
+  { keepsActivities = false } = {},
+): typeof challengeInput {
+  const input = keepsActivities ? inputKeepingActivities : challengeInput;
+  return input.refine(({ startDate }) => startDate >= today, {
     path: ['startDate'],
     error: 'The start cannot be in the past.',
   });

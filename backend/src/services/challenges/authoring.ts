@@ -177,7 +177,10 @@ export function updateChallenge(
     ) {
       throw new Refusal('challenge_started');
     }
-    const edited = parseOrRefuse(challengeInputOn(dateIn(caller.timeZone, context.now())), {
+    const rules = challengeInputOn(dateIn(caller.timeZone, context.now()), {
+      keepsActivities: changes.activities === undefined,
+    });
+    const edited = parseOrRefuse(rules, {
       ...challenge,
       activities: (await activitiesOf(tx, id)).map(presentActivity),
       ...changes,
@@ -191,7 +194,9 @@ export function updateChallenge(
         { title, description, startDate, endDate, month, featuredMonth },
         { where: { id }, transaction: tx.transaction },
       );
-    await saveActivities(tx, id, edited.activities);
+    if (changes.activities) {
+      await saveActivities(tx, id, changes.activities);
+    }
     await restartStandings(tx, challenge, edited);
     await ensureFeatured(tx, challenge.month);
     await ensureFeatured(tx, month);
