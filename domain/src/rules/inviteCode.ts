@@ -13,8 +13,8 @@ const DASHED_WORD = /([\p{Lu}\p{Nd}-]+)/gu;
 const IN_LINK = /(?:\/|%2F)JOIN(?:\/|%2F)([A-Z\d]+)/g;
 const WEB_ADDRESS = /:\/\/\S+/g;
 // A comma or the end of a sentence cuts the label off: "K7M2QX is the code, thanks".
-const AFTER_LABEL = /\bCODE(?: IS)?[^A-Z\d,.;!?]+([A-Z\d-]+)/g;
-const SPACED_AFTER_LABEL = /(?:\bCODE(?: IS\b)?|:)[^A-Z\d,.;!?]*([A-Z\d -]+)/g;
+const AFTER_LABEL = /\bCODE(?: IS)?[^A-Z\d,.;!?]{1,9}([A-Z\d-]+)/g;
+const SPACED_AFTER_LABEL = /(?:\bCODE(?: IS\b)?|:)[^A-Z\d,.;!?]{0,9}([A-Z\d -]+)/g;
 
 /** A code as people type it: only its letters and digits matter, in any case or width. */
 export function withoutFiller(typed: string): string {
