@@ -1,5 +1,5 @@
 import type { Selection } from './selection.ts';
-import { joined, list, Sql, sql, type SqlValue } from './sql.ts';
+import { commaSeparated, list, Sql, sql, type SqlValue } from './sql.ts';
 import type { NewRow, Table } from './table.ts';
 
 function insertClause({ name }: Table<unknown>, columns: readonly string[]): Sql {
@@ -7,13 +7,11 @@ function insertClause({ name }: Table<unknown>, columns: readonly string[]): Sql
 }
 
 export function insertInto<Row>(table: Table<Row>, rows: readonly NewRow<NoInfer<Row>>[]): Sql {
-  const columns = table.fields
-    .filter(({ column }) => !column.autoIncrement)
-    .map(({ name }) => name);
+  const columns = table.insertedColumns;
   const tuples = (rows as readonly Record<string, SqlValue>[]).map(row =>
     list(columns.map(column => row[column] ?? null)),
   );
-  return sql`${insertClause(table, columns)} VALUES ${joined(tuples, ', ')}`;
+  return sql`${insertClause(table, columns)} VALUES ${commaSeparated(tuples)}`;
 }
 
 /** `INSERT … SELECT`, for rows too many to pass through the server. */

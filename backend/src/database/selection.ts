@@ -1,5 +1,5 @@
 import { nullable, type Column } from './columns.ts';
-import { joined, Sql, sql, type SqlValue } from './sql.ts';
+import { commaSeparated, Sql, sql, type SqlValue } from './sql.ts';
 
 interface Field {
   name: string;
@@ -32,7 +32,7 @@ export class Selection<Row> {
         ? expression
         : sql`${expression} AS ${new Sql(name)}`,
     );
-    this.clause = sql`SELECT ${joined(named, ', ')}`;
+    this.clause = sql`SELECT ${commaSeparated(named)}`;
   }
 
   pick<Name extends keyof Row & string>(...names: [Name, ...Name[]]): Selection<Pick<Row, Name>> {

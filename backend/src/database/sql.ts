@@ -36,9 +36,9 @@ export function list(values: readonly SqlValue[]): Sql {
   return new Sql(`(${values.map(() => '?').join(', ') || 'NULL'})`, values);
 }
 
-export function joined(parts: readonly Sql[], separator: ', ' | ' AND '): Sql {
+export function commaSeparated(parts: readonly Sql[]): Sql {
   return new Sql(
-    parts.map(part => part.text).join(separator),
+    parts.map(part => part.text).join(', '),
     parts.flatMap(part => part.values),
   );
 }

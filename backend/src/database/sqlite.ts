@@ -19,8 +19,10 @@ const CACHE_KB = 4000;
 interface Connection {
   handle: Driver.Database;
   prepare: Prepare;
-  select(statement: Sql): unknown[];
+  select(clause: Sql, from: Sql): unknown[];
 }
+
+type RowReader = (values: Sql['values']) => unknown[];
 
 function memoised<Value extends object>(make: (text: string) => Value): (text: string) => Value {
   const values = new LRUCache<string, Value>({ max: 500, memoMethod: text => make(text) });
@@ -28,7 +30,7 @@ function memoised<Value extends object>(make: (text: string) => Value): (text: s
 }
 
 /** Naming the columns here takes half the time that the driver takes to. */
-function rowReader(statement: Driver.Statement): (values: Sql['values']) => unknown[] {
+function rowReader(statement: Driver.Statement): RowReader {
   const names = statement
     .raw()
     .columns()
@@ -45,11 +47,18 @@ function rowReader(statement: Driver.Statement): (values: Sql['values']) => unkn
 function connect(file: string, pragmas: string[]): Connection {
   const handle = new Driver(file, { timeout: BUSY_TIMEOUT_MS });
   [`cache_size = -${CACHE_KB}`, ...pragmas].forEach(pragma => handle.pragma(pragma));
-  const readerFor = memoised(text => rowReader(handle.prepare(text)));
+  // Statements are found by their two parts: joining them for every query would cost more.
+  const readersFrom = memoised(() => new Map<string, RowReader>());
   return {
     handle,
     prepare: memoised(text => handle.prepare(text)),
-    select: ({ text, values }) => readerFor(text)(values),
+    select(clause, from) {
+      const readers = readersFrom(from.text);
+      const read =
+        readers.get(clause.text) ?? rowReader(handle.prepare(`${clause.text} ${from.text}`));
+      readers.set(clause.text, read);
+      return read(clause.values.concat(from.values));
+    },
   };
 }
 
@@ -94,7 +103,7 @@ export function openSqlite(file: string): Engine {
     // The one writer holds the whole database.
     lockClauses: { exclusive: sql``, shared: sql`` },
     select: async <Row>({ clause }: Selection<Row>, from: Sql, transaction?: Transaction) =>
-      (transaction ? writer : reader).select(sql`${clause} ${from}`) as Row[],
+      (transaction ? writer : reader).select(clause, from) as Row[],
     async execute({ text, values }) {
       const { changes, lastInsertRowid } = writer.prepare(text).run(values);
       return { matchedRows: changes, insertedSeq: Number(lastInsertRowid) };

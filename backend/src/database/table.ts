@@ -12,6 +12,9 @@ export type ModelOf<Row extends object> = ModelStatic<Model<Row, NewRow<Row>> & 
 /** A table's declaration. As a selection, it is all of the table's columns. */
 export class Table<Row> extends Selection<Row> {
   readonly name: Sql;
+  readonly keyColumns: readonly string[];
+  /** Every column but `seq`. */
+  readonly insertedColumns: readonly string[];
 
   constructor(name: string, columns: Record<string, Column>) {
     super(
@@ -22,6 +25,8 @@ export class Table<Row> extends Selection<Row> {
       })),
     );
     this.name = new Sql(name);
+    this.keyColumns = Object.keys(columns).filter(name => columns[name]?.primaryKey);
+    this.insertedColumns = Object.keys(columns).filter(name => !columns[name]?.autoIncrement);
   }
 
   /** All of the table's columns, in a query that calls the table `alias`. */

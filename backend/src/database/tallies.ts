@@ -1,5 +1,5 @@
 import type { Writer } from './database.ts';
-import { joined, sql, type SqlValue } from './sql.ts';
+import { Sql, sql, type SqlValue } from './sql.ts';
 import type { Table } from './table.ts';
 
 /** Moves the `total` of one row of a counting table, which holds no zeros. Lock its parent first. */
@@ -10,11 +10,9 @@ export async function tally<Row extends { total: number }>(
   change: number,
 ): Promise<void> {
   const row = { ...key, total: change } as Row & Record<string, SqlValue>;
-  const matches = joined(
-    table.fields
-      .filter(({ column }) => column.primaryKey)
-      .map(({ name, expression }) => sql`${expression} = ${row[name] ?? null}`),
-    ' AND ',
+  const matches = new Sql(
+    table.keyColumns.map(name => `${name} = ?`).join(' AND '),
+    table.keyColumns.map(name => row[name] ?? null),
   );
   const moved = await tx.execute(
     sql`UPDATE ${table.name} SET total = total + ${change} WHERE ${matches} AND total <> ${-change}`,

@@ -94,6 +94,7 @@ async function storeEntry(
   if (!activity) {
     throw new Refusal('not_found', 'That activity or entry was not found.');
   }
+  const entries = await entrySummariesOf(tx, challenge.id, userId);
   const now = context.now();
   const admitted = admitEntry({
     challenge,
@@ -102,7 +103,7 @@ async function storeEntry(
       ...participation,
       dayStarts: dayStartsIn(participation.timeZone, challenge),
     },
-    entries: await entrySummariesOf(tx, challenge.id, userId),
+    entries,
     hasPhoto: photoKey !== null,
     resubmitOf: input.resubmitOf ?? null,
     tappedAt: input.loggedAt ? Date.parse(input.loggedAt) : now,
@@ -145,7 +146,9 @@ async function storeEntry(
     reviewedAt: needsReview ? null : now,
   };
   const seq = await tx.insert(ENTRIES, entry);
-  await grantBadge(context, tx, userId, 'first_entry');
+  if (entries.length === 0) {
+    await grantBadge(context, tx, userId, 'first_entry');
+  }
   await (needsReview
     ? enqueue(tx, { ...entry, seq, visibility, creatorId })
     : awardPoints(context, tx, { challenge, activities, activity, participation, dayDate }));

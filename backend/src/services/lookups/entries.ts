@@ -3,6 +3,7 @@ import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
 import { CHALLENGES } from '../../models/Challenge.ts';
 import { ENTRIES } from '../../models/Entry.ts';
+import { PARTICIPATIONS } from '../../models/Participation.ts';
 
 /** What `mayReview` and `entryQueues` need from `challenges c`. */
 export const OWNERSHIP = CHALLENGES.as('c').pick('visibility', 'creatorId');
@@ -12,14 +13,18 @@ export const REVIEWABLE = ENTRIES.as('e')
   .and(OWNERSHIP);
 export type Reviewable = RowOf<typeof REVIEWABLE>;
 
+const REVIEWABLE_WITH_SCORE = REVIEWABLE.and(PARTICIPATIONS.as('p').pick('score'));
+export type ReviewableWithScore = RowOf<typeof REVIEWABLE_WITH_SCORE>;
+
 /** Undefined once the entry's challenge, or its owner's account, is deleted. */
 export function findReviewable(
   db: Reader,
   entryId: string | null,
-): Promise<Reviewable | undefined> {
+): Promise<ReviewableWithScore | undefined> {
   return db.first(
-    REVIEWABLE,
+    REVIEWABLE_WITH_SCORE,
     sql`FROM entries e JOIN challenges c ON c.id = e.challengeId JOIN users u ON u.id = e.userId
+      JOIN participations p ON p.userId = e.userId AND p.challengeId = e.challengeId
       WHERE e.id = ${entryId} AND c.deletedAt IS NULL AND u.deletionRequestedAt IS NULL`,
   );
 }

@@ -8,8 +8,8 @@ import { ENTRIES } from '../../models/Entry.ts';
 import { USERS } from '../../models/User.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { activitiesOf } from '../lookups/activities.ts';
-import { findParticipation, lockChallenge } from '../lookups/challenges.ts';
-import { findReviewable, type Reviewable } from '../lookups/entries.ts';
+import { lockChallenge } from '../lookups/challenges.ts';
+import { findReviewable, type ReviewableWithScore } from '../lookups/entries.ts';
 import { dequeue } from '../reviewQueues/queues.ts';
 import { awardPoints } from '../scores/awards.ts';
 
@@ -37,13 +37,13 @@ async function awardEntry(
   context: Context,
   tx: Writer,
   challenge: ChallengeRow,
-  { challengeId, activityId, userId, dayDate }: Reviewable,
+  { challengeId, activityId, userId, dayDate, score }: ReviewableWithScore,
 ): Promise<void> {
-  const participation = await findParticipation(tx, challengeId, userId);
+  const participation = { userId, score };
   const activities = await activitiesOf(tx, challengeId);
   const activity = activities.find(({ id }) => id === activityId);
-  if (!participation || !activity) {
-    throw new Error('An entry outlived a row that its foreign keys require.');
+  if (!activity) {
+    throw new Error('An entry outlived the activity that its foreign key requires.');
   }
   await awardPoints(context, tx, { challenge, activities, activity, participation, dayDate });
 }

@@ -51,7 +51,7 @@ export interface Approval {
   activities: ActivityRow[];
   activity: ActivityRow;
   /** The participation as it was before this approval. */
-  participation: ParticipationRow;
+  participation: Pick<ParticipationRow, 'userId' | 'score'>;
   dayDate: EntryRow['dayDate'];
 }
 

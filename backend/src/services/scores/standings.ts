@@ -38,13 +38,16 @@ export async function rankOf(
 export async function enterStandings(
   tx: Writer,
   challenge: ChallengeRow,
-  { userId, joinedAt }: ParticipationRow,
+  { userId, joinedAt, score: total }: ParticipationRow,
 ): Promise<void> {
-  const earned = await tx.select(
-    EARNED,
-    sql`FROM entries e JOIN activities a ON a.id = e.activityId
+  const earned =
+    total === 0
+      ? []
+      : await tx.select(
+          EARNED,
+          sql`FROM entries e JOIN activities a ON a.id = e.activityId
     WHERE e.userId = ${userId} AND e.challengeId = ${challenge.id} AND e.status = 'approved'`,
-  );
+        );
   const standings = Array.from({ length: weekCount(challenge) + 1 }, (_, week): StandingRow => {
     const score = earned
       .filter(({ dayDate }) => week === WHOLE_CHALLENGE || week === weekOf(challenge, dayDate))
