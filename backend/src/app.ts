@@ -43,7 +43,7 @@ export function createApp(context: Context, webBuildFolder: string): Express {
           upgradeInsecureRequests: null,
         },
       },
-      // A browser would hold every other port of localhost to HTTPS as well.
+      // HSTS on localhost would make a browser hold every other port there to HTTPS as well.
       strictTransportSecurity: context.settings.behindProxy || context.settings.tlsFiles !== null,
     }),
   );

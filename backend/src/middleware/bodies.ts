@@ -13,7 +13,7 @@ const ONE_PHOTO = 'Send one photo as the multipart field "file".';
 // A body is JSON whatever its declared type: `curl -d` says that JSON is a form.
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => true }));
 
-/** The parsers read an oversized body to its end before they complain. */
+/** Refuses by Content-Length, because the parsers read an oversized body to its end first. */
 function refuseIfDeclaredOver(request: Request, bytes: number, message: string): void {
   if (Number(request.headers['content-length']) > bytes) {
     throw new Refusal('too_large', message);

@@ -7,7 +7,7 @@ export interface MigrationContext {
 }
 
 interface Table {
-  /** Gives it `seq`, a primary key that rises with each row and is never reused. */
+  /** Gives the table `seq`, a primary key that rises with each row and is never reused. */
   numbered?: true;
   columns: string;
   /** Each index's name, and its columns. */

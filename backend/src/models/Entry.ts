@@ -10,12 +10,12 @@ export const ENTRIES = defineTable('entries', {
   activityId: TEXT,
   userId: TEXT,
   dayDate: TEXT,
-  /** Part of a unique key. Null once rejected, which frees the slot. */
+  /** The slot is part of a unique key. A rejection sets it to null, which frees it. */
   slot: nullable(TEXT),
   note: nullable(TEXT),
   photoKey: nullable(TEXT),
   status: oneOf<EntryStatus>(),
-  /** Stored, because a takeover by moderators leaves decided proofs as private as they were. */
+  /** The audience is stored, so that a hand-over to moderators leaves decided proofs private. */
   audience: oneOf<ProofAudience>(),
   reviewerId: nullable(TEXT),
   reason: nullable(TEXT),

@@ -39,7 +39,7 @@ export class Rooms {
     context.events.subscribe(event => this.handleEvent(event));
   }
 
-  /** Checks access again once the client is in its room, so that a removal during the handshake is not missed. */
+  /** Adds a client and checks its access again, in case it was removed during the handshake. */
   async add(client: ChatClient): Promise<void> {
     const { socket, challengeId } = client;
     const room = this.rooms.get(challengeId) ?? new Set();

@@ -54,12 +54,12 @@ export async function deleteAccount(
   });
 }
 
-/** Phones wipe an outbox on this word, so an id that this database never knew is not deleted. */
+/** A phone wipes its outbox when this is true, so it is false for an id never known here. */
 export function wasDeleted({ db }: Context, id: string): Promise<boolean> {
   return db.exists(sql`FROM users WHERE id = ${id} AND deletionRequestedAt IS NOT NULL`);
 }
 
-/** One transaction an account, so that other writes get their turn. */
+/** Erases each account in its own transaction, so that other writes get their turn. */
 export async function eraseDeletedAccounts({ db, now }: Context): Promise<void> {
   const deleted = await db.pluck(
     USERS,

@@ -5,7 +5,7 @@ import { sql } from '../../database/sql.ts';
 import { CREDENTIALS } from '../../models/Credential.ts';
 import { USERS } from '../../models/User.ts';
 
-/** False when there is no such account. */
+/** Resolves to false when there is no such account. */
 export async function setRole({ db }: Context, id: string, role: Role): Promise<boolean> {
   const [matched] = await db.write(({ model, transaction }) =>
     model(USERS).update({ role }, { where: { id, deletionRequestedAt: null }, transaction }),

@@ -43,7 +43,7 @@ export async function listEarlierProofs(
   if (!entry || !mayReview(caller, entry)) {
     throw new Refusal('not_found');
   }
-  // After a takeover, this keeps from moderators what the creator decided.
+  // After a hand-over, moderators still must not see what the creator decided.
   const audiences = PROOF_AUDIENCES.filter(audience => mayReview(caller, { ...entry, audience }));
   const rows = await db.select(
     ENTRIES,

@@ -16,7 +16,7 @@ export type Reviewable = RowOf<typeof REVIEWABLE>;
 const REVIEWABLE_WITH_SCORE = REVIEWABLE.and(PARTICIPATIONS.as('p').pick('score'));
 export type ReviewableWithScore = RowOf<typeof REVIEWABLE_WITH_SCORE>;
 
-/** Undefined once the entry's challenge, or its owner's account, is deleted. */
+/** An entry as reviewing needs it. Undefined once its challenge or owner's account is deleted. */
 export function findReviewable(
   db: Reader,
   entryId: string | null,

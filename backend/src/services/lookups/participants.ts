@@ -7,7 +7,7 @@ import type { ParticipationRow } from '../../models/Participation.ts';
 export const joinPosition = z.tuple([z.int(), z.string()]);
 export type JoinPosition = z.infer<typeof joinPosition>;
 
-/** Participants in join order, after a position. `selection` reads `participations p` and `users u`. */
+/** Participants in join order after a position, selected from `participations p` and `users u`. */
 export function participantsAfter<Row>(
   db: Reader,
   selection: Selection<Row>,

@@ -17,7 +17,7 @@ const READING = { failOn: 'error', limitInputPixels: false, autoOrient: true } a
 // Optimised coding saves a few per cent of the file, and holds the whole picture in memory to do so.
 const WRITING = { quality: PHOTO.quality, optimiseCoding: false };
 
-// Bounds the memory that uploads take, however many arrive.
+// This limit bounds the memory that uploads take, however many arrive.
 const twoAtATime = pLimit(2);
 
 export interface CleanPhoto extends Record<PhotoSize, Buffer> {

@@ -1,4 +1,4 @@
-// A program of its own, run by heavyDecoding.ts: it writes a JPEG to standard output as a smaller PNG.
+// The program that heavyDecoding.ts runs: it writes a JPEG to standard output as a smaller PNG.
 import sharp from 'sharp';
 import { UNREADABLE_EXIT_CODE, type ShrinkJob } from './shrinkJob.ts';
 

@@ -141,7 +141,7 @@ async function takeSnapshot(context: Context, target: DataFolder): Promise<Backu
   const { copied, missing } = await copyNewPhotos(context.folder, target, keys);
   for (const key of missing) {
     if (!(await isStillAttached(context.db, key))) {
-      // It was deleted after the snapshot, which is therefore out of step with the files.
+      // The photo was deleted after the snapshot, which is therefore out of step with the files.
       return takeSnapshot(context, target);
     }
   }

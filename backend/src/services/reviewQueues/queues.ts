@@ -87,7 +87,7 @@ async function changeAudience(
   }
 }
 
-/** Passes on what a deleted creator had not decided. Call it once their challenges have no creator. */
+/** Passes on what a deleted creator had not decided, once their challenges have no creator. */
 export async function handOverQueue(tx: Writer, formerCreatorId: string): Promise<void> {
   const ownQueues = reviewerQueues({ id: formerCreatorId, role: 'member' });
   const waiting = await tx.select(

@@ -61,7 +61,7 @@ export async function listReviews(
     query.order === 'oldest'
       ? [1, sql`r.entrySeq > ${seqAbove(query)} ORDER BY r.entrySeq`]
       : [-1, sql`r.entrySeq < ${seqBelow(query)} ORDER BY r.entrySeq DESC`];
-  // One index range a queue, merged here: together they would need a sort of all that waits.
+  // Each queue is read as one index range: one query for them all would sort all that waits.
   const heads = await Promise.all(
     reviewerQueues(caller, query.visibility).map(queue =>
       db.select(

@@ -12,9 +12,6 @@ import type { ParticipationRow } from '../../models/Participation.ts';
 import { SCORE_COUNTS } from '../../models/ScoreCount.ts';
 import { STANDINGS, type StandingRow } from '../../models/Standing.ts';
 
-// `standings` has a row for each active participant in each week, kept in leaderboard order.
-// `score_counts` has how many hold each score, so that a rank costs the same at any size.
-
 /** The `week` under which the whole challenge is ranked. */
 export const WHOLE_CHALLENGE = 0;
 
