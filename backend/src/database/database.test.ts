@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import mysql, { type RowDataPacket } from 'mysql2/promise';
 import { readSettings } from '../config/settings.ts';
 import { refusalFor } from '../middleware/refusals.ts';
+import { USER_BADGES } from '../models/UserBadge.ts';
 import { times } from '../testing/challenges.ts';
 import { eventually } from '../testing/chat.ts';
 import { serverPerTest } from '../testing/testServer.ts';
@@ -57,6 +58,13 @@ test("a write's model calls and SQL are one transaction, which nobody else sees 
       .catch(error => (error === undo ? [] : Promise.reject(error)));
   });
   expect(await storedIds(db)).toEqual(ids.flat());
+});
+
+test('foreign keys are enforced', async () => {
+  const orphan = { userId: 'nobody', badgeCode: 'first_entry', earnedAt: 0 } as const;
+  await expect(server.context.db.write(tx => tx.insert(USER_BADGES, orphan))).rejects.toMatchObject(
+    { message: expect.stringMatching(/foreign key/i) },
+  );
 });
 
 onMysql('the loser of a deadlock runs again, and its effects happen once', async () => {

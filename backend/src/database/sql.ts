@@ -11,8 +11,19 @@ export class Sql {
   }
 }
 
+// A template of plain values always has one text, and a reused string is quicker to look up.
+const fixedTexts = new WeakMap<TemplateStringsArray, string>();
+
+function isValue(part: SqlValue | Sql): part is SqlValue {
+  return !(part instanceof Sql);
+}
+
 /** Binds each `${value}`. A nested `Sql` is spliced in. */
 export function sql(strings: TemplateStringsArray, ...parts: (SqlValue | Sql)[]): Sql {
+  const fixedText = fixedTexts.get(strings);
+  if (fixedText !== undefined && parts.every(isValue)) {
+    return new Sql(fixedText, parts);
+  }
   let text = strings[0] ?? '';
   const values: SqlValue[] = [];
   parts.forEach((part, index) => {
@@ -28,6 +39,9 @@ export function sql(strings: TemplateStringsArray, ...parts: (SqlValue | Sql)[])
     }
     text += strings[index + 1] ?? '';
   });
+  if (values.length === parts.length && parts.every(isValue)) {
+    fixedTexts.set(strings, text);
+  }
   return new Sql(text, values);
 }
 

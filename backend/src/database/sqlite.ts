@@ -54,10 +54,12 @@ function connect(file: string, pragmas: string[]): Connection {
     prepare: memoised(text => handle.prepare(text)),
     select(clause, from) {
       const readers = readersFrom(from.text);
-      const read =
-        readers.get(clause.text) ?? rowReader(handle.prepare(`${clause.text} ${from.text}`));
-      readers.set(clause.text, read);
-      return read(clause.values.concat(from.values));
+      let read = readers.get(clause.text);
+      if (!read) {
+        read = rowReader(handle.prepare(`${clause.text} ${from.text}`));
+        readers.set(clause.text, read);
+      }
+      return read([...clause.values, ...from.values]);
     },
   };
 }

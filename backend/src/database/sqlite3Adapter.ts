@@ -5,6 +5,10 @@ export type Prepare = (text: string) => Driver.Statement;
 type Bindings = unknown[] | Record<string, unknown>;
 type Callback = (this: unknown, error: unknown, rows?: unknown[]) => void;
 
+// Sequelize sends this before every transaction. The connection has it on already, and setting it
+// makes SQLite compile each prepared statement again.
+const REDUNDANT_PRAGMA = 'PRAGMA FOREIGN_KEYS=ON';
+
 /** sqlite3 names a parameter `$1` where better-sqlite3 names it `1`. */
 function withoutSigils(bindings: Bindings): Bindings {
   return Array.isArray(bindings)
@@ -35,7 +39,9 @@ export function sqlite3Over(prepare: Prepare): object {
     }
 
     run(text: string, second?: Bindings | Callback, third?: Callback): void {
-      this.all(text, second, third);
+      if (text !== REDUNDANT_PRAGMA) {
+        this.all(text, second, third);
+      }
     }
 
     serialize(work: () => void): void {

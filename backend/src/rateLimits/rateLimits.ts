@@ -79,7 +79,7 @@ export function createRateLimits(redisUrl: string | null, log: Log): RateLimits 
   // The node always counts beside Redis: an `insuranceLimiter` would start from 0 in an outage.
   function limitersFor(rate: Rate): Limiter[] {
     return (limiters[rate] ??= [
-      new RateLimiterMemory(RATES[rate]),
+      new RateLimiterMemory({ ...RATES[rate], keyPrefix: '' }),
       ...(redis
         ? [new RateLimiterRedis({ ...RATES[rate], storeClient: redis, keyPrefix: `wlc:${rate}` })]
         : []),
@@ -87,15 +87,17 @@ export function createRateLimits(redisUrl: string | null, log: Log): RateLimits 
   }
 
   async function consume(rate: Rate, who: string): Promise<void> {
-    const outcomes = await Promise.allSettled(
-      limitersFor(rate).map(limiter => limiter.consume(who)),
-    );
-    // A limiter that rejects with anything but a result could not reach Redis.
-    const waits = outcomes.flatMap(outcome =>
-      outcome.status === 'rejected' && outcome.reason instanceof RateLimiterRes
-        ? [outcome.reason.msBeforeNext]
-        : [],
-    );
+    const waits: number[] = [];
+    for (const limiter of limitersFor(rate)) {
+      try {
+        await limiter.consume(who);
+      } catch (rejection) {
+        // A limiter that rejects with anything but a result could not reach Redis.
+        if (rejection instanceof RateLimiterRes) {
+          waits.push(rejection.msBeforeNext);
+        }
+      }
+    }
     if (waits.length > 0) {
       throw new RateRefusal(`${RATES[rate].points} ${RATES[rate].what}`, Math.max(...waits));
     }
