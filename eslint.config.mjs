@@ -18,7 +18,10 @@ const OUTSIDE = {
   domain: [
     NOT_ON_HERMES,
     WHOLE_DATE_FNS,
-    { regex: '^(?!\\.|zod$|date-fns/)', message: 'domain has no I/O and no framework.' },
+    {
+      regex: '^(?!\\.|zod$|es-toolkit/predicate$|date-fns/)',
+      message: 'domain has no I/O and no framework.',
+    },
   ],
   frontend: [
     NOT_ON_HERMES,
@@ -45,6 +48,7 @@ function layer(workspace, folders, above, more = []) {
 
 const NO_HTTP = { regex: '^axios$|/services/api/', message: 'Call a hook: views never see HTTP.' };
 const APP_VIEWS = ['navigation', 'screens', 'components'];
+const APP_FOUNDATIONS = ['storage', 'device', 'wording', 'theme', 'config'];
 
 // The server's folders, then its services, from the top down. Each imports only from later ones.
 const SERVER_ENTRANCES = ['cli', 'server.ts', 'app.ts', 'routes', 'sockets', 'jobs', 'middleware'];
@@ -165,8 +169,9 @@ export default defineConfig(
   layer('frontend', ['screens'], [], [NO_HTTP]),
   layer('frontend', ['components'], ['screens'], [NO_HTTP]),
   layer('frontend', ['hooks'], ['screens', 'components']),
-  layer('frontend', ['store', 'services'], [...APP_VIEWS, 'hooks']),
-  layer('frontend', ['theme', 'config'], [...APP_VIEWS, 'hooks', 'store', 'services']),
+  layer('frontend', ['services'], [...APP_VIEWS, 'hooks']),
+  layer('frontend', ['store'], [...APP_VIEWS, 'hooks', 'services']),
+  layer('frontend', APP_FOUNDATIONS, [...APP_VIEWS, 'hooks', 'services', 'store']),
   layer('backend', [''], []),
   {
     files: ['{domain,backend,frontend}/src/**/*.{ts,tsx}'],

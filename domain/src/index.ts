@@ -7,6 +7,7 @@ export * from './rules/admission.ts';
 export * from './rules/badges.ts';
 export * from './rules/calendar.ts';
 export * from './rules/challengeDays.ts';
+export * from './rules/edits.ts';
 export * from './rules/inviteCode.ts';
 export * from './rules/membership.ts';
 export * from './rules/ranks.ts';

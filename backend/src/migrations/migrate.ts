@@ -6,12 +6,14 @@ import { MIGRATIONS } from '../models/Migration.ts';
 import { createAccountTables } from './001-accounts.ts';
 import { createChallengeTables } from './002-challenges.ts';
 import { createCommunityTables } from './003-community.ts';
+import { allowDeletedWaterLogs } from './004-deleted-water-logs.ts';
 import { createTable, type MigrationContext } from './table.ts';
 
 const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
   '001-accounts': createAccountTables,
   '002-challenges': createChallengeTables,
   '003-community': createCommunityTables,
+  '004-deleted-water-logs': allowDeletedWaterLogs,
 };
 
 // The lock is held by name in MySQL, where a change of schema would release a row lock.

@@ -1,5 +1,5 @@
 import type { Writer } from '../database/database.ts';
-import { Sql } from '../database/sql.ts';
+import { Sql, sql } from '../database/sql.ts';
 
 export interface MigrationContext {
   tx: Writer;
@@ -37,5 +37,22 @@ export async function createTable(
   };
   for (const statement of statements[dialect]) {
     await tx.execute(new Sql(statement));
+  }
+}
+
+/** Safe to run again, like `createTable`. The column must allow null, or have a default. */
+export async function addColumn(
+  { tx, dialect }: MigrationContext,
+  table: string,
+  column: string,
+  type: string,
+): Promise<void> {
+  const existing = {
+    sqlite: sql`FROM pragma_table_info(${table}) WHERE name = ${column}`,
+    mysql: sql`FROM information_schema.columns
+      WHERE table_schema = DATABASE() AND table_name = ${table} AND column_name = ${column}`,
+  };
+  if (!(await tx.exists(existing[dialect]))) {
+    await tx.execute(new Sql(`ALTER TABLE ${table} ADD COLUMN ${column} ${type}`));
   }
 }

@@ -1,4 +1,4 @@
-import { INSTANT, INTEGER, SEQ, TEXT } from '../database/columns.ts';
+import { INSTANT, INTEGER, nullable, SEQ, TEXT } from '../database/columns.ts';
 import type { RowOf } from '../database/selection.ts';
 import { defineTable } from '../database/table.ts';
 
@@ -9,6 +9,8 @@ export const WATER_LOGS = defineTable('water_logs', {
   amountMl: INTEGER,
   loggedAt: INSTANT,
   dayDate: TEXT,
+  /** A cup that was taken back keeps its row, so that a replay cannot bring it back. */
+  deletedAt: nullable(INSTANT),
 });
 
 export type WaterLogRow = RowOf<typeof WATER_LOGS>;

@@ -97,7 +97,9 @@ test('three people’s reports hide a post until a moderator keeps it', async ()
   expect(await moderator.outcome(`GET /media/${post.imageKeys[0]}`)).toBe('200');
   const { items } = await moderator.ok('GET /reports');
   await moderator.ok(`POST /reports/${items[0].id}/resolve`, { action: 'keep' });
-  await moderator.ok(`POST /reports/${items[1].id}/resolve`, { action: 'remove' });
+  expect(
+    await moderator.outcome(`POST /reports/${items[1].id}/resolve`, { action: 'remove' }),
+  ).toBe('409 already_resolved');
   expect([items.length, (await moderator.ok('GET /reports')).items, await sees()]).toEqual([
     3,
     [],
@@ -124,4 +126,42 @@ test('a moderator sees a reported message alone, and only while it is reported',
     'Message deleted',
     '404 not_found',
   ]);
+});
+
+test('a kept post cannot be reported again by the same person until it is edited', async () => {
+  const { moderator, members, author, write } = await groupOf(2);
+  const post = await write('Disputed');
+  const report = (reason = 'Spam') =>
+    members[1]!.outcome('POST /reports', { targetType: 'post', targetId: post.id, reason });
+  const open = async () => (await moderator.ok('GET /reports')).items;
+  expect([await report(), await report('Unkind'), await open()]).toMatchObject([
+    '201',
+    '200',
+    [{ reason: 'Unkind' }],
+  ]);
+  await moderator.ok(`POST /reports/${(await open())[0].id}/resolve`, { action: 'keep' });
+  await author.ok(`PATCH /posts/${post.id}`, { title: 'Disputed' });
+  expect([await report(), await open()]).toEqual(['409 already_reported', []]);
+  await author.ok(`PATCH /posts/${post.id}`, { title: 'Worse' });
+  expect([await report(), await open()]).toMatchObject(['201', [{ target: { title: 'Worse' } }]]);
+});
+
+test.each([
+  ['keep', 'remove', 'A moderator has already kept this post.', '200'],
+  ['remove', 'keep', 'This post has already been deleted.', '404 not_found'],
+])('after %s, the same again succeeds and %s is refused', async (first, second, message, read) => {
+  const { moderator, members, write } = await groupOf(2);
+  const post = await write('Disputed');
+  const { id } = await members[1]!.ok('POST /reports', { targetType: 'post', targetId: post.id });
+  const resolve = (action: string) => moderator.send(`POST /reports/${id}/resolve`, { action });
+  expect([(await resolve(first)).status, (await resolve(first)).status]).toEqual([204, 204]);
+  expect((await resolve(second)).body).toEqual({ code: 'already_resolved', message });
+  expect(await moderator.outcome(`GET /posts/${post.id}`)).toBe(read);
+});
+
+test('Home has the groups that I have joined, and no others', async () => {
+  const { moderator, author, path } = await groupOf(1);
+  expect([(await author.ok('GET /home')).groups, (await moderator.ok('GET /home')).groups]).toEqual(
+    [[await author.ok(`GET ${path}`)], []],
+  );
 });

@@ -47,3 +47,21 @@ test('a cup keeps the date of its tap, is stored once, and is its owner’s alon
   expect((await ana.ok('GET /home')).hydration.logs).toHaveLength(1);
   expect((await bo.ok('GET /hydration/logs')).items).toEqual([]);
 });
+
+test('a cup that is taken back leaves every list, and a replay does not bring it back', async () => {
+  const ana = await server.member();
+  const cup = {
+    id: crypto.randomUUID(),
+    amountMl: 250,
+    loggedAt: '2027-01-10T10:00:00Z',
+    dayDate: '2027-01-10',
+  };
+  await ana.ok('POST /hydration/logs', cup);
+  const takeBack = () => ana.outcome(`DELETE /hydration/logs/${cup.id}`);
+  expect([await takeBack(), await takeBack()]).toEqual(['204', '204']);
+  expect(await ana.ok('POST /hydration/logs', cup)).toEqual({ id: cup.id, deleted: true });
+  expect([
+    (await ana.ok('GET /hydration/logs')).items,
+    (await ana.ok('GET /home')).hydration.logs,
+  ]).toEqual([[], []]);
+});

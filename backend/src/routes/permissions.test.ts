@@ -18,6 +18,8 @@ const ROLES = [
   'signedOut',
 ] as const;
 
+const CUP = { amountMl: 250, loggedAt: '2027-01-10T10:00:00Z', dayDate: '2027-01-10' };
+
 const server = new TestServer();
 beforeAll(() => server.start());
 afterAll(() => server.stop());
@@ -65,8 +67,10 @@ async function buildWorld() {
     targetType: 'comment',
     targetId: comment.id,
   });
+  const cup = await people.owner.ok('POST /hydration/logs', CUP);
   return {
     ...people,
+    cup,
     running,
     upcoming,
     open,
@@ -274,13 +278,10 @@ const TABLE: Record<EndpointName, Case[]> = {
       }),
     },
   ],
+  updateHydrationSettings: [{ is: SIGNED_IN(200), body: () => ({ goalMl: 2500 }) }],
   listWaterLogs: [{ is: SIGNED_IN(200) }],
-  createWaterLog: [
-    {
-      is: SIGNED_IN(201),
-      body: () => ({ amountMl: 250, loggedAt: '2027-01-10T10:00:00Z', dayDate: '2027-01-10' }),
-    },
-  ],
+  createWaterLog: [{ is: SIGNED_IN(201), body: () => CUP }],
+  deleteWaterLog: [{ is: '204 404 404 404 404 404 401', at: world => [world.cup.id] }],
 };
 
 test('the table has every route that the server declares', async () => {

@@ -1,5 +1,10 @@
-import { dateField, pageOf, pageQuery } from '../schemas/fields.ts';
-import { hydrationSettingsSchema, waterLogInput, waterLogSchema } from '../schemas/hydration.ts';
+import { dateField, pageOf, pageQuery, tombstoneSchema } from '../schemas/fields.ts';
+import {
+  hydrationChanges,
+  hydrationSettingsSchema,
+  waterLogInput,
+  waterLogSchema,
+} from '../schemas/hydration.ts';
 import type { Endpoint } from './endpoint.ts';
 
 export const hydrationEndpoints = {
@@ -16,6 +21,13 @@ export const hydrationEndpoints = {
     body: hydrationSettingsSchema,
     reply: hydrationSettingsSchema,
   },
+  updateHydrationSettings: {
+    method: 'patch',
+    path: '/hydration/settings',
+    summary: 'Change some of my settings',
+    body: hydrationChanges,
+    reply: hydrationSettingsSchema,
+  },
   listWaterLogs: {
     method: 'get',
     path: '/hydration/logs',
@@ -29,6 +41,7 @@ export const hydrationEndpoints = {
     summary: 'Log a cup',
     body: waterLogInput,
     creates: true,
-    reply: waterLogSchema,
+    reply: waterLogSchema.or(tombstoneSchema),
   },
+  deleteWaterLog: { method: 'delete', path: '/hydration/logs/{id}', summary: 'Take a cup back' },
 } as const satisfies Record<string, Endpoint>;

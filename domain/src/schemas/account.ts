@@ -8,6 +8,7 @@ import {
   mediaKeyField,
   nameField,
   optionalTextField,
+  seenValues,
   withLength,
 } from './fields.ts';
 
@@ -45,6 +46,7 @@ export const profileInput = z.object({
   displayName: nameField(TEXT_LIMITS.displayName).optional(),
   goal: optionalTextField(TEXT_LIMITS.goal),
   avatarKey: mediaKeyField.nullish(),
+  ...seenValues,
 });
 
 /** Someone as others see them in a list. `displayName` is null until profile setup. */

@@ -12,6 +12,7 @@ import {
   enumWithFallback,
   idField,
   nameField,
+  seenValues,
   textField,
   wholeNumberField,
 } from './fields.ts';
@@ -57,7 +58,7 @@ const editableFields = z.object({
   activities: activityList.superRefine(refuseRepeatedNames),
 });
 
-export const challengeChanges = editableFields.partial();
+export const challengeChanges = editableFields.partial().extend(seenValues);
 export type ChallengeChanges = z.output<typeof challengeChanges>;
 
 export const challengeInput = editableFields

@@ -74,6 +74,9 @@ export function numberParameter(range: Range): z.ZodType<number, string | number
     .pipe(wholeNumberField(range));
 }
 
+/** In an edit, the value that its author saw in each field that they changed. */
+export const seenValues = { from: z.record(z.string(), z.unknown(), 'Send an object.').optional() };
+
 /** A word in a reply, whose record the app cannot do without. A new word reads as `fallback`. */
 export function enumWithFallback<Word extends string>(
   words: readonly Word[],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits.ts';
-import { idField, mediaKeyField, nameField, textField } from './fields.ts';
+import { idField, mediaKeyField, nameField, seenValues, textField } from './fields.ts';
 
 const editableFields = z.object({
   name: nameField(TEXT_LIMITS.groupName),
@@ -8,7 +8,7 @@ const editableFields = z.object({
   coverKey: mediaKeyField.nullish(),
 });
 
-export const groupChanges = editableFields.partial();
+export const groupChanges = editableFields.partial().extend(seenValues);
 export const groupInput = editableFields.extend({
   id: idField.optional(),
   description: editableFields.shape.description.default(''),

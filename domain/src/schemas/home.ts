@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { accountSchema, earnedBadgeSchema } from './account.ts';
 import { challengeSchema } from './challenge.ts';
+import { groupSchema } from './group.ts';
 import { hydrationSettingsSchema, waterLogSchema } from './hydration.ts';
 
 export const homeSchema = z.object({
   account: accountSchema,
   featured: challengeSchema.nullable(),
-  /** Those I am active in that are scheduled or active. */
+  /** The scheduled and active challenges that I take part in. */
   challenges: z.array(challengeSchema),
+  /** The groups I have joined, so that the app can post in them offline. */
+  groups: z.array(groupSchema),
   badges: z.array(earnedBadgeSchema),
   toReview: z.number(),
   /** For moderators from the 20th: next month, while it has no public challenge. */

@@ -1,20 +1,26 @@
 import { z } from 'zod';
 import { NUMBER_LIMITS } from '../limits.ts';
-import { dateField, idField, instantField, wholeNumberField } from './fields.ts';
+import { dateField, idField, instantField, seenValues, wholeNumberField } from './fields.ts';
 
 const TIME_ERROR = 'Choose a time, as HH:mm.';
 const timeField = z
   .string(TIME_ERROR)
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: TIME_ERROR, abort: true });
 
-export const hydrationSettingsSchema = z
-  .object({
-    goalMl: wholeNumberField(NUMBER_LIMITS.goalMl),
-    cupMl: wholeNumberField(NUMBER_LIMITS.cupMl),
-    startTime: timeField,
-    endTime: timeField,
-    intervalMin: wholeNumberField(NUMBER_LIMITS.intervalMin),
-    enabled: z.boolean('Say whether reminders are on.'),
+const editableFields = z.object({
+  goalMl: wholeNumberField(NUMBER_LIMITS.goalMl),
+  cupMl: wholeNumberField(NUMBER_LIMITS.cupMl),
+  startTime: timeField,
+  endTime: timeField,
+  intervalMin: wholeNumberField(NUMBER_LIMITS.intervalMin),
+  enabled: z.boolean('Say whether reminders are on.'),
+});
+
+export const hydrationChanges = editableFields.partial().extend(seenValues);
+export type HydrationChanges = z.output<typeof hydrationChanges>;
+
+export const hydrationSettingsSchema = editableFields
+  .extend({
     /** When Save was tapped, so that the last save wins over one that is only delivered later. */
     savedAt: instantField.nullish(),
   })

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { personSchema } from './account.ts';
-import { idField, mediaKeyField, nameField, textField } from './fields.ts';
+import { idField, mediaKeyField, nameField, seenValues, textField } from './fields.ts';
 
 const { postImages } = NUMBER_LIMITS;
 
@@ -13,7 +13,7 @@ const editableFields = z.object({
     .max(postImages.max, `Use at most ${postImages.max} images.`),
 });
 
-export const postChanges = editableFields.partial();
+export const postChanges = editableFields.partial().extend(seenValues);
 export const postInput = editableFields.extend({
   id: idField.optional(),
   imageKeys: editableFields.shape.imageKeys.default([]),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits.ts';
+import { ENTRY_STATUSES } from '../rules/slots.ts';
 import { personSchema } from './account.ts';
 import { activitySchema, challengeSchema, visibilityField } from './challenge.ts';
 import { entrySchema } from './entry.ts';
@@ -32,6 +33,9 @@ export const decisionsInput = z.object({
 export const decisionResultSchema = z.object({
   entryId: z.string(),
   outcome: z.enum(['applied', 'already_reviewed', 'own_entry', 'not_found']),
+  /** With `already_reviewed`: the decision that stands, and who made it. */
+  status: z.enum(ENTRY_STATUSES).optional(),
+  reviewerId: z.string().nullish(),
 });
 export type DecisionResult = z.infer<typeof decisionResultSchema>;
 

@@ -1,4 +1,4 @@
-import type { Account, profileInput } from '@wlc/domain';
+import { applyEdit, type Account, type profileInput } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import { USERS } from '../../models/User.ts';
@@ -14,11 +14,7 @@ export function updateProfile(
 ): Promise<Account> {
   return context.db.write(async tx => {
     const user = await lockUser(tx, caller.id);
-    const {
-      displayName = user.displayName,
-      goal = user.goal,
-      avatarKey = user.avatarKey,
-    } = changes;
+    const { displayName, goal, avatarKey } = applyEdit(user, changes);
     await replacePhotos(context, tx, [user.avatarKey], [avatarKey], {
       ownerId: user.id,
       purpose: 'avatar',

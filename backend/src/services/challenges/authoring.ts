@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
+  applyEdit,
   challengeInputOn,
+  changedFields,
   monthOf,
   parseOrRefuse,
   Refusal,
@@ -171,6 +173,14 @@ export function updateChallenge(
     const view = await lockChallengeWithItsMonth(tx, caller, id, changes.startDate);
     const { challenge } = view;
     requireManager(challenge, caller);
+    const activities = (await activitiesOf(tx, id))
+      .map(presentActivity)
+      .map(({ id, challengeId, ...input }) => input);
+    const stored = { ...challenge, activities };
+    // An edit that moved the start to today must still succeed when its sender repeats it.
+    if (changes.from && changedFields(stored, changes).length === 0) {
+      return readChallenge(context, caller, id, tx);
+    }
     if (
       statusFor(context, view, caller) !== 'scheduled' ||
       (await hasStartedForAnyone(context, tx, challenge))
@@ -180,11 +190,7 @@ export function updateChallenge(
     const rules = challengeInputOn(dateIn(caller.timeZone, context.now()), {
       keepsActivities: changes.activities === undefined,
     });
-    const edited = parseOrRefuse(rules, {
-      ...challenge,
-      activities: (await activitiesOf(tx, id)).map(presentActivity),
-      ...changes,
-    });
+    const edited = parseOrRefuse(rules, applyEdit(stored, changes));
     const { title, description, startDate, endDate } = edited;
     const month = monthFor(edited);
     const featuredMonth = month === challenge.month ? challenge.featuredMonth : null;

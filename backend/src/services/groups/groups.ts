@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  applyEdit,
   Refusal,
   type Group,
   type groupChanges,
@@ -75,6 +76,14 @@ export async function listGroups(
   return presentSeqPage(rows, query, presentGroup);
 }
 
+export async function joinedGroups(db: Reader, caller: Caller): Promise<Group[]> {
+  const rows = await db.select(
+    SHOWN_GROUP,
+    sql`FROM group_members m JOIN topic_groups g ON g.id = m.groupId WHERE m.userId = ${caller.id}`,
+  );
+  return rows.map(presentGroup);
+}
+
 export async function replayGroup(
   db: Reader,
   caller: Caller,
@@ -123,7 +132,7 @@ export function updateGroup(
   return context.db.write(async tx => {
     const group = await lockGroup(tx, caller, id);
     requireModerator(caller);
-    const { name, description, coverKey } = { ...group, ...changes };
+    const { name, description, coverKey } = applyEdit(group, changes);
     await replacePhotos(context, tx, [group.coverKey], [coverKey], {
       ownerId: caller.id,
       purpose: 'cover',

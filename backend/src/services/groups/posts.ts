@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Post, postChanges, postInput, Tombstone } from '@wlc/domain';
+import {
+  applyEdit,
+  changedFields,
+  type Post,
+  type postChanges,
+  type postInput,
+  type Tombstone,
+} from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
@@ -13,7 +20,7 @@ import { createOnce, requireOwnId, tombstone, type Created } from '../../request
 import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, discardPhotos, replacePhotos } from '../media/attachments.ts';
 import { requireAuthor } from '../permissions/permissions.ts';
-import { resolveReportsOn } from '../reports/closing.ts';
+import { allowReportsAgain, resolveReportsOn } from '../reports/closing.ts';
 import { blankComments } from './comments.ts';
 import { imageKeysOf, lockPostAndCaller, readPost } from './feeds.ts';
 import { requireGroupMember } from './groups.ts';
@@ -85,7 +92,10 @@ export function updatePost(
 ): Promise<Post> {
   return context.db.write(async tx => {
     const post = await lockOwnPost(tx, caller, id);
-    const { title, description, imageKeys } = { ...post, ...changes };
+    const { title, description, imageKeys } = applyEdit(post, changes);
+    if (changedFields(post, changes).length > 0) {
+      await allowReportsAgain(tx, id);
+    }
     await replacePhotos(context, tx, post.imageKeys, imageKeys, {
       ownerId: caller.id,
       purpose: 'post',

@@ -7,7 +7,9 @@ import type { Caller } from '../../requests/caller.ts';
 import { dateIn } from '../../time/timeZones.ts';
 import { readAccount } from '../accounts/presenter.ts';
 import { presentChallenges } from '../challenges/browsing.ts';
-import { readHydrationSettings, waterLogsOn } from '../hydration/hydration.ts';
+import { joinedGroups } from '../groups/groups.ts';
+import { readHydrationSettings } from '../hydration/settings.ts';
+import { waterLogsOn } from '../hydration/waterLogs.ts';
 import { countToReview } from '../reviews/counts.ts';
 
 const REMIND_FROM_DAY = 20;
@@ -50,6 +52,7 @@ export async function readHome(context: Context, caller: Caller): Promise<Home> 
     account,
     featured: featured ?? null,
     challenges: mine.filter(challenge => challenge.status !== 'ended'),
+    groups: await joinedGroups(db, caller),
     badges: account.badges,
     toReview: await countToReview(db, caller),
     monthToPublish: await monthToPublish(db, caller, today),

@@ -9,7 +9,7 @@ import { PARTICIPATIONS } from '../../models/Participation.ts';
 export const OWNERSHIP = CHALLENGES.as('c').pick('visibility', 'creatorId');
 
 export const REVIEWABLE = ENTRIES.as('e')
-  .pick('seq', 'challengeId', 'activityId', 'userId', 'dayDate', 'status', 'audience')
+  .pick('seq', 'challengeId', 'activityId', 'userId', 'dayDate', 'status', 'audience', 'reviewerId')
   .and(OWNERSHIP);
 export type Reviewable = RowOf<typeof REVIEWABLE>;
 

@@ -61,6 +61,14 @@ export function createReport(
     await target.lock(tx, targetId);
     await lockUser(tx, caller.id);
     const repeated = await model(REPORTS).findOne({ where: subject, transaction });
+    if (repeated?.state === 'resolved' && repeated.id !== id) {
+      // An item that was removed is refused as not found.
+      await target.authorSeenBy(tx, caller, targetId);
+      throw new Refusal('already_reported');
+    }
+    if (repeated && repeated.id !== id && reason !== '') {
+      await model(REPORTS).update({ reason }, { where: { id: repeated.id }, transaction });
+    }
     return createOnce(await replayReport(tx, caller, repeated?.id ?? id), async () => {
       if ((await target.authorSeenBy(tx, caller, targetId)) === caller.id) {
         throw new Refusal('forbidden', 'You cannot report what you wrote. Delete it instead.');
@@ -97,6 +105,25 @@ export async function listOpenReports(
   };
 }
 
+/** Repeating a resolution succeeds. Contradicting one is refused, since nothing would change. */
+async function requireResolvedAs(
+  db: Reader,
+  { targetType, targetId }: ReportRow,
+  action: 'keep' | 'remove',
+): Promise<void> {
+  const isKept = await db.exists(
+    sql`FROM ${TARGETS[targetType].table} WHERE id = ${targetId} AND deletedAt IS NULL`,
+  );
+  if (isKept !== (action === 'keep')) {
+    throw new Refusal(
+      'already_resolved',
+      isKept
+        ? `A moderator has already kept this ${targetType}.`
+        : `This ${targetType} has already been deleted.`,
+    );
+  }
+}
+
 export function resolveReport(
   context: Context,
   caller: Caller,
@@ -107,12 +134,12 @@ export function resolveReport(
   return context.db.write(async tx => {
     const report = await tx.model(REPORTS).findOne({ where: { id }, transaction: tx.transaction });
     if (!report) {
-      throw new Refusal('not_found');
+      throw new Refusal('not_found', 'This report is no longer open.');
     }
     const { targetType, targetId } = report;
     await TARGETS[targetType].lock(tx, targetId);
     if (!(await tx.exists(sql`FROM reports WHERE id = ${id} AND state = 'open'`))) {
-      return;
+      return requireResolvedAs(tx, report, action);
     }
     await resolveReportsOn(tx, targetType, [{ id: targetId }]);
     if (action === 'remove') {

@@ -18,6 +18,7 @@ import { PERSON, presentPerson } from '../lookups/users.ts';
 
 /** What differs between the kinds of item that can be reported. */
 interface Target {
+  table: Sql;
   /** Locks the post or challenge under whose lock the item, and the reports on it, change. */
   lock(tx: Writer, id: string): Promise<void>;
   /** The id of the item's author. Refuses when the caller cannot see the item. */
@@ -44,6 +45,7 @@ function presentText(row: RowOf<typeof AUTHOR>, text: string): OpenReport['targe
 
 export const TARGETS: Record<ReportTargetType, Target> = {
   post: {
+    table: sql`posts`,
     lock: (tx, id) => lockRows(tx, POSTS, [id]),
     authorSeenBy: async (db, caller, id) => (await readPost(db, caller, id)).authorId,
     async present(db, id) {
@@ -63,6 +65,7 @@ export const TARGETS: Record<ReportTargetType, Target> = {
     remove: blankPosts,
   },
   comment: {
+    table: sql`comments`,
     async lock(tx, id) {
       const postIds = await tx.pluck(COMMENTS, 'postId', sql`FROM comments WHERE id = ${id}`);
       await lockRows(tx, POSTS, postIds);
@@ -82,6 +85,7 @@ export const TARGETS: Record<ReportTargetType, Target> = {
     remove: blankComments,
   },
   message: {
+    table: sql`messages`,
     async lock(tx, id) {
       const challengeIds = await tx.pluck(
         MESSAGES,

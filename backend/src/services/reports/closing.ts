@@ -16,3 +16,10 @@ export function resolveReportsOn(
     WHERE targetId IN ${ids} AND targetType = ${targetType} AND state = 'open'`,
   );
 }
+
+/** A moderator kept the post as it was. Once it is edited, those who reported it may do so again. */
+export async function allowReportsAgain(tx: Writer, postId: string): Promise<void> {
+  await tx.execute(
+    sql`DELETE FROM reports WHERE targetId = ${postId} AND targetType = 'post' AND state = 'resolved'`,
+  );
+}

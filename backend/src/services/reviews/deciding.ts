@@ -54,17 +54,22 @@ async function applyDecision(
   caller: Caller,
   challenges: LockedChallenges,
   { entryId, status, reason = null }: Decision,
-): Promise<DecisionResult['outcome']> {
+): Promise<DecisionResult> {
   const entry = await findReviewable(tx, entryId);
   if (entry?.userId === caller.id) {
-    return 'own_entry';
+    return { entryId, outcome: 'own_entry' };
   }
   const challenge = entry && challenges.get(entry.challengeId);
   if (!entry || !challenge || !mayReview(caller, entry)) {
-    return 'not_found';
+    return { entryId, outcome: 'not_found' };
   }
   if (entry.status !== 'pending') {
-    return 'already_reviewed';
+    return {
+      entryId,
+      outcome: 'already_reviewed',
+      status: entry.status,
+      reviewerId: entry.reviewerId,
+    };
   }
   await tx.execute(sql`
     UPDATE entries SET status = ${status}, reviewerId = ${caller.id}, reason = ${reason},
@@ -74,7 +79,7 @@ async function applyDecision(
   if (status === 'approved') {
     await awardEntry(context, tx, challenge, entry);
   }
-  return 'applied';
+  return { entryId, outcome: 'applied' };
 }
 
 export function decide(
@@ -86,10 +91,7 @@ export function decide(
     const challenges = await lockOwners(tx, decisions);
     const results: DecisionResult[] = [];
     for (const decision of decisions) {
-      results.push({
-        entryId: decision.entryId,
-        outcome: await applyDecision(context, tx, caller, challenges, decision),
-      });
+      results.push(await applyDecision(context, tx, caller, challenges, decision));
     }
     return results;
   });
