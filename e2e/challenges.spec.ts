@@ -192,7 +192,7 @@ test('Undo takes a decision back, a photo that has not loaded cannot be approved
   await expect(button(page, /^Proof: Ana/)).toBeVisible();
   expect(await decide(await server.moderator(), first, 'rejected')).toBe('applied');
   await approveAll();
-  await expectShown(page, '1 proof could no longer be decided.');
+  await expectShown(page, /Ana, Meal, Fri 1 Jan: already rejected by another reviewer/);
   expect((await creator.ok('GET /reviews')).items).toMatchObject([{ id: broken.id }]);
 });
 

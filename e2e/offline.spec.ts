@@ -38,7 +38,7 @@ test('a cold start with no network, days later, knows the day and what is alread
   await travelTo('2027-01-20T12:00:00Z');
   await page.reload();
   await expectShown(page, 'Offline', 'Hello, Ana', '12 days left');
-  for (const outcome of [/^Saved. It will be sent/, 'Already logged']) {
+  for (const outcome of [/^Queued. It will be sent/, 'Already logged']) {
     await button(page, /^Weigh-in/).click();
     await expectShown(page, 'For Wed 20 Jan');
     await button(page, 'Submit').click();

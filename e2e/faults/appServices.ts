@@ -5,7 +5,7 @@ export * from '../../frontend/src/services/backOff.ts';
 export * from '../../frontend/src/services/cache/persistence.ts';
 export * from '../../frontend/src/services/cache/queryClient.ts';
 export * from '../../frontend/src/services/createEntry.ts';
-export * from '../../frontend/src/services/hydration.ts';
+export * from '../../frontend/src/services/hydration/settings.ts';
 export * from '../../frontend/src/services/outbox/sender.ts';
 export * from '../../frontend/src/services/startup.ts';
 export * from '../../frontend/src/store/auth.ts';

@@ -273,3 +273,50 @@ test('hydration settings changed offline are sent on reconnect', async () => {
     expect((await rig.ana.ok('GET /hydration/settings')).goalMl).toBe(3000),
   );
 });
+
+test.each([503, 'drop request'] as const)(
+  'uploads meet %s: entries and cups pass them, and a later post in the same group waits',
+  async fault => {
+    const group = await rig.moderator.ok('POST /groups', { name: 'Running' });
+    await rig.ana.ok(`POST /groups/${group.id}/join`);
+    const { enqueue } = rig.phone.app;
+    const post = (title: string) =>
+      ({ kind: 'post', groupId: group.id, groupName: '', title, description: 'Words' }) as const;
+    rig.proxy.decide = request => (request === 'POST /media' ? fault : undefined);
+    await rig.log('Meal');
+    await enqueue(post('First'), [await rig.phone.takePhoto()]);
+    await enqueue(post('Second'));
+    await rig.log('Weigh-in');
+    await enqueue({
+      kind: 'water',
+      amountMl: 250,
+      loggedAt: '2027-01-10T12:00:00Z',
+      dayDate: '2027-01-10',
+    });
+    await eventually(() =>
+      expect(rig.phone.items.map(({ content }) => content.kind)).toEqual(['entry', 'post', 'post']),
+    );
+    expect(await rig.storedEntries()).toMatchObject([{ note: 'Note on Weigh-in' }]);
+    goOnline();
+    await rig.untilSent();
+    expect((await rig.ana.ok(`GET /groups/${group.id}/posts`)).items).toMatchObject([
+      { title: 'Second' },
+      { title: 'First' },
+    ]);
+  },
+);
+
+test('an item discarded while its upload hangs is never created, and the next one goes at once', async () => {
+  rig.proxy.once({ 'POST /media': 'hang' });
+  await rig.log('Meal');
+  await rig.log('Weigh-in');
+  await eventually(() => expect(rig.proxy.faults).toBe(1));
+  const [meal, weighIn] = rig.phone.items;
+  await rig.phone.app.discardItem(meal!.id);
+  await rig.untilSent();
+  await expect(rig.phone.app.discardItem(weighIn!.id)).rejects.toThrow('Too late to discard');
+  expect([await rig.storedEntries(), rig.phone.keptPhotos]).toMatchObject([
+    [{ note: 'Note on Weigh-in' }],
+    [],
+  ]);
+});

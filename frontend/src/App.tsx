@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapShield } from './components/common/DoubleTapShield.tsx';
 import { SheetHost } from './components/common/SheetHost.tsx';
 import { ErrorState } from './components/common/States.tsx';
 import { ToastHost } from './components/common/ToastHost.tsx';
@@ -31,6 +32,7 @@ function ThemedApp(): ReactElement {
             </ErrorBoundary>
             <SheetHost />
             <ToastHost />
+            <DoubleTapShield />
           </View>
         </ThemeProvider>
       </QueryClientProvider>
@@ -47,5 +49,5 @@ export function App(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+  page: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.page },
 }));

@@ -1,4 +1,4 @@
-import type { OutboxItem } from '../../../frontend/src/services/outbox/items.ts';
+import type { OutboxItem } from '../../../frontend/src/storage/outboxItems.ts';
 import type { People } from '../serving.ts';
 
 /** An outbox item, told by the record that it should become, so that no storage format shows. */

@@ -1,10 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Account, PublicProfile } from '@wlc/domain';
+import { mapEdit, type Account, type PublicProfile } from '@wlc/domain';
 import { useRef } from 'react';
 import { call, type Arguments } from '../services/api/call.ts';
-import { keyOf } from '../services/api/media.ts';
 import { keyFor, queryClient } from '../services/cache/queryClient.ts';
+import {
+  describePhotos,
+  keysOf,
+  photosWithKeys,
+  withUploadedPhotos,
+} from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
+import type { EditedRecord, RecordEditor } from '../services/recordEditor.ts';
 import { rememberAccount, saveSignIn, useAuth } from '../store/auth.ts';
 import { useRecord, useWhenFetched, type Loaded } from './useQueries.ts';
 
@@ -47,6 +53,22 @@ export function useSupportContact(): string | null | undefined {
     ?.supportContact;
 }
 
+/** Why the server signed the last user out, if it did. */
+export function useSignOutReason(): string | undefined {
+  const id = useAuth(state => state.signedOutByServer?.id) ?? '';
+  const { data, isPending } = useQuery({
+    queryKey: keyFor('getDeletion', { params: { id } }),
+    queryFn: () => call('getDeletion', { params: { id } }),
+    enabled: id !== '',
+  });
+  if (isPending) {
+    return undefined;
+  }
+  return data?.deleted
+    ? 'You were signed out because this account has been deleted.'
+    : 'You were signed out, because your password was changed or this sign-in had expired. Anything unsent is kept for when you sign in again.';
+}
+
 export async function authenticate(
   way: 'signIn' | 'signUp',
   body: Arguments<'signIn'>['body'],
@@ -66,10 +88,40 @@ export async function changeEmail(body: Arguments<'changeEmail'>['body']): Promi
   rememberAccount(await call('changeEmail', { body }));
 }
 
-export async function saveProfile(
-  profile: Arguments<'updateProfile'>['body'],
-  avatar: ChosenPhoto | undefined,
+export interface ProfileValues {
+  displayName: string;
+  goal: string;
+  photos: ChosenPhoto[];
+}
+
+export function profileValuesOf({ displayName, goal, avatarUrl }: Account): ProfileValues {
+  return {
+    displayName: displayName ?? '',
+    goal: goal ?? '',
+    photos: photosWithKeys(avatarUrl?.split('/').at(-1)),
+  };
+}
+
+const PROFILE: EditedRecord<ProfileValues> = {
+  describe: { photos: describePhotos },
+  async fetch() {
+    const account = await call('getAccount');
+    rememberAccount(account);
+    return profileValuesOf(account);
+  },
+  async send(edit) {
+    const body = mapEdit(edit, ({ displayName, goal, photos }: Partial<ProfileValues>) => ({
+      displayName: displayName || undefined,
+      goal: goal === '' ? null : goal,
+      avatarKey: photos && (keysOf(photos)[0] ?? null),
+    }));
+    rememberAccount(await call('updateProfile', { body }));
+  },
+};
+
+export function saveProfile(
+  editor: RecordEditor<ProfileValues>,
+  values: ProfileValues,
 ): Promise<void> {
-  const avatarKey = avatar ? await keyOf(avatar) : null;
-  rememberAccount(await call('updateProfile', { body: { ...profile, avatarKey } }));
+  return withUploadedPhotos(values.photos, photos => editor.save({ ...values, photos }, PROFILE));
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { messageOf } from '../services/failures.ts';
 import { ask, showToast, type MenuAction, type Question } from '../store/overlays.ts';
 
@@ -32,12 +32,19 @@ export async function perform(
 /** `perform`, for a button that shows that it is busy. */
 export function useAction(): { perform: typeof perform; isBusy: boolean } {
   const [isBusy, setBusy] = useState(false);
+  // State lags a render behind, and a double tap does not.
+  const isRunning = useRef(false);
+  function setRunning(running: boolean): void {
+    isRunning.current = running;
+    setBusy(running);
+  }
   return {
     isBusy,
-    perform: (work, extras) =>
+    perform: async (work, extras) =>
+      !isRunning.current &&
       perform(() => {
-        setBusy(true);
-        return work().finally(() => setBusy(false));
+        setRunning(true);
+        return work().finally(() => setRunning(false));
       }, extras),
   };
 }

@@ -1,21 +1,21 @@
-import {
-  Refusal,
-  type CalendarMonth,
-  type Challenge,
-  type ChallengeInput,
-  type Participant,
-  type Tombstone,
-} from '@wlc/domain';
+import type { CalendarMonth, Challenge, Participant } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import {
+  cacheChallenge,
   editChallenge,
   newerCopyOf,
   refreshChallenges,
 } from '../services/cache/challengeCopies.ts';
-import { cancelFetches, keyFor, queryClient } from '../services/cache/queryClient.ts';
 import { saveTextFile } from '../device/sharing';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
-import { useAllPages, usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
+import {
+  useAllPages,
+  usePages,
+  useRecord,
+  withItemsFromHome,
+  type Loaded,
+  type Paged,
+} from './useQueries.ts';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -34,44 +34,23 @@ export function useMonthlyChallenges(month: CalendarMonth): Paged<Challenge> {
 }
 
 export function useMyChallenges(): Paged<Challenge> {
-  return useAllPages('listChallenges', {
-    query: { mine: 'true', includeLeft: 'true', limit: 100 },
-  });
+  const query = { mine: 'true', includeLeft: 'true', limit: 100 } as const;
+  return withItemsFromHome(useAllPages('listChallenges', { query }), home => home.challenges);
 }
 
 export function useParticipants(id: string, state: 'active' | 'removed'): Paged<Participant> {
   return usePages('listParticipants', { params: { id }, query: { state } });
 }
 
-async function cached(change: Promise<Challenge | Tombstone>): Promise<Challenge> {
-  const challenge = await change;
-  if ('deleted' in challenge) {
-    throw new Refusal('not_found', 'This challenge has been deleted.');
-  }
-  await cancelFetches('getChallenge');
-  editChallenge(challenge.id, () => challenge);
-  queryClient.setQueryData(keyFor('getChallenge', { params: { id: challenge.id } }), challenge);
-  refreshChallenges();
-  return challenge;
-}
-
-export function createChallenge(body: ChallengeInput): Promise<Challenge> {
-  return cached(call('createChallenge', { body }));
-}
-
-export function updateChallenge(id: string, body: ChallengeInput): Promise<Challenge> {
-  return cached(call('updateChallenge', { params: { id }, body }));
-}
-
 export function joinByCode(code: string): Promise<Challenge> {
-  return cached(call('joinByCode', { body: { code } }));
+  return call('joinByCode', { body: { code } }).then(cacheChallenge);
 }
 
 export function changeChallenge(
   change: 'joinChallenge' | 'featureChallenge' | 'replaceInviteCode',
   id: string,
 ): Promise<Challenge> {
-  return cached(call(change, { params: { id } }));
+  return call(change, { params: { id } }).then(cacheChallenge);
 }
 
 export async function leaveChallenge(id: string): Promise<void> {
@@ -81,10 +60,6 @@ export async function leaveChallenge(id: string): Promise<void> {
     me: me && { ...me, state: 'left', rank: null },
   }));
   refreshChallenges();
-}
-
-export function deleteChallenge(id: string): Promise<void> {
-  return call('deleteChallenge', { params: { id } });
 }
 
 export async function changeParticipant(

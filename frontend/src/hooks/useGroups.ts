@@ -1,35 +1,98 @@
-import type { Group } from '@wlc/domain';
+import { mapEdit, type Group } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
-import { keyOf } from '../services/api/media.ts';
-import { editCached, refresh } from '../services/cache/queryClient.ts';
+import { cachedHome, refreshHome } from '../services/cache/home.ts';
+import { cancelFetches, editCached, refresh } from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
+import {
+  describePhotos,
+  keysOf,
+  photosWithKeys,
+  withUploadedPhotos,
+} from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
-import { usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
+import { RecordEditor, type EditedRecord } from '../services/recordEditor.ts';
+import { usePages, useRecord, withItemsFromHome, type Loaded, type Paged } from './useQueries.ts';
 
 export function useGroups(): Paged<Group> {
-  return usePages('listGroups');
+  return withItemsFromHome(usePages('listGroups'), home => home.groups);
 }
 
-/** Offline, a group never opened is still known from the list. */
+/** Offline, a group never opened is still known from Home or the list. */
 export function useGroup(id: string): Loaded<Group> {
   const group = useRecord('getGroup', { params: { id } });
   const listed = usePages('listGroups', {}, { enabled: false }).data?.find(
     other => other.id === id,
   );
-  return isForbiddenOrNotFound(group.error) ? group : { ...group, data: group.data ?? listed };
+  const { home, updatedAt } = cachedHome();
+  const onHome =
+    updatedAt > group.updatedAt ? home?.groups.find(other => other.id === id) : undefined;
+  return isForbiddenOrNotFound(group.error)
+    ? group
+    : { ...group, data: onHome ?? group.data ?? listed };
 }
 
-export async function setMembership(id: string, joined: boolean): Promise<void> {
-  await call(joined ? 'joinGroup' : 'leaveGroup', { params: { id } });
-  editCached('getGroup', group => ({ ...group, joined }), { params: { id } });
+async function cacheGroup(group: Group): Promise<void> {
+  const { id, joined } = group;
+  await cancelFetches('getGroup', 'getHome');
+  editCached('getGroup', () => group, { params: { id } });
+  editCached('listGroups', page => ({
+    ...page,
+    items: page.items.map(other => (other.id === id ? group : other)),
+  }));
+  editCached('getHome', home => ({
+    ...home,
+    groups: home.groups.filter(other => other.id !== id).concat(joined ? group : []),
+  }));
   refresh('getGroup');
+  void refreshHome();
 }
 
-export async function saveGroup(
-  way: 'createGroup' | 'updateGroup',
-  { id, ...text }: Pick<Group, 'id' | 'name' | 'description'>,
-  cover: ChosenPhoto | undefined,
+export async function setMembership(group: Group, joined: boolean): Promise<void> {
+  await call(joined ? 'joinGroup' : 'leaveGroup', { params: { id: group.id } });
+  await cacheGroup({ ...group, joined });
+}
+
+export interface GroupValues extends Pick<Group, 'name' | 'description'> {
+  photos: ChosenPhoto[];
+}
+
+export function groupValuesOf({
+  name = '',
+  description = '',
+  coverKey,
+}: Partial<Group> = {}): GroupValues {
+  return { name, description, photos: photosWithKeys(coverKey) };
+}
+
+function editedGroup(id: string): EditedRecord<GroupValues> {
+  return {
+    describe: { photos: describePhotos },
+    fetch: async () => groupValuesOf(await call('getGroup', { params: { id } })),
+    async send(edit) {
+      const body = mapEdit(edit, ({ name, description, photos }: Partial<GroupValues>) => ({
+        name,
+        description,
+        coverKey: photos && (keysOf(photos)[0] ?? null),
+      }));
+      await cacheGroup(await call('updateGroup', { params: { id }, body }));
+    },
+  };
+}
+
+export function updateGroup(
+  id: string,
+  editor: RecordEditor<GroupValues>,
+  values: GroupValues,
 ): Promise<void> {
-  const coverKey = cover ? await keyOf(cover) : null;
-  await call(way, { params: { id }, body: { id, ...text, coverKey } });
+  return withUploadedPhotos(values.photos, photos =>
+    editor.save({ ...values, photos }, editedGroup(id)),
+  );
+}
+
+/** If an earlier try had arrived, the reply is that group, and it is corrected to these values. */
+export function createGroup(id: string, { photos: chosen, ...text }: GroupValues): Promise<void> {
+  return withUploadedPhotos(chosen, async photos => {
+    const group = await call('createGroup', { body: { id, ...text, coverKey: photos[0]?.key } });
+    await new RecordEditor(groupValuesOf(group)).save({ ...text, photos }, editedGroup(id));
+  });
 }

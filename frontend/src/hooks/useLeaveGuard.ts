@@ -1,17 +1,37 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { ask } from '../store/overlays.ts';
+import { Unconfirmed } from '../services/failures.ts';
+import { ask, showToast, type Question } from '../store/overlays.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
 
-export function useLeaveGuard(hasUnsavedInput: boolean): void {
+const NOT_SAVED: Question = {
+  title: 'Discard this?',
+  message: 'What you entered has not been saved.',
+  icon: 'pencil-off-outline',
+  confirm: 'Discard',
+  destructive: true,
+};
+
+const PERHAPS_SAVED: Question = {
+  title: 'Leave without knowing?',
+  message: 'No answer came, so this may have been saved. You will see when you are back online.',
+  icon: 'cloud-question-outline',
+  confirm: 'Leave',
+};
+
+/** Asks before leaving loses input. A save under way cannot be discarded, so it is waited for. */
+export function useLeaveGuard(
+  hasUnsavedInput: boolean,
+  save: { isBusy?: boolean; failure?: unknown } = {},
+): void {
   const navigation = useNavigation();
   useUnsavedWork(hasUnsavedInput);
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    void ask({
-      title: 'Discard this?',
-      message: 'What you entered has not been saved.',
-      icon: 'pencil-off-outline',
-      confirm: 'Discard',
-      destructive: true,
-    }).then(yes => yes && navigation.dispatch(data.action));
+  usePreventRemove(hasUnsavedInput || save.isBusy === true, ({ data }) => {
+    if (save.isBusy) {
+      showToast('Still saving. One moment.', 'info');
+    } else {
+      void ask(save.failure instanceof Unconfirmed ? PERHAPS_SAVED : NOT_SAVED).then(
+        yes => yes && navigation.dispatch(data.action),
+      );
+    }
   });
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { isKind, type Kind, type OutboxItem } from '../services/outbox/items.ts';
+import { isKind, type Kind, type OutboxItem } from '../storage/outboxItems.ts';
 import { openKeptPhoto } from '../services/photos/keptPhotos';
 import type { LocalPhoto } from '../services/photos/types.ts';
 import { useOutbox } from '../store/outbox.ts';

@@ -17,9 +17,12 @@ export function usePhotoPicker(
   async function pick(source: PhotoSource): Promise<void> {
     try {
       const picked = await asUnsavedWork(pickPhotos(source, limit));
-      setProblem(picked === 'denied' ? { denied: source } : null);
-      if (picked !== 'denied' && picked.length > 0) {
-        onPicked(picked);
+      if (picked === 'denied') {
+        return setProblem({ denied: source });
+      }
+      setProblem(picked.problem === null ? null : { message: picked.problem });
+      if (picked.photos.length > 0) {
+        onPicked(picked.photos);
       }
     } catch (error) {
       setProblem({ message: messageOf(error) });

@@ -1,16 +1,20 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import type { Comment, Group, Page, Post } from '@wlc/domain';
+import { cleanText, mapEdit, type Comment, type Group, type Page, type Post } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
-import { keyOf } from '../services/api/media.ts';
-import { editCached, queryClient, refresh } from '../services/cache/queryClient.ts';
+import { evict, FEEDS } from '../services/cache/eviction.ts';
+import { editCached, queryClient, refresh, removeFromList } from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
+import { newId } from '../services/ids.ts';
 import { enqueue } from '../services/outbox/sender.ts';
-import type { ChosenPhoto, LocalPhoto } from '../services/photos/types.ts';
+import {
+  describePhotos,
+  keysOf,
+  photosWithKeys,
+  withUploadedPhotos,
+} from '../services/photos/formPhotos.ts';
+import type { ChosenPhoto } from '../services/photos/types.ts';
+import type { EditedRecord, RecordEditor } from '../services/recordEditor.ts';
 import { usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
-
-const FEEDS = ['listGroupPosts', 'listUserPosts'] as const;
-
-type PostText = Pick<Post, 'title' | 'description'>;
 
 export function useFeed(feed: (typeof FEEDS)[number], id: string): Paged<Post> {
   return usePages(feed, { params: { id } });
@@ -46,24 +50,53 @@ function cachePost(post: Post): void {
   );
 }
 
-export async function publishPost(
-  group: Group,
-  text: PostText,
-  photos: LocalPhoto[],
-): Promise<void> {
-  await enqueue({ kind: 'post', groupId: group.id, groupName: group.name, ...text }, photos);
+export interface PostValues extends Pick<Post, 'title' | 'description'> {
+  photos: ChosenPhoto[];
 }
 
-export async function updatePost(id: string, text: PostText, photos: ChosenPhoto[]): Promise<void> {
-  const imageKeys = await Promise.all(photos.map(keyOf));
-  cachePost(await call('updatePost', { params: { id }, body: { ...text, imageKeys } }));
+export function postValuesOf({
+  title = '',
+  description = '',
+  imageKeys = [],
+}: Partial<Post> = {}): PostValues {
+  return { title, description, photos: photosWithKeys(...imageKeys) };
+}
+
+export async function publishPost(group: Group, { photos, ...text }: PostValues): Promise<void> {
+  await enqueue(
+    { kind: 'post', groupId: group.id, groupName: group.name, ...text },
+    photos.filter(photo => 'uri' in photo),
+  );
+}
+
+function editedPost(id: string): EditedRecord<PostValues> {
+  return {
+    describe: { photos: describePhotos },
+    fetch: async () => postValuesOf(await call('getPost', { params: { id } })),
+    async send(edit) {
+      const body = mapEdit(edit, ({ title, description, photos }: Partial<PostValues>) => ({
+        title,
+        description,
+        imageKeys: photos && keysOf(photos),
+      }));
+      cachePost(await call('updatePost', { params: { id }, body }));
+    },
+  };
+}
+
+export function updatePost(
+  id: string,
+  editor: RecordEditor<PostValues>,
+  values: PostValues,
+): Promise<void> {
+  return withUploadedPhotos(values.photos, photos =>
+    editor.save({ ...values, photos }, editedPost(id)),
+  );
 }
 
 export async function deletePost(id: string): Promise<void> {
   await call('deletePost', { params: { id } });
-  FEEDS.forEach(feed =>
-    editCached(feed, page => ({ ...page, items: page.items.filter(post => post.id !== id) })),
-  );
+  evict('getPost', id);
 }
 
 export async function setLike(post: Post, liked: boolean): Promise<void> {
@@ -71,15 +104,28 @@ export async function setLike(post: Post, liked: boolean): Promise<void> {
   cachePost({ ...post, liked, likeCount: post.likeCount + (liked ? 1 : -1) });
 }
 
+/** If an earlier try had arrived with other words, that comment is replaced. */
 export async function addComment(
   postId: string,
-  body: { id: string; text: string },
-): Promise<void> {
-  await call('createComment', { params: { id: postId }, body });
+  draft: { id: string },
+  text: string,
+): Promise<Comment> {
+  const comment = await call('createComment', {
+    params: { id: postId },
+    body: { id: draft.id, text },
+  });
+  const isAsWanted = 'text' in comment && comment.text === cleanText(text);
+  await (isAsWanted || deleteComment(draft.id));
+  draft.id = newId();
+  if (!isAsWanted) {
+    return addComment(postId, draft, text);
+  }
   refresh('listComments', 'getPost');
+  return comment;
 }
 
 export async function deleteComment(id: string): Promise<void> {
   await call('deleteComment', { params: { id } });
+  removeFromList('listComments', comment => comment.id === id);
   refresh('listComments', 'getPost');
 }

@@ -1,9 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { EndpointName, Page } from '@wlc/domain';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { EndpointName, Home, Page } from '@wlc/domain';
 import { useEffect, useMemo, useRef } from 'react';
 import { call, type Arguments, type Reply } from '../services/api/call.ts';
-import { keyFor } from '../services/cache/queryClient.ts';
+import { cachedHome } from '../services/cache/home.ts';
+import {
+  hasEarlierPages,
+  keyFor,
+  queryClient,
+  type ItemOf,
+  type ListName,
+} from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
 
 // These hooks refetch whenever their screen comes into focus, and rest while it is covered.
@@ -61,15 +68,11 @@ export function useWhenFetched<Data>(
   });
 }
 
-type ListName = {
-  [Name in EndpointName]: Reply<Name> extends Page<unknown> ? Name : never;
-}[EndpointName];
-type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
-
 type AnyPage = Page<{ id: string } | { userId: string }> & { previousCursor?: string | null };
 
 export interface Pages<Name extends ListName> extends Paged<ItemOf<Name>> {
   firstPage: Reply<Name> | undefined;
+  updatedAt: number;
   /** Null at the top of the list. */
   loadEarlier: (() => unknown) | null;
 }
@@ -82,8 +85,18 @@ export function usePages<Name extends ListName>(
   args: Arguments<Name> = {},
   { enabled, everyMs, laterPages }: Options & { laterPages?: { limit: number } } = {},
 ): Pages<Name> {
+  const queryKey = keyFor(name, args);
+  const listId = hashKey(queryKey);
+  // A list that was paged upwards would otherwise open there the next time, not at its own start.
+  useEffect(
+    () => () =>
+      queryClient.removeQueries({
+        predicate: ({ queryHash, state }) => queryHash === listId && hasEarlierPages(state.data),
+      }),
+    [listId],
+  );
   const query = useInfiniteQuery({
-    queryKey: keyFor(name, args),
+    queryKey,
     queryFn: ({ pageParam }) =>
       call(name, {
         ...args,
@@ -111,6 +124,7 @@ export function usePages<Name extends ListName>(
   return {
     data: data as ItemOf<Name>[] | undefined,
     firstPage: pages?.[0] as Reply<Name> | undefined,
+    updatedAt: query.dataUpdatedAt,
     error: query.error,
     refetch: query.refetch,
     hasMore: query.hasNextPage,
@@ -118,6 +132,17 @@ export function usePages<Name extends ListName>(
     loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
     loadEarlier: query.hasPreviousPage ? query.fetchPreviousPage : null,
   };
+}
+
+/** While a list cannot be fetched, adds what a newer copy of Home says that I have joined. */
+export function withItemsFromHome<Item extends { id: string }>(
+  list: Paged<Item> & { updatedAt: number },
+  itemsOf: (home: Home) => Item[],
+): Paged<Item> {
+  const { home, updatedAt } = cachedHome();
+  const joined = list.error && home && updatedAt > list.updatedAt ? itemsOf(home) : [];
+  const byId = new Map([...(list.data ?? []), ...joined].map(item => [item.id, item]));
+  return joined.length === 0 ? list : { ...list, data: [...byId.values()] };
 }
 
 /** For a list that must be whole to be sorted or summed. */

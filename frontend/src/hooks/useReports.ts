@@ -1,7 +1,6 @@
 import type { OpenReport, ReportTargetType } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
-import { refresh } from '../services/cache/queryClient.ts';
-import { newId } from '../services/ids.ts';
+import { refresh, removeFromList } from '../services/cache/queryClient.ts';
 import { askForReason, showToast, type MenuAction } from '../store/overlays.ts';
 import { usePages, type Paged } from './useQueries.ts';
 
@@ -9,13 +8,19 @@ export function useOpenReports(): Paged<OpenReport> {
   return usePages('listReports');
 }
 
-export async function resolveReport(id: string, action: 'keep' | 'remove'): Promise<void> {
-  await call('resolveReport', { params: { id }, body: { action } });
-  refresh('listReports');
+export async function resolveReport(
+  { id, targetId }: OpenReport,
+  action: 'keep' | 'remove',
+): Promise<void> {
+  try {
+    await call('resolveReport', { params: { id }, body: { action } });
+    removeFromList('listReports', report => report.targetId === targetId);
+  } finally {
+    refresh('listReports');
+  }
 }
 
 export function reportAction(targetType: ReportTargetType, targetId: string): MenuAction {
-  const id = newId();
   return {
     label: 'Report',
     icon: 'flag-outline',
@@ -25,7 +30,7 @@ export function reportAction(targetType: ReportTargetType, targetId: string): Me
         presets: ['Spam', 'Unkind or abusive', 'Unsafe advice', 'Inappropriate photo'],
         confirm: 'Report',
         async submit(reason) {
-          await call('createReport', { body: { id, targetType, targetId, reason } });
+          await call('createReport', { body: { targetType, targetId, reason } });
           showToast('Reported. A moderator will take a look.');
         },
       }),

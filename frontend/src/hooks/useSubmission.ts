@@ -1,6 +1,7 @@
 import { Refusal } from '@wlc/domain';
 import { useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { noteRefusedSubmit } from '../store/refusedSubmits.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
 
 export interface Submission {
@@ -40,8 +41,9 @@ export function useSubmission<Values extends FieldValues, Output>(
       setState({ isBusy: false, isDone: true, failure: null });
     } catch (error) {
       setState({ isBusy: false, isDone: false, failure: placeOnFields(error) ? null : error });
+      noteRefusedSubmit();
     }
-  });
+  }, noteRefusedSubmit);
 
   function submit(): void {
     if (!isRunning.current) {

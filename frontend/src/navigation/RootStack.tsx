@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { forModerators } from '../components/common/NotForYou.tsx';
+import { useRefreshOnNewDay } from '../hooks/useToday.ts';
 import { ChallengeEditorScreen } from '../screens/ChallengeEditor/ChallengeEditorScreen.tsx';
 import { ChangeEmailScreen } from '../screens/ChangeEmail/ChangeEmailScreen.tsx';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen.tsx';
@@ -21,9 +23,12 @@ import { waitingLink } from './waitingLink';
 
 const Stack = createStackNavigator<RootRoutes>();
 
+const GroupEditor = forModerators('Group editor', GroupEditorScreen);
+
 const linking = { ...LINKING, getInitialURL: waitingLink };
 
 export function RootStack(): ReactElement {
+  useRefreshOnNewDay();
   return (
     <NavigationContainer
       theme={navigationTheme(useTheme())}
@@ -37,7 +42,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ValidationQueue" component={ValidationQueueScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="PostEditor" component={PostEditorScreen} />
-        <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+        <Stack.Screen name="GroupEditor" component={GroupEditor} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
+import { forModerators } from '../components/common/NotForYou.tsx';
 import { ChallengeDetailScreen } from '../screens/ChallengeDetail/ChallengeDetailScreen.tsx';
 import { ChallengesScreen } from '../screens/Challenges/ChallengesScreen.tsx';
 import { GroupFeedScreen } from '../screens/GroupFeed/GroupFeedScreen.tsx';
@@ -26,6 +27,9 @@ const FIRST_SCREENS = {
   Profile: ProfileScreen,
 };
 
+const Moderator = forModerators('Moderator mode', ModeratorScreen);
+const Reports = forModerators('Reports', ReportsScreen);
+
 export function TabStack({ first }: { first: keyof FirstRoutes }): ReactElement {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
@@ -38,8 +42,8 @@ export function TabStack({ first }: { first: keyof FirstRoutes }): ReactElement 
       <Stack.Screen name="Hydration" component={HydrationScreen} />
       <Stack.Screen name="Unsent" component={UnsentScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
-      <Stack.Screen name="Moderator" component={ModeratorScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="Moderator" component={Moderator} />
+      <Stack.Screen name="Reports" component={Reports} />
     </Stack.Navigator>
   );
 }

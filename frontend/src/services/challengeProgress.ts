@@ -11,14 +11,18 @@ import {
   type ChallengeStatus,
   type EntrySummary,
 } from '@wlc/domain';
-import { isKind, type OutboxItem } from './outbox/items.ts';
+import { isKind, type OutboxItem } from '../storage/outboxItems.ts';
 import { serverNow } from './serverClock.ts';
 
 /** A participant's challenge day; otherwise the phone's date. */
 export function dateAt(instant: number, challenge?: Challenge): CalendarDate {
-  return challenge?.me
-    ? challengeDateAt(challenge, challenge.me.dayStarts, instant)
-    : localDateOf(instant);
+  const phoneDate = localDateOf(instant);
+  if (!challenge?.me) {
+    return phoneDate;
+  }
+  const date = challengeDateAt(challenge, challenge.me.dayStarts, instant);
+  // All time before the start is one day to the challenge, so there the phone counts the days.
+  return date < challenge.startDate && phoneDate < date ? phoneDate : date;
 }
 
 /** An entry of mine, on the server or in the outbox. A queued one holds its slot as pending. */
@@ -84,6 +88,19 @@ export function progressIn(
       : [],
     rejections: canLog ? openRejections(challenge, entries, today) : [],
   };
+}
+
+const FINAL_REJECTION_SHOWN_MS = 3 * 24 * 60 * 60_000;
+
+/** The rejections to draw attention to: those that can be answered, and final ones for a few days. */
+export function recentRejections({ entries, rejections }: ChallengeProgress): MyEntry[] {
+  return entries.filter(
+    entry =>
+      rejections.includes(entry) ||
+      (entry.status === 'rejected' &&
+        entry.resubmittedLater &&
+        serverNow() - Date.parse(entry.reviewedAt ?? '') < FINAL_REJECTION_SHOWN_MS),
+  );
 }
 
 /** The rejected entry that a new one would stand in for; none when it must be logged afresh. */

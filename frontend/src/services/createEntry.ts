@@ -5,10 +5,14 @@ import {
   type AdmittedEntry,
   type Challenge,
 } from '@wlc/domain';
+import { useConnection } from '../store/connection.ts';
 import { useOutbox } from '../store/outbox.ts';
+import { showToast } from '../store/overlays.ts';
+import { SENDING_RESUMES } from '../wording/connection.ts';
+import { countOf } from '../wording/numbers.ts';
 import { progressIn } from './challengeProgress.ts';
 import { tapLightly } from '../device/haptics';
-import { enqueue } from './outbox/sender.ts';
+import { enqueue, type Outcome } from './outbox/sender.ts';
 import type { LocalPhoto } from './photos/types.ts';
 import { serverNow } from './serverClock.ts';
 import { exclusively } from '../device/locks';
@@ -39,14 +43,34 @@ export function predictAdmission(
   });
 }
 
-/** Stamps the tap, and queues the entry unless the server would refuse it. */
+function announceQueued(): void {
+  const { status } = useConnection.getState();
+  showToast(
+    status === 'online'
+      ? 'Queued. Sending it now.'
+      : `Queued. It will be sent when ${SENDING_RESUMES[status]}.`,
+    'info',
+  );
+}
+
+function announceOutcome({ points }: Activity, outcome: Outcome): void {
+  if ('failure' in outcome) {
+    showToast(`Not sent: ${outcome.failure}`, 'danger');
+  } else if (outcome.receipt?.status === 'approved') {
+    showToast(`Logged: ${countOf(points, 'point')}.`);
+  } else if (outcome.receipt?.status === 'pending') {
+    showToast('Logged. It counts once it is approved.');
+  }
+}
+
+/** Queues an entry unless the server would refuse it, and says what becomes of it. */
 export function createEntry({
   note = null,
   photo,
+  tappedAt = serverNow(),
   ...target
-}: EntryTarget & { note?: string | null; photo?: LocalPhoto }): Promise<void> {
+}: EntryTarget & { note?: string | null; photo?: LocalPhoto; tappedAt?: number }): Promise<void> {
   const { challenge, activity, resubmitOf = null } = target;
-  const tappedAt = serverNow();
   // Entries take turns, so that the second tap of a double tap sees the first.
   return exclusively('new entry', async () => {
     const admitted = predictAdmission(target, photo !== undefined, tappedAt);
@@ -66,7 +90,9 @@ export function createEntry({
         resubmitOf,
       },
       photo && [photo],
+      outcome => announceOutcome(activity, outcome),
     );
+    announceQueued();
     tapLightly();
   });
 }

@@ -1,9 +1,16 @@
-import { Refusal } from '@wlc/domain';
+import { Refusal, type RefusalCode } from '@wlc/domain';
 
 /** No answer came, or the one that came was not our server's. */
 export class Unreachable extends Error {
+  constructor(message = 'No connection') {
+    super(message);
+  }
+}
+
+/** A change went out and got no answer, so the server may have made it. */
+export class Unconfirmed extends Unreachable {
   constructor() {
-    super('No connection');
+    super('No connection, so it is not known whether this went through. It is safe to try again.');
   }
 }
 
@@ -21,6 +28,21 @@ export function messageOf(error: unknown): string {
   return [Refusal, Unreachable, UnreadableReply, DeviceFault].some(kind => error instanceof kind)
     ? (error as Error).message
     : 'Something went wrong. Please try again.';
+}
+
+export function isRefusal(error: unknown, code: RefusalCode): error is Refusal {
+  return error instanceof Refusal && error.code === code;
+}
+
+// Timed out, app too old and rate limited: none of these is about what was asked.
+const TEMPORARY_STATUSES = [408, 426, 429];
+
+/** The same request may well succeed later. */
+export function isTemporary(error: unknown): boolean {
+  return (
+    error instanceof Unreachable ||
+    (error instanceof Refusal && (error.status >= 500 || TEMPORARY_STATUSES.includes(error.status)))
+  );
 }
 
 /** The server has said that the thing is not, or no longer, the caller's to see. */

@@ -1,69 +1,125 @@
+import type { ReviewItem } from '@wlc/domain';
+import { disk } from '../storage/disk.ts';
 import { useAuth } from '../store/auth.ts';
 import { setConnectionStatus } from '../store/connection.ts';
-import { useOverlays } from '../store/overlays.ts';
-import { answerWith, SIGNED_IN } from '../testing/fakeServer.ts';
-import { holdDecisions } from './heldDecisions.ts';
+import { useDecisions } from '../store/decisions.ts';
+import { ACCOUNT, answerWith, SIGNED_IN } from '../testing/fakeServer.ts';
+import {
+  decide,
+  forgetDecisions,
+  releaseDecisions,
+  restoreDecisions,
+  undoDecisions,
+} from './heldDecisions.ts';
 
-const approvals = (...ids: string[]) =>
-  ids.map(entryId => ({ entryId, status: 'approved' as const }));
+const state = useDecisions.getState;
 const pass = jest.advanceTimersByTimeAsync;
 
+function approve(...ids: string[]) {
+  const proofs = ids.map(id => ({
+    id,
+    member: { displayName: id },
+    activity: { name: 'Meal' },
+    dayDate: '2027-01-10',
+  }));
+  decide(proofs as ReviewItem[], { status: 'approved' });
+}
+
 /** Lists the entry ids of each request. */
-function serverDeciding(outcomeOf = (_entryId: string) => 'applied') {
+function serverDeciding(results: Record<string, object> = {}) {
   const requests: string[][] = [];
   answerWith(({ data }) => {
     const ids = data.decisions.map(({ entryId }) => entryId);
     requests.push(ids);
-    return [200, { results: ids.map(entryId => ({ entryId, outcome: outcomeOf(entryId) })) }];
+    return [
+      200,
+      { results: ids.map(entryId => ({ entryId, outcome: 'applied', ...results[entryId] })) },
+    ];
   });
   return requests;
 }
 
-let state: ReturnType<typeof holdDecisions>['getState'];
+async function restart() {
+  jest.clearAllTimers();
+  forgetDecisions();
+  await restoreDecisions(ACCOUNT.id);
+}
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
+  await disk.clear();
   useAuth.setState({ signIn: SIGNED_IN });
-  useOverlays.setState({ toast: null });
   setConnectionStatus('online');
-  state = holdDecisions().getState;
+  await restart();
 });
 
 test('a batch is sent after five seconds, and Undo takes back only the latest', async () => {
   const requests = serverDeciding();
-  state().decide(approvals('a'));
-  state().decide(approvals('b', 'c'));
-  state().undo();
+  approve('a');
+  approve('b', 'c');
+  await undoDecisions();
   await pass(4999);
   expect([requests, [...state().decidedIds]]).toEqual([[], ['a']]);
   await pass(1);
-  state().undo();
+  await undoDecisions();
   expect([requests, [...state().decidedIds]]).toEqual([[['a']], ['a']]);
 });
 
 test('leaving sends at once, in requests of 100, and not again later', async () => {
   const requests = serverDeciding();
-  state().decide(approvals(...Array.from({ length: 130 }, (_, index) => String(index))));
-  state().sendAll();
+  approve(...Array.from({ length: 130 }, (_, index) => String(index)));
+  releaseDecisions();
   await pass(0);
   expect(requests.map(ids => ids.length)).toEqual([100, 30]);
+  await pass(5000);
+  await restart();
   await pass(5000);
   expect(requests).toHaveLength(2);
 });
 
-test('a batch that is refused goes back to the queue', async () => {
-  answerWith(() => [403, { code: 'suspended', message: 'You are suspended.' }]);
-  state().decide(approvals('a', 'b'));
+test('a held batch outlasts a restart, and an undone one does not', async () => {
+  const requests = serverDeciding();
+  approve('a');
+  approve('b');
+  await undoDecisions();
+  await restart();
+  expect([...state().decidedIds]).toEqual(['a']);
   await pass(5000);
-  expect(state().decidedIds.size).toBe(0);
-  expect(useOverlays.getState().toast?.message).toMatch(/You are suspended.*2 proofs went back/);
+  expect(requests).toEqual([['a']]);
 });
 
-test('an outcome that the app does not know counts as not applied', async () => {
-  serverDeciding(id => ({ a: 'applied', b: 'already_reviewed' })[id] ?? 'results_final');
-  state().decide(approvals('a', 'b', 'c'));
+test('a batch that gets no answer stays queued, and is sent later', async () => {
+  answerWith(() => undefined);
+  approve('a');
   await pass(5000);
-  expect(useOverlays.getState().toast?.message).toMatch(/^2 proofs/);
+  expect(state()).toMatchObject({ delay: 'No connection.', due: [{}], lost: [] });
+  const requests = serverDeciding();
+  await pass(1000);
+  expect([requests, state().due, state().delay]).toEqual([[['a']], [], null]);
+});
+
+test('a batch that is refused goes back to the queue', async () => {
+  answerWith(() => [403, { code: 'suspended', message: 'You are suspended.' }]);
+  approve('Bo');
+  await pass(5000);
+  expect([state().decidedIds.size, state().lost]).toEqual([
+    0,
+    ['Bo, Meal, Sun 10 Jan: You are suspended.'],
+  ]);
+});
+
+test('each decision that lost is named, and one of mine that had already arrived is not', async () => {
+  serverDeciding({
+    Bo: { outcome: 'already_reviewed', status: 'rejected', reviewerId: 'other' },
+    Cy: { outcome: 'already_reviewed', status: 'approved', reviewerId: ACCOUNT.id },
+    Di: { outcome: 'from_the_future' },
+  });
+  approve('Al', 'Bo', 'Cy', 'Di');
+  await pass(5000);
+  expect(state().lost).toEqual([
+    'Bo, Meal, Sun 10 Jan: already rejected by another reviewer.',
+    'Di, Meal, Sun 10 Jan: it could no longer be decided.',
+  ]);
 });
 
 test.each([
@@ -71,6 +127,6 @@ test.each([
   ['outdated', 'too old'],
 ] as const)('nothing is decided while %s', (status, message) => {
   setConnectionStatus(status);
-  expect(() => state().decide(approvals('a'))).toThrow(message);
+  expect(() => approve('a')).toThrow(message);
   expect(state().held).toEqual([]);
 });

@@ -1,91 +1,178 @@
-import { NUMBER_LIMITS, type Decision } from '@wlc/domain';
-import { createStore, type StoreApi } from 'zustand';
+import { NUMBER_LIMITS, type Decision, type DecisionResult, type ReviewItem } from '@wlc/domain';
 import { tapLightly } from '../device/haptics';
-import { showToast } from '../store/overlays.ts';
-import { countOf } from '../wording/numbers.ts';
+import { disk, keysUnder, readAll, userKey } from '../storage/disk.ts';
+import { MIGRATIONS } from '../storage/migrations.ts';
+import { storedFormat } from '../storage/storedFormat.ts';
+import { currentSignIn } from '../store/auth.ts';
+import { batchSchema, NO_DECISIONS, useDecisions, type Batch } from '../store/decisions.ts';
+import { describeProof } from '../wording/proofs.ts';
 import { call } from './api/call.ts';
 import { KEEP_ALIVE } from './api/keepAlive';
+import { BackOff } from './backOff.ts';
 import { refreshChallenges } from './cache/challengeCopies.ts';
 import { refresh } from './cache/queryClient.ts';
 import { requireConnection } from './connection.ts';
-import { messageOf } from './failures.ts';
+import { isRefusal, isTemporary, messageOf, Unreachable } from './failures.ts';
+import { newId } from './ids.ts';
+import { serverNow } from './serverClock.ts';
+
+// A decision is held back for Undo, and stays on disk until the server has answered it.
 
 const UNDO_MS = 5000;
 
-export interface Decisions {
-  /** Each batch still open to Undo, oldest first. */
-  held: Decision[][];
-  /** Held, being sent or sent: all of these leave the queue. */
-  decidedIds: ReadonlySet<string>;
-  /** Throws when offline. */
-  decide: (batch: Decision[]) => void;
-  /** Takes back the latest batch. */
-  undo: () => void;
-  sendAll: () => void;
+const format = storedFormat(MIGRATIONS.heldDecisions, batchSchema);
+const backOff = new BackOff(1000, 60_000);
+const beingSent = new Set<Batch>();
+const { getState, setState } = useDecisions;
+
+function reviewerId(): string {
+  return currentSignIn()?.user.id ?? '';
 }
 
-async function send(batch: Decision[], giveBack: (failed: Decision[]) => void): Promise<void> {
-  const unsent = [...batch];
-  let overtaken = 0;
+function keyOf(userId: string, batchId = ''): string {
+  return userKey(userId, `decisions/${batchId}`);
+}
+
+function takeFromQueue({ decisions }: Batch): void {
+  setState({
+    decidedIds: new Set([...getState().decidedIds, ...decisions.map(({ entryId }) => entryId)]),
+  });
+}
+
+function returnToQueue(decisions: Decision[]): void {
+  const decidedIds = new Set(getState().decidedIds);
+  decisions.forEach(({ entryId }) => decidedIds.delete(entryId));
+  setState({ decidedIds });
+}
+
+/** Null when the decision holds, also because an earlier request of ours had arrived. */
+function whyLost(
+  decision: Decision,
+  result: DecisionResult | undefined,
+  userId: string,
+): string | null {
+  if (result?.outcome === 'already_reviewed' && result.status) {
+    const isMine = result.reviewerId === userId;
+    return isMine && result.status === decision.status
+      ? null
+      : `already ${result.status} by ${isMine ? 'you' : 'another reviewer'}.`;
+  }
+  return result?.outcome === 'applied' ? null : 'it could no longer be decided.';
+}
+
+async function send(batch: Batch): Promise<void> {
+  const userId = reviewerId();
+  const unanswered = [...batch.decisions];
+  const lost: string[] = [];
   try {
-    while (unsent.length > 0) {
-      const decisions = unsent.slice(0, NUMBER_LIMITS.decisions.max);
-      const { results } = await call('decide', { body: { decisions } }, KEEP_ALIVE);
-      // A result whose outcome this app does not know is missing from the list.
-      overtaken += decisions.length - results.filter(({ outcome }) => outcome === 'applied').length;
-      unsent.splice(0, decisions.length);
-    }
-    if (overtaken > 0) {
-      showToast(`${countOf(overtaken, 'proof')} could no longer be decided.`, 'info');
+    while (unanswered.length > 0) {
+      const decisions = unanswered.slice(0, NUMBER_LIMITS.decisions.max);
+      const body = { decisions: decisions.map(({ label, ...decision }) => decision) };
+      const { results } = await call('decide', { body }, { ...KEEP_ALIVE, userId });
+      for (const decision of unanswered.splice(0, decisions.length)) {
+        const why = whyLost(
+          decision,
+          results.find(({ entryId }) => entryId === decision.entryId),
+          userId,
+        );
+        lost.push(...(why ? [`${decision.label}: ${why}`] : []));
+      }
     }
   } catch (error) {
-    giveBack(unsent);
-    showToast(
-      `${messageOf(error)} – ${countOf(unsent.length, 'proof')} went back to the queue.`,
-      'danger',
-    );
+    if (isTemporary(error) || isRefusal(error, 'unauthorized')) {
+      setState({ delay: error instanceof Unreachable ? 'No connection.' : messageOf(error) });
+      return backOff.schedule(() => void sendDueDecisions());
+    }
+    lost.push(...unanswered.map(({ label }) => `${label}: ${messageOf(error)}`));
+    returnToQueue(unanswered);
+  }
+  await disk.removeItem(keyOf(userId, batch.id)).catch(() => undefined);
+  setState(state => ({
+    due: state.due.filter(other => other !== batch),
+    lost: [...state.lost, ...lost],
+  }));
+  if (getState().due.length === 0) {
+    backOff.reset();
+    setState({ delay: null });
   }
   refresh('listReviews', 'countReviews');
   refreshChallenges();
 }
 
-/** A store that keeps each decision back for a moment, so that it can be undone. */
-export function holdDecisions(): StoreApi<Decisions> {
-  return createStore<Decisions>()((set, get) => {
-    function release(batch: Decision[]): boolean {
-      const wasHeld = get().held.includes(batch);
-      set(({ held }) => ({ held: held.filter(other => other !== batch) }));
-      return wasHeld;
+export async function sendDueDecisions(): Promise<void> {
+  const waiting = getState().due.filter(batch => !beingSent.has(batch));
+  waiting.forEach(batch => beingSent.add(batch));
+  await Promise.all(waiting.map(batch => send(batch).finally(() => beingSent.delete(batch))));
+}
+
+/** Ends Undo for these batches, or for all, and sends them. */
+export function releaseDecisions(batches: Batch[] = getState().held): void {
+  setState(({ held, due }) => ({
+    held: held.filter(batch => !batches.includes(batch)),
+    due: [...due, ...held.filter(batch => batches.includes(batch))],
+  }));
+  void sendDueDecisions();
+}
+
+/** Throws when the server cannot be asked, since the queue on screen may be out of date. */
+export function decide(proofs: ReviewItem[], verdict: Omit<Decision, 'entryId'>): void {
+  requireConnection();
+  tapLightly();
+  const batch = {
+    id: newId(),
+    sendAt: serverNow() + UNDO_MS,
+    decisions: proofs.map(proof => ({
+      ...verdict,
+      entryId: proof.id,
+      label: describeProof(proof),
+    })),
+  };
+  // On a full disk the batch is still sent, from memory.
+  format.write(keyOf(reviewerId(), batch.id), batch).catch(() => undefined);
+  takeFromQueue(batch);
+  setState(({ held }) => ({ held: [...held, batch] }));
+  setTimeout(() => releaseDecisions([batch]), UNDO_MS);
+}
+
+/** Takes back the latest batch that is still held. */
+export async function undoDecisions(): Promise<void> {
+  const batch = getState().held.at(-1);
+  if (batch) {
+    setState(({ held }) => ({ held: held.slice(0, -1) }));
+    await disk.removeItem(keyOf(reviewerId(), batch.id));
+    returnToQueue(batch.decisions);
+  }
+}
+
+/** Sends the batches that an earlier run of the app left unanswered. */
+export async function restoreDecisions(userId: string): Promise<void> {
+  // Another tab may still hold the batch for Undo, so its time is waited out and the disk asked again.
+  async function sendUnlessUndone(key: string, batch: Batch): Promise<void> {
+    if ((await disk.getItem(key)) === null) {
+      returnToQueue(batch.decisions);
+    } else if (reviewerId() === userId) {
+      setState(({ due }) => ({ due: [...due, batch] }));
+      await sendDueDecisions();
     }
-    function giveBack(batch: Decision[]): void {
-      const decidedIds = new Set(get().decidedIds);
-      batch.forEach(({ entryId }) => decidedIds.delete(entryId));
-      set({ decidedIds });
+  }
+  for (const [key, text] of await readAll(await keysUnder(keyOf(userId)))) {
+    const batch = format.decode(text);
+    if (batch) {
+      takeFromQueue(batch);
+      setTimeout(
+        () => void sendUnlessUndone(key, batch),
+        Math.min(UNDO_MS, batch.sendAt - serverNow()),
+      );
     }
-    function sendIfHeld(batch: Decision[]): void {
-      if (release(batch)) {
-        void send(batch, giveBack);
-      }
-    }
-    return {
-      held: [],
-      decidedIds: new Set(),
-      decide(batch) {
-        requireConnection();
-        tapLightly();
-        set(({ held, decidedIds }) => ({
-          held: [...held, batch],
-          decidedIds: new Set([...decidedIds, ...batch.map(({ entryId }) => entryId)]),
-        }));
-        setTimeout(() => sendIfHeld(batch), UNDO_MS);
-      },
-      undo() {
-        const batch = get().held.at(-1);
-        if (batch && release(batch)) {
-          giveBack(batch);
-        }
-      },
-      sendAll: () => get().held.forEach(sendIfHeld),
-    };
-  });
+  }
+}
+
+/** At sign-out. Unanswered batches stay on disk for their reviewer's return. */
+export function forgetDecisions(): void {
+  backOff.reset();
+  setState(NO_DECISIONS);
+}
+
+export function dismissLostDecisions(count: number): void {
+  setState(({ lost }) => ({ lost: lost.slice(count) }));
 }

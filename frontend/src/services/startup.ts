@@ -2,6 +2,7 @@ import { onChangeInOtherTab } from '../device/otherTabs';
 import { restoreSignIn, useAuth } from '../store/auth.ts';
 import { useOutbox } from '../store/outbox.ts';
 import { useUserData } from '../store/userData.ts';
+import { evictWhatIsRefused } from './cache/eviction.ts';
 import { watchConnection } from './connection.ts';
 import { dropStrayPhotos, loadOutbox } from './outbox/outboxStorage.ts';
 import { sendQueued } from './outbox/sender.ts';
@@ -19,6 +20,7 @@ export async function restoreApp(): Promise<void> {
 
 export async function startApp(): Promise<void> {
   watchHydration();
+  evictWhatIsRefused();
   await restoreApp();
   useAuth.subscribe(() => void switchUserData());
   onChangeInOtherTab('signIn', () => void restoreSignIn());

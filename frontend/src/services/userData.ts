@@ -8,7 +8,9 @@ import { useUserData } from '../store/userData.ts';
 import { wipeDeletedUsers } from './account/deletedUsers.ts';
 import { cacheFolder, cacheSaved, persistCache, restoreCache } from './cache/persistence.ts';
 import { queryClient } from './cache/queryClient.ts';
-import { loadHydration, waterLogsKey } from './hydration.ts';
+import { forgetDecisions, restoreDecisions } from './heldDecisions.ts';
+import { loadHydration } from './hydration/loadHydration.ts';
+import { waterLogsKey } from './hydration/waterLogs.ts';
 import { loadOutbox } from './outbox/outboxStorage.ts';
 import { clearImageCache } from './photos/imageCache';
 import { refillReminders } from './reminders/refill.ts';
@@ -21,6 +23,7 @@ async function unloadUserData(): Promise<void> {
   stopPersisting?.();
   closeSheet();
   queryClient.clear();
+  forgetDecisions();
   useOutbox.setState(NO_OUTBOX);
   useHydration.setState(NO_HYDRATION);
   await cacheSaved();
@@ -36,6 +39,7 @@ async function loadUserData(userId: string): Promise<void> {
     restoreCache(userId).catch(() => removeUnder(cacheFolder(userId))),
     loadOutbox(userId),
     loadHydration(userId),
+    restoreDecisions(userId),
   ]);
   stopPersisting = persistCache(userId);
   syncWithServer();

@@ -1,6 +1,19 @@
 /** Turns a stored value of one version into the next version's. It may throw on a damaged one. */
 export type MigrationStep = (value: unknown) => unknown;
 
+/** Version 1 did not record which settings were changed, so all of them count as changed. */
+function holdUnsentSettingsAsEdit(value: unknown): unknown {
+  const { settings, unsent } = value as { settings: object; unsent: boolean };
+  return { settings, unsent: unsent ? settings : null, refusal: null };
+}
+
+function addGroupsToHome(value: unknown): unknown {
+  const reply = value as { queryKey: unknown[]; data: object };
+  return reply.queryKey[0] === 'getHome'
+    ? { ...reply, data: { groups: [], ...reply.data } }
+    : reply;
+}
+
 /**
  * Each kind of stored value, with its steps in order: the first takes version 1 to version 2. To
  * change a stored shape, add a step. A released step never changes.
@@ -10,7 +23,9 @@ export const MIGRATIONS = {
   clock: [],
   outboxItem: [],
   challengeDraft: [],
-  hydrationSettings: [],
+  hydrationSettings: [holdUnsentSettingsAsEdit],
   waterLogs: [],
-  cachedReply: [],
+  cachedReply: [addGroupsToHome],
+  heldDecisions: [],
+  unsentMessage: [],
 } satisfies Record<string, MigrationStep[]>;

@@ -8,7 +8,13 @@ import { tellOtherTabs } from '../device/otherTabs';
 const KEY = 'signIn';
 const format = storedFormat(MIGRATIONS.signIn, signedInSchema);
 
-export const useAuth = create<{ signIn: SignedIn | null }>(() => ({ signIn: null }));
+interface AuthState {
+  signIn: SignedIn | null;
+  /** The account whose sign-in the server ended, until someone signs in again. */
+  signedOutByServer: Account | null;
+}
+
+export const useAuth = create<AuthState>(() => ({ signIn: null, signedOutByServer: null }));
 
 export function currentSignIn(): SignedIn | null {
   return useAuth.getState().signIn;
@@ -18,8 +24,11 @@ export async function restoreSignIn(): Promise<void> {
   useAuth.setState({ signIn: (await format.read(KEY)) ?? null });
 }
 
-export async function saveSignIn(signIn: SignedIn | null): Promise<void> {
-  useAuth.setState({ signIn });
+export async function saveSignIn(
+  signIn: SignedIn | null,
+  signedOutByServer: Account | null = null,
+): Promise<void> {
+  useAuth.setState({ signIn, signedOutByServer });
   await (signIn ? format.write(KEY, signIn) : disk.removeItem(KEY));
   tellOtherTabs('signIn');
 }

@@ -1,12 +1,24 @@
-import { DEFAULT_HYDRATION_SETTINGS, type HydrationSettings, type WaterLog } from '@wlc/domain';
+import {
+  DEFAULT_HYDRATION_SETTINGS,
+  type HydrationChanges,
+  type HydrationSettings,
+  type WaterLog,
+} from '@wlc/domain';
 import { create } from 'zustand';
-import type { ReminderPermission } from '../services/reminders/types.ts';
 
-interface HydrationState {
-  userId: string | null;
+export type ReminderPermission = 'granted' | 'denied' | 'undecided' | 'unsupported';
+
+export interface StoredSettings {
+  /** The settings in force on this device, with `unsent` applied. */
   settings: HydrationSettings;
-  /** The settings are saved on this device, and not yet on the server. */
-  unsent: boolean;
+  /** An edit made on this device that the server does not have yet. */
+  unsent: HydrationChanges | null;
+  /** Why the server refused `unsent`, which then waits for its author's choice. */
+  refusal: string | null;
+}
+
+interface HydrationState extends StoredSettings {
+  userId: string | null;
   /** The last week's cups that the server has. Those still queued are in the outbox. */
   logs: WaterLog[];
   permission: ReminderPermission;
@@ -15,7 +27,8 @@ interface HydrationState {
 export const NO_HYDRATION: HydrationState = {
   userId: null,
   settings: DEFAULT_HYDRATION_SETTINGS,
-  unsent: false,
+  unsent: null,
+  refusal: null,
   logs: [],
   permission: 'undecided',
 };

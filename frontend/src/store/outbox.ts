@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { OutboxItem, UnreadableItem } from '../services/outbox/items.ts';
+import type { OutboxItem, UnreadableItem } from '../storage/outboxItems.ts';
 
 interface OutboxState {
   userId: string | null;
@@ -8,9 +8,17 @@ interface OutboxState {
   unreadable: UnreadableItem[];
   /** `progress` is its photos' upload, from 0 to 1. */
   sending: { id: string; progress: number } | null;
+  /** By item id: what its last try met, for a queued item that will be tried again. */
+  delays: Record<string, string>;
 }
 
-export const NO_OUTBOX: OutboxState = { userId: null, items: [], unreadable: [], sending: null };
+export const NO_OUTBOX: OutboxState = {
+  userId: null,
+  items: [],
+  unreadable: [],
+  sending: null,
+  delays: {},
+};
 
 /** The signed-in user's outbox, as it is on disk. */
 export const useOutbox = create<OutboxState>(() => NO_OUTBOX);

@@ -2,7 +2,8 @@ import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/mat
 import { create } from 'zustand';
 import type { Tone } from '../theme/colors.ts';
 
-const TOAST_MS = 3000;
+const SHORTEST_TOAST_MS = 3000;
+const READING_MS_PER_CHARACTER = 70;
 
 export interface Toast {
   message: string;
@@ -50,7 +51,10 @@ let toastTimer: ReturnType<typeof setTimeout> | undefined;
 export function showToast(message: string, tone: Tone = 'success'): void {
   clearTimeout(toastTimer);
   useOverlays.setState({ toast: { message, tone } });
-  toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
+  toastTimer = setTimeout(
+    () => useOverlays.setState({ toast: null }),
+    Math.max(SHORTEST_TOAST_MS, message.length * READING_MS_PER_CHARACTER),
+  );
 }
 
 export function closeSheet(): void {

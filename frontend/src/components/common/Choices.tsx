@@ -24,6 +24,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
         return (
           <Touchable
             key={option.label}
+            repeatable
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}
@@ -60,6 +61,7 @@ export function Chips<Value>({
         return (
           <Touchable
             key={index}
+            repeatable
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}

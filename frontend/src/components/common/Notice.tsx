@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import type { Tone } from '../../theme/colors.ts';
 import { RADIUS, SPACE } from '../../theme/scales.ts';
 import { useTheme } from '../../theme/theme.ts';
@@ -35,6 +36,7 @@ export function Notice({
   action,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' && text);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,17 +1,17 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   ActivityIndicator,
   FlatList,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
   type FlatListProps,
   type RefreshControlProps,
 } from 'react-native';
 import type { Paged } from '../../hooks/useQueries.ts';
-import { SPACE } from '../../theme/scales.ts';
+import { SPACE, TOUCH_TARGET } from '../../theme/scales.ts';
 import { useTheme } from '../../theme/theme.ts';
+import { FormScrollView } from '../forms/FormScrollView.tsx';
 import { Column } from './Layout.tsx';
 import type { SkeletonShape } from './Skeleton.tsx';
 import { Waiting } from './States.tsx';
@@ -37,14 +37,13 @@ export function ScrollPage({
   gap?: 'md' | 'xxl';
 }): ReactElement {
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={[styles.content, { gap: SPACE[gap] }]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
@@ -62,7 +61,11 @@ export interface ListContent<Item> {
 }
 
 type ListProps<Item> = ListContent<Item> &
-  Pick<FlatListProps<Item>, 'numColumns' | 'columnWrapperStyle'> & { skeleton?: SkeletonShape };
+  Pick<FlatListProps<Item>, 'numColumns' | 'columnWrapperStyle'> & {
+    skeleton?: SkeletonShape;
+    /** The key of a row just put at the head of the list, which then scrolls to it. */
+    revealedFirstRow?: string;
+  };
 
 /** A virtualised list with its loading, failed and empty states. It loads more near the end. */
 export function PagedList<Item>({
@@ -72,18 +75,39 @@ export function PagedList<Item>({
   empty,
   header,
   skeleton,
+  revealedFirstRow,
   ...layout
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
+  const list = useRef<FlatList<Item>>(null);
+  const headerHeight = useRef(0);
+  useEffect(() => {
+    if (revealedFirstRow !== undefined) {
+      list.current?.scrollToOffset({
+        offset: headerHeight.current - TOUCH_TARGET,
+        animated: false,
+      });
+    }
+  }, [revealedFirstRow]);
   return (
     <FlatList
+      ref={list}
       windowSize={7}
       {...layout}
       tabIndex={0}
       data={pages.data}
       keyExtractor={keyOf}
       renderItem={({ item }) => render(item)}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListHeaderComponent={
+        header ? (
+          <Column
+            style={styles.header}
+            onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+          >
+            {header}
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={pages.data ? empty : <Waiting on={pages} shape={skeleton} />}
       ItemSeparatorComponent={Spacer}
       ListFooterComponent={

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeSheet, useOverlays, type MenuAction, type Question } from '../../store/overlays.ts';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
+import { FormScrollView } from '../forms/FormScrollView.tsx';
 import { ReasonForm } from '../forms/ReasonForm.tsx';
 import { Button } from './Button.tsx';
+import { DoubleTapShield } from './DoubleTapShield.tsx';
 import { Column, Row } from './Layout.tsx';
 import { IconTile, LinkRow } from './Rows.tsx';
 import { Text } from './Text.tsx';
@@ -99,16 +101,16 @@ export function SheetHost(): ReactElement | null {
             style={StyleSheet.absoluteFill}
           />
         )}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           style={[styles.sheet, { marginTop: top + SPACE.lg, marginBottom: bottom + SPACE.lg }]}
           contentContainerStyle={styles.content}
         >
           {sheet.kind === 'question' && <Confirmation {...sheet} onAnswer={answer} />}
           {sheet.kind === 'menu' && <Menu {...sheet} />}
           {sheet.kind === 'reason' && <ReasonForm {...sheet} />}
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Modal>
   );
 }

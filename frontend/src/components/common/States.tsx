@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { isForbiddenOrNotFound, messageOf, Unreachable } from '../../services/failures.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { Button } from './Button.tsx';
@@ -39,6 +40,7 @@ export function ErrorState({
   onRetry: () => unknown;
 }): ReactElement {
   const action = { label: 'Retry', onPress: onRetry };
+  useAnnouncement(messageOf(error));
   if (isForbiddenOrNotFound(error)) {
     return <EmptyState icon="lock-outline" title="Not available" line={error.message} />;
   }

@@ -10,6 +10,9 @@ import { Row } from './Layout.tsx';
 import { TONE_ICONS } from './Notice.tsx';
 import { Text } from './Text.tsx';
 
+// Clear of Back and the header's other buttons, also while the toast slides in.
+const BELOW_HEADER = 76;
+
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,7 +35,9 @@ export function ToastHost(): ReactElement | null {
 
   return (
     toast && (
-      <Animated.View style={[styles.host, { top: top + SPACE.sm, transform: [{ translateY }] }]}>
+      <Animated.View
+        style={[styles.host, { top: top + BELOW_HEADER, transform: [{ translateY }] }]}
+      >
         <Row
           role="alert"
           style={[

@@ -1,15 +1,19 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { registerTap } from '../../store/lastTap.ts';
 import { TOUCH_TARGET } from '../../theme/scales.ts';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
+  /** Quick taps are each meant, as on "+1 cup". Otherwise a double tap counts once. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,13 +22,20 @@ export function Touchable({
   role = 'button',
   style,
   onPress,
+  repeatable,
   ...props
 }: TouchableProps): ReactElement {
+  const controlId = useId();
+  function press({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): void {
+    if (repeatable || registerTap({ controlId, point: x || y ? { x, y } : undefined })) {
+      void onPress();
+    }
+  }
   return (
     <Pressable
       {...props}
       role={role}
-      onPress={() => void onPress()}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -1,6 +1,7 @@
 import { countCharacters, type Range } from '@wlc/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { IconButton } from '../common/Button.tsx';
 import { Column, Row } from '../common/Layout.tsx';
@@ -29,6 +30,7 @@ export function Composer({
   children,
 }: Props): ReactElement {
   const excess = countCharacters(text) - limit.max;
+  useAnnouncement(excess > 0 && `Use at most ${limit.max} characters.`);
   return (
     <>
       <Row gap="xs">

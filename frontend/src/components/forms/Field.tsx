@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme/scales.ts';
 import { Icon, type IconName } from '../common/Icon.tsx';
-import { Column, Row } from '../common/Layout.tsx';
+import { Row } from '../common/Layout.tsx';
 import { Text } from '../common/Text.tsx';
+import { useFieldErrorRef } from './FormScrollView.tsx';
 
 export interface FieldProps {
   label: string;
@@ -21,7 +24,11 @@ export function Field({
   children,
 }: FieldProps & { counter?: string; aside?: ReactNode; children: ReactNode }): ReactElement {
   return (
-    <Column gap="sm">
+    <View
+      ref={useFieldErrorRef(error && `${label}: ${error}`)}
+      collapsable={false}
+      style={styles.field}
+    >
       <Row>
         {icon && <Icon name={icon} color="accent" />}
         <Text variant="label" grow>
@@ -44,6 +51,8 @@ export function Field({
           {counter !== undefined && <Text variant="caption">{counter}</Text>}
         </Row>
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

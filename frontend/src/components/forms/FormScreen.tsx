@@ -31,7 +31,7 @@ export function FormScreen({
 }: Props): ReactElement {
   const { goBack } = useNavigation();
   const { isDone, isBusy, submit } = submission;
-  useLeaveGuard(hasInput && !isDone);
+  useLeaveGuard(hasInput && !isDone, submission);
   const leave = useEffectEvent(onDone ?? goBack);
   useEffect(() => {
     if (!isDone) {
@@ -46,7 +46,7 @@ export function FormScreen({
     <>
       <FormFailure submission={submission} />
       <Row>
-        <Button kind="plain" flex={1} label="Cancel" onPress={goBack} />
+        <Button kind="plain" flex={1} label="Cancel" disabled={isBusy || isDone} onPress={goBack} />
         <Button
           kind={destructive ? 'danger' : 'main'}
           flex={2}

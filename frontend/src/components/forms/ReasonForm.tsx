@@ -49,7 +49,13 @@ export function ReasonForm({
       />
       <FormFailure submission={submission} />
       <Row>
-        <Button kind="plain" flex={1} label="Cancel" onPress={closeSheet} />
+        <Button
+          kind="plain"
+          flex={1}
+          label="Cancel"
+          disabled={submission.isBusy}
+          onPress={closeSheet}
+        />
         <Button
           kind="danger"
           flex={1}

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { perform } from '../../hooks/useAction.ts';
 import { useKeptPhotos } from '../../hooks/useOutboxItems.ts';
-import type { Content, OutboxItem } from '../../services/outbox/items.ts';
+import type { Content, OutboxItem } from '../../storage/outboxItems.ts';
 import { discardItem, retryItem } from '../../services/outbox/sender.ts';
+import { useConnection } from '../../store/connection.ts';
+import { useOutbox } from '../../store/outbox.ts';
+import { SENDING_RESUMES } from '../../wording/connection.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { Button } from '../common/Button.tsx';
 import { Card } from '../common/Card.tsx';
@@ -24,20 +27,38 @@ function describe(content: Content): { title: string; place: string; text?: stri
       return { title: content.title, place: content.groupName, text: content.description };
     case 'water':
       return { title: `${content.amountMl} ml of water`, place: formatDay(content.dayDate) };
+    case 'waterRemoval':
+      return { title: `Taking back ${content.amountMl} ml`, place: formatDay(content.dayDate) };
   }
 }
 
-export function DiscardButton({ id }: { id: string }): ReactElement {
+/** What a queued item waits for; null while it is being sent. */
+function useDelay({ id }: OutboxItem): string | null {
+  const connection = useConnection(state => state.status);
+  const isSending = useOutbox(({ sending }) => sending?.id === id);
+  const lastError = useOutbox(({ delays }) => delays[id]);
+  if (connection !== 'online') {
+    return `Waiting until ${SENDING_RESUMES[connection]}.`;
+  }
+  if (lastError !== undefined) {
+    return `Waiting to be tried again. The last try met: ${lastError}`;
+  }
+  return isSending ? null : 'Waiting for an earlier item.';
+}
+
+export function DiscardButton({ id, isQueued }: { id: string; isQueued?: boolean }): ReactElement {
   const question = {
     title: 'Discard this?',
-    message: 'It was never sent, and cannot be brought back.',
+    message: isQueued
+      ? 'It will not be sent, and cannot be brought back. If a try has already reached the server, it stays there.'
+      : 'It was never sent, and cannot be brought back.',
     icon: 'trash-can-outline',
     confirm: 'Discard',
     destructive: true,
   } as const;
   return (
     <Button
-      kind="danger"
+      kind={isQueued ? 'plain' : 'danger'}
       flex={1}
       label="Discard"
       onPress={() => perform(() => discardItem(id), { question })}
@@ -48,6 +69,7 @@ export function DiscardButton({ id }: { id: string }): ReactElement {
 export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {
   const { title, place, text } = describe(item.content);
   const photos = useKeptPhotos(item);
+  const delay = useDelay(item);
   return (
     <Card>
       <Row top>
@@ -64,6 +86,14 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {
             <Thumbnail key={photo.uri} photo={photo} label={`Photo ${index + 1}`} />
           ))}
         </Row>
+      )}
+      {item.failure === null && (
+        <>
+          {delay !== null && <Text variant="caption">{delay}</Text>}
+          <Row>
+            <DiscardButton id={item.id} isQueued />
+          </Row>
+        </>
       )}
       {item.failure !== null && (
         <>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { OutboxItem } from '../../services/outbox/items.ts';
+import type { OutboxItem } from '../../storage/outboxItems.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { Pill } from '../common/Pill.tsx';
 

@@ -17,7 +17,7 @@ const SOURCES = [
   { source: 'gallery', label: 'Gallery', icon: 'image-outline' },
 ] as const;
 
-interface Props<Photo> extends FieldProps {
+export interface PhotoFieldProps<Photo> extends FieldProps {
   photos: (Photo | LocalPhoto)[];
   onChange: (photos: (Photo | LocalPhoto)[]) => void;
   most?: number;
@@ -29,7 +29,7 @@ export function PhotoField<Photo extends ChosenPhoto>({
   onChange,
   most = 1,
   ...field
-}: Props<Photo>): ReactElement {
+}: PhotoFieldProps<Photo>): ReactElement {
   const styles = useStyles();
   const picker = usePhotoPicker(most - photos.length, picked => onChange([...photos, ...picked]));
   return (

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { BackOff } from '../../services/backOff.ts';
 import { useAuth } from '../../store/auth.ts';
 import { useConnection } from '../../store/connection.ts';
 import { themedStyles } from '../../theme/theme.ts';
@@ -21,7 +22,7 @@ export function thumbnailOf(path: string): string {
   return `${path}?size=thumb`;
 }
 
-/** A photo from our server. After a failure it tries again with a new token or connection. */
+/** A photo from our server. After a failure it tries again: at once with a new token or connection, otherwise later. */
 export function RemoteImage({
   path,
   thumb,
@@ -36,6 +37,15 @@ export function RemoteImage({
   const [failedUnder, setFailedUnder] = useState<string>();
   const source = thumb ? thumbnailOf(path) : path;
   const conditions = `${source} ${accessToken} ${connection}`;
+  const [backOff] = useState(() => new BackOff(2000, 60_000));
+  useEffect(() => () => backOff.reset(), [backOff]);
+
+  function fail(): void {
+    setFailedUnder(conditions);
+    if (useConnection.getState().status === 'online') {
+      backOff.schedule(() => setFailedUnder(undefined));
+    }
+  }
   return (
     <View
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
@@ -48,7 +58,7 @@ export function RemoteImage({
           key={source}
           path={source}
           fit={fit}
-          onError={() => setFailedUnder(conditions)}
+          onError={fail}
           onLoad={() => {
             setFailedUnder(undefined);
             onLoad?.();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChosenPhoto } from '../../services/photos/types.ts';
 import { RADIUS, SPACE } from '../../theme/scales.ts';
 import { IconButton } from '../common/Button.tsx';
+import { DoubleTapShield } from '../common/DoubleTapShield.tsx';
 import { Touchable } from '../common/Touchable.tsx';
 import { RemoteImage } from './RemoteImage.tsx';
 import { ZoomablePhoto } from './ZoomablePhoto.tsx';
@@ -54,6 +55,7 @@ export function Thumbnail({
               style={[styles.close, { top: top + SPACE.md }]}
             />
           </View>
+          <DoubleTapShield />
         </Modal>
       )}
     </View>

@@ -1,10 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { Thumbnail } from './Thumbnail.tsx';
 
 const photo = () => screen.getByRole('img', { name: 'Proof' });
-const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const position = () => Object.assign({}, ...StyleSheet.flatten(photo().props.style).transform);
 
 /** As on a device, each update counts from where the gesture began. */
@@ -18,9 +18,9 @@ function perform(testId: 'pinch' | 'drag', ...updates: object[]) {
   });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   render(<Thumbnail photo={{ key: 'abc' }} label="Proof" />);
-  press('Open proof');
+  await press('Open proof');
   fireEvent(photo(), 'layout', { nativeEvent: { layout: { width: 400, height: 600 } } });
 });
 
@@ -54,10 +54,10 @@ test('pinching out draws the photo back into its frame', () => {
   expect(position()).toEqual({ scale: 1.5, translateX: 100, translateY: 150 });
 });
 
-test('the button zooms in, and from anywhere back to the whole photo', () => {
-  press('Zoom in');
+test('the button zooms in, and from anywhere back to the whole photo', async () => {
+  await press('Zoom in');
   perform('drag', { translationX: 50, translationY: 60 });
   expect(position()).toEqual({ scale: 2.5, translateX: 50, translateY: 60 });
-  press('Zoom out');
+  await press('Zoom out');
   expect(position()).toEqual({ scale: 1, translateX: 0, translateY: 0 });
 });

@@ -87,6 +87,7 @@ export function ZoomablePhoto({
       </GestureDetector>
       <IconButton
         filled
+        repeatable
         icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
         label={isZoomed ? 'Zoom out' : 'Zoom in'}
         onPress={() => setView(isZoomed ? WHOLE : { ...WHOLE, scale: BUTTON_SCALE })}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WELCOME_GRADIENT } from '../../theme/colors.ts';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
+import { FormScrollView } from '../forms/FormScrollView.tsx';
 import { Gradient } from '../common/Gradient.tsx';
 import { Column } from '../common/Layout.tsx';
 import { Logo } from '../common/Logo.tsx';
@@ -24,8 +25,7 @@ export function AuthCard({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Gradient diagonal stops={WELCOME_GRADIENT} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         contentContainerStyle={[
           styles.content,
           { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg },
@@ -43,7 +43,7 @@ export function AuthCard({
           </Column>
           {children}
         </Column>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

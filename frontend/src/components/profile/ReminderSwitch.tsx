@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { perform } from '../../hooks/useAction.ts';
-import { saveSettings } from '../../services/hydration.ts';
+import { saveSettings } from '../../services/hydration/settings.ts';
 import { requestReminderPermission } from '../../services/reminders/refill.ts';
 import { useHydration } from '../../store/hydration.ts';
 import { Notice } from '../common/Notice.tsx';
@@ -13,7 +13,7 @@ export function ReminderSwitch(): ReactElement {
   const { enabled, intervalMin, startTime, endTime } = settings;
 
   async function turn(on: boolean): Promise<void> {
-    await saveSettings({ ...settings, enabled: on });
+    await saveSettings({ enabled: on });
     if (on) {
       await requestReminderPermission();
     }

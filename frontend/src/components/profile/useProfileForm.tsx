@@ -1,12 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { profileInput, TEXT_LIMITS } from '@wlc/domain';
+import { nameField, TEXT_LIMITS, textField } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { saveProfile, useAccount } from '../../hooks/useAccount.ts';
-import { useChosenPhotos } from '../../hooks/useChosenPhotos.ts';
+import { z } from 'zod';
+import { profileValuesOf, saveProfile, useAccount } from '../../hooks/useAccount.ts';
+import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission, type Submission } from '../../hooks/useSubmission.ts';
+import { chosenPhotosField } from '../../services/photos/formPhotos.ts';
 import { TextField } from '../forms/TextField.tsx';
-import { PhotoField } from '../photos/PhotoField.tsx';
+import { PhotosInput } from '../photos/PhotosInput.tsx';
+
+const resolver = zodResolver(
+  z.object({
+    displayName: nameField(TEXT_LIMITS.displayName),
+    goal: textField(TEXT_LIMITS.goal),
+    photos: chosenPhotosField,
+  }),
+);
 
 /** The fields that Profile setup and Edit profile share. */
 export function useProfileForm(): {
@@ -14,13 +24,10 @@ export function useProfileForm(): {
   submission: Submission;
   hasInput: boolean;
 } {
-  const { displayName, goal, avatarUrl } = useAccount();
-  const { photos, setPhotos, isChanged } = useChosenPhotos(avatarUrl?.split('/').slice(-1));
-  const form = useForm({
-    resolver: zodResolver(profileInput),
-    defaultValues: { displayName: displayName ?? '', goal: goal ?? '' },
-  });
-  const submission = useSubmission(form, profile => saveProfile(profile, photos[0]));
+  const stored = profileValuesOf(useAccount());
+  const form = useForm({ resolver, defaultValues: stored });
+  const editor = useRecordEditor(form, stored);
+  const submission = useSubmission(form, values => saveProfile(editor, values));
   const fields = (
     <>
       <TextField
@@ -32,7 +39,7 @@ export function useProfileForm(): {
         limit={TEXT_LIMITS.displayName}
         autoComplete="name"
       />
-      <PhotoField label="Avatar (optional)" photos={photos} onChange={setPhotos} />
+      <PhotosInput control={form.control} name="photos" label="Avatar (optional)" />
       <TextField
         control={form.control}
         name="goal"
@@ -44,5 +51,5 @@ export function useProfileForm(): {
       />
     </>
   );
-  return { fields, submission, hasInput: form.formState.isDirty || isChanged };
+  return { fields, submission, hasInput: form.formState.isDirty };
 }

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { managesChallenge } from '@wlc/domain';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { deleteAction, perform } from '../../hooks/useAction.ts';
-import { changeChallenge, deleteChallenge, exportResults } from '../../hooks/useChallenges.ts';
+import { changeChallenge, exportResults } from '../../hooks/useChallenges.ts';
+import { deleteChallenge } from '../../services/challengeEditing.ts';
 import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { showToast, type MenuAction } from '../../store/overlays.ts';
 

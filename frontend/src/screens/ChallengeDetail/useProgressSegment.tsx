@@ -1,5 +1,5 @@
 import { currentStreak, isDaily, type MyParticipation, type ProgressEntry } from '@wlc/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScoreBar } from '../../components/challenge/ScoreBar.tsx';
 import { Card } from '../../components/common/Card.tsx';
 import { Row } from '../../components/common/Layout.tsx';
@@ -8,9 +8,9 @@ import type { ListContent } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { useMyEntries } from '../../hooks/useEntries.ts';
-import type { ChallengeProgress } from '../../services/challengeProgress.ts';
+import { recentRejections, type ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
-import type { OutboxItem } from '../../services/outbox/items.ts';
+import type { OutboxItem } from '../../storage/outboxItems.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
 import { completionNote } from './completion.ts';
 import { EntryCard } from './EntryCard.tsx';
@@ -53,27 +53,42 @@ export function useProgressSegment(
   const unsent = useOutboxItems('entry').filter(
     item => item.content.challengeId === id && !entries.data?.some(entry => entry.id === item.id),
   );
+  // Recent rejections go above all else, so that "See why" opens on the reason.
+  const rejectedIds = recentRejections(progress).map(entry => entry.id);
+  const rejected = entries.data?.filter(entry => rejectedIds.includes(entry.id)) ?? [];
+  const others = entries.data?.filter(entry => !rejected.includes(entry));
+  useEffect(() => {
+    if (isShown && rejected.length < rejectedIds.length && !entries.error) {
+      entries.loadMore();
+    }
+  });
   return {
     pages: {
       ...entries,
-      data: unsent.length > 0 ? [...unsent, ...(entries.data ?? [])] : entries.data,
+      data: unsent.length > 0 ? [...unsent, ...(others ?? [])] : others,
     },
     keyOf: row => row.id,
     render: row =>
       'content' in row ? <OutboxCard item={row} /> : <EntryCard entry={row} progress={progress} />,
     header: me && (
       <>
+        {rejected.map(entry => (
+          <EntryCard key={entry.id} entry={entry} progress={progress} />
+        ))}
         <Figures progress={progress} me={me} />
         <HeatMap progress={progress} />
-        <SectionTitle title="My entries" />
+        {(rejected.length === 0 || unsent.length + (others?.length ?? 0) > 0) && (
+          <SectionTitle title="My entries" />
+        )}
       </>
     ),
-    empty: (
-      <EmptyState
-        icon="checkbox-marked-circle-plus-outline"
-        title="No entries yet"
-        line="What you log appears here."
-      />
-    ),
+    empty:
+      rejected.length > 0 ? undefined : (
+        <EmptyState
+          icon="checkbox-marked-circle-plus-outline"
+          title="No entries yet"
+          line="What you log appears here."
+        />
+      ),
   };
 }

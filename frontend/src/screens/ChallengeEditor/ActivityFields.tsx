@@ -1,6 +1,6 @@
 import { challengeInput, NUMBER_LIMITS, TEXT_LIMITS, type ChallengeInput } from '@wlc/domain';
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, type Control } from 'react-hook-form';
+import { useController, useFieldArray, useFormState, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
@@ -12,7 +12,7 @@ import { SwitchRow } from '../../components/forms/SwitchRow.tsx';
 import { NumberField, TextField } from '../../components/forms/TextField.tsx';
 import { BLANK_ACTIVITY } from './startingValues.ts';
 
-type EditorControl = Control<z.input<typeof challengeInput>, unknown, ChallengeInput>;
+export type EditorControl = Control<z.input<typeof challengeInput>, unknown, ChallengeInput>;
 
 const FREQUENCIES = [
   { value: 'daily', label: 'Daily' },
@@ -87,9 +87,15 @@ function OneActivity({
 
 export function ActivityFields({ control }: { control: EditorControl }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'activities' });
+  const error = useFormState({ control, name: 'activities' }).errors.activities?.message;
   const { min, max } = NUMBER_LIMITS.activities;
   return (
-    <Field label="Activities" icon="format-list-checks" counter={`${fields.length}/${max}`}>
+    <Field
+      label="Activities"
+      icon="format-list-checks"
+      error={error}
+      counter={`${fields.length}/${max}`}
+    >
       <Column>
         {fields.map(({ id }, index) => (
           <OneActivity

@@ -1,24 +1,25 @@
 import { managesChallenge, monthField, type ChallengeInput } from '@wlc/domain';
 import type { ReactElement } from 'react';
+import { NotForYou } from '../../components/common/NotForYou.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { useChallengeDraft } from '../../hooks/useChallengeDraft.ts';
 import { useChallenge } from '../../hooks/useChallenges.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { ChallengeForm } from './ChallengeForm.tsx';
-import { newValues, valuesOf } from './startingValues.ts';
+import { EditChallengeForm } from './EditChallengeForm.tsx';
+import { NewChallengeForm } from './NewChallengeForm.tsx';
+import { newValues } from './startingValues.ts';
 
 interface Props {
   /** Names the draft. */
   subject: string;
   initial: () => ChallengeInput;
-  editId?: string;
 }
 
-function WithDraft({ subject, initial, editId }: Props): ReactElement | null {
+function WithDraft({ subject, initial }: Props): ReactElement | null {
   const draft = useChallengeDraft(subject);
-  return draft ? <ChallengeForm draft={draft} initial={initial} editId={editId} /> : null;
+  return draft ? <NewChallengeForm draft={draft} initial={initial} /> : null;
 }
 
 function FromChallenge({ id, isCopy }: { id: string; isCopy: boolean }): ReactElement {
@@ -29,25 +30,35 @@ function FromChallenge({ id, isCopy }: { id: string; isCopy: boolean }): ReactEl
   if (!data) {
     return <WaitingScreen title="Challenge editor" on={source} />;
   }
-  const visibility = managesChallenge(data, account) ? data.visibility : 'private';
-  return isCopy ? (
-    <WithDraft
-      subject={`copy/${id}`}
-      initial={() => newValues({ visibility, copyOf: data }, today)}
-    />
+  const isManager = managesChallenge(data, account);
+  if (isCopy) {
+    const visibility = isManager ? data.visibility : 'private';
+    return (
+      <WithDraft
+        subject={`copy/${id}`}
+        initial={() => newValues({ visibility, copyOf: data }, today)}
+      />
+    );
+  }
+  return isManager ? (
+    <EditChallengeForm challenge={data} />
   ) : (
-    <WithDraft subject={`edit/${id}`} initial={() => valuesOf(data)} editId={id} />
+    <NotForYou title="Edit challenge" audience="whoever manages this challenge" />
   );
 }
 
 export function ChallengeEditorScreen({ route }: ScreenProps<'ChallengeEditor'>): ReactElement {
   const { editId, copyId } = route.params ?? {};
   const today = useToday();
+  const { role } = useAccount();
   const sourceId = editId ?? copyId;
   if (sourceId !== undefined) {
     return <FromChallenge id={sourceId} isCopy={editId === undefined} />;
   }
   const visibility = route.params?.visibility === 'public' ? 'public' : 'private';
+  if (visibility === 'public' && role !== 'moderator') {
+    return <NotForYou title="New monthly challenge" />;
+  }
   const month = monthField.safeParse(route.params?.month).data;
   return (
     <WithDraft

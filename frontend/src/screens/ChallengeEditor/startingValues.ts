@@ -1,5 +1,4 @@
 import {
-  activityInput,
   dayCount,
   monthOf,
   shiftDate,
@@ -12,6 +11,7 @@ import {
   type Span,
   type Visibility,
 } from '@wlc/domain';
+import { challengeValuesOf } from '../../services/challengeEditing.ts';
 import { newId } from '../../services/ids.ts';
 
 export const BLANK_ACTIVITY: ActivityInput = {
@@ -27,24 +27,6 @@ const PRIVATE_DAYS = 30;
 function restOfMonth(wanted: CalendarMonth, tomorrow: CalendarDate): Span {
   const startDate = `${wanted}-01` > tomorrow ? `${wanted}-01` : tomorrow;
   return { startDate, endDate: shiftDate(`${shiftMonth(monthOf(startDate), 1)}-01`, -1) };
-}
-
-export function valuesOf({
-  title,
-  description,
-  visibility,
-  startDate,
-  endDate,
-  activities,
-}: Challenge): ChallengeInput {
-  return {
-    title,
-    description,
-    visibility,
-    startDate,
-    endDate,
-    activities: activities.map(activity => activityInput.parse(activity)),
-  };
 }
 
 interface NewChallengeOptions {
@@ -67,7 +49,7 @@ export function newValues(
           endDate: shiftDate(today, copyOf ? dayCount(copyOf) : PRIVATE_DAYS),
         };
   const words = copyOf
-    ? valuesOf(copyOf)
+    ? challengeValuesOf(copyOf)
     : { title: '', description: '', activities: [BLANK_ACTIVITY] };
   // The id is part of the draft, so that saving again after a lost reply makes no twin.
   return { ...words, ...span, visibility, id: newId() };

@@ -37,6 +37,7 @@ export function MonthlyList({
       header={
         <Row>
           <IconButton
+            repeatable
             icon="chevron-left"
             label="Previous month"
             onPress={() => onMonth(shiftMonth(month, -1))}
@@ -45,6 +46,7 @@ export function MonthlyList({
             {formatMonth(month)}
           </Text>
           <IconButton
+            repeatable
             icon="chevron-right"
             label="Next month"
             onPress={() => onMonth(shiftMonth(month, 1))}

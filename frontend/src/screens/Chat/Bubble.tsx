@@ -66,7 +66,7 @@ export function OutgoingBubble({
   room: ChatRoom;
 }): ReactElement {
   const styles = useStyles();
-  const { id, text, photo, failure } = message;
+  const { text, photo, failure } = message;
   return (
     <Column gap="none" style={styles.outgoing}>
       <Column gap="xs" style={[styles.bubble, styles.mine]}>
@@ -78,8 +78,8 @@ export function OutgoingBubble({
       </Column>
       {failure !== null && (
         <Row>
-          <Button kind="quiet" label="Discard" onPress={() => room.discard(id)} />
-          <Button kind="quiet" icon="refresh" label="Retry" onPress={() => room.send(message)} />
+          <Button kind="quiet" label="Discard" onPress={() => room.discard(message)} />
+          <Button kind="quiet" icon="refresh" label="Retry" onPress={() => room.retry(message)} />
         </Row>
       )}
     </Column>

@@ -1,5 +1,5 @@
 import { cleanText, statusOn, TEXT_LIMITS } from '@wlc/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Row } from '../../components/common/Layout.tsx';
@@ -23,15 +23,16 @@ import type { LocalPhoto } from '../../services/photos/types.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { MessageBubble, OutgoingBubble } from './Bubble.tsx';
 
-function ChatComposer({ room, hasUnsent }: { room: ChatRoom; hasUnsent: boolean }): ReactElement {
+function ChatComposer({ room, onSend }: { room: ChatRoom; onSend: () => void }): ReactElement {
   const [text, setText] = useState('');
   const [photo, setPhoto] = useState<LocalPhoto>();
   const picker = usePhotoPicker(1, ([picked]) => setPhoto(picked));
   const hasInput = cleanText(text) !== '' || photo !== undefined;
-  useLeaveGuard(hasInput || hasUnsent);
+  useLeaveGuard(hasInput);
 
   function send(): void {
-    void room.send({ text: cleanText(text), photo });
+    void room.send(cleanText(text), photo);
+    onSend();
     setText('');
     setPhoto(undefined);
   }
@@ -70,13 +71,17 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const today = useToday(challenge);
   const { room, messages, outgoing, error } = useChat(id);
   const rows = [...outgoing, ...(messages ?? [])];
+  const list = useRef<FlatList<(typeof rows)[number]>>(null);
   const hasEnded = challenge !== undefined && statusOn(challenge, today) === 'ended';
   const footer = hasEnded ? (
     <Text variant="caption" centred>
       This challenge has ended, so its chat is read-only.
     </Text>
   ) : (
-    <ChatComposer room={room} hasUnsent={outgoing.length > 0} />
+    <ChatComposer
+      room={room}
+      onSend={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+    />
   );
 
   return (
@@ -95,6 +100,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
         </ScrollPage>
       ) : (
         <FlatList
+          ref={list}
           inverted
           tabIndex={0}
           data={rows}

@@ -5,31 +5,32 @@ import { useForm } from 'react-hook-form';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
-import { PhotoField } from '../../components/photos/PhotoField.tsx';
-import { saveGroup, useGroup } from '../../hooks/useGroups.ts';
-import { useChosenPhotos } from '../../hooks/useChosenPhotos.ts';
+import { PhotosInput } from '../../components/photos/PhotosInput.tsx';
+import { createGroup, groupValuesOf, updateGroup, useGroup } from '../../hooks/useGroups.ts';
+import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { newId } from '../../services/ids.ts';
+import { chosenPhotosField } from '../../services/photos/formPhotos.ts';
 
-const resolver = zodResolver(groupInput.pick({ name: true, description: true }));
+const resolver = zodResolver(
+  groupInput.pick({ name: true, description: true }).extend({ photos: chosenPhotosField }),
+);
 
 function GroupForm({ group }: { group?: Group }): ReactElement {
   const [id] = useState(group?.id ?? newId);
-  const { photos, setPhotos, isChanged } = useChosenPhotos(group?.coverKey ? [group.coverKey] : []);
-  const form = useForm({
-    resolver,
-    defaultValues: { name: group?.name ?? '', description: group?.description ?? '' },
-  });
-  const submission = useSubmission(form, text =>
-    saveGroup(group ? 'updateGroup' : 'createGroup', { id, ...text }, photos[0]),
+  const stored = groupValuesOf(group);
+  const form = useForm({ resolver, defaultValues: stored });
+  const editor = useRecordEditor(form, stored);
+  const submission = useSubmission(form, values =>
+    group ? updateGroup(id, editor, values) : createGroup(id, values),
   );
   return (
     <FormScreen
       title={group ? 'Edit group' : 'New group'}
       submitLabel={group ? 'Save' : 'Publish'}
       submission={submission}
-      hasInput={form.formState.isDirty || isChanged}
+      hasInput={form.formState.isDirty}
     >
       <TextField
         control={form.control}
@@ -46,7 +47,7 @@ function GroupForm({ group }: { group?: Group }): ReactElement {
         limit={TEXT_LIMITS.groupDescription}
         multiline
       />
-      <PhotoField label="Cover (optional)" photos={photos} onChange={setPhotos} />
+      <PhotosInput control={form.control} name="photos" label="Cover (optional)" />
     </FormScreen>
   );
 }

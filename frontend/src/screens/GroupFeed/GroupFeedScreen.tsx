@@ -62,7 +62,7 @@ export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactEleme
                   kind={group.joined ? 'quiet' : 'main'}
                   label={group.joined ? 'Leave group' : 'Join group'}
                   busy={action.isBusy}
-                  onPress={() => action.perform(() => setMembership(id, !group.joined))}
+                  onPress={() => action.perform(() => setMembership(group, !group.joined))}
                 />
               </Card>
             )}

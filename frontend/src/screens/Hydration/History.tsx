@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import { useWater, useWaterHistorySync } from '../../hooks/useWater.ts';
-import { firstHistoryDate, HISTORY_DAYS } from '../../services/hydration.ts';
+import { useWater } from '../../hooks/useWater.ts';
+import { firstHistoryDate, HISTORY_DAYS } from '../../services/hydration/waterLogs.ts';
 import { FONT, SPACE } from '../../theme/scales.ts';
 import { useTheme } from '../../theme/theme.ts';
 import { formatWeekday } from '../../wording/dates.ts';
@@ -16,7 +16,6 @@ export function History(): ReactElement {
   const { colors } = useTheme();
   const { today, mlOn, settings } = useWater();
   const [width, setWidth] = useState(0);
-  useWaterHistorySync(today);
   const days = datesOf({ startDate: firstHistoryDate(today), endDate: today }).map(date => ({
     day: formatWeekday(date),
     ml: mlOn(date),

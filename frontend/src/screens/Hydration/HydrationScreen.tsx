@@ -1,7 +1,7 @@
 import { percentOf } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/common/Button.tsx';
+import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
 import { Row } from '../../components/common/Layout.tsx';
 import { ProgressBar } from '../../components/common/ProgressBar.tsx';
@@ -13,15 +13,16 @@ import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { OutboxPill } from '../../components/outbox/OutboxPill.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
-import { useWater } from '../../hooks/useWater.ts';
+import { useHydrationSync, useWater } from '../../hooks/useWater.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { formatNumber } from '../../wording/numbers.ts';
 import { History } from './History.tsx';
 import { SettingsForm } from './SettingsForm.tsx';
 
 export function HydrationScreen(): ReactElement {
-  const { settings, today, mlOn, addCup } = useWater();
-  const unsent = useOutboxItems('water');
+  const { settings, today, mlOn, addCup, takeBackLastCup } = useWater();
+  useHydrationSync(today);
+  const unsent = [...useOutboxItems('waterRemoval'), ...useOutboxItems('water')];
   const drunk = mlOn(today);
   const [latest] = unsent;
   return (
@@ -36,7 +37,22 @@ export function HydrationScreen(): ReactElement {
             <Figure value={formatNumber(drunk)} label={`Of ${formatNumber(settings.goalMl)} ml`} />
           </Row>
           <ProgressBar label="Water today" value={drunk} of={settings.goalMl} />
-          <Button icon="cup-water" label="+1 cup" onPress={() => perform(addCup)} />
+          <Row>
+            <Button
+              repeatable
+              flex={1}
+              icon="cup-water"
+              label="+1 cup"
+              onPress={() => perform(addCup)}
+            />
+            <IconButton
+              filled
+              icon="undo"
+              label="Take back the last cup"
+              disabled={drunk === 0}
+              onPress={() => perform(takeBackLastCup)}
+            />
+          </Row>
           <Row style={styles.status}>
             <Text variant="caption" grow>
               {drunk >= settings.goalMl

@@ -9,25 +9,30 @@ import { Text } from '../../components/common/Text.tsx';
 import { DateTimeField } from '../../components/forms/DateTimeField.tsx';
 import { FormFailure } from '../../components/forms/FormFailure.tsx';
 import { NumberField } from '../../components/forms/TextField.tsx';
+import { RefusedSettings } from '../../components/profile/RefusedSettings.tsx';
 import { ReminderSwitch } from '../../components/profile/ReminderSwitch.tsx';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
+import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
-import { saveSettings } from '../../services/hydration.ts';
+import { saveSettings, sendSettings } from '../../services/hydration/settings.ts';
+import { useConnection } from '../../store/connection.ts';
 import { useHydration } from '../../store/hydration.ts';
 import { showToast } from '../../store/overlays.ts';
 
 export function SettingsForm({ settings }: { settings: HydrationSettings }): ReactElement {
-  // Follows changes from the reminder switch or another device, without undoing what is being typed.
-  const form = useForm({
-    resolver: zodResolver(hydrationSettingsSchema),
-    values: settings,
-    resetOptions: { keepDirtyValues: true },
-  });
+  const form = useForm({ resolver: zodResolver(hydrationSettingsSchema), defaultValues: settings });
   const { control } = form;
+  const editor = useRecordEditor(form, settings);
   const submission = useSubmission(form, async values => {
-    await saveSettings(values);
-    form.reset(useHydration.getState().settings, { keepDirtyValues: false });
-    showToast('Saved.');
+    await editor.save(values, { fetch: async () => settings, send: saveSettings });
+    form.reset(values);
+    await (useConnection.getState().status === 'online' && sendSettings());
+    const { unsent, refusal } = useHydration.getState();
+    if (unsent === null) {
+      showToast('Saved.');
+    } else if (refusal === null) {
+      showToast('In use on this device, and queued for your others.', 'info');
+    }
   });
   useLeaveGuard(form.formState.isDirty);
   return (
@@ -49,6 +54,7 @@ export function SettingsForm({ settings }: { settings: HydrationSettings }): Rea
         <DateTimeField control={control} name="endTime" mode="time" label="Until" />
       </Row>
       <NumberField control={control} name="intervalMin" label="Interval (minutes)" unit="minutes" />
+      <RefusedSettings />
       <FormFailure submission={submission} />
       <Button
         kind="plain"

@@ -31,13 +31,10 @@ import { createEntry } from '../../services/createEntry.ts';
 import { resubmittable } from '../../services/challengeProgress.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { OverRoutes, ScreenProps } from '../../navigation/routes.ts';
-import { useConnection } from '../../store/connection.ts';
-import { showToast } from '../../store/overlays.ts';
-import { SENDING_RESUMES } from '../../wording/connection.ts';
 import { formatDay } from '../../wording/dates.ts';
-import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
 import { ActivityOption } from './ActivityOption.tsx';
+import { useFormDay } from './useFormDay.ts';
 
 const resolver = zodResolver(
   entryInput
@@ -90,8 +87,8 @@ function LogForm({
   const activity = activities.find(({ id }) => id === chosenId) ?? (first as Activity);
   // Fixed on opening, so that the entry can never slide silently from the rejected day to today.
   const [resubmitOf] = useState(() => resubmittable(progress, activity, params.resubmitOf));
-  const dayDate = resubmitOf?.dayDate ?? progress.today;
-
+  const formDay = useFormDay(challenge);
+  const dayDate = resubmitOf?.dayDate ?? formDay.date;
   const isTaken = slotHolder(progress.entries, activity, dayDate) !== undefined;
 
   function besideItsField(error: unknown): never {
@@ -103,18 +100,16 @@ function LogForm({
     throw code === 'photo_required' ? fieldRefusal(code, 'photos') : error;
   }
 
-  const submission = useSubmission(form, async ({ note, photos: [photo] }) => {
-    await createEntry({ challenge, activity, note, photo, resubmitOf: resubmitOf?.id }).catch(
-      besideItsField,
-    );
-    const outcome = activity.proofRequired
-      ? 'Logged. It counts once it is approved.'
-      : `Logged: ${countOf(activity.points, 'point')}.`;
-    const { status } = useConnection.getState();
-    showToast(
-      status === 'online' ? outcome : `Saved. It will be sent when ${SENDING_RESUMES[status]}.`,
-    );
-  });
+  const submission = useSubmission(form, ({ note, photos: [photo] }) =>
+    createEntry({
+      challenge,
+      activity,
+      note,
+      photo,
+      resubmitOf: resubmitOf?.id,
+      tappedAt: formDay.stamp(),
+    }).catch(besideItsField),
+  );
 
   return (
     <FormScreen
@@ -129,6 +124,13 @@ function LogForm({
             For {formatDay(dayDate)}
           </Text>
           <Text variant="caption">{challenge.title}</Text>
+          {!resubmitOf && progress.canLog && dayDate < progress.today && (
+            <Notice
+              icon="weather-night"
+              text={`A new day has begun. This still counts for ${formatDay(dayDate)}.`}
+              action={{ label: 'Use today', onPress: formDay.moveToToday }}
+            />
+          )}
           <DayTurnNote challenge={challenge} />
         </Column>
         <Field

@@ -5,6 +5,7 @@ import { LinkRow } from '../../components/common/Rows.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { ScrollPage } from '../../components/common/Scrolling.tsx';
 import { Text } from '../../components/common/Text.tsx';
+import { RefusedSettings } from '../../components/profile/RefusedSettings.tsx';
 import { ReminderSwitch } from '../../components/profile/ReminderSwitch.tsx';
 
 export function NotificationsScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function NotificationsScreen(): ReactElement {
       <ScrollPage>
         <Card>
           <ReminderSwitch />
+          <RefusedSettings />
           <LinkRow
             icon="cup-water"
             label="Goal, hours and interval"

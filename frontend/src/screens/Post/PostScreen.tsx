@@ -1,4 +1,4 @@
-import { cleanText, TEXT_LIMITS, type Post } from '@wlc/domain';
+import { cleanText, TEXT_LIMITS, type Comment, type Post } from '@wlc/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
@@ -21,38 +21,45 @@ import { newId } from '../../services/ids.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 
-function CommentComposer({ postId }: { postId: string }): ReactElement {
-  // The id changes with the text, so that only sending the same comment again is a replay.
-  const [draft, setDraft] = useState({ id: '', text: '' });
+interface FooterProps {
+  post: Post;
+  onSent: (comment: Comment) => void;
+}
+
+function CommentComposer({ post, onSent }: FooterProps): ReactElement {
+  const [text, setText] = useState('');
+  // The id lasts until the comment is confirmed, so that sending it again makes no twin.
+  const [draft] = useState(() => ({ id: newId() }));
   const action = useAction();
-  const hasText = cleanText(draft.text) !== '';
-  useLeaveGuard(hasText);
+  const hasText = cleanText(text) !== '';
+  useLeaveGuard(hasText, action);
   async function send(): Promise<void> {
-    await addComment(postId, draft);
-    setDraft(latest => (latest === draft ? { id: '', text: '' } : latest));
+    onSent(await addComment(post.id, draft, text));
+    setText(latest => (latest === text ? '' : latest));
   }
   return (
     <Composer
       label="Comment"
-      text={draft.text}
+      text={text}
       limit={TEXT_LIMITS.comment}
       canSend={hasText && !action.isBusy}
-      onChange={text => setDraft({ id: newId(), text })}
+      onChange={setText}
       onSend={() => action.perform(send)}
     />
   );
 }
 
-function CommentFooter({ post }: { post: Post }): ReactElement {
+function CommentFooter(props: FooterProps): ReactElement {
   const action = useAction();
-  return useGroup(post.groupId).data?.joined === false ? (
+  const group = useGroup(props.post.groupId).data;
+  return group?.joined === false ? (
     <Button
       label="Join the group to comment"
       busy={action.isBusy}
-      onPress={() => action.perform(() => setMembership(post.groupId, true))}
+      onPress={() => action.perform(() => setMembership(group, true))}
     />
   ) : (
-    <CommentComposer postId={post.id} />
+    <CommentComposer {...props} />
   );
 }
 
@@ -60,13 +67,26 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const post = usePost(route.params.id);
   const comments = useComments(route.params.id);
   const myId = useAccount().id;
+  // Comments sent from here head the list, whose end may be many pages away.
+  const [sent, setSent] = useState<Comment[]>([]);
+  const others = comments.data?.filter(({ id }) => !sent.some(mine => mine.id === id));
+  async function remove(id: string): Promise<void> {
+    await deleteComment(id);
+    setSent(mine => mine.filter(comment => comment.id !== id));
+  }
   if (!post.data) {
     return <WaitingScreen title="Post" on={post} />;
   }
   return (
-    <Screen title="Post" footer={<CommentFooter post={post.data} />}>
+    <Screen
+      title="Post"
+      footer={
+        <CommentFooter post={post.data} onSent={comment => setSent(mine => [comment, ...mine])} />
+      }
+    >
       <PagedList
-        pages={comments}
+        pages={{ ...comments, data: sent.length > 0 ? [...sent, ...(others ?? [])] : others }}
+        revealedFirstRow={sent[0]?.id}
         keyOf={({ id }) => id}
         header={
           <>
@@ -83,7 +103,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
                 title: text,
                 actions: [
                   author.id === myId
-                    ? deleteAction('comment', () => deleteComment(id))
+                    ? deleteAction('comment', () => remove(id))
                     : reportAction('comment', id),
                 ],
               }}

@@ -6,36 +6,31 @@ import { Fact } from '../../components/common/Rows.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
-import { PhotoField } from '../../components/photos/PhotoField.tsx';
+import { PhotosInput } from '../../components/photos/PhotosInput.tsx';
 import { useGroup } from '../../hooks/useGroups.ts';
-import { publishPost, updatePost, usePost } from '../../hooks/usePosts.ts';
-import { useChosenPhotos } from '../../hooks/useChosenPhotos.ts';
+import { postValuesOf, publishPost, updatePost, usePost } from '../../hooks/usePosts.ts';
+import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { chosenPhotosField } from '../../services/photos/formPhotos.ts';
 
-const resolver = zodResolver(postInput.pick({ title: true, description: true }));
+const resolver = zodResolver(
+  postInput.pick({ title: true, description: true }).extend({ photos: chosenPhotosField }),
+);
 
 function PostForm({ group, post }: { group: Group; post?: Post }): ReactElement {
-  const { photos, setPhotos, isChanged } = useChosenPhotos(post?.imageKeys);
-  const form = useForm({
-    resolver,
-    defaultValues: { title: post?.title ?? '', description: post?.description ?? '' },
-  });
-  const submission = useSubmission(form, text =>
-    post
-      ? updatePost(post.id, text, photos)
-      : publishPost(
-          group,
-          text,
-          photos.filter(photo => 'uri' in photo),
-        ),
+  const stored = postValuesOf(post);
+  const form = useForm({ resolver, defaultValues: stored });
+  const editor = useRecordEditor(form, stored);
+  const submission = useSubmission(form, values =>
+    post ? updatePost(post.id, editor, values) : publishPost(group, values),
   );
   return (
     <FormScreen
       title={post ? 'Edit post' : 'New post'}
       submitLabel={post ? 'Save' : 'Publish'}
       submission={submission}
-      hasInput={form.formState.isDirty || isChanged}
+      hasInput={form.formState.isDirty}
     >
       <Fact
         icon="account-group-outline"
@@ -57,11 +52,11 @@ function PostForm({ group, post }: { group: Group; post?: Post }): ReactElement 
         multiline
         numberOfLines={8}
       />
-      <PhotoField
+      <PhotosInput
         label="Images (optional)"
         most={NUMBER_LIMITS.postImages.max}
-        photos={photos}
-        onChange={setPhotos}
+        control={form.control}
+        name="photos"
       />
     </FormScreen>
   );

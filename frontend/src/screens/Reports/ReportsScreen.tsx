@@ -10,15 +10,13 @@ import { EmptyState } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Byline } from '../../components/posts/Byline.tsx';
 import { PhotoStrip } from '../../components/posts/PhotoStrip.tsx';
-import { perform } from '../../hooks/useAction.ts';
+import { useAction } from '../../hooks/useAction.ts';
 import { resolveReport, useOpenReports } from '../../hooks/useReports.ts';
 import { formatMoment } from '../../wording/dates.ts';
 
-function ReportCard({
-  report: { id, targetType, reason, createdAt, target },
-}: {
-  report: OpenReport;
-}): ReactElement {
+function ReportCard({ report }: { report: OpenReport }): ReactElement {
+  const { targetType, reason, createdAt, target } = report;
+  const { perform, isBusy } = useAction();
   const question = {
     title: `Remove this ${targetType}?`,
     message: 'It is deleted for everyone, its author too.',
@@ -41,13 +39,17 @@ function ReportCard({
           kind="plain"
           flex={1}
           label="Keep"
-          onPress={() => perform(() => resolveReport(id, 'keep'), { done: 'Kept.' })}
+          disabled={isBusy}
+          onPress={() => perform(() => resolveReport(report, 'keep'), { done: 'Kept.' })}
         />
         <Button
           kind="danger"
           flex={1}
           label="Remove"
-          onPress={() => perform(() => resolveReport(id, 'remove'), { question, done: 'Removed.' })}
+          disabled={isBusy}
+          onPress={() =>
+            perform(() => resolveReport(report, 'remove'), { question, done: 'Removed.' })
+          }
         />
       </Row>
     </Card>

@@ -19,12 +19,26 @@ function counted<Value>(
   return { value, label: `${name} (${formatNumber(count)})` };
 }
 
+function hasBothKinds(counts: ReviewCounts): boolean {
+  return counts.public > 0 && counts.private > 0;
+}
+
+/** A filter goes with its chip, or it would hide proofs with nothing on screen to say so. */
+export function withoutEmptyFilters(filters: QueueFilters, counts: ReviewCounts): QueueFilters {
+  const challenge = counts.challenges.find(({ id }) => id === filters.challengeId);
+  return {
+    order: filters.order,
+    visibility: hasBothKinds(counts) ? filters.visibility : undefined,
+    challengeId: challenge?.id,
+    activityId: challenge?.activities.find(({ id }) => id === filters.activityId)?.id,
+  };
+}
+
 export function Filters({ counts, filters, onChange }: Props): ReactElement {
   const { order, visibility, challengeId, activityId } = filters;
-  const kinds =
-    counts.public > 0 && counts.private > 0
-      ? [counted('private', 'Private', counts.private), counted('public', 'Public', counts.public)]
-      : [];
+  const kinds = hasBothKinds(counts)
+    ? [counted('private', 'Private', counts.private), counted('public', 'Public', counts.public)]
+    : [];
   const sources = [
     counted(undefined, 'All', counts.public + counts.private),
     ...kinds,

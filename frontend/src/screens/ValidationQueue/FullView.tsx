@@ -9,10 +9,11 @@ import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
 import { ZoomablePhoto } from '../../components/photos/ZoomablePhoto.tsx';
 import { perform } from '../../hooks/useAction.ts';
-import type { Decisions } from '../../services/heldDecisions.ts';
+import { decide, undoDecisions } from '../../services/heldDecisions.ts';
 import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
 import { useEarlierProofs } from '../../hooks/useReviews.ts';
 import { prefetchImages } from '../../services/photos/imageCache';
+import { DOUBLE_TAP_MS } from '../../store/lastTap.ts';
 import { askForReason } from '../../store/overlays.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { formatDay, formatMoment } from '../../wording/dates.ts';
@@ -71,17 +72,22 @@ function EarlierProofs({ entryId }: { entryId: string }): ReactElement {
 interface Props {
   items: ReviewItem[];
   item: ReviewItem;
-  decisions: Decisions;
   /** With no proof, closes the view. */
   onShow: (item: ReviewItem | undefined) => void;
 }
 
-export function FullView({ items, item, decisions, onShow }: Props): ReactElement {
+export function FullView({ items, item, onShow }: Props): ReactElement {
   const [loadedId, setLoadedId] = useState<string>();
   const { id, member, activity, challenge, note } = item;
   const index = items.indexOf(item);
   const [previous, next] = [items[index - 1], items[index + 1]];
-  const isLoaded = loadedId === id;
+  // The second press of a doubled key must not approve the proof that has just appeared.
+  const [settledId, setSettledId] = useState(id);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledId(id), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
+  const hasBeenSeen = loadedId === id && settledId === id;
 
   const upcoming = items
     .slice(index + 1, index + 1 + PREFETCHED)
@@ -90,10 +96,10 @@ export function FullView({ items, item, decisions, onShow }: Props): ReactElemen
   useEffect(() => prefetchImages(upcoming.split(',').filter(Boolean)), [upcoming]);
 
   function settle(status: Decision['status'], reason?: string): void {
-    decisions.decide([{ entryId: id, status, reason }]);
+    decide([item], { status, reason });
     onShow(next ?? previous);
   }
-  const approve = (): unknown => isLoaded && perform(async () => settle('approved'));
+  const approve = (): unknown => hasBeenSeen && perform(async () => settle('approved'));
   const reject = (): void =>
     askForReason({
       title: `Reject ${nameOf(member)}'s proof?`,
@@ -107,7 +113,7 @@ export function FullView({ items, item, decisions, onShow }: Props): ReactElemen
   useKeys({
     a: approve,
     r: reject,
-    u: decisions.undo,
+    u: undoDecisions,
     escape: () => onShow(undefined),
     arrowleft: () => previous && onShow(previous),
     arrowright: () => next && onShow(next),
@@ -121,12 +127,14 @@ export function FullView({ items, item, decisions, onShow }: Props): ReactElemen
       actions={
         <Row gap="none">
           <IconButton
+            repeatable
             icon="chevron-left"
             label="Previous proof"
             disabled={!previous}
             onPress={() => onShow(previous)}
           />
           <IconButton
+            repeatable
             icon="chevron-right"
             label="Next proof"
             disabled={!next}
@@ -136,10 +144,16 @@ export function FullView({ items, item, decisions, onShow }: Props): ReactElemen
       }
       footer={
         <>
-          <UndoBar decisions={decisions} />
+          <UndoBar />
           <Row>
             <Button kind="danger" flex={1} label="Reject" onPress={reject} />
-            <Button flex={2} icon="check" label="Approve" disabled={!isLoaded} onPress={approve} />
+            <Button
+              flex={2}
+              icon="check"
+              label="Approve"
+              disabled={!hasBeenSeen}
+              onPress={approve}
+            />
           </Row>
           {HAS_KEYS && (
             <Text variant="caption" centred>

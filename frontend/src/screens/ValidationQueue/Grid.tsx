@@ -8,12 +8,13 @@ import { PagedList } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { perform } from '../../hooks/useAction.ts';
-import type { Decisions } from '../../services/heldDecisions.ts';
+import { decide, undoDecisions } from '../../services/heldDecisions.ts';
 import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
-import type { Paged } from '../../hooks/useQueries.ts';
+import { useWhenFetched, type Paged } from '../../hooks/useQueries.ts';
 import { useReviewCounts, type QueueFilters } from '../../hooks/useReviews.ts';
+import { useDecisions } from '../../store/decisions.ts';
 import { COLUMN_WIDTH, SPACE } from '../../theme/scales.ts';
-import { Filters } from './Filters.tsx';
+import { Filters, withoutEmptyFilters } from './Filters.tsx';
 import { ProofTile } from './ProofTile.tsx';
 import { UndoBar } from './UndoBar.tsx';
 
@@ -23,13 +24,13 @@ const LEAST_DESK_TILE_WIDTH = 170;
 interface Props {
   queue: Paged<ReviewItem>;
   filters: QueueFilters;
-  decisions: Decisions;
   onFilters: (filters: QueueFilters) => void;
   onOpen: (item: ReviewItem) => void;
 }
 
-export function Grid({ queue, filters, decisions, onFilters, onOpen }: Props): ReactElement {
-  const counts = useReviewCounts().data;
+export function Grid({ queue, filters, onFilters, onOpen }: Props): ReactElement {
+  const { data: counts, updatedAt } = useReviewCounts();
+  useWhenFetched(counts, updatedAt, fetched => onFilters(withoutEmptyFilters(filters, fetched)));
   const [loadedIds, setLoadedIds] = useState<ReadonlySet<string>>(new Set());
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const items = queue.data ?? [];
@@ -51,16 +52,17 @@ export function Grid({ queue, filters, decisions, onFilters, onOpen }: Props): R
     setSelectedIds(selected.length > 0 ? [] : plain.map(({ id }) => id));
   async function approveSelected(): Promise<void> {
     if (selected.length > 0) {
-      decisions.decide(selected.map(({ id }) => ({ entryId: id, status: 'approved' })));
+      decide(selected, { status: 'approved' });
       setSelectedIds([]);
     }
   }
-  useKeys({ s: toggleAll, a: () => perform(approveSelected), u: decisions.undo });
+  useKeys({ s: toggleAll, a: () => perform(approveSelected), u: undoDecisions });
 
+  const hasNews = useDecisions(({ held, due, lost }) => held.length + due.length + lost.length > 0);
   const isOldestFirst = filters.order === 'oldest';
-  const footer = (items.length > 0 || decisions.held.length > 0) && (
+  const footer = (items.length > 0 || hasNews) && (
     <>
-      <UndoBar decisions={decisions} />
+      <UndoBar />
       <Row>
         <Button
           kind="plain"

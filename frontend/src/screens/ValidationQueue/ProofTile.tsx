@@ -10,6 +10,7 @@ import { RADIUS, SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { nameOf } from '../../wording/people.ts';
+import { describeProof } from '../../wording/proofs.ts';
 import { FLAG_PILLS, Flags } from './Flags.tsx';
 
 interface Props {
@@ -33,12 +34,7 @@ export function ProofTile({
 }: Props): ReactElement {
   const styles = useStyles();
   const { member, activity, dayDate, flags } = item;
-  const sentence = [
-    nameOf(member),
-    activity.name,
-    formatDay(dayDate),
-    ...flags.map(flag => FLAG_PILLS[flag].label),
-  ].join(', ');
+  const sentence = [describeProof(item), ...flags.map(flag => FLAG_PILLS[flag].label)].join(', ');
   return (
     <View style={{ width }}>
       <Touchable

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
+import { DecisionNotices } from '../../components/challenge/DecisionNotices.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
-import type { Decisions } from '../../services/heldDecisions.ts';
+import { undoDecisions } from '../../services/heldDecisions.ts';
+import { useDecisions } from '../../store/decisions.ts';
 import { countOf } from '../../wording/numbers.ts';
 
-export function UndoBar({
-  decisions: { held, undo },
-}: {
-  decisions: Decisions;
-}): ReactElement | null {
-  const batch = held.at(-1);
-  const isApproval = batch?.[0]?.status === 'approved';
-  return batch ? (
-    <Notice
-      tone={isApproval ? 'success' : 'warning'}
-      text={`${countOf(batch.length, 'proof')} ${isApproval ? 'approved' : 'rejected'}`}
-      action={{ label: 'Undo', onPress: undo }}
-    />
-  ) : null;
+export function UndoBar(): ReactElement {
+  const decisions = useDecisions(state => state.held.at(-1)?.decisions);
+  const verb = decisions?.[0]?.status === 'approved' ? 'Approving' : 'Rejecting';
+  return (
+    <>
+      <DecisionNotices />
+      {decisions && (
+        <Notice
+          icon="timer-sand"
+          text={`${verb} ${countOf(decisions.length, 'proof')}`}
+          action={{ label: 'Undo', onPress: undoDecisions }}
+        />
+      )}
+    </>
+  );
 }

@@ -1,9 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReviewItem } from '@wlc/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useDecisions } from '../../hooks/useDecisions.ts';
+import { onForegroundChange } from '../../device/foreground.ts';
 import { useReviewQueue, type QueueFilters } from '../../hooks/useReviews.ts';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { releaseDecisions } from '../../services/heldDecisions.ts';
+import { useDecisions } from '../../store/decisions.ts';
 import { FullView } from './FullView.tsx';
 import { Grid } from './Grid.tsx';
 
@@ -18,8 +21,8 @@ export function ValidationQueueScreen({ route }: ScreenProps<'ValidationQueue'>)
   // Held whole, so that it stays on screen if another reviewer decides it meanwhile.
   const [opened, setOpened] = useState<ReviewItem>();
   const queue = useReviewQueue(filters);
-  const decisions = useDecisions();
-  const items = queue.data?.filter(({ id }) => !decisions.decidedIds.has(id));
+  const decidedIds = useDecisions(state => state.decidedIds);
+  const items = queue.data?.filter(({ id }) => !decidedIds.has(id));
   const position = items?.findIndex(({ id }) => id === opened?.id) ?? -1;
 
   useEffect(() => {
@@ -27,6 +30,16 @@ export function ValidationQueueScreen({ route }: ScreenProps<'ValidationQueue'>)
       queue.loadMore();
     }
   });
+  // Undo ends on leaving the screen or the app.
+  useEffect(() => {
+    const stopWatching = onForegroundChange(isInFront => isInFront || releaseDecisions());
+    return () => {
+      stopWatching();
+      releaseDecisions();
+    };
+  }, []);
+  // A reload would lose the reviewer's selection and place in the queue.
+  useUnsavedWork(true);
   usePreventRemove(opened !== undefined, () => setOpened(undefined));
 
   if (opened && items) {
@@ -34,7 +47,6 @@ export function ValidationQueueScreen({ route }: ScreenProps<'ValidationQueue'>)
       <FullView
         items={position === -1 ? [opened, ...items] : items}
         item={items[position] ?? opened}
-        decisions={decisions}
         onShow={setOpened}
       />
     );
@@ -44,7 +56,6 @@ export function ValidationQueueScreen({ route }: ScreenProps<'ValidationQueue'>)
     <Grid
       queue={{ ...queue, data: isRefilling ? undefined : items }}
       filters={filters}
-      decisions={decisions}
       onFilters={setFilters}
       onOpen={setOpened}
     />

@@ -9,13 +9,21 @@ import { EmailField, PasswordField, TextField } from '../../components/forms/Tex
 import { resetPassword, useSupportContact } from '../../hooks/useAccount.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import { showToast } from '../../store/overlays.ts';
+import { useKeptInput, type TypedCredentials } from './useKeptInput.ts';
 
-export function ResetForm({ onLeave }: { onLeave: () => void }): ReactElement {
+export function ResetForm({
+  typed,
+  onLeave,
+}: {
+  typed: TypedCredentials;
+  onLeave: () => void;
+}): ReactElement {
   const contact = useSupportContact() ?? 'the person who runs this community';
   const form = useForm({
     resolver: zodResolver(resetPasswordInput),
-    defaultValues: { email: '', code: '', password: '' },
+    defaultValues: { email: typed.email, code: '', password: '' },
   });
+  useKeptInput(form, typed);
   const submission = useSubmission(form, async body => {
     await resetPassword(body);
     showToast('Password changed. Sign in with it.');

@@ -7,13 +7,20 @@ import { FormFailure } from '../../components/forms/FormFailure.tsx';
 import { EmailField, PasswordField } from '../../components/forms/TextField.tsx';
 import { authenticate } from '../../hooks/useAccount.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
+import { useKeptInput, type TypedCredentials } from './useKeptInput.ts';
 
-export function SignInForm({ way }: { way: 'signIn' | 'signUp' }): ReactElement {
+interface Props {
+  way: 'signIn' | 'signUp';
+  typed: TypedCredentials;
+}
+
+export function SignInForm({ way, typed }: Props): ReactElement {
   const isNew = way === 'signUp';
   const form = useForm({
     resolver: zodResolver(isNew ? signUpInput : signInInput),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { ...typed },
   });
+  useKeptInput(form, typed);
   const submission = useSubmission(form, body => authenticate(way, body));
   return (
     <>

@@ -1,13 +1,13 @@
 import { currentSignIn, saveSignIn } from '../../store/auth.ts';
 import { call } from '../api/call.ts';
+import { revokeTokens } from '../api/client.ts';
 import { switchUserData } from '../userData.ts';
 import { wipeUser } from './deletedUsers.ts';
 
-const SIGN_OUT_WAIT_MS = 5000;
-
-/** Signing out works offline too; the server then forgets the unused sign-in by itself. */
+/** Signs out at once, and tells the server behind. */
 export async function signOut(): Promise<void> {
-  await call('signOut', {}, { timeout: SIGN_OUT_WAIT_MS }).catch(() => undefined);
+  const signIn = currentSignIn();
+  void (signIn && revokeTokens(signIn));
   await saveSignIn(null);
 }
 

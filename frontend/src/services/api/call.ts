@@ -1,43 +1,71 @@
-import {
-  endpoints,
-  fillPath,
-  type Endpoint,
-  type EndpointName,
-  type ParamsOf,
-  type Parsed,
-  type Sent,
-} from '@wlc/domain';
-import type { AxiosRequestConfig } from 'axios';
+import { endpoints, Refusal, type EndpointName } from '@wlc/domain';
+import { currentSignIn } from '../../store/auth.ts';
+import { useConnection } from '../../store/connection.ts';
 import { asUnsavedWork } from '../../store/unsavedWork.ts';
-import { bodyOf, transmit, transmitSignedIn } from './client.ts';
+import { isRefusal, isTemporary, Unconfirmed, Unreachable } from '../failures.ts';
+import { ON_LOST_REPLY, type ChangeName, type LostReplyRule } from './lostReplies.ts';
+import { requestOnce, type Arguments, type CallOptions, type Reply } from './request.ts';
 
-type Named<Name extends EndpointName> = (typeof endpoints)[Name];
+export type { Arguments, Reply };
 
-export interface Arguments<Name extends EndpointName> {
-  params?: ParamsOf<Named<Name>>;
-  query?: Sent<Named<Name>, 'query'>;
-  body?: Sent<Named<Name>, 'body'>;
-}
+/** By user, route and record: the last change that may have arrived without our knowing. */
+const unconfirmed = new Map<string, unknown>();
 
-export type Reply<Name extends EndpointName> = Parsed<Named<Name>, 'reply'>;
-
-export interface CallOptions extends AxiosRequestConfig {
-  /** Refuse to send unless this user is the one signed in. */
-  userId?: string;
-}
-
-/** Calls a route by its name in `endpoints`. Throws `Refusal`, `Unreachable` or `UnreadableReply`. */
-export async function call<Name extends EndpointName>(
+async function sendChange<Name extends EndpointName>(
   name: Name,
-  { params, query, body }: Arguments<Name> = {},
-  { userId, ...options }: CallOptions = {},
+  wanted: Arguments<Name>,
+  options: CallOptions,
+  rule: Exclude<LostReplyRule<Name>, 'leave'>,
 ): Promise<Reply<Name>> {
-  const { method, path, open, reply }: Endpoint = endpoints[name];
-  const url = fillPath(path, key =>
-    encodeURIComponent((params as Record<string, string>)[key] ?? ''),
+  const userId = currentSignIn()?.user.id ?? '';
+  const subject = JSON.stringify([userId, name, wanted.params]);
+  const earlier = unconfirmed.get(subject) as Arguments<Name> | undefined;
+  const wasOffline = useConnection.getState().status === 'offline';
+
+  // Even a first try can be a repeat: browsers and phones resend by themselves on a dead connection.
+  async function recoverFrom(refusal: unknown): Promise<Reply<Name>> {
+    if (rule !== 'repeat' && isRefusal(refusal, rule.code)) {
+      for (const sent of earlier ? [earlier, wanted] : [wanted]) {
+        try {
+          return await rule.recover({ sent, wanted, userId });
+        } catch (error) {
+          if (!(error instanceof Refusal) || error.status >= 500) {
+            throw error;
+          }
+        }
+      }
+    }
+    throw refusal;
+  }
+  const attempt = (): Promise<Reply<Name>> => requestOnce(name, wanted, options).catch(recoverFrom);
+
+  const reply = await attempt().catch((error: unknown) => {
+    if (!(error instanceof Unreachable) || (wasOffline && !earlier)) {
+      throw error;
+    }
+    unconfirmed.set(subject, earlier ?? wanted);
+    return attempt().catch((again: unknown) => {
+      throw isTemporary(again) ? new Unconfirmed() : again;
+    });
+  });
+  unconfirmed.delete(subject);
+  return reply;
+}
+
+/**
+ * Calls a route by its name in `endpoints`. Throws `Refusal`, `Unreachable` or `UnreadableReply`.
+ * When a change gets no answer, it first finds out whether the server made it.
+ */
+export function call<Name extends EndpointName>(
+  name: Name,
+  args: Arguments<Name> = {},
+  options: CallOptions = {},
+): Promise<Reply<Name>> {
+  if (endpoints[name].method === 'get') {
+    return requestOnce(name, args, options);
+  }
+  const rule = ON_LOST_REPLY[name as ChangeName] as LostReplyRule<Name>;
+  return asUnsavedWork(
+    rule === 'leave' ? requestOnce(name, args, options) : sendChange(name, args, options, rule),
   );
-  const request = { method, url, params: query, data: body, ...options };
-  const sending = open ? transmit(request) : transmitSignedIn(request, userId);
-  const answer = await (method === 'get' ? sending : asUnsavedWork(sending));
-  return bodyOf(answer, reply) as Reply<Name>;
 }

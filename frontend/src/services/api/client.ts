@@ -5,7 +5,9 @@ import {
   Refusal,
   REFUSALS,
   refusalSchema,
+  tokensSchema,
   type SignedIn,
+  type Tokens,
 } from '@wlc/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
@@ -15,6 +17,7 @@ import { amendSignIn, currentSignIn, saveSignIn } from '../../store/auth.ts';
 import { setConnectionStatus } from '../../store/connection.ts';
 import { Unreachable, UnreadableReply } from '../failures.ts';
 import { noteServerTime } from '../serverClock.ts';
+import { KEEP_ALIVE } from './keepAlive';
 
 const [TOO_OLD_STATUS] = REFUSALS.app_too_old;
 
@@ -40,7 +43,10 @@ export async function transmit(
   const reply = await http.request<unknown>({ ...request, headers }).catch(() => undefined);
   const serverTime = Date.parse(String(reply?.headers[HEADERS.serverTime.toLowerCase()]));
   if (!reply || Number.isNaN(serverTime)) {
-    setConnectionStatus('offline');
+    // An upload that the app itself stopped says nothing of the connection.
+    if (!request.signal?.aborted) {
+      setConnectionStatus('offline');
+    }
     throw new Unreachable();
   }
   noteServerTime(serverTime, sentAt);
@@ -70,15 +76,32 @@ function stillSignedIn(earlier: SignedIn | null): SignedIn {
   return signIn;
 }
 
+function askForTokens({ refreshToken }: Tokens): Promise<AxiosResponse<unknown>> {
+  const { method, path } = endpoints.refresh;
+  return transmit({ method, url: path, data: { refreshToken } });
+}
+
+/** Ends a sign-in on the server, if that can be reached. It forgets an unused one by itself. */
+export async function revokeTokens(tokens: Tokens): Promise<void> {
+  const request = { method: endpoints.signOut.method, url: endpoints.signOut.path, ...KEEP_ALIVE };
+  try {
+    if ((await transmit(request, tokens.accessToken)).status === 401) {
+      const fresh = bodyOf(await askForTokens(tokens), tokensSchema) as Tokens;
+      await transmit(request, fresh.accessToken);
+    }
+  } catch {
+    // The tokens are gone from this device either way.
+  }
+}
+
 async function refresh(signIn: SignedIn): Promise<void> {
-  const { method, path, reply: tokens } = endpoints.refresh;
-  const reply = await transmit({ method, url: path, data: { refreshToken: signIn.refreshToken } });
+  const reply = await askForTokens(signIn);
   stillSignedIn(signIn);
   // Nothing else signs out: even a new token can expire while the app is suspended.
   if (reply.status === 401) {
-    await saveSignIn(null);
+    await saveSignIn(null, signIn.user);
   }
-  amendSignIn(bodyOf(reply, tokens) as z.infer<typeof tokens>);
+  amendSignIn(bodyOf(reply, tokensSchema) as Tokens);
 }
 
 let refreshing: Promise<void> | undefined;

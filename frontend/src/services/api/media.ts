@@ -1,5 +1,5 @@
 import { photoForm } from '../photos/photoForm';
-import type { ChosenPhoto, LocalPhoto } from '../photos/types.ts';
+import type { LocalPhoto } from '../photos/types.ts';
 import { call } from './call.ts';
 
 // A slow upload may take as long as it needs, provided that it keeps moving.
@@ -8,15 +8,16 @@ const STALLED_AFTER_MS = 60_000;
 interface Upload {
   userId?: string;
   onProgress?: (fraction: number) => void;
+  /** Lets the caller stop the upload too. */
+  controller?: AbortController;
 }
 
 export async function uploadPhoto(
   photo: LocalPhoto,
-  { userId, onProgress }: Upload = {},
+  { userId, onProgress, controller = new AbortController() }: Upload = {},
 ): Promise<string> {
   const data = await photoForm(photo);
-  const stall = new AbortController();
-  let watchdog = setTimeout(() => stall.abort(), STALLED_AFTER_MS);
+  let watchdog = setTimeout(() => controller.abort(), STALLED_AFTER_MS);
   try {
     const { key } = await call(
       'uploadMedia',
@@ -26,10 +27,10 @@ export async function uploadPhoto(
         data,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: 0,
-        signal: stall.signal,
+        signal: controller.signal,
         onUploadProgress({ progress = 0 }) {
           clearTimeout(watchdog);
-          watchdog = setTimeout(() => stall.abort(), STALLED_AFTER_MS);
+          watchdog = setTimeout(() => controller.abort(), STALLED_AFTER_MS);
           onProgress?.(progress);
         },
       },
@@ -38,9 +39,4 @@ export async function uploadPhoto(
   } finally {
     clearTimeout(watchdog);
   }
-}
-
-/** A photo's key, after uploading the photo if it is still only on this device. */
-export async function keyOf(photo: ChosenPhoto): Promise<string> {
-  return 'key' in photo ? photo.key : uploadPhoto(photo);
 }

@@ -1,5 +1,7 @@
 import type { Challenge, Home, Page } from '@wlc/domain';
-import { editCached, isPaged, queryClient, refresh } from './queryClient.ts';
+import { refreshHome } from './home.ts';
+import { cacheSaved } from './persistence.ts';
+import { cancelFetches, editCached, isPaged, keyFor, queryClient, refresh } from './queryClient.ts';
 
 // A challenge is cached on its own, inside Home and inside lists.
 export const CHALLENGE_HOLDERS = ['getHome', 'listChallenges', 'getChallenge'] as const;
@@ -43,4 +45,21 @@ export function refreshChallenges(): void {
     'listParticipants',
     'getAccount',
   );
+}
+
+/** Stores a challenge that was just joined or changed, so that it works offline from now on. */
+export async function cacheChallenge(challenge: Challenge): Promise<Challenge> {
+  const { id, me } = challenge;
+  await cancelFetches(...CHALLENGE_HOLDERS);
+  editChallenge(id, () => challenge);
+  queryClient.setQueryData(keyFor('getChallenge', { params: { id } }), challenge);
+  editCached('getHome', home =>
+    me?.state === 'active' && !home.challenges.some(other => other.id === id)
+      ? { ...home, challenges: [...home.challenges, challenge] }
+      : home,
+  );
+  refreshChallenges();
+  void refreshHome();
+  await cacheSaved();
+  return challenge;
 }

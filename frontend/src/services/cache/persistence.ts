@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { disk, keysUnder, readAll, userKey } from '../../storage/disk.ts';
 import { MIGRATIONS } from '../../storage/migrations.ts';
 import { storedFormat } from '../../storage/storedFormat.ts';
-import { isPaged, queryClient } from './queryClient.ts';
+import { hasEarlierPages, isPaged, queryClient } from './queryClient.ts';
 
 const MOST_PER_ROUTE = 12;
 const PAGES_KEPT = 2;
@@ -61,7 +61,7 @@ async function save(userId: string, { queryKey, queryHash, state }: Query): Prom
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(MOST_PER_ROUTE - 1);
   surplus.forEach(query => cache.remove(query));
-  if (!NOT_KEPT.has(name)) {
+  if (!NOT_KEPT.has(name) && !hasEarlierPages(data)) {
     const kept = isPaged(data)
       ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
       : data;
@@ -75,8 +75,12 @@ async function save(userId: string, { queryKey, queryHash, state }: Query): Prom
 export function persistCache(userId: string): () => void {
   return queryClient.getQueryCache().subscribe(event => {
     const query = event.query as Query;
+    const isEvicted =
+      event.type === 'updated' &&
+      event.action.type === 'setState' &&
+      query.state.data === undefined;
     const change =
-      event.type === 'removed'
+      event.type === 'removed' || isEvicted
         ? disk.removeItem(cacheFolder(userId) + query.queryHash)
         : event.type === 'updated' && event.action.type === 'success' && save(userId, query);
     if (change) {

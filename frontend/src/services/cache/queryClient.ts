@@ -1,5 +1,5 @@
 import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import type { EndpointName } from '@wlc/domain';
+import type { EndpointName, Page } from '@wlc/domain';
 import type { Arguments, Reply } from '../api/call.ts';
 
 export const queryClient = new QueryClient({
@@ -43,6 +43,26 @@ export function editCached<Name extends EndpointName>(
   }
 }
 
+export type ListName = {
+  [Name in EndpointName]: Reply<Name> extends Page<unknown> ? Name : never;
+}[EndpointName];
+export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
+
+export function removeFromList<Name extends ListName>(
+  name: Name,
+  isGone: (item: ItemOf<Name>) => boolean,
+): void {
+  editCached(name, page => {
+    const { items } = page as Page<ItemOf<Name>>;
+    return Object.assign({}, page, { items: items.filter(item => !isGone(item)) });
+  });
+}
+
+/** A list's loaded pages start above the one that it opens with, as after "Show higher ranks". */
+export function hasEarlierPages(data: unknown): boolean {
+  return isPaged(data) && data.pageParams[0] !== '';
+}
+
 /** Refetches what is on screen now. Other screens refetch when they come into focus. */
 export function refresh(...names: EndpointName[]): void {
   names.forEach(name => void queryClient.invalidateQueries({ queryKey: [name] }));
@@ -51,4 +71,11 @@ export function refresh(...names: EndpointName[]): void {
 /** Drops requests under way, whose replies may predate a change that is about to be cached. */
 export async function cancelFetches(...names: EndpointName[]): Promise<void> {
   await Promise.all(names.map(name => queryClient.cancelQueries({ queryKey: [name] })));
+}
+
+/** Starts again the requests under way, whose replies may predate a change just made. */
+export async function restartFetches(...names: EndpointName[]): Promise<void> {
+  const underWay = names.filter(name => queryClient.isFetching({ queryKey: [name] }) > 0);
+  await cancelFetches(...underWay);
+  refresh(...underWay);
 }

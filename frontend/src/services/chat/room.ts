@@ -8,17 +8,13 @@ import { BackOff } from '../backOff.ts';
 import { requireConnection } from '../connection.ts';
 import { isForbiddenOrNotFound, messageOf, Unreachable } from '../failures.ts';
 import { newId } from '../ids.ts';
-import type { LocalPhoto } from '../photos/types.ts';
 import { openChatSocket, type ChatSocket } from './socket.ts';
 import { Transcript } from './transcript.ts';
+import { UnsentMessages, type UnsentMessage } from './unsentMessages.ts';
 
 const ECHO_WAIT_MS = 5000;
 
-/** A message of mine that has not come back from the server. */
-export interface Outgoing {
-  id: string;
-  text: string;
-  photo: LocalPhoto | undefined;
+export interface Outgoing extends UnsentMessage {
   /** Why the message failed; null while it is being sent. */
   failure: string | null;
 }
@@ -38,8 +34,11 @@ export class ChatRoom {
   }));
   private readonly challengeId: string;
   private readonly transcript: Transcript;
+  private readonly unsent: UnsentMessages;
   private readonly backOff = new BackOff(1000, 30_000);
   private socket: ChatSocket | undefined;
+  /** Settles once the latest try has opened a socket, or failed to. */
+  private opening: Promise<void> | undefined;
   /** Rises with each try, so that a try that was overtaken can tell. */
   private attempts = 0;
   private stopWatching: (() => void) | undefined;
@@ -47,6 +46,7 @@ export class ChatRoom {
   constructor(challengeId: string) {
     this.challengeId = challengeId;
     this.transcript = new Transcript(challengeId);
+    this.unsent = new UnsentMessages(currentSignIn()?.user.id ?? '', challengeId);
     this.publish();
   }
 
@@ -54,10 +54,20 @@ export class ChatRoom {
     this.stopWatching = useConnection.subscribe(({ status }) => {
       // A socket that has opened is left to its heartbeat.
       if (status === 'online' && this.backOff.isWaiting) {
-        void this.connect();
+        this.connect();
       }
     });
-    void this.connect();
+    this.connect();
+    void this.unsent.load().then(stored => {
+      const failed = stored.map(message => ({ ...message, failure: 'Not sent' }));
+      this.store.setState(({ outgoing }) => ({
+        outgoing: [
+          ...outgoing,
+          ...failed.filter(({ id }) => !outgoing.some(other => other.id === id)),
+        ],
+      }));
+      this.publish();
+    });
   }
 
   close(): void {
@@ -66,19 +76,9 @@ export class ChatRoom {
     this.closeSocket();
   }
 
-  /** The REST call comes first: it renews a stale token, and says why a socket would be refused. */
-  async connect(): Promise<void> {
-    const attempt = this.closeSocket();
-    if (await this.catchUp(attempt)) {
-      this.socket = openChatSocket(this.challengeId, currentSignIn()?.accessToken ?? '', {
-        onOpen: () => {
-          // For what was said between the call above and now.
-          void this.catchUp(attempt).then(caughtUp => caughtUp && this.backOff.reset());
-        },
-        onFrame: frame => this.handleFrame(frame),
-        onLost: () => this.tryAgainLater(),
-      });
-    }
+  /** Starts on a new socket now, whatever the back-off. */
+  connect(): void {
+    this.opening = this.openSocket();
   }
 
   async loadOlder(): Promise<void> {
@@ -88,39 +88,79 @@ export class ChatRoom {
     );
   }
 
-  /** Sending a message again keeps its id, so the server stores it once. */
-  async send({
-    id = newId(),
-    text,
-    photo,
-  }: Pick<Outgoing, 'text' | 'photo'> & { id?: string }): Promise<void> {
-    const message = { id, text, photo, failure: null };
-    this.discard(id);
-    this.store.setState(({ outgoing }) => ({ outgoing: [message, ...outgoing] }));
-    try {
+  send(text: string, photo: UnsentMessage['photo']): Promise<void> {
+    const message = { id: newId(), text, photo };
+    // On a full disk the message is still sent, from memory.
+    this.unsent.add(message).catch(() => undefined);
+    return this.transmit(message, () => {
       requireConnection();
-      const imageKey = photo && (await uploadPhoto(photo));
-      if (!this.socket?.send({ type: 'message.send', id, text, imageKey })) {
-        throw this.store.getState().error ?? new Unreachable();
+      if (!this.socket) {
+        this.connect();
       }
-      await new Promise<void>(resolve => setTimeout(resolve, ECHO_WAIT_MS));
-      if (this.store.getState().outgoing.includes(message)) {
-        throw new Unreachable();
-      }
-    } catch (error) {
-      this.fail(id, messageOf(error));
-    }
+    });
   }
 
-  discard(id: string): void {
+  /** A message keeps its id, so the server stores it once. The old socket may be dead, so it gets a new one. */
+  retry(message: UnsentMessage): Promise<void> {
+    return this.transmit(message, () => this.connect());
+  }
+
+  discard(message: UnsentMessage): void {
+    this.unsent.remove(message).catch(() => undefined);
     this.store.setState(({ outgoing }) => ({
-      outgoing: outgoing.filter(message => message.id !== id),
+      outgoing: outgoing.filter(({ id }) => id !== message.id),
     }));
   }
 
   async deleteMessage(id: string): Promise<void> {
     await call('deleteMessage', { params: { id } });
     this.handleFrame({ type: 'message.deleted', id });
+  }
+
+  /** The REST call comes first: it renews a stale token, and says why a socket would be refused. */
+  private async openSocket(): Promise<void> {
+    const attempt = this.closeSocket();
+    if (await this.catchUp(attempt)) {
+      this.socket = openChatSocket(this.challengeId, currentSignIn()?.accessToken ?? '', {
+        onFrame: frame => this.handleFrame(frame),
+        onLost: () => this.tryAgainLater(),
+      });
+      if (await this.socket.opened) {
+        // Fetches what was said between the call above and now.
+        void this.catchUp(attempt).then(caughtUp => caughtUp && this.backOff.reset());
+      }
+    }
+  }
+
+  private async untilConnected(): Promise<void> {
+    const { opening } = this;
+    await opening;
+    await (opening !== this.opening && this.untilConnected());
+  }
+
+  private async transmit(unsent: UnsentMessage, prepare: () => void): Promise<void> {
+    const { id, text, photo } = unsent;
+    const message = { ...unsent, failure: null };
+    this.store.setState(({ outgoing }) => ({
+      outgoing: [message, ...outgoing.filter(other => other.id !== id)],
+    }));
+    try {
+      prepare();
+      await this.untilConnected();
+      const imageKey = this.socket && photo && (await uploadPhoto(photo));
+      if (!this.socket?.send({ type: 'message.send', id, text, imageKey })) {
+        throw this.store.getState().error ?? new Unreachable();
+      }
+      await new Promise<void>(resolve => setTimeout(resolve, ECHO_WAIT_MS));
+      if (this.store.getState().outgoing.includes(message)) {
+        // If only the echo was lost, reconnecting fetches the message.
+        this.connect();
+        await this.untilConnected();
+        throw new Unreachable();
+      }
+    } catch (error) {
+      this.fail(id, messageOf(error));
+    }
   }
 
   private closeSocket(): number {
@@ -131,7 +171,7 @@ export class ChatRoom {
 
   private tryAgainLater(): void {
     this.closeSocket();
-    this.backOff.schedule(() => void this.connect());
+    this.backOff.schedule(() => this.connect());
   }
 
   /** Fetches missed messages. False if that failed, or a later attempt overtook this one. */
@@ -172,9 +212,10 @@ export class ChatRoom {
 
   private publish(changes: Partial<RoomState> = {}): void {
     const { messages } = this.transcript;
-    const outgoing = this.store
-      .getState()
-      .outgoing.filter(mine => !messages?.some(({ id }) => id === mine.id));
-    this.store.setState({ ...changes, messages, outgoing });
+    const { outgoing } = this.store.getState();
+    outgoing
+      .filter(mine => messages?.some(({ id }) => id === mine.id))
+      .forEach(mine => this.discard(mine));
+    this.store.setState({ ...changes, messages });
   }
 }

@@ -11,13 +11,14 @@ import { SERVER_URL } from '../../config/server';
 const HEARTBEAT_MS = 15_000;
 
 interface Listeners {
-  onOpen(): void;
   onFrame(frame: ServerFrame): void;
   /** Not called after `close`. */
   onLost(): void;
 }
 
 export interface ChatSocket {
+  /** Resolves to false if the socket is closed before it opens. */
+  opened: Promise<boolean>;
   /** False when the socket is not open. */
   send(frame: ClientFrame): boolean;
   close(): void;
@@ -32,8 +33,10 @@ export function openChatSocket(
   const url = `${SERVER_URL.replace(/^http/, 'ws')}${CHAT_PATH}?challengeId=${encodeURIComponent(challengeId)}`;
   const socket = new WebSocket(url, [CHAT_SUBPROTOCOL, accessToken]);
   let hasReceived = false;
+  let reportOpened: (isOpen: boolean) => void;
 
   const chatSocket: ChatSocket = {
+    opened: new Promise(resolve => (reportOpened = resolve)),
     send(frame) {
       const isOpen = socket.readyState === WebSocket.OPEN;
       if (isOpen) {
@@ -45,6 +48,7 @@ export function openChatSocket(
       clearInterval(heartbeat);
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();
+      reportOpened(false);
     },
   };
   function reportLost(): void {
@@ -61,7 +65,7 @@ export function openChatSocket(
 
   socket.onopen = () => {
     hasReceived = true;
-    listeners.onOpen();
+    reportOpened(true);
   };
   socket.onmessage = ({ data }: MessageEvent<string>) => {
     hasReceived = true;

@@ -1,14 +1,14 @@
-import { entrySummarySchema, Refusal, type Post, type ProgressEntry } from '@wlc/domain';
+import { entrySummarySchema, type Post, type ProgressEntry } from '@wlc/domain';
 import { useOutbox } from '../../store/outbox.ts';
 import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
 import { CHALLENGE_HOLDERS, editChallenge, refreshChallenges } from '../cache/challengeCopies.ts';
 import { cacheSaved } from '../cache/persistence.ts';
 import { cancelFetches, editCached, queryClient, refresh } from '../cache/queryClient.ts';
-import { DeviceFault, UnreadableReply } from '../failures.ts';
-import { rememberWaterLogs } from '../hydration.ts';
+import { DeviceFault, isRefusal, UnreadableReply } from '../failures.ts';
+import { storeWaterLog } from '../hydration/waterLogs.ts';
 import { openKeptPhoto } from '../photos/keptPhotos';
-import type { OutboxItem } from './items.ts';
+import type { OutboxItem } from '../../storage/outboxItems.ts';
 import { amendItem } from './outboxStorage.ts';
 
 function headedBy<Item extends { id: string }>(item: Item) {
@@ -38,28 +38,47 @@ async function cachePost(post: Post): Promise<void> {
   refresh('listGroupPosts', 'listUserPosts');
 }
 
-/** Creates the record and caches it, so that it is never missing from both outbox and cache. */
-async function create(userId: string, { id, content }: OutboxItem, keys: string[]): Promise<void> {
-  if (content.kind === 'entry') {
-    const { activityId, note, loggedAt, resubmitOf } = content;
-    const body = { id, activityId, note, loggedAt, resubmitOf, photoKey: keys[0] };
-    const entry = await call('createEntry', { body }, { userId });
-    await ('deleted' in entry ? undefined : cacheEntry(entry));
-  } else if (content.kind === 'post') {
-    const body = { id, title: content.title, description: content.description, imageKeys: keys };
-    const post = await call('createPost', { params: { id: content.groupId }, body }, { userId });
-    await ('deleted' in post ? undefined : cachePost(post));
-  } else {
-    const { amountMl, loggedAt, dayDate } = content;
-    await rememberWaterLogs([
-      await call('createWaterLog', { body: { id, amountMl, loggedAt, dayDate } }, { userId }),
-    ]);
+/** The server's record of a delivered entry. No other kind of item needs one. */
+export type Receipt = ProgressEntry | undefined;
+
+async function createAndCache(
+  userId: string,
+  { id, content }: OutboxItem,
+  keys: string[],
+): Promise<Receipt> {
+  switch (content.kind) {
+    case 'entry': {
+      const { activityId, note, loggedAt, resubmitOf } = content;
+      const body = { id, activityId, note, loggedAt, resubmitOf, photoKey: keys[0] };
+      const entry = await call('createEntry', { body }, { userId });
+      return 'deleted' in entry ? undefined : cacheEntry(entry).then(() => entry);
+    }
+    case 'post': {
+      const body = { id, title: content.title, description: content.description, imageKeys: keys };
+      const post = await call('createPost', { params: { id: content.groupId }, body }, { userId });
+      return void ('deleted' in post || (await cachePost(post)));
+    }
+    case 'water': {
+      const { amountMl, loggedAt, dayDate } = content;
+      const log = await call(
+        'createWaterLog',
+        { body: { id, amountMl, loggedAt, dayDate } },
+        { userId },
+      );
+      return void (await storeWaterLog(id, 'deleted' in log ? undefined : log));
+    }
+    case 'waterRemoval':
+      await call('deleteWaterLog', { params: { id: content.logId } }, { userId });
+      return void (await storeWaterLog(content.logId, undefined));
   }
-  await cacheSaved();
 }
 
 /** Saves each key as it comes, so that another try does not upload that photo again. */
-async function uploadPhotos(userId: string, { id, photos }: OutboxItem): Promise<string[]> {
+export async function uploadPhotos(
+  userId: string,
+  { id, photos }: OutboxItem,
+  controller: AbortController,
+): Promise<string[]> {
   const keys: string[] = [];
   for (const { name, key } of photos) {
     if (key !== null) {
@@ -72,7 +91,7 @@ async function uploadPhotos(userId: string, { id, photos }: OutboxItem): Promise
     }
     const onProgress = (fraction: number): void =>
       useOutbox.setState({ sending: { id, progress: (keys.length + fraction) / photos.length } });
-    keys.push(await uploadPhoto(photo, { userId, onProgress }));
+    keys.push(await uploadPhoto(photo, { userId, onProgress, controller }));
     await amendItem(userId, id, {
       photos: photos.map((other, at) => ({ ...other, key: keys[at] ?? other.key })),
     });
@@ -80,16 +99,22 @@ async function uploadPhotos(userId: string, { id, photos }: OutboxItem): Promise
   return keys;
 }
 
-export async function deliver(userId: string, item: OutboxItem): Promise<void> {
-  const keys = await uploadPhotos(userId, item);
+/** Creates the record and caches it, so that it is never missing from both outbox and cache. */
+export async function createRecord(
+  userId: string,
+  item: OutboxItem,
+  keys: string[],
+): Promise<Receipt> {
   try {
-    await create(userId, item, keys);
+    const receipt = await createAndCache(userId, item, keys);
+    await cacheSaved();
+    return receipt;
   } catch (error) {
     if (error instanceof UnreadableReply) {
       // The status says that the server has the record, and it would answer the same again.
       return void queryClient.invalidateQueries();
     }
-    if (error instanceof Refusal && error.code === 'bad_media_key') {
+    if (isRefusal(error, 'bad_media_key')) {
       // A key has expired, so the next try uploads again.
       await amendItem(userId, item.id, {
         photos: item.photos.map(({ name }) => ({ name, key: null })),

@@ -7,15 +7,28 @@ import { serverNow } from '../serverClock.ts';
 import { disk, keysUnder, readAll, userKey } from '../../storage/disk.ts';
 import { exclusively } from '../../device/locks';
 import { tellOtherTabs } from '../../device/otherTabs';
-import { itemFormat, type Content, type OutboxItem, type UnreadableItem } from './items.ts';
+import {
+  itemFormat,
+  type Content,
+  type OutboxItem,
+  type UnreadableItem,
+} from '../../storage/outboxItems.ts';
 
-// One key an item, so that two tabs never write over each other's. Changes take turns, so that
-// the copy in memory cannot fall behind the disk. Tabs of every version must agree on the lock's name.
-const LOCK = 'outbox shelf';
-const FOLDER = 'outbox/';
+// One key an item, so that two tabs never write over each other's.
+export const OUTBOX_FOLDER = 'outbox/';
+
+/** Changes take turns, so that the copy in memory cannot fall behind the disk. */
+export function withOutboxLock<Result>(work: () => Promise<Result>): Promise<Result> {
+  // Tabs of every released version must agree on this name.
+  return exclusively('outbox shelf', work);
+}
+
+export function keptPhotoName(itemId: string, index: number): string {
+  return `${itemId}-${index}.jpg`;
+}
 
 function keyOf(userId: string, id = ''): string {
-  return userKey(userId, FOLDER + id);
+  return userKey(userId, OUTBOX_FOLDER + id);
 }
 
 function inOrder(items: OutboxItem[]): OutboxItem[] {
@@ -35,7 +48,7 @@ function show(userId: string, id: string, item?: OutboxItem): void {
 }
 
 export function loadOutbox(userId: string): Promise<void> {
-  return exclusively(LOCK, async () => {
+  return withOutboxLock(async () => {
     const items: OutboxItem[] = [];
     const unreadable: UnreadableItem[] = [];
     for (const [key, text] of await readAll(await keysUnder(keyOf(userId)))) {
@@ -60,9 +73,9 @@ export function addItem(
   content: Content,
   photos: LocalPhoto[],
 ): Promise<OutboxItem> {
-  return exclusively(LOCK, async () => {
+  return withOutboxLock(async () => {
     const id = newId();
-    const kept = photos.map((photo, index) => ({ photo, name: `${id}-${index}.jpg` }));
+    const kept = photos.map((photo, index) => ({ photo, name: keptPhotoName(id, index) }));
     const item = {
       id,
       order: Math.max(serverNow(), (useOutbox.getState().items.at(-1)?.order ?? 0) + 1),
@@ -86,7 +99,7 @@ export function addItem(
 
 /** Does nothing if the item has gone meanwhile. */
 export function amendItem(userId: string, id: string, changes: Partial<OutboxItem>): Promise<void> {
-  return exclusively(LOCK, async () => {
+  return withOutboxLock(async () => {
     const stored = await readItem(userId, id);
     const item = stored && { ...stored, ...changes };
     if (item) {
@@ -96,22 +109,25 @@ export function amendItem(userId: string, id: string, changes: Partial<OutboxIte
   });
 }
 
-export function removeItem(userId: string, id: string): Promise<void> {
-  return exclusively(LOCK, async () => {
-    const item = await readItem(userId, id);
+/** Resolves to whether the item was still there. */
+export function removeItem(userId: string, id: string): Promise<boolean> {
+  return withOutboxLock(async () => {
+    const stored = await disk.getItem(keyOf(userId, id));
+    const item = itemFormat.decode(stored);
     await disk.removeItem(keyOf(userId, id));
     show(userId, id);
     // A photo left behind goes at the next start.
     await Promise.all(
       item?.photos.map(({ name }) => dropKeptPhoto(name).catch(() => undefined)) ?? [],
     );
+    return stored !== null;
   });
 }
 
 /** Photos whose item, of any user, is gone. A photo's name starts with its item's id. */
 export function dropStrayPhotos(): Promise<void> {
-  return exclusively(LOCK, async () => {
-    const ids = new Set((await disk.getAllKeys()).map(key => key.split(FOLDER)[1]));
+  return withOutboxLock(async () => {
+    const ids = new Set((await disk.getAllKeys()).map(key => key.split(OUTBOX_FOLDER)[1]));
     const strays = (await listKeptPhotos()).filter(
       name => !ids.has(name.replace(/-\d+\.jpg$/, '')),
     );

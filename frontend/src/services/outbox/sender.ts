@@ -1,54 +1,66 @@
 import { Refusal } from '@wlc/domain';
+import { exclusively } from '../../device/locks';
 import { currentSignIn } from '../../store/auth.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { BackOff } from '../backOff.ts';
 import { refreshChallenges } from '../cache/challengeCopies.ts';
-import { DeviceFault, messageOf, UnreadableReply } from '../failures.ts';
+import { DeviceFault, messageOf } from '../failures.ts';
 import type { LocalPhoto } from '../photos/types.ts';
-import { exclusively } from '../../device/locks';
-import { deliver } from './delivery.ts';
-import type { Content, OutboxItem } from './items.ts';
+import { createRecord, uploadPhotos, type Receipt } from './delivery.ts';
+import { laneOf, type Content, type OutboxItem } from '../../storage/outboxItems.ts';
 import { addItem, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';
+import { isLasting, isServerFault, sharesTrouble } from './retryPolicy.ts';
 
-const GIVE_UP_ON_ERRORS_AFTER_MS = 60 * 60_000;
-// Signed out, timed out, app too old and rate limited: none of these is about the item.
-const PASSING_STATUSES = [401, 408, 426, 429];
+/** What became of an item: the server's record of it, or why it is Not sent. */
+export type Outcome = { receipt: Receipt } | { failure: string };
+type OutcomeListener = (outcome: Outcome) => void;
 
 const backOff = new BackOff(1000, 5 * 60_000);
+const outcomeListeners = new Map<string, OutcomeListener>();
 
-/** A fault of the server's that is worth trying again, but not for ever. */
-function isServerFault(error: unknown): boolean {
-  return (
-    error instanceof UnreadableReply ||
-    (error instanceof Refusal && (error.status === 500 || error.code === 'bad_media_key'))
-  );
+/** The tries that have failed since the back-off last ran out. */
+let setbacks: { item: OutboxItem; error: unknown }[] = [];
+let upload: { id: string; controller: AbortController } | undefined;
+
+/** Keeps Discard apart from the request that creates the item's record. */
+function whileNotBeingCreated<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
+  return exclusively(`outbox item ${id}`, work);
 }
 
-/** Why this item should stop being tried, or null if the trouble may pass. */
-function lastingFailure(error: unknown, item: OutboxItem): string | null {
-  const isLasting = isServerFault(error)
-    ? item.erringMs >= GIVE_UP_ON_ERRORS_AFTER_MS
-    : error instanceof DeviceFault ||
-      (error instanceof Refusal && error.status < 500 && !PASSING_STATUSES.includes(error.status));
-  return isLasting ? messageOf(error) : null;
+function settle(id: string, outcome: Outcome): void {
+  outcomeListeners.get(id)?.(outcome);
+  outcomeListeners.delete(id);
 }
 
-/** Throws when the whole queue should wait. */
+async function deliver(userId: string, item: OutboxItem): Promise<void> {
+  const { id } = item;
+  upload = { id, controller: new AbortController() };
+  const keys = await uploadPhotos(userId, item, upload.controller);
+  await whileNotBeingCreated(id, async () => {
+    if (await readItem(userId, id)) {
+      const receipt = await createRecord(userId, item, keys);
+      await removeItem(userId, id);
+      settle(id, { receipt });
+    }
+  });
+}
+
+/** Throws when the item should be tried again later. */
 async function attempt(userId: string, item: OutboxItem): Promise<void> {
-  useOutbox.setState({ sending: { id: item.id, progress: 0 } });
+  const { id } = item;
+  useOutbox.setState({ sending: { id, progress: 0 } });
   try {
     await deliver(userId, item);
-    await removeItem(userId, item.id);
-    backOff.reset();
   } catch (error) {
-    const failure = lastingFailure(error, item);
-    if (failure === null) {
+    if (!isLasting(error, item)) {
       if (isServerFault(error)) {
-        await amendItem(userId, item.id, { erringMs: item.erringMs + backOff.nextWaitMs });
+        await amendItem(userId, id, { erringMs: item.erringMs + backOff.nextWaitMs });
       }
       throw error;
     }
-    await amendItem(userId, item.id, { failure });
+    const failure = messageOf(error);
+    await amendItem(userId, id, { failure });
+    settle(id, { failure });
     // A refusal often means that the app's picture of a challenge is out of date.
     refreshChallenges();
   } finally {
@@ -56,24 +68,52 @@ async function attempt(userId: string, item: OutboxItem): Promise<void> {
   }
 }
 
+/** The oldest item that heads its lane, and would not just meet a trouble that another has met. */
+function nextToTry(items: OutboxItem[]): OutboxItem | undefined {
+  const blockedLanes = new Set<string>();
+  for (const candidate of items.filter(item => item.failure === null)) {
+    const mustWait =
+      blockedLanes.has(laneOf(candidate)) ||
+      setbacks.some(
+        ({ item, error }) => item.id === candidate.id || sharesTrouble(error, item, candidate),
+      );
+    if (!mustWait) {
+      return candidate;
+    }
+    blockedLanes.add(laneOf(candidate));
+  }
+  return undefined;
+}
+
+function retryAll(): Promise<void> {
+  setbacks = [];
+  return sendQueued();
+}
+
 async function drain(): Promise<void> {
-  while (!backOff.isWaiting) {
+  for (;;) {
     const { userId, items } = useOutbox.getState();
-    const next = items.find(item => item.failure === null);
+    const next = nextToTry(items);
     if (!next || userId === null || userId !== currentSignIn()?.user.id) {
-      return;
+      break;
     }
     try {
-      // Another tab may have dealt with it while this one waited for its turn.
+      // Another tab may have dealt with the item while this one waited for its turn.
       const item = await readItem(userId, next.id);
       await (item?.failure === null ? attempt(userId, item) : loadOutbox(userId));
-    } catch {
-      backOff.schedule(() => void sendQueued());
+    } catch (error) {
+      setbacks.push({ item: next, error });
+      useOutbox.setState(({ delays }) => ({ delays: { ...delays, [next.id]: messageOf(error) } }));
     }
+  }
+  if (setbacks.length === 0) {
+    backOff.reset();
+  } else if (!backOff.isWaiting) {
+    backOff.schedule(() => void retryAll());
   }
 }
 
-/** Sends in order until the outbox is empty or must wait. */
+/** Sends, oldest first, every item that need not wait. */
 export function sendQueued(): Promise<void> {
   return exclusively('outbox sender', drain);
 }
@@ -81,7 +121,7 @@ export function sendQueued(): Promise<void> {
 /** Forgets the back-off: on foreground, on reconnect, and on Retry. */
 export function sendNow(): Promise<void> {
   backOff.reset();
-  return sendQueued();
+  return retryAll();
 }
 
 function ownerId(): string {
@@ -92,9 +132,16 @@ function ownerId(): string {
   return userId;
 }
 
-/** Resolves once it is saved. Sending goes on behind. */
-export async function enqueue(content: Content, photos: LocalPhoto[] = []): Promise<OutboxItem> {
+/** Resolves once the item is saved. Sending goes on behind. */
+export async function enqueue(
+  content: Content,
+  photos: LocalPhoto[] = [],
+  onOutcome?: OutcomeListener,
+): Promise<OutboxItem> {
   const item = await addItem(ownerId(), content, photos);
+  if (onOutcome) {
+    outcomeListeners.set(item.id, onOutcome);
+  }
   void sendQueued();
   return item;
 }
@@ -104,6 +151,17 @@ export async function retryItem(id: string): Promise<void> {
   void sendNow();
 }
 
-export function discardItem(id: string): Promise<void> {
-  return removeItem(ownerId(), id);
+export async function discardItem(id: string): Promise<void> {
+  const userId = ownerId();
+  await whileNotBeingCreated(id, async () => {
+    if (!(await removeItem(userId, id))) {
+      throw new DeviceFault('Too late to discard: it has just been sent.');
+    }
+  });
+  outcomeListeners.delete(id);
+  if (upload?.id === id) {
+    upload.controller.abort();
+  }
+  // Other items may have been waiting behind this one.
+  void sendNow();
 }

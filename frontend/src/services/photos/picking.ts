@@ -1,8 +1,8 @@
 import { PHOTO } from '@wlc/domain';
-import { DeviceFault } from '../failures.ts';
+import { DeviceFault, messageOf } from '../failures.ts';
 import { launchPicker } from './picker';
 import { resizePhoto } from './resizer';
-import type { LocalPhoto, PhotoSource, Picked } from './types.ts';
+import type { LocalPhoto, PhotoSource } from './types.ts';
 
 async function prepare(original: LocalPhoto): Promise<LocalPhoto> {
   const { uri, size } = await resizePhoto(original).catch(() => {
@@ -14,8 +14,21 @@ async function prepare(original: LocalPhoto): Promise<LocalPhoto> {
   return { uri };
 }
 
-export async function pickPhotos(source: PhotoSource, limit: number): Promise<Picked> {
+/** The photos that could be used, and what was wrong with any others. */
+export async function pickPhotos(
+  source: PhotoSource,
+  limit: number,
+): Promise<{ photos: LocalPhoto[]; problem: string | null } | 'denied'> {
   const picked = await launchPicker(source, limit);
+  if (picked === 'denied') {
+    return picked;
+  }
   // Not every picker honours the limit.
-  return picked === 'denied' ? picked : Promise.all(picked.slice(0, limit).map(prepare));
+  const results = await Promise.allSettled(picked.slice(0, limit).map(prepare));
+  const photos = results.flatMap(result => (result.status === 'fulfilled' ? result.value : []));
+  const failure = results.find(result => result.status === 'rejected');
+  const share =
+    picked.length > 1 ? `${picked.length - photos.length} of ${picked.length} left out. ` : '';
+  const cause = failure ? messageOf(failure.reason) : 'There is no room for more photos.';
+  return { photos, problem: photos.length < picked.length ? share + cause : null };
 }

@@ -3,8 +3,12 @@ export interface LocalPhoto {
   uri: string;
 }
 
-/** In a form: just picked, or on the server already. */
-export type ChosenPhoto = LocalPhoto | { key: string };
+export interface UploadedPhoto {
+  key: string;
+}
+
+/** A photo in a form: just picked, or on the server already. */
+export type ChosenPhoto = LocalPhoto | UploadedPhoto;
 
 export type PhotoSource = 'camera' | 'gallery';
 

@@ -1,5 +1,6 @@
 import type { HydrationSettings } from '@wlc/domain';
-import type { ReminderPermission, ReminderScheduler } from './types.ts';
+import type { ReminderPermission } from '../../store/hydration.ts';
+import type { ReminderScheduler } from './types.ts';
 
 export interface RecordingScheduler extends ReminderScheduler {
   /** Since the last `schedule`, which makes all before it void. */

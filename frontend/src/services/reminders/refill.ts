@@ -1,7 +1,7 @@
 import { localDateOf } from '@wlc/domain';
 import { useHydration } from '../../store/hydration.ts';
 import { useOutbox } from '../../store/outbox.ts';
-import { drunkOn } from '../hydration.ts';
+import { drunkOn } from '../hydration/waterLogs.ts';
 import { serverNow } from '../serverClock.ts';
 import { exclusively } from '../../device/locks';
 import { scheduler } from './scheduler';

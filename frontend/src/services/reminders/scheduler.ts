@@ -5,7 +5,8 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { DEFAULT_HYDRATION_SETTINGS, upcomingReminders } from '@wlc/domain';
-import type { ReminderPermission, ReminderScheduler } from './types.ts';
+import type { ReminderPermission } from '../../store/hydration.ts';
+import type { ReminderScheduler } from './types.ts';
 
 const CHANNEL = { id: 'hydration', name: 'Water reminders' };
 const TITLE = 'Time for some water';

@@ -1,6 +1,5 @@
 import type { HydrationSettings } from '@wlc/domain';
-
-export type ReminderPermission = 'granted' | 'denied' | 'undecided' | 'unsupported';
+import type { ReminderPermission } from '../../store/hydration.ts';
 
 export interface ReminderScheduler {
   /** Replaces all reminders; with `enabled` off, leaves none. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MIGRATIONS } from '../../storage/migrations.ts';
-import { storedFormat } from '../../storage/storedFormat.ts';
+import { MIGRATIONS } from './migrations.ts';
+import { storedFormat } from './storedFormat.ts';
 
 const entry = z.object({
   kind: z.literal('entry'),
@@ -30,10 +30,18 @@ const water = z.object({
   dayDate: z.string(),
 });
 
+/** Takes back the cup whose id is `logId`. */
+const waterRemoval = z.object({
+  kind: z.literal('waterRemoval'),
+  logId: z.string(),
+  amountMl: z.number(),
+  dayDate: z.string(),
+});
+
 const itemSchema = z.object({
   id: z.string(),
   order: z.number(),
-  content: z.discriminatedUnion('kind', [entry, post, water]),
+  content: z.discriminatedUnion('kind', [entry, post, water, waterRemoval]),
   /** `key` is null until the photo is uploaded. */
   photos: z.array(z.object({ name: z.string(), key: z.string().nullable() })),
   /** Why it is "Not sent"; null while it is queued. */
@@ -54,6 +62,19 @@ export type OutboxItem<K extends Kind = Kind> = z.infer<typeof itemSchema> & {
 export interface UnreadableItem {
   id: string;
   text: string;
+}
+
+/** Items of one lane must reach the server in order. Any other item may pass one that waits. */
+export function laneOf({ content }: OutboxItem): string {
+  switch (content.kind) {
+    case 'entry':
+      return `${content.activityId} ${content.dayDate}`;
+    case 'post':
+      return content.groupId;
+    case 'water':
+    case 'waterRemoval':
+      return 'water';
+  }
 }
 
 export function isKind<K extends Kind>(item: OutboxItem, kind: K): item is OutboxItem<K> {

@@ -1,0 +1,123 @@
+import { Refusal, type EndpointName, type endpoints, type RefusalCode } from '@wlc/domain';
+import { revokeTokens } from './client.ts';
+import { requestOnce, type Arguments, type Reply } from './request.ts';
+
+export type ChangeName = {
+  [Name in EndpointName]: (typeof endpoints)[Name]['method'] extends 'get' ? never : Name;
+}[EndpointName];
+
+/** For a change that the server refuses when it arrives a second time. */
+export interface Recovery<Name extends EndpointName> {
+  /** The refusal that a repeat meets. */
+  code: RefusalCode;
+  /**
+   * Finds out whether the request `sent` was carried out and, if so, brings about what is `wanted`
+   * now. Throws a refusal if it was not.
+   */
+  recover(attempt: {
+    sent: Arguments<Name>;
+    wanted: Arguments<Name>;
+    userId: string;
+  }): Promise<Reply<Name>>;
+}
+
+/** `repeat` is safe to send again. `leave` is not sent again here: its caller has its own retry. */
+export type LostReplyRule<Name extends EndpointName> = 'repeat' | 'leave' | Recovery<Name>;
+
+const ALREADY_GONE = { code: 'not_found', recover: async () => undefined } as const;
+
+/** Only whoever made the earlier request may build on the password that it set. */
+function requireSameSecret(earlier: string | undefined, now: string | undefined): void {
+  if (earlier !== now) {
+    throw new Refusal('forbidden');
+  }
+}
+
+/** Signs in with the password that was sent, and sets the one that is wanted if that differs. */
+async function signInAndCorrect(
+  { sent, wanted }: Record<'sent' | 'wanted', Arguments<'signIn'>>,
+  mustBeNew: boolean,
+): Promise<Reply<'signIn'>> {
+  const { email = '', password = '' } = wanted.body ?? {};
+  const currentPassword = sent.body?.password ?? '';
+  const signIn = await requestOnce('signIn', { body: { email, password: currentPassword } });
+  if (mustBeNew && signIn.user.displayName !== null) {
+    void revokeTokens(signIn);
+    throw new Refusal('email_taken');
+  }
+  if (currentPassword !== password) {
+    await requestOnce(
+      'changePassword',
+      { body: { currentPassword, password } },
+      { accessToken: signIn.accessToken },
+    );
+  }
+  return signIn;
+}
+
+/** What each change does when its reply is lost. A new changing route does not compile without one. */
+export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
+  signUp: { code: 'email_taken', recover: attempt => signInAndCorrect(attempt, true) },
+  resetPassword: {
+    code: 'invalid_credentials',
+    async recover(attempt) {
+      requireSameSecret(attempt.sent.body?.code, attempt.wanted.body?.code);
+      void revokeTokens(await signInAndCorrect(attempt, false));
+    },
+  },
+  changePassword: {
+    code: 'wrong_password',
+    async recover({ sent, wanted }) {
+      requireSameSecret(sent.body?.currentPassword, wanted.body?.currentPassword);
+      await requestOnce('changePassword', {
+        body: { currentPassword: sent.body?.password ?? '', password: wanted.body?.password ?? '' },
+      });
+    },
+  },
+  deleteAccount: {
+    code: 'unauthorized',
+    async recover({ userId }) {
+      if (!(await requestOnce('getDeletion', { params: { id: userId } })).deleted) {
+        throw new Refusal('unauthorized');
+      }
+    },
+  },
+  deleteChallenge: ALREADY_GONE,
+  deletePost: ALREADY_GONE,
+  deleteComment: ALREADY_GONE,
+  deleteWaterLog: ALREADY_GONE,
+
+  signIn: 'leave',
+  signOut: 'leave',
+  refresh: 'leave',
+  uploadMedia: 'leave',
+  createEntry: 'leave',
+  createPost: 'leave',
+  createWaterLog: 'leave',
+
+  updateProfile: 'repeat',
+  changeEmail: 'repeat',
+  createChallenge: 'repeat',
+  updateChallenge: 'repeat',
+  featureChallenge: 'repeat',
+  replaceInviteCode: 'repeat',
+  joinByCode: 'repeat',
+  joinChallenge: 'repeat',
+  leaveChallenge: 'repeat',
+  removeParticipant: 'repeat',
+  readmitParticipant: 'repeat',
+  decide: 'repeat',
+  deleteMessage: 'repeat',
+  createGroup: 'repeat',
+  updateGroup: 'repeat',
+  joinGroup: 'repeat',
+  leaveGroup: 'repeat',
+  updatePost: 'repeat',
+  likePost: 'repeat',
+  unlikePost: 'repeat',
+  createComment: 'repeat',
+  createReport: 'repeat',
+  resolveReport: 'repeat',
+  saveHydrationSettings: 'repeat',
+  updateHydrationSettings: 'repeat',
+};

@@ -1,0 +1,45 @@
+import {
+  endpoints,
+  fillPath,
+  type Endpoint,
+  type EndpointName,
+  type ParamsOf,
+  type Parsed,
+  type Sent,
+} from '@wlc/domain';
+import type { AxiosRequestConfig } from 'axios';
+import { bodyOf, transmit, transmitSignedIn } from './client.ts';
+
+type Named<Name extends EndpointName> = (typeof endpoints)[Name];
+
+export interface Arguments<Name extends EndpointName> {
+  params?: ParamsOf<Named<Name>>;
+  query?: Sent<Named<Name>, 'query'>;
+  body?: Sent<Named<Name>, 'body'>;
+}
+
+export type Reply<Name extends EndpointName> = Parsed<Named<Name>, 'reply'>;
+
+export interface CallOptions extends AxiosRequestConfig {
+  /** Refuse to send unless this user is the one signed in. */
+  userId?: string;
+  /** Send with this token, in place of the signed-in user's. */
+  accessToken?: string;
+}
+
+/** Sends one request to a route. Throws `Refusal`, `Unreachable` or `UnreadableReply`. */
+export async function requestOnce<Name extends EndpointName>(
+  name: Name,
+  { params, query, body }: Arguments<Name> = {},
+  { userId, accessToken, ...options }: CallOptions = {},
+): Promise<Reply<Name>> {
+  const { method, path, open, reply }: Endpoint = endpoints[name];
+  const url = fillPath(path, key =>
+    encodeURIComponent((params as Record<string, string>)[key] ?? ''),
+  );
+  const request = { method, url, params: query, data: body, ...options };
+  const answer = await (open || accessToken
+    ? transmit(request, accessToken)
+    : transmitSignedIn(request, userId));
+  return bodyOf(answer, reply) as Reply<Name>;
+}

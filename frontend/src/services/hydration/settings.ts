@@ -1,0 +1,116 @@
+import {
+  conflictingFields,
+  hydrationChanges,
+  hydrationSettingsSchema,
+  Refusal,
+  type HydrationChanges,
+  type HydrationSettings,
+} from '@wlc/domain';
+import { z } from 'zod';
+import { exclusively } from '../../device/locks';
+import { userKey } from '../../storage/disk.ts';
+import { MIGRATIONS } from '../../storage/migrations.ts';
+import { storedFormat } from '../../storage/storedFormat.ts';
+import { useHydration, type StoredSettings } from '../../store/hydration.ts';
+import { describeSettings } from '../../wording/hydration.ts';
+import { call } from '../api/call.ts';
+import { DeviceFault, isTemporary } from '../failures.ts';
+
+const format = storedFormat<StoredSettings>(
+  MIGRATIONS.hydrationSettings,
+  z.object({
+    settings: hydrationSettingsSchema,
+    unsent: hydrationChanges.nullable(),
+    refusal: z.string().nullable(),
+  }),
+);
+
+function settingsKey(userId: string): string {
+  return userKey(userId, 'hydration');
+}
+
+export function readSettings(userId: string): Promise<StoredSettings | undefined> {
+  return format.read(settingsKey(userId));
+}
+
+/** Changes take turns, so that none is worked out from settings that another is replacing. */
+function store(change: (stored: StoredSettings) => Partial<StoredSettings> | false): Promise<void> {
+  return exclusively('hydration settings', async () => {
+    const { userId, settings, unsent, refusal } = useHydration.getState();
+    const changes = change({ settings, unsent, refusal });
+    if (userId !== null && changes) {
+      await format
+        .write(settingsKey(userId), { settings, unsent, refusal, ...changes })
+        .catch(() => {
+          throw new DeviceFault('The settings could not be saved on your device.');
+        });
+      useHydration.setState(changes);
+    }
+  });
+}
+
+/** Takes the server's settings if they were saved later than this device's. */
+export function adoptSettings(theirs: HydrationSettings): Promise<void> {
+  return store(
+    ({ settings, unsent }) =>
+      !unsent && (theirs.savedAt ?? '') > (settings.savedAt ?? '') && { settings: theirs },
+  );
+}
+
+async function explain(refusal: Refusal, edit: HydrationChanges): Promise<string> {
+  if (refusal.code !== 'edit_conflict') {
+    return refusal.message;
+  }
+  const theirs = await call('getHydrationSettings');
+  return `Changed elsewhere to ${describeSettings(theirs, conflictingFields(theirs, edit))}.`;
+}
+
+/** Sends the unsent edit. Without an answer it does nothing, and runs again on reconnect. */
+export function sendSettings(): Promise<void> {
+  return exclusively('hydration sender', async () => {
+    const { userId, settings, unsent: edit, refusal } = useHydration.getState();
+    if (userId === null || edit === null || refusal !== null) {
+      return;
+    }
+    try {
+      const { from, ...sent } = edit;
+      // Settings migrated from version 1 do not say what was changed, so there the later save wins.
+      const saved = await (from
+        ? call('updateHydrationSettings', { body: edit }, { userId })
+        : call('saveHydrationSettings', { body: settings }, { userId }));
+      // An edit made meanwhile follows on from the values just sent.
+      await store(({ unsent }) =>
+        unsent === edit
+          ? { settings: saved, unsent: null }
+          : { unsent: unsent && { ...unsent, from: { ...unsent.from, ...sent } } },
+      );
+    } catch (error) {
+      if (error instanceof Refusal && !isTemporary(error) && error.status !== 401) {
+        const reason = await explain(error, edit);
+        await store(({ unsent }) => unsent === edit && { refusal: reason });
+      }
+    }
+  }).catch(() => undefined);
+}
+
+/** Applies an edit on this device, and starts to send it. */
+export async function saveSettings({ from, ...changes }: HydrationChanges): Promise<void> {
+  await store(({ settings, unsent }) => ({
+    settings: { ...settings, ...changes },
+    unsent: { ...unsent, ...changes, from: { ...from, ...unsent?.from } },
+    refusal: null,
+  }));
+  void sendSettings();
+}
+
+/** After a refusal: sends this device's edit again, whatever was changed elsewhere. */
+export async function insistOnSettings(): Promise<void> {
+  await store(({ unsent }) => ({ unsent: { ...unsent, from: {} }, refusal: null }));
+  await sendSettings();
+}
+
+/** After a refusal: drops this device's edit for the server's settings. */
+export async function discardUnsentSettings(): Promise<void> {
+  const settings = await call('getHydrationSettings');
+  await store(() => ({ settings, unsent: null, refusal: null }));
+}
