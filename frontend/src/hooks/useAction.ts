@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '../services/failures.ts';
+import { messageOf, Unconfirmed } from '../services/failures.ts';
 import { ask, showToast, type MenuAction, type Question } from '../store/overlays.ts';
 
 interface Extras {
@@ -29,23 +29,39 @@ export async function perform(
   return true;
 }
 
+interface Action {
+  perform: typeof perform;
+  isBusy: boolean;
+  /** A try got no answer and none has succeeded since, so the server may have done it. */
+  isInDoubt: boolean;
+}
+
 /** `perform`, for a button that shows that it is busy. */
-export function useAction(): { perform: typeof perform; isBusy: boolean } {
+export function useAction(): Action {
   const [isBusy, setBusy] = useState(false);
+  const [isInDoubt, setInDoubt] = useState(false);
   // State lags a render behind, and a double tap does not.
   const isRunning = useRef(false);
   function setRunning(running: boolean): void {
     isRunning.current = running;
     setBusy(running);
   }
+  async function run(work: () => Promise<unknown>): Promise<void> {
+    setRunning(true);
+    try {
+      await work();
+      setInDoubt(false);
+    } catch (error) {
+      setInDoubt(wasInDoubt => wasInDoubt || error instanceof Unconfirmed);
+      throw error;
+    } finally {
+      setRunning(false);
+    }
+  }
   return {
     isBusy,
-    perform: async (work, extras) =>
-      !isRunning.current &&
-      perform(() => {
-        setRunning(true);
-        return work().finally(() => setRunning(false));
-      }, extras),
+    isInDoubt,
+    perform: async (work, extras) => !isRunning.current && perform(() => run(work), extras),
   };
 }
 

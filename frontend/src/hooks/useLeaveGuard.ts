@@ -1,5 +1,4 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { Unconfirmed } from '../services/failures.ts';
 import { ask, showToast, type Question } from '../store/overlays.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
 
@@ -21,7 +20,7 @@ const PERHAPS_SAVED: Question = {
 /** Asks before leaving loses input. A save under way cannot be discarded, so it is waited for. */
 export function useLeaveGuard(
   hasUnsavedInput: boolean,
-  save: { isBusy?: boolean; failure?: unknown } = {},
+  save: { isBusy?: boolean; isInDoubt?: boolean } = {},
 ): void {
   const navigation = useNavigation();
   useUnsavedWork(hasUnsavedInput);
@@ -29,7 +28,7 @@ export function useLeaveGuard(
     if (save.isBusy) {
       showToast('Still saving. One moment.', 'info');
     } else {
-      void ask(save.failure instanceof Unconfirmed ? PERHAPS_SAVED : NOT_SAVED).then(
+      void ask(save.isInDoubt ? PERHAPS_SAVED : NOT_SAVED).then(
         yes => yes && navigation.dispatch(data.action),
       );
     }

@@ -1,6 +1,8 @@
 import { Refusal } from '@wlc/domain';
 import { useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { keepingDoubt } from '../services/api/doubt.ts';
+import { Unconfirmed } from '../services/failures.ts';
 import { noteRefusedSubmit } from '../store/refusedSubmits.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
 
@@ -10,6 +12,8 @@ export interface Submission {
   isDone: boolean;
   /** The error of the last save, unless it is shown beside a field; otherwise null. */
   failure: unknown;
+  /** A save got no answer and none has succeeded since, so the server may hold it. */
+  isInDoubt: boolean;
 }
 
 /** Validates, then saves. A refusal goes beside the fields that it names, and the input stays. */
@@ -21,6 +25,7 @@ export function useSubmission<Values extends FieldValues, Output>(
     isBusy: false,
     isDone: false,
     failure: null,
+    isInDoubt: false,
   });
   // State lags a render behind, and a double tap does not.
   const isRunning = useRef(false);
@@ -35,12 +40,18 @@ export function useSubmission<Values extends FieldValues, Output>(
   }
 
   const run = form.handleSubmit(async values => {
-    setState({ isBusy: true, isDone: false, failure: null });
+    setState(({ isInDoubt }) => ({ isBusy: true, isDone: false, failure: null, isInDoubt }));
     try {
       await save(values);
-      setState({ isBusy: false, isDone: true, failure: null });
+      setState({ isBusy: false, isDone: true, failure: null, isInDoubt: false });
     } catch (error) {
-      setState({ isBusy: false, isDone: false, failure: placeOnFields(error) ? null : error });
+      const failure = placeOnFields(error) ? null : error;
+      setState(({ isInDoubt }) => ({
+        isBusy: false,
+        isDone: false,
+        failure: isInDoubt ? keepingDoubt(failure) : failure,
+        isInDoubt: isInDoubt || error instanceof Unconfirmed,
+      }));
       noteRefusedSubmit();
     }
   }, noteRefusedSubmit);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeSheet, useOverlays, type MenuAction, type Question } from '../../store/overlays.ts';
@@ -71,8 +71,18 @@ export function SheetHost(): ReactElement | null {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useOverlays(state => state.sheet);
+  const isSubmitting = useRef(false);
   if (!sheet) {
     return null;
+  }
+  // A reason on its way cannot be taken back, and its sheet is where a failure would be shown.
+  async function stayingOpen(submit: () => unknown): Promise<void> {
+    isSubmitting.current = true;
+    try {
+      await submit();
+    } finally {
+      isSubmitting.current = false;
+    }
   }
   function answer(yes: boolean): void {
     closeSheet();
@@ -86,7 +96,7 @@ export function SheetHost(): ReactElement | null {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={sheet.title}
-      onRequestClose={() => answer(false)}
+      onRequestClose={() => isSubmitting.current || answer(false)}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -107,7 +117,9 @@ export function SheetHost(): ReactElement | null {
         >
           {sheet.kind === 'question' && <Confirmation {...sheet} onAnswer={answer} />}
           {sheet.kind === 'menu' && <Menu {...sheet} />}
-          {sheet.kind === 'reason' && <ReasonForm {...sheet} />}
+          {sheet.kind === 'reason' && (
+            <ReasonForm {...sheet} submit={reason => stayingOpen(() => sheet.submit(reason))} />
+          )}
         </FormScrollView>
       </KeyboardAvoidingView>
       <DoubleTapShield />

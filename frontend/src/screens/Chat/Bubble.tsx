@@ -66,14 +66,14 @@ export function OutgoingBubble({
   room: ChatRoom;
 }): ReactElement {
   const styles = useStyles();
-  const { text, photo, failure } = message;
+  const { text, photo, failure, isInDoubt } = message;
   return (
     <Column gap="none" style={styles.outgoing}>
       <Column gap="xs" style={[styles.bubble, styles.mine]}>
         {photo && <Thumbnail photo={photo} label="Image" />}
         {text !== '' && <Text selectable>{text}</Text>}
         <Text variant="chip" color={failure === null ? 'secondary' : 'danger'}>
-          {failure === null ? 'Sending' : `Failed: ${failure}`}
+          {failure === null ? 'Sending' : `${isInDoubt ? '' : 'Failed: '}${failure}`}
         </Text>
       </Column>
       {failure !== null && (

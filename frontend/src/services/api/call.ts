@@ -11,6 +11,15 @@ export type { Arguments, Reply };
 /** By user, route and record: the last change that may have arrived without our knowing. */
 const unconfirmed = new Map<string, unknown>();
 
+/** Throws `Unreachable` unless the server answers, in whatever way. */
+async function requireAnswer(): Promise<void> {
+  await requestOnce('getHealth').catch((error: unknown) => {
+    if (error instanceof Unreachable) {
+      throw error;
+    }
+  });
+}
+
 async function sendChange<Name extends EndpointName>(
   name: Name,
   wanted: Arguments<Name>,
@@ -20,7 +29,10 @@ async function sendChange<Name extends EndpointName>(
   const userId = currentSignIn()?.user.id ?? '';
   const subject = JSON.stringify([userId, name, wanted.params]);
   const earlier = unconfirmed.get(subject) as Arguments<Name> | undefined;
-  const wasOffline = useConnection.getState().status === 'offline';
+  // A weak signal can carry a request and lose its reply. "No connection" must mean that none left.
+  if (!earlier && useConnection.getState().status === 'offline') {
+    await requireAnswer();
+  }
 
   // Even a first try can be a repeat: browsers and phones resend by themselves on a dead connection.
   async function recoverFrom(refusal: unknown): Promise<Reply<Name>> {
@@ -40,7 +52,7 @@ async function sendChange<Name extends EndpointName>(
   const attempt = (): Promise<Reply<Name>> => requestOnce(name, wanted, options).catch(recoverFrom);
 
   const reply = await attempt().catch((error: unknown) => {
-    if (!(error instanceof Unreachable) || (wasOffline && !earlier)) {
+    if (!(error instanceof Unreachable)) {
       throw error;
     }
     unconfirmed.set(subject, earlier ?? wanted);

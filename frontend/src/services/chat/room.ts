@@ -3,10 +3,11 @@ import { createStore } from 'zustand';
 import { currentSignIn } from '../../store/auth.ts';
 import { useConnection } from '../../store/connection.ts';
 import { call } from '../api/call.ts';
+import { keepingDoubt } from '../api/doubt.ts';
 import { uploadPhoto } from '../api/media.ts';
 import { BackOff } from '../backOff.ts';
 import { requireConnection } from '../connection.ts';
-import { isForbiddenOrNotFound, messageOf, Unreachable } from '../failures.ts';
+import { isForbiddenOrNotFound, messageOf, Unconfirmed, Unreachable } from '../failures.ts';
 import { newId } from '../ids.ts';
 import { openChatSocket, type ChatSocket } from './socket.ts';
 import { Transcript } from './transcript.ts';
@@ -17,6 +18,8 @@ const ECHO_WAIT_MS = 5000;
 export interface Outgoing extends UnsentMessage {
   /** Why the message failed; null while it is being sent. */
   failure: string | null;
+  /** The failure is only that no answer came, so the server may hold the message. */
+  isInDoubt?: boolean;
 }
 
 export interface RoomState {
@@ -36,6 +39,8 @@ export class ChatRoom {
   private readonly transcript: Transcript;
   private readonly unsent: UnsentMessages;
   private readonly backOff = new BackOff(1000, 30_000);
+  /** The messages that went out and were not echoed. */
+  private readonly unansweredIds = new Set<string>();
   private socket: ChatSocket | undefined;
   /** Settles once the latest try has opened a socket, or failed to. */
   private opening: Promise<void> | undefined;
@@ -153,13 +158,15 @@ export class ChatRoom {
       }
       await new Promise<void>(resolve => setTimeout(resolve, ECHO_WAIT_MS));
       if (this.store.getState().outgoing.includes(message)) {
+        this.unansweredIds.add(id);
         // If only the echo was lost, reconnecting fetches the message.
         this.connect();
         await this.untilConnected();
         throw new Unreachable();
       }
     } catch (error) {
-      this.fail(id, messageOf(error));
+      const cause = this.unansweredIds.has(id) ? keepingDoubt(error) : error;
+      this.fail(id, messageOf(cause), cause instanceof Unconfirmed);
     }
   }
 
@@ -204,9 +211,11 @@ export class ChatRoom {
     this.publish();
   }
 
-  private fail(id: string | undefined, failure: string): void {
+  private fail(id: string | undefined, failure: string, isInDoubt = false): void {
     this.store.setState(({ outgoing }) => ({
-      outgoing: outgoing.map(message => (message.id === id ? { ...message, failure } : message)),
+      outgoing: outgoing.map(message =>
+        message.id === id ? { ...message, failure, isInDoubt } : message,
+      ),
     }));
   }
 
