@@ -1,0 +1,69 @@
+import { chooseFromMenu } from '../../support/steps.ts';
+import { BUTTON, FORM, type Action } from '../action.ts';
+import { chatOfTwoMessages, cooking, type World } from '../world.ts';
+
+async function twoReports(world: World) {
+  const { ana, bo, server } = world;
+  // Every moderator sees every report, so those of earlier attempts are cleared away.
+  for (const { id } of (await ana.ok('GET /reports')).items) {
+    await ana.ok(`POST /reports/${id}/resolve`, { action: 'keep' });
+  }
+  const { soup, stew } = await cooking(world, bo);
+  const cy = await server.member('Cy');
+  for (const { id } of [soup, stew]) {
+    await cy.ok('POST /reports', { targetType: 'post', targetId: id, reason: 'Spam' });
+  }
+  return 'profile/reports';
+}
+
+function report(kind: string, text: string, arrange: Action['arrange']): Action {
+  return {
+    name: `Report a ${kind}`,
+    route: 'createReport',
+    manner: FORM,
+    arrange,
+    prepare: page => chooseFromMenu(page, `Options: ${text}`, 'Report'),
+    types: { 'Reason (optional)': 'Too salty' },
+    taps: ['Report'],
+    adds: [`Ana reports ${text}: Too salty`],
+    shows: [text],
+    hides: [`Report this ${kind}`],
+    confirmation: 'Reported. A moderator will take a look.',
+  };
+}
+
+export const REPORT_ACTIONS: Action[] = [
+  report(
+    'post',
+    'Soup',
+    async world => `groups/group/${(await cooking(world, world.bo)).group.id}`,
+  ),
+  report('comment', 'Tasty', async world => {
+    const { soup } = await cooking(world, world.bo);
+    await world.bo.ok(`POST /posts/${soup.id}/comments`, { text: 'Tasty' });
+    return `groups/post/${soup.id}`;
+  }),
+  report('message', 'Evening', world => chatOfTwoMessages(world, world.bo)),
+  {
+    name: 'Keep a reported post',
+    route: 'resolveReport',
+    manner: BUTTON,
+    arrange: twoReports,
+    taps: ['Keep'],
+    removes: ['Cy reports Soup: Spam'],
+    shows: ['Stew'],
+    hides: ['Soup'],
+    confirmation: 'Kept.',
+  },
+  {
+    name: 'Remove a reported post',
+    route: 'resolveReport',
+    manner: BUTTON,
+    arrange: twoReports,
+    taps: ['Remove', 'Remove'],
+    removes: ['Bo posted Soup: Simmer it', 'Cy reports Soup: Spam'],
+    shows: ['Reports', 'Stew'],
+    hides: ['Soup'],
+    confirmation: 'Removed.',
+  },
+];
