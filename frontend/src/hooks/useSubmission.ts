@@ -4,6 +4,7 @@ import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react
 import { keepingDoubt } from '../services/api/doubt.ts';
 import { Unconfirmed } from '../services/failures.ts';
 import { noteRefusedSubmit } from '../store/refusedSubmits.ts';
+import { useRecheckedErrors } from './useRecheckedErrors.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
 
 export interface Submission {
@@ -30,6 +31,7 @@ export function useSubmission<Values extends FieldValues, Output>(
   // State lags a render behind, and a double tap does not.
   const isRunning = useRef(false);
   useUnsavedWork(form.formState.isDirty || state.isBusy);
+  useRecheckedErrors(form);
 
   function placeOnFields(error: unknown): boolean {
     const fields = Object.entries((error instanceof Refusal && error.fields) || {}).filter(
