@@ -4,7 +4,7 @@ export type MigrationStep = (value: unknown) => unknown;
 /** Version 1 did not record which settings were changed, so all of them count as changed. */
 function holdUnsentSettingsAsEdit(value: unknown): unknown {
   const { settings, unsent } = value as { settings: object; unsent: boolean };
-  return { settings, unsent: unsent ? settings : null, refusal: null };
+  return { settings, unsent: unsent ? settings : null, superseded: [], refusal: null };
 }
 
 function addGroupsToHome(value: unknown): unknown {

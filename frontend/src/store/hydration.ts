@@ -13,6 +13,8 @@ export interface StoredSettings {
   settings: HydrationSettings;
   /** An edit made on this device that the server does not have yet. */
   unsent: HydrationChanges | null;
+  /** Earlier forms of `unsent`, any of which the server may hold if its reply was lost. */
+  superseded: HydrationChanges[];
   /** Why the server refused `unsent`, which then waits for its author's choice. */
   refusal: string | null;
 }
@@ -28,6 +30,7 @@ export const NO_HYDRATION: HydrationState = {
   userId: null,
   settings: DEFAULT_HYDRATION_SETTINGS,
   unsent: null,
+  superseded: [],
   refusal: null,
   logs: [],
   permission: 'undecided',

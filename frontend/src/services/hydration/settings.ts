@@ -2,6 +2,7 @@ import {
   conflictingFields,
   hydrationChanges,
   hydrationSettingsSchema,
+  pickFields,
   Refusal,
   type HydrationChanges,
   type HydrationSettings,
@@ -21,6 +22,7 @@ const format = storedFormat<StoredSettings>(
   z.object({
     settings: hydrationSettingsSchema,
     unsent: hydrationChanges.nullable(),
+    superseded: z.array(hydrationChanges),
     refusal: z.string().nullable(),
   }),
 );
@@ -36,14 +38,13 @@ export function readSettings(userId: string): Promise<StoredSettings | undefined
 /** Changes take turns, so that none is worked out from settings that another is replacing. */
 function store(change: (stored: StoredSettings) => Partial<StoredSettings> | false): Promise<void> {
   return exclusively('hydration settings', async () => {
-    const { userId, settings, unsent, refusal } = useHydration.getState();
-    const changes = change({ settings, unsent, refusal });
+    const { userId, settings, unsent, superseded, refusal } = useHydration.getState();
+    const stored = { settings, unsent, superseded, refusal };
+    const changes = change(stored);
     if (userId !== null && changes) {
-      await format
-        .write(settingsKey(userId), { settings, unsent, refusal, ...changes })
-        .catch(() => {
-          throw new DeviceFault('The settings could not be saved on your device.');
-        });
+      await format.write(settingsKey(userId), { ...stored, ...changes }).catch(() => {
+        throw new DeviceFault('The settings could not be saved on your device.');
+      });
       useHydration.setState(changes);
     }
   });
@@ -65,9 +66,28 @@ async function explain(refusal: Refusal, edit: HydrationChanges): Promise<string
   return `Changed elsewhere to ${describeSettings(theirs, conflictingFields(theirs, edit))}.`;
 }
 
+/** A value that this device sent before correcting it is not a change made elsewhere. */
+async function recogniseOwnSaves(): Promise<void> {
+  const { userId, superseded: earlier } = useHydration.getState();
+  if (userId === null || earlier.length === 0) {
+    return;
+  }
+  const theirs = await call('getHydrationSettings', {}, { userId });
+  await store(({ unsent, superseded }) => {
+    const own = conflictingFields(theirs, unsent ?? {}).filter(field =>
+      superseded.some((sent: Partial<HydrationSettings>) => sent[field] === theirs[field]),
+    );
+    return {
+      unsent: unsent && { ...unsent, from: { ...unsent.from, ...pickFields(theirs, own) } },
+      superseded: [],
+    };
+  });
+}
+
 /** Sends the unsent edit. Without an answer it does nothing, and runs again on reconnect. */
 export function sendSettings(): Promise<void> {
   return exclusively('hydration sender', async () => {
+    await recogniseOwnSaves();
     const { userId, settings, unsent: edit, refusal } = useHydration.getState();
     if (userId === null || edit === null || refusal !== null) {
       return;
@@ -95,9 +115,10 @@ export function sendSettings(): Promise<void> {
 
 /** Applies an edit on this device, and starts to send it. */
 export async function saveSettings({ from, ...changes }: HydrationChanges): Promise<void> {
-  await store(({ settings, unsent }) => ({
+  await store(({ settings, unsent, superseded }) => ({
     settings: { ...settings, ...changes },
     unsent: { ...unsent, ...changes, from: { ...from, ...unsent?.from } },
+    superseded: superseded.concat(unsent ?? []),
     refusal: null,
   }));
   void sendSettings();
@@ -112,5 +133,5 @@ export async function insistOnSettings(): Promise<void> {
 /** After a refusal: drops this device's edit for the server's settings. */
 export async function discardUnsentSettings(): Promise<void> {
   const settings = await call('getHydrationSettings');
-  await store(() => ({ settings, unsent: null, refusal: null }));
+  await store(() => ({ settings, unsent: null, superseded: [], refusal: null }));
 }
