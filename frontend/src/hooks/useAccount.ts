@@ -7,7 +7,7 @@ import {
   describePhotos,
   keysOf,
   photosWithKeys,
-  withUploadedPhotos,
+  saveWithPhotos,
 } from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
 import type { EditedRecord, RecordEditor } from '../services/recordEditor.ts';
@@ -123,5 +123,5 @@ export function saveProfile(
   editor: RecordEditor<ProfileValues>,
   values: ProfileValues,
 ): Promise<void> {
-  return withUploadedPhotos(values.photos, photos => editor.save({ ...values, photos }, PROFILE));
+  return saveWithPhotos(editor, values, PROFILE);
 }

@@ -7,6 +7,7 @@ import {
   describePhotos,
   keysOf,
   photosWithKeys,
+  saveWithPhotos,
   withUploadedPhotos,
 } from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
@@ -84,9 +85,7 @@ export function updateGroup(
   editor: RecordEditor<GroupValues>,
   values: GroupValues,
 ): Promise<void> {
-  return withUploadedPhotos(values.photos, photos =>
-    editor.save({ ...values, photos }, editedGroup(id)),
-  );
+  return saveWithPhotos(editor, values, editedGroup(id));
 }
 
 /** If an earlier try had arrived, the reply is that group, and it is corrected to these values. */

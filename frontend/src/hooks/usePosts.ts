@@ -10,7 +10,7 @@ import {
   describePhotos,
   keysOf,
   photosWithKeys,
-  withUploadedPhotos,
+  saveWithPhotos,
 } from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
 import type { EditedRecord, RecordEditor } from '../services/recordEditor.ts';
@@ -89,9 +89,7 @@ export function updatePost(
   editor: RecordEditor<PostValues>,
   values: PostValues,
 ): Promise<void> {
-  return withUploadedPhotos(values.photos, photos =>
-    editor.save({ ...values, photos }, editedPost(id)),
-  );
+  return saveWithPhotos(editor, values, editedPost(id));
 }
 
 export async function deletePost(id: string): Promise<void> {

@@ -27,6 +27,10 @@ export class RecordEditor<Values extends object> {
     this.seen = opened;
   }
 
+  get lastSeen(): Values {
+    return this.seen;
+  }
+
   /** Takes a newer copy's values for the fields that are still untouched, and names those fields. */
   follow(newer: Values, typed: Values): (keyof Values & string)[] {
     const touched = changedFields(this.seen, typed);

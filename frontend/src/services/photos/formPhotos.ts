@@ -1,6 +1,8 @@
+import { Refusal } from '@wlc/domain';
 import { z } from 'zod';
 import { uploadPhoto } from '../api/media.ts';
 import { isRefusal } from '../failures.ts';
+import type { EditedRecord, RecordEditor } from '../recordEditor.ts';
 import type { ChosenPhoto, UploadedPhoto } from './types.ts';
 
 export const chosenPhotosField = z.array(z.custom<ChosenPhoto>());
@@ -41,4 +43,29 @@ export async function withUploadedPhotos<Result>(
     }
     throw error;
   });
+}
+
+/** Saves an edit with its photos, but for those deleted elsewhere, which the server no longer has. */
+export async function saveWithPhotos<Values extends { photos: ChosenPhoto[] }>(
+  editor: RecordEditor<Values>,
+  values: Values,
+  record: EditedRecord<Values>,
+): Promise<void> {
+  const stillExists = (photo: ChosenPhoto): boolean =>
+    'uri' in photo || keysOf(editor.lastSeen.photos).includes(photo.key);
+  try {
+    await withUploadedPhotos(values.photos.filter(stillExists), photos =>
+      editor.save({ ...values, photos }, record),
+    );
+  } catch (error) {
+    if (
+      isRefusal(error, 'edit_conflict') &&
+      error.fields?.photos &&
+      !values.photos.every(stillExists)
+    ) {
+      const photos = `${error.fields.photos} What was deleted there stays deleted.`;
+      throw new Refusal('edit_conflict', error.message, { ...error.fields, photos });
+    }
+    throw error;
+  }
 }
