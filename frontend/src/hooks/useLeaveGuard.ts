@@ -1,6 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { ask, showToast, type Question } from '../store/overlays.ts';
+import { useEffect } from 'react';
+import { ask, showToast, withdrawToast, type Question } from '../store/overlays.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
+
+const STILL_SAVING = 'Still saving. One moment.';
 
 const NOT_SAVED: Question = {
   title: 'Discard this?',
@@ -24,9 +27,10 @@ export function useLeaveGuard(
 ): void {
   const navigation = useNavigation();
   useUnsavedWork(hasUnsavedInput);
+  useEffect(() => (save.isBusy ? () => withdrawToast(STILL_SAVING) : undefined), [save.isBusy]);
   usePreventRemove(hasUnsavedInput || save.isBusy === true, ({ data }) => {
     if (save.isBusy) {
-      showToast('Still saving. One moment.', 'info');
+      showToast(STILL_SAVING, 'info');
     } else {
       void ask(save.isInDoubt ? PERHAPS_SAVED : NOT_SAVED).then(
         yes => yes && navigation.dispatch(data.action),

@@ -57,6 +57,13 @@ export function showToast(message: string, tone: Tone = 'success'): void {
   );
 }
 
+/** Takes a toast away early, once what it says is no longer true. */
+export function withdrawToast(message: string): void {
+  if (useOverlays.getState().toast?.message === message) {
+    useOverlays.setState({ toast: null });
+  }
+}
+
 export function closeSheet(): void {
   useOverlays.setState({ sheet: null });
 }

@@ -3,6 +3,16 @@ import { useAccount, useAccountRefresh } from '../../hooks/useAccount.ts';
 import { Screen } from './Screen.tsx';
 import { EmptyState } from './States.tsx';
 
+export function OnlyFor({ audience }: { audience: string }): ReactElement {
+  return (
+    <EmptyState
+      icon="lock-outline"
+      title="Not available"
+      line={`This screen is only for ${audience}.`}
+    />
+  );
+}
+
 /** Stands in for a screen that was reached by a link. It checks the role, which may be new. */
 export function NotForYou({
   title,
@@ -14,11 +24,7 @@ export function NotForYou({
   useAccountRefresh();
   return (
     <Screen title={title}>
-      <EmptyState
-        icon="lock-outline"
-        title="Not available"
-        line={`This screen is only for ${audience}.`}
-      />
+      <OnlyFor audience={audience} />
     </Screen>
   );
 }

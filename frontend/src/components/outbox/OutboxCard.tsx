@@ -41,7 +41,7 @@ function useDelay({ id }: OutboxItem): string | null {
     return `Waiting until ${SENDING_RESUMES[connection]}.`;
   }
   if (lastError !== undefined) {
-    return `Waiting to be tried again. The last try met: ${lastError}`;
+    return `${isSending ? 'Trying' : 'Waiting to be tried'} again. The last try met: ${lastError}`;
   }
   return isSending ? null : 'Waiting for an earlier item.';
 }

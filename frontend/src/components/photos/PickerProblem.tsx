@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import type { PhotoPicker } from '../../hooks/usePhotoPicker.ts';
 import { Notice } from '../common/Notice.tsx';
+import { BroughtIntoView } from '../forms/FormScrollView.tsx';
 
 const DENIED = {
   camera: 'The app may not use the camera. Allow it in Settings to take a photo.',
@@ -16,14 +17,18 @@ export function PickerProblem({
   if (problem === null) {
     return null;
   }
-  return 'denied' in problem ? (
-    <Notice
-      tone="warning"
-      icon="lock-outline"
-      text={DENIED[problem.denied]}
-      action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
-    />
-  ) : (
-    <Notice tone="danger" text={problem.message} />
+  return (
+    <BroughtIntoView>
+      {'denied' in problem ? (
+        <Notice
+          tone="warning"
+          icon="lock-outline"
+          text={DENIED[problem.denied]}
+          action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+        />
+      ) : (
+        <Notice tone="danger" text={problem.message} />
+      )}
+    </BroughtIntoView>
   );
 }

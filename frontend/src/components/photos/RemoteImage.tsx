@@ -3,9 +3,13 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { BackOff } from '../../services/backOff.ts';
 import { useAuth } from '../../store/auth.ts';
 import { useConnection } from '../../store/connection.ts';
+import { SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { Icon } from '../common/Icon.tsx';
+import { Text } from '../common/Text.tsx';
 import { AuthorisedImage } from './AuthorisedImage';
+
+const NOT_LOADED = 'The photo did not load. Trying again soon.';
 
 interface Props {
   /** `/media/{key}`. */
@@ -37,6 +41,8 @@ export function RemoteImage({
   const [failedUnder, setFailedUnder] = useState<string>();
   const source = thumb ? thumbnailOf(path) : path;
   const conditions = `${source} ${accessToken} ${connection}`;
+  const hasFailed = failedUnder === conditions;
+  const isFullSize = fit === 'contain';
   const [backOff] = useState(() => new BackOff(2000, 60_000));
   useEffect(() => () => backOff.reset(), [backOff]);
 
@@ -48,11 +54,26 @@ export function RemoteImage({
   }
   return (
     <View
-      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
-      style={[styles.frame, fit === 'cover' && styles.waiting, style]}
+      {...(label && {
+        accessible: true,
+        role: 'img',
+        'aria-label': hasFailed ? `${label}. ${NOT_LOADED}` : label,
+      })}
+      style={[styles.frame, isFullSize ? styles.fullSize : styles.waiting, style]}
     >
-      {failedUnder === conditions ? (
-        <Icon name="image-off-outline" size="header" />
+      {hasFailed ? (
+        <>
+          <Icon
+            name="image-off-outline"
+            size="header"
+            color={isFullSize ? 'onPicture' : undefined}
+          />
+          {isFullSize && (
+            <Text variant="caption" color="onPicture" centred>
+              {NOT_LOADED}
+            </Text>
+          )}
+        </>
       ) : (
         <AuthorisedImage
           key={source}
@@ -71,5 +92,6 @@ export function RemoteImage({
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  fullSize: { gap: SPACE.sm },
   waiting: { backgroundColor: colors.neutralTint },
 }));

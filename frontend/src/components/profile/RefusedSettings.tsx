@@ -5,13 +5,14 @@ import { useHydration } from '../../store/hydration.ts';
 import { Button } from '../common/Button.tsx';
 import { Row } from '../common/Layout.tsx';
 import { Notice } from '../common/Notice.tsx';
+import { BroughtIntoView } from '../forms/FormScrollView.tsx';
 
 /** Asks what to do with hydration settings that the server did not take. */
 export function RefusedSettings(): ReactElement | null {
   const refusal = useHydration(state => state.refusal);
   const { perform, isBusy } = useAction();
   return refusal === null ? null : (
-    <>
+    <BroughtIntoView>
       <Notice tone="danger" text={`Your settings are only on this device. ${refusal}`} />
       <Row>
         <Button
@@ -28,6 +29,6 @@ export function RefusedSettings(): ReactElement | null {
           onPress={() => perform(insistOnSettings)}
         />
       </Row>
-    </>
+    </BroughtIntoView>
   );
 }

@@ -6,6 +6,7 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
 import { deleteAction } from '../../hooks/useAction.ts';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { reportAction } from '../../hooks/useReports.ts';
 import { ChatRoom, type Outgoing } from '../../services/chat/room.ts';
 import { showMenu } from '../../store/overlays.ts';
@@ -67,6 +68,9 @@ export function OutgoingBubble({
 }): ReactElement {
   const styles = useStyles();
   const { text, photo, failure, isInDoubt } = message;
+  useAnnouncement(
+    failure !== null && `Message ${isInDoubt ? 'not confirmed' : 'failed'}: ${failure}`,
+  );
   return (
     <Column gap="none" style={styles.outgoing}>
       <Column gap="xs" style={[styles.bubble, styles.mine]}>

@@ -17,19 +17,23 @@ import { useSubmission } from '../../hooks/useSubmission.ts';
 import { saveSettings, sendSettings } from '../../services/hydration/settings.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useHydration } from '../../store/hydration.ts';
-import { showToast } from '../../store/overlays.ts';
+import { showToast, withdrawToast } from '../../store/overlays.ts';
+
+const SAVED = 'Saved.';
 
 export function SettingsForm({ settings }: { settings: HydrationSettings }): ReactElement {
   const form = useForm({ resolver: zodResolver(hydrationSettingsSchema), defaultValues: settings });
   const { control } = form;
   const editor = useRecordEditor(form, settings);
   const submission = useSubmission(form, async values => {
+    // This form stays open, so the word on its last save could be taken for this one's.
+    withdrawToast(SAVED);
     await editor.save(values, { fetch: async () => settings, send: saveSettings });
     form.reset(values);
     await (useConnection.getState().status === 'online' && sendSettings());
     const { unsent, refusal } = useHydration.getState();
     if (unsent === null) {
-      showToast('Saved.');
+      showToast(SAVED);
     } else if (refusal === null) {
       showToast('In use on this device, and queued for your others.', 'info');
     }

@@ -5,7 +5,6 @@ import { Button } from '../../components/common/Button.tsx';
 import { Row } from '../../components/common/Layout.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList } from '../../components/common/Scrolling.tsx';
-import { EmptyState } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { decide, undoDecisions } from '../../services/heldDecisions.ts';
@@ -14,6 +13,7 @@ import { useWhenFetched, type Paged } from '../../hooks/useQueries.ts';
 import { useReviewCounts, type QueueFilters } from '../../hooks/useReviews.ts';
 import { useDecisions } from '../../store/decisions.ts';
 import { COLUMN_WIDTH, SPACE } from '../../theme/scales.ts';
+import { EmptyQueue } from './EmptyQueue.tsx';
 import { Filters, withoutEmptyFilters } from './Filters.tsx';
 import { ProofTile } from './ProofTile.tsx';
 import { UndoBar } from './UndoBar.tsx';
@@ -123,13 +123,7 @@ export function Grid({ queue, filters, onFilters, onOpen }: Props): ReactElement
             }
           />
         )}
-        empty={
-          <EmptyState
-            icon="check-decagram-outline"
-            title="Nothing to review"
-            line="New proofs appear here as they arrive."
-          />
-        }
+        empty={<EmptyQueue />}
       />
     </Screen>
   );

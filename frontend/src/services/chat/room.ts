@@ -64,7 +64,7 @@ export class ChatRoom {
     });
     this.connect();
     void this.unsent.load().then(stored => {
-      const failed = stored.map(message => ({ ...message, failure: 'Not sent' }));
+      const failed = stored.map(message => ({ ...message, failure: 'No answer came' }));
       this.store.setState(({ outgoing }) => ({
         outgoing: [
           ...outgoing,
