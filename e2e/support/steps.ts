@@ -44,10 +44,15 @@ export async function expectShown(page: Page, ...texts: (string | RegExp)[]) {
 export const spoken = (page: Page, sentence: string | RegExp) =>
   page.getByRole('group', { name: sentence, exact: true });
 
-/** Until the app's files and what it has shown are stored: a reload aborts a write under way. */
+/** Until the app's files and what it has shown are stored. */
 export async function untilStored(page: Page) {
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await untilWritten(page);
+}
+
+/** Until the writes under way have ended, since a reload aborts them. */
+export async function untilWritten(page: Page) {
   await page.evaluate(async () => {
-    await navigator.serviceWorker.ready;
     const result = <Result>(request: IDBRequest<Result>) =>
       new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
     const storage = await result(indexedDB.open('wlc'));

@@ -1,0 +1,67 @@
+import { joinNew, log, publishJanuary } from '../backend/src/testing/challenges.ts';
+import { button, expect } from './support/fixtures.ts';
+import { groupWithPost } from './support/groups.ts';
+import { test } from './support/quickFixtures.ts';
+import { changesSentBy } from './support/requestLines.ts';
+import { expectShown, spoken } from './support/steps.ts';
+import { doubleTapAcross } from './support/stoppedClock.ts';
+
+test('a double tap on Approve does not pay the next, unseen proof', async ({ server, phoneAt }) => {
+  const { creator, challenge } = await publishJanuary(server);
+  for (const name of ['Ana', 'Bo', 'Cy']) {
+    await log(await joinNew(server, challenge, name), challenge, 'Meal');
+  }
+  const page = await phoneAt(creator, 'review');
+  await button(page, /^Proof: Ana/).click();
+  const nextPhoto = page.getByRole('img', { name: "Bo's proof" }).locator('img');
+  await doubleTapAcross(button(page, 'Approve'), nextPhoto);
+  await page.clock.fastForward(5000);
+  await expect(button(page, 'Undo')).toBeHidden();
+  await expect
+    .poll(async () => (await creator.ok('GET /reviews')).items.map(item => item.member.displayName))
+    .toEqual(['Bo', 'Cy']);
+  await expect(nextPhoto).toBeVisible();
+  await expect(button(page, 'Approve')).toBeEnabled();
+});
+
+test('a double tap on Keep does not keep the report that moves up', async ({ server, phoneAt }) => {
+  const { moderator, post, write } = await groupWithPost(server);
+  const report = ({ id }) => moderator.ok('POST /reports', { targetType: 'post', targetId: id });
+  const [first, second] = [await report(post), await report(await write('Second run'))];
+  const page = await phoneAt(moderator, 'profile/reports');
+  const sent = changesSentBy(page);
+  await doubleTapAcross(
+    button(page, 'Keep').first(),
+    page.getByRole('main').filter({ hasNotText: 'First run' }),
+  );
+  await expect(button(page, 'Keep').and(page.locator(':disabled'))).toBeHidden();
+  expect(sent).toEqual([`POST /reports/${first.id}/resolve`]);
+  expect((await moderator.ok('GET /reports')).items).toMatchObject([{ id: second.id }]);
+});
+
+test('a double tap on Join group does not leave it again', async ({ server, phoneAt }) => {
+  const { group } = await groupWithPost(server);
+  const page = await phoneAt(await server.member(), `groups/group/${group.id}`);
+  const sent = changesSentBy(page);
+  await doubleTapAcross(button(page, 'Join group'), button(page, 'Leave group'));
+  await expect(button(page, /^(Join|Leave) group$/)).toBeEnabled();
+  expect(sent).toEqual([`POST /groups/${group.id}/join`]);
+  await expectShown(page, 'Joined', '2 members');
+});
+
+test('two quick taps on "+1 cup" are two cups, and a double tap takes back only the last', async ({
+  server,
+  phoneAt,
+}) => {
+  const ana = await server.member();
+  const page = await phoneAt(ana, 'home/hydration');
+  const drunk = (ml: number) => spoken(page, `Of 2,000 ml: ${ml}`);
+  const storedCups = async () => (await ana.ok('GET /hydration/logs')).items.length;
+  await doubleTapAcross(button(page, '+1 cup'), drunk(250));
+  await expect.poll(storedCups).toBe(2);
+  await expect(drunk(500)).toBeVisible();
+  await doubleTapAcross(button(page, 'Take back the last cup'), drunk(250));
+  await expect.poll(storedCups).toBe(1);
+  await page.reload();
+  await expect(drunk(250)).toBeVisible();
+});
