@@ -16,8 +16,15 @@ import { seededRandom } from '../../backend/src/demo/seededRandom.ts';
 import { decide, join, log, times } from '../../backend/src/testing/challenges.ts';
 import { eventually } from '../../backend/src/testing/chat.ts';
 import type { Client } from '../../backend/src/testing/client.ts';
-import { createScratchDatabase, PASSWORD } from '../../backend/src/testing/testServer.ts';
-import { Installation, runningChallenge, scratchFolder, signUp, stop } from './installation.ts';
+import { PASSWORD } from '../../backend/src/testing/testServer.ts';
+import {
+  createMysqlDatabase,
+  Installation,
+  runningChallenge,
+  scratchFolder,
+  signUp,
+  stop,
+} from './installation.ts';
 
 const CLEAN = { code: 0, output: expect.stringContaining('all in order') };
 const ACTIVITIES = Array.from({ length: 10 }, (_, index) => ({
@@ -178,7 +185,7 @@ test('a backup copies only new photos, drops erased ones, and never writes over 
 });
 
 test('the documented dump of a MySQL database, taken under load, restores whole', async () => {
-  const [live, empty] = [await createScratchDatabase(), await createScratchDatabase()];
+  const [live, empty] = [await createMysqlDatabase(), await createMysqlDatabase()];
   const site = await new Installation({ DATABASE_URL: live.url }).serve();
   const ana = await signUp(site);
   await ana.ok('PATCH /account', { displayName: '李明 😀' });

@@ -5,9 +5,8 @@ import { JANUARY, join, log, tallyOf, times } from '../../backend/src/testing/ch
 import { eventually, openChat } from '../../backend/src/testing/chat.ts';
 import { Client } from '../../backend/src/testing/client.ts';
 import { makePhoto } from '../../backend/src/testing/photos.ts';
-import { createScratchDatabase } from '../../backend/src/testing/testServer.ts';
 import { hostileValues, type Schema } from './hostileInput.ts';
-import { Installation, runningChallenge, signUp } from './installation.ts';
+import { createMysqlDatabase, Installation, runningChallenge, signUp } from './installation.ts';
 
 const REQUESTS = 10_000;
 const CAP = { NODE_OPTIONS: '--max-old-space-size=256' };
@@ -29,10 +28,10 @@ const asText = (value: unknown) =>
 test.each(['SQLite', 'MySQL'])(
   '10,000 requests made up from the OpenAPI document give no 500 and no crash on %s',
   async engine => {
-    const database = await createScratchDatabase();
+    const database = engine === 'MySQL' ? await createMysqlDatabase() : undefined;
     const site = await new Installation({
       ...CAP,
-      DATABASE_URL: engine === 'MySQL' ? database.url : '',
+      DATABASE_URL: database?.url ?? '',
     }).serve();
     const people = await times(12, () => signUp(site));
     const [ana, bo] = people as [Client, Client];
@@ -142,7 +141,7 @@ test.each(['SQLite', 'MySQL'])(
     expect(statuses.filter(status => status.startsWith('2')).length).toBeGreaterThan(REQUESTS / 5);
     expect([(await site.wlc('check')).code, site.peakMegabytes < CAP_MEGABYTES]).toEqual([0, true]);
     console.log(engine, tallyOf(statuses), `${Math.round(site.peakMegabytes)} MB at most`);
-    await database.drop();
+    await database?.drop();
   },
   900_000,
 );

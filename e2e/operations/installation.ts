@@ -8,7 +8,7 @@ import { shiftDate } from '@wlc/domain';
 import { createChallenge } from '../../backend/src/testing/challenges.ts';
 import { eventually } from '../../backend/src/testing/chat.ts';
 import { Client } from '../../backend/src/testing/client.ts';
-import { PASSWORD } from '../../backend/src/testing/testServer.ts';
+import { createScratchDatabase, PASSWORD } from '../../backend/src/testing/testServer.ts';
 
 export const ROOT = path.join(__dirname, '../..');
 
@@ -140,4 +140,14 @@ export function runningChallenge(creator: Client, changes: object = {}) {
     endDate: shiftDate(startDate, 20),
     ...changes,
   });
+}
+
+/** A database of the test's own on MySQL. Without a server it fails, and does not pass on SQLite. */
+export function createMysqlDatabase() {
+  if (!process.env.DATABASE_URL) {
+    throw new Error(
+      'Set DATABASE_URL to a MySQL or MariaDB server on which tests may create databases.',
+    );
+  }
+  return createScratchDatabase();
 }

@@ -6,8 +6,8 @@ import { decide, join, log, tallyOf, times } from '../../backend/src/testing/cha
 import { eventually, openChat } from '../../backend/src/testing/chat.ts';
 import { Client } from '../../backend/src/testing/client.ts';
 import { makePhoto } from '../../backend/src/testing/photos.ts';
-import { createScratchDatabase } from '../../backend/src/testing/testServer.ts';
 import {
+  createMysqlDatabase,
   freePort,
   Installation,
   launch,
@@ -60,12 +60,7 @@ async function startNginx() {
 }
 
 beforeAll(async () => {
-  if (!process.env.DATABASE_URL) {
-    throw new Error(
-      'Set DATABASE_URL to a MySQL or MariaDB server on which tests may create databases.',
-    );
-  }
-  const database = await createScratchDatabase();
+  const database = await createMysqlDatabase();
   dropDatabase = database.drop;
   redisPort = await freePort();
   await startRedis();
