@@ -12,7 +12,6 @@ import { PASSWORD } from '../backend/src/testing/testServer.ts';
 import { button, expect, field, shown, tab } from './support/fixtures.ts';
 import { groupWithPost } from './support/groups.ts';
 import { test } from './support/quickFixtures.ts';
-import { expectShown } from './support/steps.ts';
 
 const TEN_ACTIVITIES = Array.from({ length: 10 }, (_, index) => ({
   name: `Habit ${index + 1}`,
