@@ -27,9 +27,13 @@ test('it sends the token, and after a failure tries again with a refreshed one',
   await waitFor(() => expect(source().headers).toEqual({ Authorization: 'Bearer second' }));
 });
 
-test('a photo that fails with a good token is not asked for again', async () => {
+test('a photo that fails with a good token says so, and is asked for again only later', async () => {
+  jest.useFakeTimers();
   answerWith(() => [200, ACCOUNT]);
   await act(async () => fireEvent(screen.getByTestId('fast-image'), 'error'));
   expect(screen.queryByTestId('fast-image')).toBeNull();
-  expect(screen.getByRole('img', { name: 'Proof' })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Proof. The photo did not load/ })).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(screen.getByTestId('fast-image')).toBeOnTheScreen();
+  jest.useRealTimers();
 });
