@@ -7,6 +7,7 @@ import { createAccountTables } from './001-accounts.ts';
 import { createChallengeTables } from './002-challenges.ts';
 import { createCommunityTables } from './003-community.ts';
 import { allowDeletedWaterLogs } from './004-deleted-water-logs.ts';
+import { rememberPasswordRequests } from './005-password-requests.ts';
 import { createTable, type MigrationContext } from './table.ts';
 
 const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
@@ -14,6 +15,7 @@ const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
   '002-challenges': createChallengeTables,
   '003-community': createCommunityTables,
   '004-deleted-water-logs': allowDeletedWaterLogs,
+  '005-password-requests': rememberPasswordRequests,
 };
 
 // The lock is held by name in MySQL, where a change of schema would release a row lock.

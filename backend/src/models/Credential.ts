@@ -7,6 +7,8 @@ export const CREDENTIALS = defineTable('credentials', {
   authId: primaryKey(TEXT),
   email: TEXT,
   passwordHash: TEXT,
+  /** The `requestId` of the request that set this password, if it had one. */
+  passwordRequestId: nullable(TEXT),
   resetCodeHash: nullable(TEXT),
   resetCodeExpiresAt: nullable(INSTANT),
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountSchema } from '@wlc/domain';
 import { sql } from '../database/sql.ts';
 import { listModerators, setRole } from '../services/accounts/moderators.ts';
@@ -236,4 +237,26 @@ test('the OpenAPI document carries the limits that requests are checked against'
 test('the list of moderators leaves out members', async () => {
   const [{ id, email }] = [await server.moderator('Mo'), await server.member()];
   expect(await listModerators(server.context)).toEqual([{ id, email, displayName: 'Mo' }]);
+});
+
+test('only the repeat of a request that set the password is refused with `fields.requestId`', async () => {
+  const ana = await server.member();
+  const password = 'quite another one';
+  const { email } = await server.member();
+  const code = await issueResetCode(server.context, email);
+  for (const [route, body, field] of [
+    ['POST /auth/signup', { email: 'new@example.com', password }, 'email'],
+    ['POST /account/password', { currentPassword: PASSWORD, password }, 'currentPassword'],
+    ['POST /auth/reset', { email, code, password }, 'code'],
+  ] as const) {
+    const refusedFields = async (requestId?: string) =>
+      Object.keys((await ana.send(route, { ...body, requestId })).body.fields ?? {});
+    const requestId = randomUUID();
+    await ana.ok(route, { ...body, requestId });
+    expect([
+      await refusedFields(requestId),
+      await refusedFields(randomUUID()),
+      await refusedFields(),
+    ]).toEqual([[field, 'requestId'], [field], [field]]);
+  }
 });

@@ -4,7 +4,7 @@ import { createChallenge, entryFor, JANUARY, join, log } from '../testing/challe
 import { openChat } from '../testing/chat.ts';
 import type { Client } from '../testing/client.ts';
 import { makePhoto } from '../testing/photos.ts';
-import { PASSWORD, TestServer } from '../testing/testServer.ts';
+import { PASSWORD, stopAndCheck, TestServer } from '../testing/testServer.ts';
 
 // The owner has written the proof, post, comment and message. Owner, fellow and creator are in the
 // challenges and the group; the leaver has left them; the moderator and outsider never joined.
@@ -22,7 +22,7 @@ const CUP = { amountMl: 250, loggedAt: '2027-01-10T10:00:00Z', dayDate: '2027-01
 
 const server = new TestServer();
 beforeAll(() => server.start());
-afterAll(() => server.stop());
+afterAll(() => stopAndCheck(server));
 
 async function buildWorld() {
   const [owner, fellow, creator, leaver, outsider] = await Promise.all(

@@ -123,14 +123,16 @@ export class TestServer {
   }
 }
 
+/** Whatever a test did, all that is stored for speed must still match the records. */
+export async function stopAndCheck(server: TestServer) {
+  const problems = await findProblems(server.context).finally(() => server.stop());
+  expect([...problems, ...server.queryFaults]).toEqual([]);
+}
+
 /** A fresh server for each Jest test of the file. */
 export function serverPerTest(options?: Options) {
   const server = new TestServer();
   beforeEach(() => server.start(options));
-  // Whatever a test did, all that is stored for speed must still match the records.
-  afterEach(async () => {
-    const problems = await findProblems(server.context).finally(() => server.stop());
-    expect([...problems, ...server.queryFaults]).toEqual([]);
-  });
+  afterEach(() => stopAndCheck(server));
   return server;
 }

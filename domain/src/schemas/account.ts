@@ -5,6 +5,7 @@ import { ROLES } from '../rules/roles.ts';
 import { cleanText } from '../rules/text.ts';
 import {
   enumWithFallback,
+  idField,
   mediaKeyField,
   nameField,
   optionalTextField,
@@ -28,8 +29,10 @@ export const emailField = z
 const typedPassword = z.string('Enter a password.').normalize('NFC');
 const newPassword = withLength(typedPassword, TEXT_LIMITS.password);
 const existingPassword = typedPassword.min(1, 'Enter your password.');
+/** The same for each try at setting one password, so that the server can name a repeat. */
+const requestId = idField.optional();
 
-export const signUpInput = z.object({ email: emailField, password: newPassword });
+export const signUpInput = z.object({ email: emailField, password: newPassword, requestId });
 export const signInInput = z.object({ email: emailField, password: existingPassword });
 export const refreshInput = z.object({ refreshToken: z.string() });
 export const resetPasswordInput = signUpInput.extend({
@@ -38,6 +41,7 @@ export const resetPasswordInput = signUpInput.extend({
 export const changePasswordInput = z.object({
   currentPassword: existingPassword,
   password: newPassword,
+  requestId,
 });
 export const changeEmailInput = z.object({ email: emailField, password: existingPassword });
 export const deleteAccountInput = z.object({ password: existingPassword });

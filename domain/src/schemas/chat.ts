@@ -37,7 +37,7 @@ export const messageInput = z
   });
 export type MessageInput = z.output<typeof messageInput>;
 
-/** An app cannot see protocol-level pings, so it checks the line with a `ping` frame. */
+/** An app cannot see protocol-level pings, so it checks the connection with a `ping` frame. */
 export type ClientFrame = ({ type: 'message.send' } & MessageInput) | { type: 'ping' };
 
 export const serverFrameSchema = z.discriminatedUnion('type', [

@@ -14,6 +14,11 @@ import { endSignIns } from './signIns.ts';
 
 const RESET_CODE_MS = 24 * 60 * 60_000;
 
+interface NewPassword {
+  password: string;
+  requestId?: string;
+}
+
 /** Refuses, beside `field`, unless this is the caller's password. */
 export async function confirmPassword(
   context: Context,
@@ -32,11 +37,16 @@ export async function confirmPassword(
   return credential;
 }
 
-async function storePassword(tx: Writer, authId: string, passwordHash: string): Promise<void> {
+async function storePassword(
+  tx: Writer,
+  authId: string,
+  passwordHash: string,
+  passwordRequestId: string | null = null,
+): Promise<void> {
   await tx
     .model(CREDENTIALS)
     .update(
-      { passwordHash, resetCodeHash: null, resetCodeExpiresAt: null },
+      { passwordHash, passwordRequestId, resetCodeHash: null, resetCodeExpiresAt: null },
       { where: { authId }, transaction: tx.transaction },
     );
 }
@@ -44,7 +54,7 @@ async function storePassword(tx: Writer, authId: string, passwordHash: string): 
 export async function changePassword(
   context: Context,
   caller: Caller,
-  { currentPassword, password }: { currentPassword: string; password: string },
+  { currentPassword, password, requestId }: NewPassword & { currentPassword: string },
   address: string,
 ): Promise<void> {
   refuseCommonPassword(password);
@@ -56,7 +66,7 @@ export async function changePassword(
   const passwordHash = await hashPassword(context, password);
   await context.db.write(async tx => {
     await lockUser(tx, caller.id);
-    await storePassword(tx, authId, passwordHash);
+    await storePassword(tx, authId, passwordHash, requestId);
     await endSignIns(context, tx, { userId: caller.id, id: { [Op.ne]: caller.signInId } });
   });
 }
@@ -75,7 +85,7 @@ export async function issueResetCode({ db, now }: Context, email: string): Promi
 
 export async function resetPassword(
   context: Context,
-  { email, code, password }: { email: string; code: string; password: string },
+  { email, code, password, requestId }: NewPassword & { email: string; code: string },
   address: string,
 ): Promise<void> {
   refuseCommonPassword(password);
@@ -98,7 +108,7 @@ export async function resetPassword(
       if (credential?.resetCodeHash !== codeHash || (credential.resetCodeExpiresAt ?? 0) <= now) {
         throw fieldRefusal('invalid_credentials', 'code', 'That code is wrong, used or expired.');
       }
-      await storePassword(tx, credential.authId, passwordHash);
+      await storePassword(tx, credential.authId, passwordHash, requestId);
       await endSignIns(context, tx, { userId: credential.userId });
     });
   });

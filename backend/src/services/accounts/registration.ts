@@ -16,7 +16,7 @@ interface EmailAndPassword {
 
 export async function signUp(
   context: Context,
-  { email, password }: EmailAndPassword,
+  { email, password, requestId }: EmailAndPassword & { requestId?: string },
 ): Promise<SignedIn> {
   refuseCommonPassword(password);
   const passwordHash = await hashPassword(context, password);
@@ -42,7 +42,14 @@ export async function signUp(
       { transaction },
     );
     await model(CREDENTIALS).create(
-      { authId, email, passwordHash, resetCodeHash: null, resetCodeExpiresAt: null },
+      {
+        authId,
+        email,
+        passwordHash,
+        passwordRequestId: requestId ?? null,
+        resetCodeHash: null,
+        resetCodeExpiresAt: null,
+      },
       { transaction },
     );
     return { ...(await beginSignIn(context, tx, id)), user: await readAccount(tx, id) };

@@ -1,6 +1,6 @@
 import { Refusal } from '@wlc/domain';
 import { createLog } from '../config/log.ts';
-import { createRateLimits, type RateLimits } from '../rateLimits/rateLimits.ts';
+import { createRateLimits, type RateLimits } from './rateLimits.ts';
 import { tallyOf, times } from '../testing/challenges.ts';
 
 const MINUTE = 60_000;
