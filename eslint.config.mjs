@@ -31,26 +31,35 @@ const OUTSIDE = {
   backend: [{ regex: '(^@wlc|\\.\\.)/frontend', message: 'The server never imports the app.' }],
 };
 
-/** Imports run one way: `folders` of a workspace may not import from those `above` them. */
-function layer(workspace, folders, above, more = []) {
-  const upward = above.map(folder => ({
-    regex: `^(\\.\\./)+${folder}(/|$)`,
-    message: `${folder}/ is a layer above this one.`,
-  }));
+/** Keeps `folder` of a workspace from importing the packages that are not for it. */
+function packageRule(workspace, folder = '', more = []) {
   return {
-    files: folders.map(folder => `${workspace}/src/${folder}/**`.replace('//', '/')),
+    files: [`${workspace}/src/${folder}**`],
     ignores: TESTS,
-    rules: {
-      'no-restricted-imports': ['error', { patterns: [...OUTSIDE[workspace], ...upward, ...more] }],
-    },
+    rules: { 'no-restricted-imports': ['error', { patterns: [...OUTSIDE[workspace], ...more] }] },
   };
 }
 
 const NO_HTTP = { regex: '^axios$|/services/api/', message: 'Call a hook: views never see HTTP.' };
-const APP_VIEWS = ['navigation', 'screens', 'components'];
-const APP_FOUNDATIONS = ['storage', 'device', 'wording', 'theme', 'config'];
 
-// The server's folders, then its services, from the top down. Each imports only from later ones.
+// Each order lists a folder's contents from the top down. Each entry imports only from later ones.
+const DOMAIN_ORDER = ['index.ts', 'api', 'schemas', 'rules', 'refusal.ts', 'limits.ts'];
+const APP_ORDER = [
+  'testing',
+  'App.tsx',
+  'navigation',
+  'screens',
+  'components',
+  'routes.ts',
+  'hooks',
+  'services',
+  'store',
+  'storage',
+  'device',
+  'wording',
+  'theme',
+  'config',
+];
 const SERVER_ENTRANCES = ['cli', 'server.ts', 'app.ts', 'routes', 'sockets', 'jobs', 'middleware'];
 const SERVER_ORDER = [
   'testing',
@@ -92,7 +101,7 @@ const SERVICE_ORDER = [
 /** Zones that hold all that is in `parent` to one order. */
 function oneWay(parent, order) {
   const unlisted = readdirSync(path.join(import.meta.dirname, parent)).find(
-    name => !order.includes(name) && !/^\.|\.test\.ts$/.test(name),
+    name => !order.includes(name) && !/^\.|\.test\.tsx?$/.test(name),
   );
   if (unlisted) {
     throw new Error(`Give ${parent}/${unlisted} its place in the order in eslint.config.mjs.`);
@@ -162,17 +171,10 @@ export default defineConfig(
       ],
     },
   },
-  layer('domain', [''], []),
-  layer('domain', ['schemas'], ['api']),
-  layer('domain', ['rules'], ['api', 'schemas']),
-  layer('frontend', [''], []),
-  layer('frontend', ['screens'], [], [NO_HTTP]),
-  layer('frontend', ['components'], ['screens'], [NO_HTTP]),
-  layer('frontend', ['hooks'], ['screens', 'components']),
-  layer('frontend', ['services'], [...APP_VIEWS, 'hooks']),
-  layer('frontend', ['store'], [...APP_VIEWS, 'hooks', 'services']),
-  layer('frontend', APP_FOUNDATIONS, [...APP_VIEWS, 'hooks', 'services', 'store']),
-  layer('backend', [''], []),
+  packageRule('domain'),
+  packageRule('frontend'),
+  packageRule('frontend', '{screens,components}/', [NO_HTTP]),
+  packageRule('backend'),
   {
     files: ['{domain,backend,frontend}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
@@ -184,7 +186,7 @@ export default defineConfig(
     rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
-    files: ['backend/src/**/*.ts'],
+    files: ['{domain,backend,frontend}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       'import-x/no-restricted-paths': [
@@ -192,6 +194,8 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
+            ...oneWay('domain/src', DOMAIN_ORDER),
+            ...oneWay('frontend/src', APP_ORDER),
             ...oneWay('backend/src', SERVER_ORDER),
             ...oneWay('backend/src/services', SERVICE_ORDER),
             {

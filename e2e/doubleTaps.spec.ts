@@ -1,10 +1,12 @@
 import { joinNew, log, publishJanuary } from '../backend/src/testing/challenges.ts';
+import type { TestServer } from '../backend/src/testing/testServer.ts';
 import { button, expect } from './support/fixtures.ts';
 import { groupWithPost } from './support/groups.ts';
+import { holdRequests } from './support/outages.ts';
 import { test } from './support/quickFixtures.ts';
 import { changesSentBy } from './support/requestLines.ts';
 import { expectShown, spoken } from './support/steps.ts';
-import { doubleTapAcross } from './support/stoppedClock.ts';
+import { doubleTapAcross, stopClock } from './support/stoppedClock.ts';
 
 test('a double tap on Approve does not pay the next, unseen proof', async ({ server, phoneAt }) => {
   const { creator, challenge } = await publishJanuary(server);
@@ -24,19 +26,46 @@ test('a double tap on Approve does not pay the next, unseen proof', async ({ ser
   await expect(button(page, 'Approve')).toBeEnabled();
 });
 
-test('a double tap on Keep does not keep the report that moves up', async ({ server, phoneAt }) => {
+async function twoReports(server: TestServer) {
   const { moderator, post, write } = await groupWithPost(server);
   const report = ({ id }) => moderator.ok('POST /reports', { targetType: 'post', targetId: id });
-  const [first, second] = [await report(post), await report(await write('Second run'))];
-  const page = await phoneAt(moderator, 'profile/reports');
-  const sent = changesSentBy(page);
-  await doubleTapAcross(
-    button(page, 'Keep').first(),
-    page.getByRole('main').filter({ hasNotText: 'First run' }),
-  );
-  await expect(button(page, 'Keep').and(page.locator(':disabled'))).toBeHidden();
-  expect(sent).toEqual([`POST /reports/${first.id}/resolve`]);
-  expect((await moderator.ok('GET /reports')).items).toMatchObject([{ id: second.id }]);
+  return { moderator, first: await report(post), second: await report(await write('Second run')) };
+}
+
+for (const replyMs of [0, 2000]) {
+  test(`a second tap on Keep does not keep the report that moves up after ${replyMs} ms`, async ({
+    server,
+    phoneAt,
+  }) => {
+    const { moderator, first, second } = await twoReports(server);
+    const page = await phoneAt(moderator, 'profile/reports');
+    const sent = changesSentBy(page);
+    const letThrough = await holdRequests(page, 'POST /reports');
+    await doubleTapAcross(
+      button(page, 'Keep').first(),
+      page.getByRole('main').filter({ hasNotText: 'First run' }),
+      () => page.clock.runFor(replyMs).then(letThrough),
+    );
+    await expect(button(page, 'Keep').and(page.locator(':disabled'))).toBeHidden();
+    expect(sent).toEqual([`POST /reports/${first.id}/resolve`]);
+    expect((await moderator.ok('GET /reports')).items).toMatchObject([{ id: second.id }]);
+  });
+}
+
+test('a double tap beside a dialog closes it, and does nothing to the screen beneath', async ({
+  server,
+  phoneAt,
+}) => {
+  const page = await phoneAt((await twoReports(server)).moderator, 'profile/reports');
+  await button(page, 'Remove').first().click();
+  await expectShown(page, 'Remove this post?');
+  await stopClock(page);
+  // Back lies under this point.
+  await page.mouse.click(36, 30);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.mouse.click(36, 30);
+  await page.clock.runFor(1000);
+  await expect(button(page, 'Keep')).toHaveCount(2);
 });
 
 test('a double tap on Join group does not leave it again', async ({ server, phoneAt }) => {

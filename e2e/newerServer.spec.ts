@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { joinNew, log, publishJanuary } from '../backend/src/testing/challenges.ts';
 import { button, expect, shown, tab, test } from './support/fixtures.ts';
-import { expectShown, submitWithPhoto } from './support/steps.ts';
+import { expectShown, submitWithPhoto, untilWritten } from './support/steps.ts';
 
 // The test itself fetches the replies that it rewrites.
 const REWRITING = { ignoreHTTPSErrors: true };
@@ -66,7 +66,7 @@ test('unknown flags, badges, fields, outcomes and refusals lose nothing, and are
   await button(page, /^1 to review/).click();
   await button(page, 'Proof: Ana, Meal, Fri 1 Jan, Overdue').click();
   await button(page, 'Approve').click();
-  await expectShown(page, /could no longer be decided/);
+  await expectShown(page, /cannot tell what became of 1 decision/);
   await button(page, 'Back').click();
 
   await tab(page, 'Groups').click();
@@ -82,6 +82,26 @@ test('unknown flags, badges, fields, outcomes and refusals lose nothing, and are
   expect((await creator.ok(`GET ${path}/entries`)).items).toHaveLength(2);
   expect(sightings).toEqual([]);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a screen that keeps its old copy, because the reply cannot be read, says so', async ({
+  server,
+  phone,
+}) => {
+  const page = await phone(await server.member('Ana'), REWRITING);
+  await expectShown(page, 'Join your first challenge');
+  await untilWritten(page);
+  const sightings = await watchForNoConnection(page);
+  await page.route('/home', async route =>
+    route.fulfill({ response: await route.fetch(), json: { home: 'in a new form' } }),
+  );
+  await page.reload();
+  await expectShown(page, /^Please update the app.*out of date/, 'Join your first challenge');
+  await page.unrouteAll({ behavior: 'wait' });
+  await tab(page, 'Profile').click();
+  await tab(page, 'Home').click();
+  await expect(shown(page, /^Please update the app/)).toBeHidden();
+  expect(sightings).toEqual([]);
 });
 
 test('an app that is too old asks to be updated, goes on logging, and sends it all once it is served', async ({

@@ -73,6 +73,17 @@ test('a challenge just joined can be opened and logged after a restart offline',
   await expect.poll(async () => (await ana.ok('GET /account')).points).toBe(50);
 });
 
+test('a monthly challenge that I have joined is listed offline without a visit first', async ({
+  server,
+  phoneAt,
+}) => {
+  const { challenge } = await publishJanuary(server);
+  const page = await phoneAt(await joinNew(server, challenge), 'home');
+  await expectShown(page, 'Log Meal');
+  await restartOffline(page, 'challenges');
+  await expect(button(page, /^January reset/)).toBeVisible();
+});
+
 test('a member posts offline without ever having opened Groups', async ({ server, phoneAt }) => {
   const { ana, group } = await groupWithPost(server);
   const page = await phoneAt(ana, 'home');

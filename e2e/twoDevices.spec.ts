@@ -226,6 +226,7 @@ test('water settings edited on two devices keep both changes, and ask about one 
   await expectStored({ goalMl: 3000 });
 
   const reconnect = await cutConnection(theirs);
+  await field(theirs, CUP).fill('330');
   await saveSetting(theirs, GOAL, '1800');
   await expectShown(theirs, /queued for your others/);
   await button(theirs, 'Back').click();
@@ -236,6 +237,11 @@ test('water settings edited on two devices keep both changes, and ask about one 
   await expect(button(theirs, 'Discard mine')).toBeInViewport({ ratio: 1 });
   await button(theirs, 'Discard mine').click();
   await expect(field(theirs, GOAL)).toHaveValue('3000');
+  await expectStored({ goalMl: 3000, cupMl: 330 });
+
+  await saveSetting(mine, CUP, '300');
+  await expectShown(mine, 'You changed nothing, so nothing was saved.');
+  await expect(field(mine, CUP)).toHaveValue('330');
 });
 
 test('water settings corrected after a lost reply end as last typed, with no word of another device', async ({

@@ -28,6 +28,16 @@ function upgrade(folder: string) {
 const comeToFront = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
+/** Leaves the page alone for longer than it waits before moving to a new build. */
+async function upgradeAndIdle(page: Page, folder: string) {
+  upgrade(folder);
+  await expect(async () => {
+    await comeToFront(page);
+    expect(await page.evaluate(async () => (await fetch('/app/')).text())).toContain('New build');
+  }).toPass();
+  await page.clock.runFor(10_000);
+}
+
 test('the first load after an upgrade ends in the new build, which then starts offline', async ({
   server,
   phone,
@@ -58,13 +68,7 @@ for (const serviceWorkers of ['allow', 'block'] as const) {
     await tab(page, 'Profile').click();
     await button(page, 'Edit profile').click();
     await field(page, 'Goal (optional)').fill('Walk to work');
-    upgrade(webBuildFolder);
-    await expect(async () => {
-      await comeToFront(page);
-      expect(await page.evaluate(async () => (await fetch('/app/')).text())).toContain('New build');
-    }).toPass();
-
-    await page.clock.runFor(10_000);
+    await upgradeAndIdle(page, webBuildFolder);
     await expect(field(page, 'Goal (optional)')).toHaveValue('Walk to work');
     await expect(page).toHaveTitle('Weight Loss Community');
     await button(page, 'Save').click();
@@ -72,3 +76,15 @@ for (const serviceWorkers of ['allow', 'block'] as const) {
     await expectShown(page, 'Walk to work', 'Edit profile');
   });
 }
+
+test('text carried from Sign in to Sign up holds the new build off', async ({
+  phone,
+  webBuildFolder,
+}) => {
+  const page = await phone(undefined, { serviceWorkers: 'block' });
+  await field(page, 'E-mail').fill('ana@example.com');
+  await tab(page, 'Sign up').click();
+  await upgradeAndIdle(page, webBuildFolder);
+  await expect(field(page, 'E-mail')).toHaveValue('ana@example.com');
+  await expect(page).toHaveTitle('Weight Loss Community');
+});

@@ -106,7 +106,7 @@ async function lostReplies(attempt: Attempt, network: Network) {
     await attempt.expectUnconfirmed(manner.unanswered);
   }
   // Whoever is told that it is safe to try again may do so before the network is back.
-  if (manner.unanswered === SAFE_TO_RETRY) {
+  if (!needsNoAnswer && manner.unanswered === SAFE_TO_RETRY) {
     await attempt.actAgain();
     await attempt.expectUnconfirmed(manner.unanswered);
   }

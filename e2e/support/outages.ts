@@ -1,5 +1,7 @@
 import type { Page, Route } from '@playwright/test';
+import { button } from './fixtures.ts';
 import { lineOf } from './requestLines.ts';
+import { expectShown } from './steps.ts';
 
 /** Handles the page's API requests, each written as `'POST /entries'`. Resolves to the way to stop. */
 async function intercept(page: Page, handle: (route: Route, request: string) => Promise<void>) {
@@ -50,4 +52,17 @@ export function answerUnavailable(page: Page, server: { now(): number }, refused
         })
       : route.fallback(),
   );
+}
+
+/** Presses a button whose request arrives and gets no reply. Resolves to the way to reconnect. */
+export async function pressAndStayCutOff(page: Page, label: string, request: string) {
+  const reconnect = await dropConnectionAfter(page, request);
+  await button(page, label).click();
+  await expectShown(page, /^No connection/);
+  return reconnect;
+}
+
+/** The same, with the connection then back. */
+export async function pressAndLoseReply(page: Page, label: string, request: string) {
+  (await pressAndStayCutOff(page, label, request))();
 }

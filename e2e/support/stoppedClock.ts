@@ -15,16 +15,21 @@ export async function creepUntilVisible(locator: Locator) {
 }
 
 /**
- * Two mouse clicks at one point of `target`, the second once `replacement` has appeared. By the
- * page's clock they are a fifth of a second apart. A locator's click would wait for the shield.
+ * Two mouse clicks at one point of `target`, the second a fifth of a second, by the page's clock,
+ * after `replacement` has appeared. A locator's click would wait for the shield.
  */
-export async function doubleTapAcross(target: Locator, replacement: Locator) {
+export async function doubleTapAcross(
+  target: Locator,
+  replacement: Locator,
+  afterFirstTap?: () => unknown,
+) {
   const page = target.page();
   await target.click({ trial: true });
   await stopClock(page);
   const { x, y, width, height } = (await target.boundingBox())!;
   const tap = () => page.mouse.click(x + width / 2, y + height / 2);
   await tap();
+  await afterFirstTap?.();
   await creepUntilVisible(replacement);
   await page.clock.runFor(200);
   await tap();

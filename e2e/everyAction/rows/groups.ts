@@ -141,7 +141,7 @@ export const GROUP_ACTIONS: Action[] = [
   {
     name: 'Comment on a post',
     route: 'createComment',
-    manner: FORM,
+    manner: BUTTON,
     arrange: async world => `groups/post/${(await cooking(world, world.bo)).soup.id}`,
     types: { Comment: 'Tasty' },
     taps: ['Send'],

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { messageOf, Unconfirmed } from '../services/failures.ts';
+import { guardingTap } from '../store/lastTap.ts';
 import { ask, showToast, type MenuAction, type Question } from '../store/overlays.ts';
 
 interface Extras {
@@ -18,7 +19,7 @@ export async function perform(
     return false;
   }
   try {
-    await work();
+    await guardingTap(work);
   } catch (error) {
     showToast(messageOf(error), 'danger');
     return false;
@@ -34,6 +35,8 @@ interface Action {
   isBusy: boolean;
   /** A try got no answer and none has succeeded since, so the server may have done it. */
   isInDoubt: boolean;
+  /** For when the screen has learnt the outcome in another way. */
+  forgetDoubt: () => void;
 }
 
 /** `perform`, for a button that shows that it is busy. */
@@ -61,6 +64,7 @@ export function useAction(): Action {
   return {
     isBusy,
     isInDoubt,
+    forgetDoubt: () => setInDoubt(false),
     perform: async (work, extras) => !isRunning.current && perform(() => run(work), extras),
   };
 }

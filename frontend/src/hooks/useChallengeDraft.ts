@@ -1,6 +1,7 @@
 import { activityInput, visibilityField, type ChallengeInput } from '@wlc/domain';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
+import { newerCopyOf } from '../services/cache/challengeCopies.ts';
 import { disk, userKey } from '../storage/disk.ts';
 import { MIGRATIONS } from '../storage/migrations.ts';
 import { storedFormat } from '../storage/storedFormat.ts';
@@ -36,7 +37,8 @@ export function useChallengeDraft(subject: string): ChallengeDraft | undefined {
       .catch(() => undefined)
       .then(stored =>
         setDraft({
-          stored,
+          // A draft whose save lost its reply is spent once that challenge has turned up.
+          stored: stored?.id && newerCopyOf(stored.id, 0) ? undefined : stored,
           keep: values => void format.write(key, values).catch(() => undefined),
           drop: () => disk.removeItem(key),
         }),

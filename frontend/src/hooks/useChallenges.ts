@@ -30,7 +30,9 @@ export function useChallenge(id: string): Loaded<Challenge> {
 }
 
 export function useMonthlyChallenges(month: CalendarMonth): Paged<Challenge> {
-  return usePages('listChallenges', { query: { month } });
+  return withItemsFromHome(usePages('listChallenges', { query: { month } }), home =>
+    home.challenges.filter(challenge => challenge.month === month),
+  );
 }
 
 export function useMyChallenges(): Paged<Challenge> {

@@ -11,7 +11,8 @@ import {
   withUploadedPhotos,
 } from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
-import { RecordEditor, type EditedRecord } from '../services/recordEditor.ts';
+import type { RecordCreator } from '../services/recordCreator.ts';
+import type { EditedRecord, RecordEditor } from '../services/recordEditor.ts';
 import { usePages, useRecord, withItemsFromHome, type Loaded, type Paged } from './useQueries.ts';
 
 export function useGroups(): Paged<Group> {
@@ -88,10 +89,17 @@ export function updateGroup(
   return saveWithPhotos(editor, values, editedGroup(id));
 }
 
-/** If an earlier try had arrived, the reply is that group, and it is corrected to these values. */
-export function createGroup(id: string, { photos: chosen, ...text }: GroupValues): Promise<void> {
+export function createGroup(
+  id: string,
+  creator: RecordCreator<GroupValues>,
+  { photos: chosen, ...text }: GroupValues,
+): Promise<void> {
   return withUploadedPhotos(chosen, async photos => {
-    const group = await call('createGroup', { body: { id, ...text, coverKey: photos[0]?.key } });
-    await new RecordEditor(groupValuesOf(group)).save({ ...text, photos }, editedGroup(id));
+    const [values, body] = [
+      { ...text, photos },
+      { id, ...text, coverKey: photos[0]?.key },
+    ];
+    await creator.create(values, () => call('createGroup', { body }));
+    await creator.correct(values, editedGroup(id));
   });
 }

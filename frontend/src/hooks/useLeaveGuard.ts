@@ -20,7 +20,7 @@ const PERHAPS_SAVED: Question = {
   confirm: 'Leave',
 };
 
-/** Asks before leaving loses input. A save under way cannot be discarded, so it is waited for. */
+/** Asks before leaving unsaved input or an unanswered save. A save under way cannot be discarded, so it is waited for. */
 export function useLeaveGuard(
   hasUnsavedInput: boolean,
   save: { isBusy?: boolean; isInDoubt?: boolean } = {},
@@ -28,7 +28,7 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   useUnsavedWork(hasUnsavedInput);
   useEffect(() => (save.isBusy ? () => withdrawToast(STILL_SAVING) : undefined), [save.isBusy]);
-  usePreventRemove(hasUnsavedInput || save.isBusy === true, ({ data }) => {
+  usePreventRemove(Boolean(hasUnsavedInput || save.isBusy || save.isInDoubt), ({ data }) => {
     if (save.isBusy) {
       showToast(STILL_SAVING, 'info');
     } else {

@@ -2,7 +2,13 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { cleanText, mapEdit, type Comment, type Group, type Page, type Post } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { evict, FEEDS } from '../services/cache/eviction.ts';
-import { editCached, queryClient, refresh, removeFromList } from '../services/cache/queryClient.ts';
+import {
+  cancelFetches,
+  editCached,
+  queryClient,
+  refresh,
+  removeFromList,
+} from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
 import { newId } from '../services/ids.ts';
 import { enqueue } from '../services/outbox/sender.ts';
@@ -14,7 +20,7 @@ import {
 } from '../services/photos/formPhotos.ts';
 import type { ChosenPhoto } from '../services/photos/types.ts';
 import type { EditedRecord, RecordEditor } from '../services/recordEditor.ts';
-import { usePages, useRecord, type Loaded, type Paged } from './useQueries.ts';
+import { usePages, useRecord, type Loaded, type Paged, type Pages } from './useQueries.ts';
 
 export function useFeed(feed: (typeof FEEDS)[number], id: string): Paged<Post> {
   return usePages(feed, { params: { id } });
@@ -36,7 +42,7 @@ export function usePost(id: string): Loaded<Post> {
     : { ...post, data: cachedInFeed(id) };
 }
 
-export function useComments(id: string): Paged<Comment> {
+export function useComments(id: string): Pages<'listComments'> {
   return usePages('listComments', { params: { id } });
 }
 
@@ -118,6 +124,7 @@ export async function addComment(
   if (!isAsWanted) {
     return addComment(postId, draft, text);
   }
+  await cancelFetches('listComments');
   refresh('listComments', 'getPost');
   return comment;
 }

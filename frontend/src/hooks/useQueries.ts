@@ -16,7 +16,7 @@ import { isForbiddenOrNotFound } from '../services/failures.ts';
 // These hooks refetch whenever their screen comes into focus, and rest while it is covered.
 
 export interface Loaded<Data> {
-  /** Cached data stays through a failure, unless the server now withholds it. */
+  /** Cached data stays through a failure, unless that is a 403 or 404. */
   data: Data | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;

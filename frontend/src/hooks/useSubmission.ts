@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { keepingDoubt } from '../services/api/doubt.ts';
 import { Unconfirmed } from '../services/failures.ts';
+import { guardingTap } from '../store/lastTap.ts';
 import { noteRefusedSubmit } from '../store/refusedSubmits.ts';
 import { useRecheckedErrors } from './useRecheckedErrors.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
@@ -44,7 +45,7 @@ export function useSubmission<Values extends FieldValues, Output>(
   const run = form.handleSubmit(async values => {
     setState(({ isInDoubt }) => ({ isBusy: true, isDone: false, failure: null, isInDoubt }));
     try {
-      await save(values);
+      await guardingTap(() => save(values));
       setState({ isBusy: false, isDone: true, failure: null, isInDoubt: false });
     } catch (error) {
       const failure = placeOnFields(error) ? null : error;

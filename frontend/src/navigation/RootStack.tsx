@@ -16,7 +16,7 @@ import { ValidationQueueScreen } from '../screens/ValidationQueue/ValidationQueu
 import { navigationTheme } from '../theme/libraryThemes.ts';
 import { useTheme } from '../theme/theme.ts';
 import { LINKING } from './links.ts';
-import type { RootRoutes } from './routes.ts';
+import type { RootRoutes } from '../routes.ts';
 import { useStackOptions } from './stackOptions.ts';
 import { Tabs } from './Tabs.tsx';
 import { waitingLink } from './waitingLink';

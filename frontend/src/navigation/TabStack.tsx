@@ -15,7 +15,7 @@ import { PostScreen } from '../screens/Post/PostScreen.tsx';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen.tsx';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen.tsx';
 import { UnsentScreen } from '../screens/Unsent/UnsentScreen.tsx';
-import type { FirstRoutes, StackRoutes } from './routes.ts';
+import type { FirstRoutes, StackRoutes } from '../routes.ts';
 import { useStackOptions } from './stackOptions.ts';
 
 const Stack = createStackNavigator<StackRoutes>();

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon.tsx';
 import { TYPE } from '../theme/scales.ts';
 import { useTheme } from '../theme/theme.ts';
-import type { TabRoutes } from './routes.ts';
+import type { TabRoutes } from '../routes.ts';
 import { TabStack } from './TabStack.tsx';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

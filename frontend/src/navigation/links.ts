@@ -2,7 +2,7 @@ import type { LinkingOptions, PathConfig } from '@react-navigation/native';
 import { invitePath } from '@wlc/domain';
 import { APP_PATH, APP_SCHEME } from '../config/links.ts';
 import { SERVER_URL } from '../config/server';
-import type { FirstRoutes, InnerRoutes, RootRoutes, StackRoutes } from './routes.ts';
+import type { FirstRoutes, InnerRoutes, RootRoutes, StackRoutes } from '../routes.ts';
 
 const INNER_PATHS: Record<keyof InnerRoutes, string> = {
   ChallengeDetail: 'challenge/:id',

@@ -49,3 +49,12 @@ export function isTemporary(error: unknown): boolean {
 export function isForbiddenOrNotFound(error: unknown): error is Refusal {
   return error instanceof Refusal && (error.status === 403 || error.status === 404);
 }
+
+/** Nothing is wrong with what was sent: it can wait for the server, or for its owner's next sign-in. */
+export function isWorthKeeping(error: unknown): boolean {
+  return isTemporary(error) || isSignInTrouble(error);
+}
+
+export function isSignInTrouble(error: unknown): boolean {
+  return error instanceof Refusal && error.status === 401;
+}

@@ -3,6 +3,7 @@ import { disk } from '../storage/disk.ts';
 import { useAuth } from '../store/auth.ts';
 import { setConnectionStatus } from '../store/connection.ts';
 import { useDecisions } from '../store/decisions.ts';
+import { useOverlays } from '../store/overlays.ts';
 import { ACCOUNT, answerWith, SIGNED_IN } from '../testing/fakeServer.ts';
 import {
   decide,
@@ -112,7 +113,7 @@ test('each decision that lost is named, and one of mine that had already arrived
   serverDeciding({
     Bo: { outcome: 'already_reviewed', status: 'rejected', reviewerId: 'other' },
     Cy: { outcome: 'already_reviewed', status: 'approved', reviewerId: ACCOUNT.id },
-    Di: { outcome: 'from_the_future' },
+    Di: { outcome: 'not_found' },
   });
   approve('Al', 'Bo', 'Cy', 'Di');
   await pass(5000);
@@ -120,6 +121,28 @@ test('each decision that lost is named, and one of mine that had already arrived
     'Bo, Meal, Sun 10 Jan: already rejected by another reviewer.',
     'Di, Meal, Sun 10 Jan: it could no longer be decided.',
   ]);
+});
+
+test.each([
+  ['an unknown outcome', { results: [{ entryId: 'Bo', outcome: 'from_the_future' }] }],
+  ['an unreadable reply', { results: 'in a new form' }],
+])('after %s, a decision is said neither to have counted nor to have lost', async (_, reply) => {
+  answerWith(() => [200, reply]);
+  approve('Bo');
+  await pass(5000);
+  expect([state().lost, state().due, state().decidedIds.size]).toEqual([[], [], 0]);
+  expect(useOverlays.getState().toast?.message).toMatch('cannot tell what became of 1 decision');
+});
+
+test('a batch waits for the next sign-in after a 401 with an unknown code', async () => {
+  answerWith(() => [401, { code: 'from_the_future', message: 'Sign in again.' }]);
+  approve('a');
+  await pass(5000);
+  useAuth.setState({ signIn: SIGNED_IN });
+  const requests = serverDeciding();
+  await restart();
+  await pass(5000);
+  expect(requests).toEqual([['a']]);
 });
 
 test.each([

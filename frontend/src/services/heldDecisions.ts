@@ -5,6 +5,8 @@ import { MIGRATIONS } from '../storage/migrations.ts';
 import { storedFormat } from '../storage/storedFormat.ts';
 import { currentSignIn } from '../store/auth.ts';
 import { batchSchema, NO_DECISIONS, useDecisions, type Batch } from '../store/decisions.ts';
+import { showToast } from '../store/overlays.ts';
+import { countOf } from '../wording/numbers.ts';
 import { describeProof } from '../wording/proofs.ts';
 import { call } from './api/call.ts';
 import { KEEP_ALIVE } from './api/keepAlive';
@@ -12,7 +14,7 @@ import { BackOff } from './backOff.ts';
 import { refreshChallenges } from './cache/challengeCopies.ts';
 import { refresh } from './cache/queryClient.ts';
 import { requireConnection } from './connection.ts';
-import { isRefusal, isTemporary, messageOf, Unreachable } from './failures.ts';
+import { isWorthKeeping, messageOf, Unreachable, UnreadableReply } from './failures.ts';
 import { newId } from './ids.ts';
 import { serverNow } from './serverClock.ts';
 
@@ -46,46 +48,58 @@ function returnToQueue(decisions: Decision[]): void {
 }
 
 /** Null when the decision holds, also because an earlier request of ours had arrived. */
-function whyLost(
-  decision: Decision,
-  result: DecisionResult | undefined,
-  userId: string,
-): string | null {
-  if (result?.outcome === 'already_reviewed' && result.status) {
+function whyLost(decision: Decision, result: DecisionResult, userId: string): string | null {
+  if (result.outcome === 'already_reviewed' && result.status) {
     const isMine = result.reviewerId === userId;
     return isMine && result.status === decision.status
       ? null
       : `already ${result.status} by ${isMine ? 'you' : 'another reviewer'}.`;
   }
-  return result?.outcome === 'applied' ? null : 'it could no longer be decided.';
+  return result.outcome === 'applied' ? null : 'it could no longer be decided.';
+}
+
+/** These proofs show again if the server still has them in the queue. */
+function reportUnknown(decisions: Decision[]): void {
+  if (decisions.length > 0) {
+    returnToQueue(decisions);
+    showToast(
+      `The app cannot tell what became of ${countOf(decisions.length, 'decision')}. Please update it.`,
+      'warning',
+    );
+  }
 }
 
 async function send(batch: Batch): Promise<void> {
   const userId = reviewerId();
   const unanswered = [...batch.decisions];
   const lost: string[] = [];
+  const unknown: Decision[] = [];
   try {
     while (unanswered.length > 0) {
       const decisions = unanswered.slice(0, NUMBER_LIMITS.decisions.max);
       const body = { decisions: decisions.map(({ label, ...decision }) => decision) };
       const { results } = await call('decide', { body }, { ...KEEP_ALIVE, userId });
       for (const decision of unanswered.splice(0, decisions.length)) {
-        const why = whyLost(
-          decision,
-          results.find(({ entryId }) => entryId === decision.entryId),
-          userId,
-        );
+        // A result whose outcome is new to this app has been left out of the reply.
+        const result = results.find(({ entryId }) => entryId === decision.entryId);
+        const why = result && whyLost(decision, result, userId);
         lost.push(...(why ? [`${decision.label}: ${why}`] : []));
+        unknown.push(...(result ? [] : [decision]));
       }
     }
   } catch (error) {
-    if (isTemporary(error) || isRefusal(error, 'unauthorized')) {
+    if (isWorthKeeping(error)) {
       setState({ delay: error instanceof Unreachable ? 'No connection.' : messageOf(error) });
       return backOff.schedule(() => void sendDueDecisions());
     }
-    lost.push(...unanswered.map(({ label }) => `${label}: ${messageOf(error)}`));
-    returnToQueue(unanswered);
+    if (error instanceof UnreadableReply) {
+      unknown.push(...unanswered);
+    } else {
+      lost.push(...unanswered.map(({ label }) => `${label}: ${messageOf(error)}`));
+      returnToQueue(unanswered);
+    }
   }
+  reportUnknown(unknown);
   await disk.removeItem(keyOf(userId, batch.id)).catch(() => undefined);
   setState(state => ({
     due: state.due.filter(other => other !== batch),

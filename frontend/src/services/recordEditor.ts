@@ -21,10 +21,11 @@ export class RecordEditor<Values extends object> {
   /** For each field, the stored value that the person last saw. */
   private seen: Values;
   /** Saves that got no answer, any of which the server may hold. */
-  private unconfirmed: Values[] = [];
+  private readonly unconfirmed: Values[];
 
-  constructor(opened: Values) {
+  constructor(opened: Values, unconfirmed: Values[] = []) {
     this.seen = opened;
+    this.unconfirmed = unconfirmed;
   }
 
   get lastSeen(): Values {

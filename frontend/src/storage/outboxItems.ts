@@ -38,10 +38,22 @@ const waterRemoval = z.object({
   dayDate: z.string(),
 });
 
+/** Follows a discarded item, a try of which may have arrived all the same. No screen lists it. */
+const recall = z.object({
+  kind: z.literal('recall'),
+  recordId: z.string(),
+  of: z.discriminatedUnion('kind', [
+    entry.pick({ kind: true, challengeId: true, activityName: true }),
+    z.object({ kind: z.enum(['post', 'water', 'message']) }),
+  ]),
+});
+
+export type Recall = z.infer<typeof recall>;
+
 const itemSchema = z.object({
   id: z.string(),
   order: z.number(),
-  content: z.discriminatedUnion('kind', [entry, post, water, waterRemoval]),
+  content: z.discriminatedUnion('kind', [entry, post, water, waterRemoval, recall]),
   /** `key` is null until the photo is uploaded. */
   photos: z.array(z.object({ name: z.string(), key: z.string().nullable() })),
   /** Why it is "Not sent"; null while it is queued. */
@@ -52,9 +64,10 @@ const itemSchema = z.object({
 
 export const itemFormat = storedFormat(MIGRATIONS.outboxItem, itemSchema);
 
-export type Content = z.infer<typeof itemSchema>['content'];
+export type StoredItem = z.infer<typeof itemSchema>;
+export type Content = Exclude<StoredItem['content'], Recall>;
 export type Kind = Content['kind'];
-export type OutboxItem<K extends Kind = Kind> = z.infer<typeof itemSchema> & {
+export type OutboxItem<K extends Kind = Kind> = StoredItem & {
   content: Extract<Content, { kind: K }>;
 };
 
@@ -65,7 +78,7 @@ export interface UnreadableItem {
 }
 
 /** Items of one lane must reach the server in order. Any other item may pass one that waits. */
-export function laneOf({ content }: OutboxItem): string {
+export function laneOf({ content }: StoredItem): string {
   switch (content.kind) {
     case 'entry':
       return `${content.activityId} ${content.dayDate}`;
@@ -74,9 +87,20 @@ export function laneOf({ content }: OutboxItem): string {
     case 'water':
     case 'waterRemoval':
       return 'water';
+    case 'recall':
+      return content.recordId;
   }
 }
 
 export function isKind<K extends Kind>(item: OutboxItem, kind: K): item is OutboxItem<K> {
   return item.content.kind === kind;
+}
+
+export function isListed(item: StoredItem): item is OutboxItem {
+  return item.content.kind !== 'recall';
+}
+
+/** A recall keeps none of the discarded text. */
+export function recallOf(recordId: string, of: Recall['of']): Recall {
+  return recall.parse({ kind: 'recall', recordId, of });
 }

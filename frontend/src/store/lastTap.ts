@@ -15,6 +15,7 @@ interface Tap {
 /** The last tap, for as long as another would make it a double tap. */
 export const useLastTap = create<{ tap: Tap | null }>(() => ({ tap: null }));
 
+let latest: Tap | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function isInSamePlace({ point: first, controlId }: Tap, second: Tap): boolean {
@@ -24,14 +25,31 @@ function isInSamePlace({ point: first, controlId }: Tap, second: Tap): boolean {
     : controlId === second.controlId;
 }
 
+function guard(tap: Tap): void {
+  clearTimeout(timer);
+  useLastTap.setState({ tap });
+  timer = setTimeout(() => useLastTap.setState({ tap: null }), DOUBLE_TAP_MS);
+}
+
 /** False for the second tap of a double tap. */
 export function registerTap(tap: Tap): boolean {
   const last = useLastTap.getState().tap;
   if (last && isInSamePlace(last, tap)) {
     return false;
   }
-  clearTimeout(timer);
-  useLastTap.setState({ tap });
-  timer = setTimeout(() => useLastTap.setState({ tap: null }), DOUBLE_TAP_MS);
+  guard((latest = tap));
   return true;
+}
+
+/**
+ * Runs what a tap asked for, and guards the tap's place again once it is done: someone who taps
+ * again at a slow reply would otherwise hit whatever that reply puts there.
+ */
+export async function guardingTap<Result>(work: () => Promise<Result>): Promise<Result> {
+  const { tap } = useLastTap.getState();
+  const result = await work();
+  if (tap && tap === latest) {
+    guard(tap);
+  }
+  return result;
 }

@@ -1,10 +1,11 @@
 import { create } from 'zustand';
-import type { OutboxItem, UnreadableItem } from '../storage/outboxItems.ts';
+import type { OutboxItem, StoredItem, UnreadableItem } from '../storage/outboxItems.ts';
 
 interface OutboxState {
   userId: string | null;
   /** In sending order. */
   items: OutboxItem[];
+  recalls: StoredItem[];
   unreadable: UnreadableItem[];
   /** `progress` is its photos' upload, from 0 to 1. */
   sending: { id: string; progress: number } | null;
@@ -15,6 +16,7 @@ interface OutboxState {
 export const NO_OUTBOX: OutboxState = {
   userId: null,
   items: [],
+  recalls: [],
   unreadable: [],
   sending: null,
   delays: {},

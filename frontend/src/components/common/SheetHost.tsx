@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeSheet, useOverlays, type MenuAction, type Question } from '../../store/overlays.ts';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/scales.ts';
@@ -11,6 +11,7 @@ import { DoubleTapShield } from './DoubleTapShield.tsx';
 import { Column, Row } from './Layout.tsx';
 import { IconTile, LinkRow } from './Rows.tsx';
 import { Text } from './Text.tsx';
+import { Touchable } from './Touchable.tsx';
 
 function Confirmation({
   title,
@@ -104,7 +105,7 @@ export function SheetHost(): ReactElement | null {
       >
         {/* A stray tap must not throw a typed reason away. */}
         {sheet.kind !== 'reason' && (
-          <Pressable
+          <Touchable
             aria-hidden
             tabIndex={-1}
             onPress={() => answer(false)}

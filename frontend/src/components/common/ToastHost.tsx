@@ -5,6 +5,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion.ts';
 import { useOverlays } from '../../store/overlays.ts';
 import { COLUMN_WIDTH, MOTION_MS, RADIUS, SPACE } from '../../theme/scales.ts';
 import { themedStyles, useTheme } from '../../theme/theme.ts';
+import { useBannerKind } from './ConnectionBanner.tsx';
 import { Icon } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import { TONE_ICONS } from './Notice.tsx';
@@ -12,12 +13,15 @@ import { Text } from './Text.tsx';
 
 // Clear of Back and the header's other buttons, also while the toast slides in.
 const BELOW_HEADER = 76;
+// Clear of the connection banner too, which can take two lines.
+const BELOW_BANNER = 108;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const toast = useOverlays(state => state.toast);
+  const offset = useBannerKind() ? BELOW_BANNER : BELOW_HEADER;
   const isStill = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(0));
 
@@ -35,9 +39,7 @@ export function ToastHost(): ReactElement | null {
 
   return (
     toast && (
-      <Animated.View
-        style={[styles.host, { top: top + BELOW_HEADER, transform: [{ translateY }] }]}
-      >
+      <Animated.View style={[styles.host, { top: top + offset, transform: [{ translateY }] }]}>
         <Row
           role="alert"
           style={[

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { perform } from '../../hooks/useAction.ts';
 import { useKeptPhotos } from '../../hooks/useOutboxItems.ts';
-import type { Content, OutboxItem } from '../../storage/outboxItems.ts';
+import type { Content, OutboxItem, UnreadableItem } from '../../storage/outboxItems.ts';
 import { discardItem, retryItem } from '../../services/outbox/sender.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
@@ -46,12 +46,14 @@ function useDelay({ id }: OutboxItem): string | null {
   return isSending ? null : 'Waiting for an earlier item.';
 }
 
-export function DiscardButton({ id, isQueued }: { id: string; isQueued?: boolean }): ReactElement {
+export function DiscardButton({ item }: { item: OutboxItem | UnreadableItem }): ReactElement {
+  const isQueued = 'failure' in item && item.failure === null;
   const question = {
     title: 'Discard this?',
-    message: isQueued
-      ? 'It will not be sent, and cannot be brought back. If a try has already reached the server, it stays there.'
-      : 'It was never sent, and cannot be brought back.',
+    message:
+      isQueued && item.content.kind === 'entry'
+        ? 'It cannot be brought back. If it has already reached the server it stays there, and you will be told.'
+        : 'It cannot be brought back.',
     icon: 'trash-can-outline',
     confirm: 'Discard',
     destructive: true,
@@ -61,7 +63,7 @@ export function DiscardButton({ id, isQueued }: { id: string; isQueued?: boolean
       kind={isQueued ? 'plain' : 'danger'}
       flex={1}
       label="Discard"
-      onPress={() => perform(() => discardItem(id), { question })}
+      onPress={() => perform(() => discardItem(item), { question })}
     />
   );
 }
@@ -91,7 +93,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {
         <>
           {delay !== null && <Text variant="caption">{delay}</Text>}
           <Row>
-            <DiscardButton id={item.id} isQueued />
+            <DiscardButton item={item} />
           </Row>
         </>
       )}
@@ -99,7 +101,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {
         <>
           <Notice tone="danger" text={item.failure} />
           <Row>
-            <DiscardButton id={item.id} />
+            <DiscardButton item={item} />
             <Button flex={1} label="Retry" onPress={() => perform(() => retryItem(item.id))} />
           </Row>
         </>

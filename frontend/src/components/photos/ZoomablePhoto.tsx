@@ -17,7 +17,7 @@ const WHOLE = { scale: 1, x: 0, y: 0 };
 const BUTTON_SCALE = 2.5;
 const MOST_SCALE = 5;
 
-/** Since a gesture's last event. */
+/** How far a gesture has moved since its last event. */
 interface Movement {
   scaleChange?: number;
   changeX?: number;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction.ts';
-import { discardUnsentSettings, insistOnSettings } from '../../services/hydration/settings.ts';
+import { discardRefusedSettings, insistOnSettings } from '../../services/hydration/settings.ts';
 import { useHydration } from '../../store/hydration.ts';
 import { Button } from '../common/Button.tsx';
 import { Row } from '../common/Layout.tsx';
@@ -20,7 +20,7 @@ export function RefusedSettings(): ReactElement | null {
           flex={1}
           label="Discard mine"
           disabled={isBusy}
-          onPress={() => perform(discardUnsentSettings)}
+          onPress={() => perform(discardRefusedSettings)}
         />
         <Button
           flex={1}

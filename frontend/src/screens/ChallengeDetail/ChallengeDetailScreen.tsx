@@ -9,7 +9,7 @@ import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { useChallenge } from '../../hooks/useChallenges.ts';
 import { useChallengeProgress } from '../../hooks/useEntries.ts';
 import type { Paged } from '../../hooks/useQueries.ts';
-import type { DetailSegment, ScreenProps } from '../../navigation/routes.ts';
+import type { DetailSegment, ScreenProps } from '../../routes.ts';
 import { showMenu } from '../../store/overlays.ts';
 import { Overview } from './Overview.tsx';
 import { TodaySegment } from './TodaySegment.tsx';

@@ -6,7 +6,7 @@ import { Text } from '../../components/common/Text.tsx';
 import { useAction } from '../../hooks/useAction.ts';
 import { changeChallenge, joinByCode } from '../../hooks/useChallenges.ts';
 import type { ChallengeProgress } from '../../services/challengeProgress.ts';
-import { challengesTab } from '../../navigation/routes.ts';
+import { challengesTab } from '../../routes.ts';
 import { lateJoinNote } from './completion.ts';
 
 /** What is pinned at the foot: Log activity or Join, when either is possible. */

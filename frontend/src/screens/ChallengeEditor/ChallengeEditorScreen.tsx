@@ -6,7 +6,7 @@ import { useAccount } from '../../hooks/useAccount.ts';
 import { useChallengeDraft } from '../../hooks/useChallengeDraft.ts';
 import { useChallenge } from '../../hooks/useChallenges.ts';
 import { useToday } from '../../hooks/useToday.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import { EditChallengeForm } from './EditChallengeForm.tsx';
 import { NewChallengeForm } from './NewChallengeForm.tsx';
 import { newValues } from './startingValues.ts';

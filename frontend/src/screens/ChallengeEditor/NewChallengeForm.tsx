@@ -8,8 +8,8 @@ import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import type { ChallengeDraft } from '../../hooks/useChallengeDraft.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import { useToday } from '../../hooks/useToday.ts';
-import { challengesTab } from '../../navigation/routes.ts';
-import { createChallenge } from '../../services/challengeEditing.ts';
+import { challengesTab } from '../../routes.ts';
+import { ChallengeCreator } from '../../services/challengeCreator.ts';
 import { newId } from '../../services/ids.ts';
 import { showToast } from '../../store/overlays.ts';
 import { ChallengeFields } from './ChallengeFields.tsx';
@@ -42,14 +42,16 @@ export function NewChallengeForm({ draft, initial }: Props): ReactElement {
     return id;
   }
 
+  const [creator, setCreator] = useState(() => new ChallengeCreator(renewId));
   const submission = useSubmission(form, async input => {
-    await createChallenge(input, renewId);
+    await creator.save(input);
     await draft.drop();
     showToast(isPublic ? 'Published.' : 'Saved.');
   });
 
   function startOver(): void {
     form.reset(initial());
+    setCreator(new ChallengeCreator(renewId));
     setRestored(false);
     void draft.drop();
   }

@@ -7,7 +7,7 @@ import { Segments } from '../../components/common/Choices.tsx';
 import { Column } from '../../components/common/Layout.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { useToday } from '../../hooks/useToday.ts';
-import type { FirstRoutes, ScreenProps } from '../../navigation/routes.ts';
+import type { FirstRoutes, ScreenProps } from '../../routes.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { JoinWithCode } from './JoinWithCode.tsx';
 import { MineList } from './MineList.tsx';

@@ -68,9 +68,7 @@ export function OutgoingBubble({
 }): ReactElement {
   const styles = useStyles();
   const { text, photo, failure, isInDoubt } = message;
-  useAnnouncement(
-    failure !== null && `Message ${isInDoubt ? 'not confirmed' : 'failed'}: ${failure}`,
-  );
+  useAnnouncement(failure !== null && `Message${isInDoubt ? '' : ' failed'}: ${failure}`);
   return (
     <Column gap="none" style={styles.outgoing}>
       <Column gap="xs" style={[styles.bubble, styles.mine]}>

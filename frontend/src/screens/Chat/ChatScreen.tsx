@@ -16,7 +16,7 @@ import { useChat } from '../../hooks/useChat.ts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.ts';
 import { useToday } from '../../hooks/useToday.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import { ChatRoom } from '../../services/chat/room.ts';
 import { isForbiddenOrNotFound } from '../../services/failures.ts';
 import type { LocalPhoto } from '../../services/photos/types.ts';

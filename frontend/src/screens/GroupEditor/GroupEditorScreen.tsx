@@ -6,12 +6,19 @@ import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { TextField } from '../../components/forms/TextField.tsx';
 import { PhotosInput } from '../../components/photos/PhotosInput.tsx';
-import { createGroup, groupValuesOf, updateGroup, useGroup } from '../../hooks/useGroups.ts';
+import {
+  createGroup,
+  groupValuesOf,
+  updateGroup,
+  useGroup,
+  type GroupValues,
+} from '../../hooks/useGroups.ts';
 import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import { newId } from '../../services/ids.ts';
 import { chosenPhotosField } from '../../services/photos/formPhotos.ts';
+import { RecordCreator } from '../../services/recordCreator.ts';
 
 const resolver = zodResolver(
   groupInput.pick({ name: true, description: true }).extend({ photos: chosenPhotosField }),
@@ -22,8 +29,9 @@ function GroupForm({ group }: { group?: Group }): ReactElement {
   const stored = groupValuesOf(group);
   const form = useForm({ resolver, defaultValues: stored });
   const editor = useRecordEditor(form, stored);
+  const [creator] = useState(() => new RecordCreator<GroupValues>());
   const submission = useSubmission(form, values =>
-    group ? updateGroup(id, editor, values) : createGroup(id, values),
+    group ? updateGroup(id, editor, values) : createGroup(id, creator, values),
   );
   return (
     <FormScreen

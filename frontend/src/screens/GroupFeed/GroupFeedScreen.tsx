@@ -13,7 +13,7 @@ import { useAction } from '../../hooks/useAction.ts';
 import { setMembership, useGroup } from '../../hooks/useGroups.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
 import { useFeed } from '../../hooks/usePosts.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 
 export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactElement {
   const { id } = route.params;

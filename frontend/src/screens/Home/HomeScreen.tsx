@@ -10,7 +10,7 @@ import { Badges } from '../../components/profile/Badges.tsx';
 import { progressIn } from '../../services/challengeProgress.ts';
 import { useHome } from '../../hooks/useHome.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
-import { challengesTab } from '../../navigation/routes.ts';
+import { challengesTab } from '../../routes.ts';
 import { useWholeOutbox } from '../../hooks/useOutboxItems.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { Attention } from './Attention.tsx';

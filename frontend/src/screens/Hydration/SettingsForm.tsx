@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hydrationSettingsSchema, type HydrationSettings } from '@wlc/domain';
+import { changedFields, hydrationSettingsSchema, type HydrationSettings } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/common/Button.tsx';
@@ -14,6 +14,7 @@ import { ReminderSwitch } from '../../components/profile/ReminderSwitch.tsx';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
 import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
+import { refresh } from '../../services/cache/queryClient.ts';
 import { saveSettings, sendSettings } from '../../services/hydration/settings.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useHydration } from '../../store/hydration.ts';
@@ -26,8 +27,12 @@ export function SettingsForm({ settings }: { settings: HydrationSettings }): Rea
   const { control } = form;
   const editor = useRecordEditor(form, settings);
   const submission = useSubmission(form, async values => {
-    // This form stays open, so the word on its last save could be taken for this one's.
-    withdrawToast(SAVED);
+    if (changedFields(editor.lastSeen, values).length === 0) {
+      form.reset(values);
+      // Whoever saves what is shown wants it to hold, so they must see a change made elsewhere.
+      refresh('getHydrationSettings');
+      return showToast('You changed nothing, so nothing was saved.', 'info');
+    }
     await editor.save(values, { fetch: async () => settings, send: saveSettings });
     form.reset(values);
     await (useConnection.getState().status === 'online' && sendSettings());
@@ -39,6 +44,11 @@ export function SettingsForm({ settings }: { settings: HydrationSettings }): Rea
     }
   });
   useLeaveGuard(form.formState.isDirty);
+  function submit(): void {
+    // This form stays open, so the word on its last save could be taken for this one's.
+    withdrawToast(SAVED);
+    submission.submit();
+  }
   return (
     <Card>
       <Text role="heading" variant="section">
@@ -60,12 +70,7 @@ export function SettingsForm({ settings }: { settings: HydrationSettings }): Rea
       <NumberField control={control} name="intervalMin" label="Interval (minutes)" unit="minutes" />
       <RefusedSettings />
       <FormFailure submission={submission} />
-      <Button
-        kind="plain"
-        label="Save settings"
-        busy={submission.isBusy}
-        onPress={submission.submit}
-      />
+      <Button kind="plain" label="Save settings" busy={submission.isBusy} onPress={submit} />
     </Card>
   );
 }

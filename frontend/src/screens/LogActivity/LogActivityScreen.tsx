@@ -30,7 +30,7 @@ import { useChallengeProgress } from '../../hooks/useEntries.ts';
 import { createEntry } from '../../services/createEntry.ts';
 import { resubmittable } from '../../services/challengeProgress.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
-import type { OverRoutes, ScreenProps } from '../../navigation/routes.ts';
+import type { OverRoutes, ScreenProps } from '../../routes.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { nameOf } from '../../wording/people.ts';
 import { ActivityOption } from './ActivityOption.tsx';

@@ -11,7 +11,7 @@ import { PostCard } from '../../components/posts/PostCard.tsx';
 import { Badges } from '../../components/profile/Badges.tsx';
 import { useAccount, usePublicProfile } from '../../hooks/useAccount.ts';
 import { useFeed } from '../../hooks/usePosts.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import { nameOf } from '../../wording/people.ts';
 
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {

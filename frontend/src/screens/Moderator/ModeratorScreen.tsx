@@ -6,7 +6,7 @@ import { LinkRow, SectionTitle } from '../../components/common/Rows.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { ScrollPage } from '../../components/common/Scrolling.tsx';
 import { useHome } from '../../hooks/useHome.ts';
-import { challengesTab } from '../../navigation/routes.ts';
+import { challengesTab } from '../../routes.ts';
 import { countOf } from '../../wording/numbers.ts';
 
 export function ModeratorScreen(): ReactElement {

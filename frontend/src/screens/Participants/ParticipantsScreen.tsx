@@ -8,7 +8,7 @@ import { Byline } from '../../components/posts/Byline.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { perform } from '../../hooks/useAction.ts';
 import { changeParticipant, useChallenge, useParticipants } from '../../hooks/useChallenges.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import type { MenuAction } from '../../store/overlays.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';

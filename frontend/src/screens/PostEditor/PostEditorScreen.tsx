@@ -11,7 +11,7 @@ import { useGroup } from '../../hooks/useGroups.ts';
 import { postValuesOf, publishPost, updatePost, usePost } from '../../hooks/usePosts.ts';
 import { useRecordEditor } from '../../hooks/useRecordEditor.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import { chosenPhotosField } from '../../services/photos/formPhotos.ts';
 
 const resolver = zodResolver(

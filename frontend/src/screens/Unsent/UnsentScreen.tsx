@@ -25,7 +25,7 @@ export function UnsentScreen(): ReactElement {
               {text}
             </Text>
             <Row>
-              <DiscardButton id={id} />
+              <DiscardButton item={{ id, text }} />
             </Row>
           </Card>
         ))}

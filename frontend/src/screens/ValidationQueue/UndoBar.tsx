@@ -14,7 +14,11 @@ export function UndoBar(): ReactElement {
       {decisions && (
         <Notice
           icon="timer-sand"
-          text={`${verb} ${countOf(decisions.length, 'proof')}`}
+          text={
+            decisions.length === 1
+              ? `${verb}: ${decisions[0]?.label}`
+              : `${verb} ${countOf(decisions.length, 'proof')}`
+          }
           action={{ label: 'Undo', onPress: undoDecisions }}
         />
       )}

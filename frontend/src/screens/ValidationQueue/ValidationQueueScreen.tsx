@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { onForegroundChange } from '../../device/foreground.ts';
 import { useReviewQueue, type QueueFilters } from '../../hooks/useReviews.ts';
 import { useUnsavedWork } from '../../hooks/useUnsavedWork.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import type { ScreenProps } from '../../routes.ts';
 import { releaseDecisions } from '../../services/heldDecisions.ts';
 import { useDecisions } from '../../store/decisions.ts';
 import { FullView } from './FullView.tsx';
@@ -18,7 +18,7 @@ export function ValidationQueueScreen({ route }: ScreenProps<'ValidationQueue'>)
     order: 'oldest',
     challengeId: route.params?.challengeId,
   });
-  // Held whole, so that it stays on screen if another reviewer decides it meanwhile.
+  // The open proof is kept whole, so that it stays on screen if another reviewer decides it.
   const [opened, setOpened] = useState<ReviewItem>();
   const queue = useReviewQueue(filters);
   const decidedIds = useDecisions(state => state.decidedIds);

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork.ts';
 
 export interface TypedCredentials {
   email: string;
@@ -11,6 +12,9 @@ export function useKeptInput<Values extends TypedCredentials>(
   { subscribe }: Pick<UseFormReturn<Values>, 'subscribe'>,
   kept: TypedCredentials,
 ): void {
+  // Text carried over from another form is this one's default, so it does not make it dirty.
+  const [hasCarriedText] = useState(kept.email + kept.password !== '');
+  useUnsavedWork(hasCarriedText);
   useEffect(
     () =>
       subscribe({

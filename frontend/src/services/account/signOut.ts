@@ -4,7 +4,7 @@ import { revokeTokens } from '../api/client.ts';
 import { switchUserData } from '../userData.ts';
 import { wipeUser } from './deletedUsers.ts';
 
-/** Signs out at once, and tells the server behind. */
+/** Signs out at once, without waiting for the server. */
 export async function signOut(): Promise<void> {
   const signIn = currentSignIn();
   void (signIn && revokeTokens(signIn));

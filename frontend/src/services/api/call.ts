@@ -1,15 +1,23 @@
 import { endpoints, Refusal, type EndpointName } from '@wlc/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { currentSignIn } from '../../store/auth.ts';
 import { useConnection } from '../../store/connection.ts';
 import { asUnsavedWork } from '../../store/unsavedWork.ts';
 import { isRefusal, isTemporary, Unconfirmed, Unreachable } from '../failures.ts';
+import { newId } from '../ids.ts';
 import { ON_LOST_REPLY, type ChangeName, type LostReplyRule } from './lostReplies.ts';
 import { requestOnce, type Arguments, type CallOptions, type Reply } from './request.ts';
 
 export type { Arguments, Reply };
 
-/** By user, route and record: the last change that may have arrived without our knowing. */
-const unconfirmed = new Map<string, unknown>();
+/** The tries at one change that got no answer, oldest first. Any of them may have arrived. */
+interface Unanswered<Name extends EndpointName> {
+  requestId: string;
+  tries: Arguments<Name>[];
+}
+
+/** By user, route and record. */
+const unanswered = new Map<string, unknown>();
 
 /** Throws `Unreachable` unless the server answers, in whatever way. */
 async function requireAnswer(): Promise<void> {
@@ -22,24 +30,32 @@ async function requireAnswer(): Promise<void> {
 
 async function sendChange<Name extends EndpointName>(
   name: Name,
-  wanted: Arguments<Name>,
+  args: Arguments<Name>,
   options: CallOptions,
   rule: Exclude<LostReplyRule<Name>, 'leave'>,
 ): Promise<Reply<Name>> {
   const userId = currentSignIn()?.user.id ?? '';
-  const subject = JSON.stringify([userId, name, wanted.params]);
-  const earlier = unconfirmed.get(subject) as Arguments<Name> | undefined;
+  const recovery = rule === 'repeat' ? undefined : rule;
+  const subject = JSON.stringify([userId, name, args.params, recovery?.key?.(args)]);
+  const { requestId = newId(), tries: earlier = [] } =
+    (unanswered.get(subject) as Unanswered<Name> | undefined) ?? {};
+  const wanted = recovery?.key ? { ...args, body: Object.assign({ requestId }, args.body) } : args;
+  const tries = [...earlier.filter(sent => !isEqual(sent, wanted)), wanted];
   // A weak signal can carry a request and lose its reply. "No connection" must mean that none left.
-  if (!earlier && useConnection.getState().status === 'offline') {
+  if (earlier.length === 0 && useConnection.getState().status === 'offline') {
     await requireAnswer();
   }
 
   // Even a first try can be a repeat: browsers and phones resend by themselves on a dead connection.
   async function recoverFrom(refusal: unknown): Promise<Reply<Name>> {
-    if (rule !== 'repeat' && isRefusal(refusal, rule.code)) {
-      for (const sent of earlier ? [earlier, wanted] : [wanted]) {
+    if (
+      recovery &&
+      isRefusal(refusal, recovery.code) &&
+      (!recovery.key || refusal.fields?.requestId)
+    ) {
+      for (const sent of tries) {
         try {
-          return await rule.recover({ sent, wanted, userId });
+          return await recovery.recover({ sent, wanted, userId });
         } catch (error) {
           if (!(error instanceof Refusal) || error.status >= 500) {
             throw error;
@@ -55,12 +71,12 @@ async function sendChange<Name extends EndpointName>(
     if (!(error instanceof Unreachable)) {
       throw error;
     }
-    unconfirmed.set(subject, earlier ?? wanted);
+    unanswered.set(subject, { requestId, tries });
     return attempt().catch((again: unknown) => {
       throw isTemporary(again) ? new Unconfirmed() : again;
     });
   });
-  unconfirmed.delete(subject);
+  unanswered.delete(subject);
   return reply;
 }
 

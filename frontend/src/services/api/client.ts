@@ -14,12 +14,17 @@ import type { z } from 'zod';
 import { SERVER_URL } from '../../config/server';
 import { APP_VERSION } from '../../config/version.ts';
 import { amendSignIn, currentSignIn, saveSignIn } from '../../store/auth.ts';
-import { setConnectionStatus } from '../../store/connection.ts';
+import { noteReadability, setConnectionStatus } from '../../store/connection.ts';
 import { Unreachable, UnreadableReply } from '../failures.ts';
 import { noteServerTime } from '../serverClock.ts';
 import { KEEP_ALIVE } from './keepAlive';
 
 const [TOO_OLD_STATUS] = REFUSALS.app_too_old;
+
+// A refusal's message is shown even when its fields are in a form that this app does not know.
+const lenientRefusal = refusalSchema.extend({
+  fields: refusalSchema.shape.fields.catch(undefined),
+});
 
 const http = axios.create({ baseURL: SERVER_URL, timeout: 20_000, validateStatus: null });
 
@@ -58,7 +63,7 @@ export async function transmit(
 export function bodyOf({ status, data }: AxiosResponse<unknown>, schema?: z.ZodType): unknown {
   if (status >= 300) {
     const unexplained = { code: '', message: `The server could not do that (error ${status}).` };
-    throw Refusal.fromReply(status, refusalSchema.safeParse(data).data ?? unexplained);
+    throw Refusal.fromReply(status, lenientRefusal.safeParse(data).data ?? unexplained);
   }
   const parsed = schema ? readReply(schema, data) : { success: true, data };
   if (!parsed.success) {
@@ -101,7 +106,13 @@ async function refresh(signIn: SignedIn): Promise<void> {
   if (reply.status === 401) {
     await saveSignIn(null, signIn.user);
   }
-  amendSignIn(bodyOf(reply, tokensSchema) as Tokens);
+  // An `UnreadableReply` from here would say that the caller's own request had been carried out.
+  const tokens = tokensSchema.safeParse(bodyOf(reply)).data;
+  noteReadability('refresh', tokens !== undefined);
+  if (!tokens) {
+    throw new Refusal('app_too_old');
+  }
+  amendSignIn(tokens);
 }
 
 let refreshing: Promise<void> | undefined;

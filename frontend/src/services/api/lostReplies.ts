@@ -11,6 +11,11 @@ export interface Recovery<Name extends EndpointName> {
   /** The refusal that a repeat meets. */
   code: RefusalCode;
   /**
+   * For a change whose repeat is refused just as a mistake is. Tries with the same `key` share a
+   * `requestId`, and there is a recovery only if the server says that it has carried that out.
+   */
+  key?(attempt: Arguments<Name>): unknown;
+  /**
    * Finds out whether the request `sent` was carried out and, if so, brings about what is `wanted`
    * now. Throws a refusal if it was not.
    */
@@ -26,29 +31,18 @@ export type LostReplyRule<Name extends EndpointName> = 'repeat' | 'leave' | Reco
 
 const ALREADY_GONE = { code: 'not_found', recover: async () => undefined } as const;
 
-/** Only whoever made the earlier request may build on the password that it set. */
-function requireSameSecret(earlier: string | undefined, now: string | undefined): void {
-  if (earlier !== now) {
-    throw new Refusal('forbidden');
-  }
-}
-
 /** Signs in with the password that was sent, and sets the one that is wanted if that differs. */
-async function signInAndCorrect(
-  { sent, wanted }: Record<'sent' | 'wanted', Arguments<'signIn'>>,
-  mustBeNew: boolean,
-): Promise<Reply<'signIn'>> {
-  const { email = '', password = '' } = wanted.body ?? {};
+async function signInAndCorrect({
+  sent,
+  wanted,
+}: Record<'sent' | 'wanted', Arguments<'signUp'>>): Promise<Reply<'signIn'>> {
+  const { email = '', password = '', requestId } = wanted.body ?? {};
   const currentPassword = sent.body?.password ?? '';
   const signIn = await requestOnce('signIn', { body: { email, password: currentPassword } });
-  if (mustBeNew && signIn.user.displayName !== null) {
-    void revokeTokens(signIn);
-    throw new Refusal('email_taken');
-  }
   if (currentPassword !== password) {
     await requestOnce(
       'changePassword',
-      { body: { currentPassword, password } },
+      { body: { currentPassword, password, requestId } },
       { accessToken: signIn.accessToken },
     );
   }
@@ -57,22 +51,19 @@ async function signInAndCorrect(
 
 /** What each change does when its reply is lost. A new changing route does not compile without one. */
 export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
-  signUp: { code: 'email_taken', recover: attempt => signInAndCorrect(attempt, true) },
+  signUp: { code: 'email_taken', key: ({ body }) => body?.email, recover: signInAndCorrect },
   resetPassword: {
     code: 'invalid_credentials',
-    async recover(attempt) {
-      requireSameSecret(attempt.sent.body?.code, attempt.wanted.body?.code);
-      void revokeTokens(await signInAndCorrect(attempt, false));
-    },
+    key: ({ body }) => [body?.email, body?.code],
+    recover: async attempt => void revokeTokens(await signInAndCorrect(attempt)),
   },
   changePassword: {
     code: 'wrong_password',
-    async recover({ sent, wanted }) {
-      requireSameSecret(sent.body?.currentPassword, wanted.body?.currentPassword);
-      await requestOnce('changePassword', {
-        body: { currentPassword: sent.body?.password ?? '', password: wanted.body?.password ?? '' },
-      });
-    },
+    key: ({ body }) => body?.currentPassword,
+    recover: ({ sent, wanted: { body } }) =>
+      requestOnce('changePassword', {
+        body: body && { ...body, currentPassword: sent.body?.password ?? '' },
+      }),
   },
   deleteAccount: {
     code: 'unauthorized',

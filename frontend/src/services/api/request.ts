@@ -8,6 +8,8 @@ import {
   type Sent,
 } from '@wlc/domain';
 import type { AxiosRequestConfig } from 'axios';
+import { noteReadability } from '../../store/connection.ts';
+import { UnreadableReply } from '../failures.ts';
 import { bodyOf, transmit, transmitSignedIn } from './client.ts';
 
 type Named<Name extends EndpointName> = (typeof endpoints)[Name];
@@ -41,5 +43,12 @@ export async function requestOnce<Name extends EndpointName>(
   const answer = await (open || accessToken
     ? transmit(request, accessToken)
     : transmitSignedIn(request, userId));
-  return bodyOf(answer, reply) as Reply<Name>;
+  try {
+    const read = bodyOf(answer, reply) as Reply<Name>;
+    noteReadability(name, true);
+    return read;
+  } catch (error) {
+    noteReadability(name, !(error instanceof UnreadableReply));
+    throw error;
+  }
 }

@@ -1,5 +1,6 @@
 import type { Message, ServerFrame } from '@wlc/domain';
 import { createStore } from 'zustand';
+import { recallOf } from '../../storage/outboxItems.ts';
 import { currentSignIn } from '../../store/auth.ts';
 import { useConnection } from '../../store/connection.ts';
 import { call } from '../api/call.ts';
@@ -9,6 +10,7 @@ import { BackOff } from '../backOff.ts';
 import { requireConnection } from '../connection.ts';
 import { isForbiddenOrNotFound, messageOf, Unconfirmed, Unreachable } from '../failures.ts';
 import { newId } from '../ids.ts';
+import { enqueue } from '../outbox/sender.ts';
 import { openChatSocket, type ChatSocket } from './socket.ts';
 import { Transcript } from './transcript.ts';
 import { UnsentMessages, type UnsentMessage } from './unsentMessages.ts';
@@ -64,7 +66,11 @@ export class ChatRoom {
     });
     this.connect();
     void this.unsent.load().then(stored => {
-      const failed = stored.map(message => ({ ...message, failure: 'No answer came' }));
+      const failed = stored.map(message => ({
+        ...message,
+        failure: 'Not confirmed',
+        isInDoubt: true,
+      }));
       this.store.setState(({ outgoing }) => ({
         outgoing: [
           ...outgoing,
@@ -110,11 +116,10 @@ export class ChatRoom {
     return this.transmit(message, () => this.connect());
   }
 
+  /** A try of the message may have arrived, so a recall follows it. */
   discard(message: UnsentMessage): void {
-    this.unsent.remove(message).catch(() => undefined);
-    this.store.setState(({ outgoing }) => ({
-      outgoing: outgoing.filter(({ id }) => id !== message.id),
-    }));
+    enqueue(recallOf(message.id, { kind: 'message' })).catch(() => undefined);
+    this.dropOutgoing(message);
   }
 
   async deleteMessage(id: string): Promise<void> {
@@ -211,6 +216,13 @@ export class ChatRoom {
     this.publish();
   }
 
+  private dropOutgoing(message: UnsentMessage): void {
+    this.unsent.remove(message).catch(() => undefined);
+    this.store.setState(({ outgoing }) => ({
+      outgoing: outgoing.filter(({ id }) => id !== message.id),
+    }));
+  }
+
   private fail(id: string | undefined, failure: string, isInDoubt = false): void {
     this.store.setState(({ outgoing }) => ({
       outgoing: outgoing.map(message =>
@@ -224,7 +236,7 @@ export class ChatRoom {
     const { outgoing } = this.store.getState();
     outgoing
       .filter(mine => messages?.some(({ id }) => id === mine.id))
-      .forEach(mine => this.discard(mine));
+      .forEach(mine => this.dropOutgoing(mine));
     this.store.setState({ ...changes, messages });
   }
 }

@@ -24,7 +24,7 @@ export class UnsentMessages {
   private readonly folder: string;
 
   constructor(userId: string, challengeId: string) {
-    // In a folder of this name, so that their photos are not taken for strays.
+    // `dropStrayPhotos` keeps only the photos of items in a folder of the outbox's name.
     this.folder = userKey(userId, `chat/${challengeId}/${OUTBOX_FOLDER}`);
   }
 

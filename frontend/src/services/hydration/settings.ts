@@ -1,5 +1,7 @@
 import {
+  changedFields,
   conflictingFields,
+  editBetween,
   hydrationChanges,
   hydrationSettingsSchema,
   pickFields,
@@ -15,7 +17,7 @@ import { storedFormat } from '../../storage/storedFormat.ts';
 import { useHydration, type StoredSettings } from '../../store/hydration.ts';
 import { describeSettings } from '../../wording/hydration.ts';
 import { call } from '../api/call.ts';
-import { DeviceFault, isTemporary } from '../failures.ts';
+import { DeviceFault, isWorthKeeping } from '../failures.ts';
 
 const format = storedFormat<StoredSettings>(
   MIGRATIONS.hydrationSettings,
@@ -105,7 +107,7 @@ export function sendSettings(): Promise<void> {
           : { unsent: unsent && { ...unsent, from: { ...unsent.from, ...sent } } },
       );
     } catch (error) {
-      if (error instanceof Refusal && !isTemporary(error) && error.status !== 401) {
+      if (error instanceof Refusal && !isWorthKeeping(error)) {
         const reason = await explain(error, edit);
         await store(({ unsent }) => unsent === edit && { refusal: reason });
       }
@@ -130,8 +132,22 @@ export async function insistOnSettings(): Promise<void> {
   await sendSettings();
 }
 
-/** After a refusal: drops this device's edit for the server's settings. */
-export async function discardUnsentSettings(): Promise<void> {
-  const settings = await call('getHydrationSettings');
-  await store(() => ({ settings, unsent: null, superseded: [], refusal: null }));
+/** After a refusal: drops the fields that were changed elsewhere or, if none was, the whole edit. */
+export async function discardRefusedSettings(): Promise<void> {
+  const theirs = await call('getHydrationSettings');
+  await store(({ unsent }) => {
+    const { from, ...mine } = unsent ?? {};
+    const disputed = conflictingFields(theirs, { ...mine, from });
+    const kept = changedFields(theirs, mine).filter(
+      field => disputed.length > 0 && !disputed.includes(field),
+    );
+    const settings = { ...theirs, ...pickFields({ ...theirs, ...mine }, kept) };
+    return {
+      settings,
+      unsent: kept.length > 0 ? editBetween(theirs, settings) : null,
+      superseded: [],
+      refusal: null,
+    };
+  });
+  await sendSettings();
 }

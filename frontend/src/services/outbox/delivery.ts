@@ -8,8 +8,9 @@ import { cancelFetches, editCached, queryClient, refresh } from '../cache/queryC
 import { DeviceFault, isRefusal, UnreadableReply } from '../failures.ts';
 import { storeWaterLog } from '../hydration/waterLogs.ts';
 import { openKeptPhoto } from '../photos/keptPhotos';
-import type { OutboxItem } from '../../storage/outboxItems.ts';
+import type { StoredItem } from '../../storage/outboxItems.ts';
 import { amendItem } from './outboxStorage.ts';
+import { recallRecord } from './recall.ts';
 
 function headedBy<Item extends { id: string }>(item: Item) {
   return <Page extends { items: Item[] }>(page: Page, pageIndex: number): Page => {
@@ -43,7 +44,7 @@ export type Receipt = ProgressEntry | undefined;
 
 async function createAndCache(
   userId: string,
-  { id, content }: OutboxItem,
+  { id, content }: StoredItem,
   keys: string[],
 ): Promise<Receipt> {
   switch (content.kind) {
@@ -70,13 +71,15 @@ async function createAndCache(
     case 'waterRemoval':
       await call('deleteWaterLog', { params: { id: content.logId } }, { userId });
       return void (await storeWaterLog(content.logId, undefined));
+    case 'recall':
+      return void (await recallRecord(userId, content));
   }
 }
 
 /** Saves each key as it comes, so that another try does not upload that photo again. */
 export async function uploadPhotos(
   userId: string,
-  { id, photos }: OutboxItem,
+  { id, photos }: StoredItem,
   controller: AbortController,
 ): Promise<string[]> {
   const keys: string[] = [];
@@ -102,7 +105,7 @@ export async function uploadPhotos(
 /** Creates the record and caches it, so that it is never missing from both outbox and cache. */
 export async function createRecord(
   userId: string,
-  item: OutboxItem,
+  item: StoredItem,
   keys: string[],
 ): Promise<Receipt> {
   try {

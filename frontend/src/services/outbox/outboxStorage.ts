@@ -8,9 +8,10 @@ import { disk, keysUnder, readAll, userKey } from '../../storage/disk.ts';
 import { exclusively } from '../../device/locks';
 import { tellOtherTabs } from '../../device/otherTabs';
 import {
+  isListed,
   itemFormat,
-  type Content,
   type OutboxItem,
+  type StoredItem,
   type UnreadableItem,
 } from '../../storage/outboxItems.ts';
 
@@ -31,15 +32,18 @@ function keyOf(userId: string, id = ''): string {
   return userKey(userId, OUTBOX_FOLDER + id);
 }
 
-function inOrder(items: OutboxItem[]): OutboxItem[] {
-  return items.sort((a, b) => a.order - b.order);
+function inOrder(stored: StoredItem[]): { items: OutboxItem[]; recalls: StoredItem[] } {
+  stored.sort((a, b) => a.order - b.order);
+  return { items: stored.filter(isListed), recalls: stored.filter(item => !isListed(item)) };
 }
 
-function show(userId: string, id: string, item?: OutboxItem): void {
+function show(userId: string, id: string, item?: StoredItem): void {
   useOutbox.setState(state =>
     state.userId === userId
       ? {
-          items: inOrder(state.items.filter(other => other.id !== id).concat(item ?? [])),
+          ...inOrder(
+            [...state.items, ...state.recalls].filter(other => other.id !== id).concat(item ?? []),
+          ),
           unreadable: state.unreadable.filter(other => other.id !== id),
         }
       : state,
@@ -49,7 +53,7 @@ function show(userId: string, id: string, item?: OutboxItem): void {
 
 export function loadOutbox(userId: string): Promise<void> {
   return withOutboxLock(async () => {
-    const items: OutboxItem[] = [];
+    const items: StoredItem[] = [];
     const unreadable: UnreadableItem[] = [];
     for (const [key, text] of await readAll(await keysUnder(keyOf(userId)))) {
       const item = itemFormat.decode(text);
@@ -59,20 +63,20 @@ export function loadOutbox(userId: string): Promise<void> {
         unreadable.push({ id: key.slice(keyOf(userId).length), text });
       }
     }
-    useOutbox.setState({ userId, items: inOrder(items), unreadable });
+    useOutbox.setState({ userId, ...inOrder(items), unreadable });
   });
 }
 
-export function readItem(userId: string, id: string): Promise<OutboxItem | undefined> {
+export function readItem(userId: string, id: string): Promise<StoredItem | undefined> {
   return itemFormat.read(keyOf(userId, id));
 }
 
 /** Resolves once the item and its photos are safe on disk. */
 export function addItem(
   userId: string,
-  content: Content,
+  content: StoredItem['content'],
   photos: LocalPhoto[],
-): Promise<OutboxItem> {
+): Promise<StoredItem> {
   return withOutboxLock(async () => {
     const id = newId();
     const kept = photos.map((photo, index) => ({ photo, name: keptPhotoName(id, index) }));
@@ -98,7 +102,7 @@ export function addItem(
 }
 
 /** Does nothing if the item has gone meanwhile. */
-export function amendItem(userId: string, id: string, changes: Partial<OutboxItem>): Promise<void> {
+export function amendItem(userId: string, id: string, changes: Partial<StoredItem>): Promise<void> {
   return withOutboxLock(async () => {
     const stored = await readItem(userId, id);
     const item = stored && { ...stored, ...changes };
@@ -109,18 +113,15 @@ export function amendItem(userId: string, id: string, changes: Partial<OutboxIte
   });
 }
 
-/** Resolves to whether the item was still there. */
-export function removeItem(userId: string, id: string): Promise<boolean> {
+export function removeItem(userId: string, id: string): Promise<void> {
   return withOutboxLock(async () => {
-    const stored = await disk.getItem(keyOf(userId, id));
-    const item = itemFormat.decode(stored);
+    const item = await readItem(userId, id);
     await disk.removeItem(keyOf(userId, id));
     show(userId, id);
     // A photo left behind goes at the next start.
     await Promise.all(
       item?.photos.map(({ name }) => dropKeptPhoto(name).catch(() => undefined)) ?? [],
     );
-    return stored !== null;
   });
 }
 

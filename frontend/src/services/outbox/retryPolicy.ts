@@ -1,6 +1,13 @@
 import { Refusal } from '@wlc/domain';
-import { DeviceFault, isRefusal, isTemporary, Unreachable, UnreadableReply } from '../failures.ts';
-import type { OutboxItem } from '../../storage/outboxItems.ts';
+import {
+  DeviceFault,
+  isRefusal,
+  isSignInTrouble,
+  isWorthKeeping,
+  Unreachable,
+  UnreadableReply,
+} from '../failures.ts';
+import type { StoredItem } from '../../storage/outboxItems.ts';
 
 const GIVE_UP_ON_ERRORS_AFTER_MS = 60 * 60_000;
 
@@ -12,20 +19,15 @@ export function isServerFault(error: unknown): boolean {
   );
 }
 
-function isSignInTrouble(error: unknown): boolean {
-  return error instanceof Refusal && error.status === 401;
-}
-
 /** Whether the item should stop being tried, and become "Not sent". */
-export function isLasting(error: unknown, item: OutboxItem): boolean {
+export function isLasting(error: unknown, item: StoredItem): boolean {
   return isServerFault(error)
     ? item.erringMs >= GIVE_UP_ON_ERRORS_AFTER_MS
-    : error instanceof DeviceFault ||
-        (error instanceof Refusal && !isTemporary(error) && !isSignInTrouble(error));
+    : error instanceof DeviceFault || (error instanceof Refusal && !isWorthKeeping(error));
 }
 
 /** Whether `other` would only meet the trouble that `item` met, and so should wait with it. */
-export function sharesTrouble(error: unknown, item: OutboxItem, other: OutboxItem): boolean {
+export function sharesTrouble(error: unknown, item: StoredItem, other: StoredItem): boolean {
   if (item.photos.length === 0 || isSignInTrouble(error) || isRefusal(error, 'app_too_old')) {
     return !isServerFault(error);
   }

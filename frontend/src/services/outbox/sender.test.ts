@@ -1,9 +1,9 @@
-import { disk } from '../../storage/disk.ts';
+import { disk, keysUnder, readAll, userKey } from '../../storage/disk.ts';
 import { useAuth } from '../../store/auth.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { ACCOUNT, answerWith, SIGNED_IN } from '../../testing/fakeServer.ts';
-import { loadOutbox } from './outboxStorage.ts';
+import { loadOutbox, OUTBOX_FOLDER } from './outboxStorage.ts';
 import { discardItem, enqueue, retryItem, sendNow, sendQueued } from './sender.ts';
 
 const NEW_REFUSAL = { code: 'from_the_future', message: 'Not today.' };
@@ -84,12 +84,38 @@ test('a 201 that cannot be read counts as delivered', async () => {
   expect([await storedItems(), useConnection.getState().status]).toEqual([[], 'online']);
 });
 
+test('an item stays queued when it is the refresh whose reply cannot be read', async () => {
+  answerWith(({ url }) =>
+    url === '/auth/refresh' ? [200, { tokens: 'in a new form' }] : [401, NEW_REFUSAL],
+  );
+  await addCup(100);
+  expect(await storedItems()).toMatchObject([{ failure: null }]);
+});
+
+test('a discarded post leaves none of its text behind, and nothing at all once it is recalled', async () => {
+  answerWith(() => undefined);
+  await enqueue({
+    kind: 'post',
+    groupId: 'g',
+    groupName: 'Running',
+    title: 'Secret',
+    description: 'Secret',
+  });
+  await discardItem((await storedItems())[0]!);
+  expect(await storedItems()).toEqual([]);
+  const onDisk = async () => readAll(await keysUnder(userKey(ACCOUNT.id, OUTBOX_FOLDER)));
+  expect(await onDisk()).toEqual([[expect.any(String), expect.not.stringContaining('Secret')]]);
+  answerWith(() => [403, NEW_REFUSAL]);
+  await sendNow();
+  expect(await onDisk()).toEqual([]);
+});
+
 test('Retry sends a refused item under its first id, and Discard removes another', async () => {
   acceptCups(() => [422, NEW_REFUSAL]);
   const [retried, discarded] = [await addCup(100), await addCup(200)];
   await storedItems();
   const requests = answerWith(({ data }) => [201, { ...data, userId: ACCOUNT.id }]).mockClear();
-  await discardItem(discarded.id);
+  await discardItem({ id: discarded.id });
   await retryItem(retried.id);
   expect(await storedItems()).toEqual([]);
   expect(requests.mock.calls.map(([{ data }]) => data.id)).toEqual([retried.id]);

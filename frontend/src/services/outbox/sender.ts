@@ -4,10 +4,16 @@ import { currentSignIn } from '../../store/auth.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { BackOff } from '../backOff.ts';
 import { refreshChallenges } from '../cache/challengeCopies.ts';
-import { DeviceFault, messageOf } from '../failures.ts';
+import { messageOf } from '../failures.ts';
 import type { LocalPhoto } from '../photos/types.ts';
 import { createRecord, uploadPhotos, type Receipt } from './delivery.ts';
-import { laneOf, type Content, type OutboxItem } from '../../storage/outboxItems.ts';
+import {
+  isListed,
+  laneOf,
+  recallOf,
+  type Content,
+  type StoredItem,
+} from '../../storage/outboxItems.ts';
 import { addItem, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';
 import { isLasting, isServerFault, sharesTrouble } from './retryPolicy.ts';
 
@@ -19,34 +25,28 @@ const backOff = new BackOff(1000, 5 * 60_000);
 const outcomeListeners = new Map<string, OutcomeListener>();
 
 /** The tries that have failed since the back-off last ran out. */
-let setbacks: { item: OutboxItem; error: unknown }[] = [];
+let setbacks: { item: StoredItem; error: unknown }[] = [];
 let upload: { id: string; controller: AbortController } | undefined;
-
-/** Keeps Discard apart from the request that creates the item's record. */
-function whileNotBeingCreated<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
-  return exclusively(`outbox item ${id}`, work);
-}
 
 function settle(id: string, outcome: Outcome): void {
   outcomeListeners.get(id)?.(outcome);
   outcomeListeners.delete(id);
 }
 
-async function deliver(userId: string, item: OutboxItem): Promise<void> {
+async function deliver(userId: string, item: StoredItem): Promise<void> {
   const { id } = item;
   upload = { id, controller: new AbortController() };
   const keys = await uploadPhotos(userId, item, upload.controller);
-  await whileNotBeingCreated(id, async () => {
-    if (await readItem(userId, id)) {
-      const receipt = await createRecord(userId, item, keys);
-      await removeItem(userId, id);
-      settle(id, { receipt });
-    }
-  });
+  // The item may have been discarded during the upload.
+  if (await readItem(userId, id)) {
+    const receipt = await createRecord(userId, item, keys);
+    await removeItem(userId, id);
+    settle(id, { receipt });
+  }
 }
 
 /** Throws when the item should be tried again later. */
-async function attempt(userId: string, item: OutboxItem): Promise<void> {
+async function attempt(userId: string, item: StoredItem): Promise<void> {
   const { id } = item;
   useOutbox.setState({ sending: { id, progress: 0 } });
   try {
@@ -59,7 +59,8 @@ async function attempt(userId: string, item: OutboxItem): Promise<void> {
       throw error;
     }
     const failure = messageOf(error);
-    await amendItem(userId, id, { failure });
+    // A refused recall has found nothing to delete, and no screen could show it.
+    await (isListed(item) ? amendItem(userId, id, { failure }) : removeItem(userId, id));
     settle(id, { failure });
     // A refusal often means that the app's picture of a challenge is out of date.
     refreshChallenges();
@@ -69,7 +70,7 @@ async function attempt(userId: string, item: OutboxItem): Promise<void> {
 }
 
 /** The oldest item that heads its lane, and would not just meet a trouble that another has met. */
-function nextToTry(items: OutboxItem[]): OutboxItem | undefined {
+function nextToTry(items: StoredItem[]): StoredItem | undefined {
   const blockedLanes = new Set<string>();
   for (const candidate of items.filter(item => item.failure === null)) {
     const mustWait =
@@ -92,8 +93,8 @@ function retryAll(): Promise<void> {
 
 async function drain(): Promise<void> {
   for (;;) {
-    const { userId, items } = useOutbox.getState();
-    const next = nextToTry(items);
+    const { userId, items, recalls } = useOutbox.getState();
+    const next = nextToTry([...items, ...recalls]);
     if (!next || userId === null || userId !== currentSignIn()?.user.id) {
       break;
     }
@@ -132,12 +133,12 @@ function ownerId(): string {
   return userId;
 }
 
-/** Resolves once the item is saved. Sending goes on behind. */
+/** Resolves once the item is saved, without waiting for it to be sent. */
 export async function enqueue(
-  content: Content,
+  content: StoredItem['content'],
   photos: LocalPhoto[] = [],
   onOutcome?: OutcomeListener,
-): Promise<OutboxItem> {
+): Promise<StoredItem> {
   const item = await addItem(ownerId(), content, photos);
   if (onOutcome) {
     outcomeListeners.set(item.id, onOutcome);
@@ -151,13 +152,19 @@ export async function retryItem(id: string): Promise<void> {
   void sendNow();
 }
 
-export async function discardItem(id: string): Promise<void> {
+/** A try of the item may have arrived, or be on its way, so a recall follows it. */
+export async function discardItem({
+  id,
+  content,
+}: {
+  id: string;
+  content?: Content;
+}): Promise<void> {
   const userId = ownerId();
-  await whileNotBeingCreated(id, async () => {
-    if (!(await removeItem(userId, id))) {
-      throw new DeviceFault('Too late to discard: it has just been sent.');
-    }
-  });
+  if (content && content.kind !== 'waterRemoval') {
+    await addItem(userId, recallOf(id, content), []);
+  }
+  await removeItem(userId, id);
   outcomeListeners.delete(id);
   if (upload?.id === id) {
     upload.controller.abort();

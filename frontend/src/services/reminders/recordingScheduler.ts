@@ -3,7 +3,7 @@ import type { ReminderPermission } from '../../store/hydration.ts';
 import type { ReminderScheduler } from './types.ts';
 
 export interface RecordingScheduler extends ReminderScheduler {
-  /** Since the last `schedule`, which makes all before it void. */
+  /** The calls since the last `schedule`, which replaces every earlier one. */
   calls: (HydrationSettings | 'cancelToday')[];
 }
 

@@ -1,0 +1,64 @@
+import { changedFields, Refusal, type Challenge, type ChallengeInput } from '@wlc/domain';
+import { call } from './api/call.ts';
+import { cacheChallenge } from './cache/challengeCopies.ts';
+import { challengeValuesOf, deleteChallenge, editedChallenge } from './challengeEditing.ts';
+import { isRefusal } from './failures.ts';
+import { RecordCreator } from './recordCreator.ts';
+
+/** A challenge cannot be edited once it has started, so one that nobody has used is replaced. */
+async function deleteIfUnused({ id, title, me }: Challenge): Promise<void> {
+  const inUse = new Refusal(
+    'has_participants',
+    `Your first save arrived as “${title}”. It has started and is in use, so it stays as it is.`,
+  );
+  if (me?.marks.length) {
+    throw inUse;
+  }
+  await deleteChallenge(id).catch((error: unknown) => {
+    throw isRefusal(error, 'has_participants') ? inUse : error;
+  });
+}
+
+/** Saves one form's new challenge, however many tries that takes. */
+export class ChallengeCreator {
+  private tries = new RecordCreator<ChallengeInput>();
+  private readonly renewId: () => string;
+
+  /** `renewId` gives the form a new id, for when its own belongs to another challenge. */
+  constructor(renewId: () => string) {
+    this.renewId = renewId;
+  }
+
+  async save(input: ChallengeInput): Promise<void> {
+    const stored = await this.tries.create(input, () => call('createChallenge', { body: input }));
+    if ('deleted' in stored || !(await this.bringInLine(await cacheChallenge(stored), input))) {
+      this.tries = new RecordCreator();
+      await this.save({ ...input, id: this.renewId() });
+    }
+  }
+
+  /** False when the stored challenge was deleted to make way for another. */
+  private async bringInLine(stored: Challenge, input: ChallengeInput): Promise<boolean> {
+    // A draft from an earlier visit may have been typed over with quite another challenge.
+    if (
+      !this.tries.hasUnansweredTry &&
+      changedFields(challengeValuesOf(stored), input).length > 0
+    ) {
+      this.renewId();
+      throw new Refusal(
+        'id_taken',
+        `This draft was already saved as “${stored.title}”, which stays as it is. Save again to make a second challenge.`,
+      );
+    }
+    try {
+      await this.tries.correct(input, editedChallenge(stored.id));
+      return true;
+    } catch (error) {
+      if (!isRefusal(error, 'challenge_started')) {
+        throw error;
+      }
+      await deleteIfUnused(stored);
+      return false;
+    }
+  }
+}
