@@ -32,8 +32,12 @@ async function twoReports(server: TestServer) {
   return { moderator, first: await report(post), second: await report(await write('Second run')) };
 }
 
-for (const replyMs of [0, 2000]) {
-  test(`a second tap on Keep does not keep the report that moves up after ${replyMs} ms`, async ({
+for (const [reply, replyMs] of [
+  ['a reply', 0],
+  ['a slow reply', 2000],
+  ['a slow refusal', 2000],
+] as const) {
+  test(`a second tap on Keep does not keep the report that moves up after ${reply}`, async ({
     server,
     phoneAt,
   }) => {
@@ -41,6 +45,10 @@ for (const replyMs of [0, 2000]) {
     const page = await phoneAt(moderator, 'profile/reports');
     const sent = changesSentBy(page);
     const letThrough = await holdRequests(page, 'POST /reports');
+    await expectShown(page, 'First run');
+    if (reply === 'a slow refusal') {
+      await moderator.ok(`POST /reports/${first.id}/resolve`, { action: 'remove' });
+    }
     await doubleTapAcross(
       button(page, 'Keep').first(),
       page.getByRole('main').filter({ hasNotText: 'First run' }),

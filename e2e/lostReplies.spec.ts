@@ -65,6 +65,23 @@ test('a password change ends as last typed when only the second of three tries h
   expect(await logIn('the newest of all')).toBe('200');
 });
 
+test('an unanswered sign-up is no way into that account once it is in use', async ({
+  server,
+  phone,
+}) => {
+  const page = await phone();
+  await tab(page, 'Sign up').click();
+  await field(page, 'E-mail').fill('ana@example.com');
+  await field(page, 'Password').fill(PASSWORD);
+  await pressAndLoseReply(page, 'Create account', 'POST /auth/signup');
+  const ana = await server.visitor().signIn('ana@example.com', PASSWORD);
+  await ana.ok('PATCH /account', { displayName: 'Ana' });
+  await field(page, 'Password').fill('chosen by a stranger');
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('alert')).toContainText('already');
+  expect((await server.visitor().signIn(ana.email, PASSWORD)).id).toBe(ana.id);
+});
+
 test('a sign-up that the browser itself sent twice leads into the new account', async ({
   phone,
 }) => {
@@ -135,6 +152,7 @@ test('leaving during a slow save offers no Discard, and the save is seen through
   await expectShown(page, 'Still saving. One moment.');
   await expect(button(page, 'Discard')).toBeHidden();
   await expect(button(page, 'Cancel')).toBeDisabled();
+  await expect(field(page, 'Display name')).not.toBeEditable();
   letThrough();
   await expectShown(page, 'Hello, Anna');
   expect(await page.getByRole('alert').allTextContents()).toEqual([]);

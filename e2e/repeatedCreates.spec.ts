@@ -3,7 +3,12 @@ import { log } from '../backend/src/testing/challenges.ts';
 import type { Client } from '../backend/src/testing/client.ts';
 import { button, expect, field, shown } from './support/fixtures.ts';
 import { groupWithPost } from './support/groups.ts';
-import { pressAndLoseReply, pressAndStayCutOff } from './support/outages.ts';
+import {
+  cutConnection,
+  holdRequests,
+  pressAndLoseReply,
+  pressAndStayCutOff,
+} from './support/outages.ts';
 import { test } from './support/quickFixtures.ts';
 import { addPhotos, confirm, expectShown, untilWritten } from './support/steps.ts';
 
@@ -93,6 +98,10 @@ test('a draft that was saved unknowingly, then typed over, leaves that challenge
   await page.reload();
   await expectShown(page, 'This is the draft you left.');
   await field(page, 'Title').fill('February swims');
+  const reconnect = await cutConnection(page);
+  await button(page, 'Save').click();
+  await expectShown(page, 'No connection');
+  reconnect();
   await button(page, 'Save').click();
   await expectShown(page, /^This draft was already saved as “Walking club”/);
   await button(page, 'Save').click();
@@ -133,6 +142,8 @@ test('a comment corrected after a lost reply is there once, as corrected', async
   await field(page, 'Comment').fill('Well done');
   reconnect();
   await button(page, 'Send').click();
+  await expectShown(page, /^“Well dnoe” did arrive/);
+  await confirm(page, 'Replace');
   await expect(field(page, 'Comment')).toHaveValue('');
   expect((await ana.ok(`GET /posts/${post.id}/comments`)).items).toMatchObject([
     { text: 'Well done' },
@@ -170,4 +181,24 @@ test('a comment written in an emptied box does not replace an unanswered one', a
   reconnect();
   await button(page, 'Send').click();
   await expectShown(page, '2 comments', 'Well done', 'Who is coming on Sunday?');
+});
+
+test('a comment typed over an unanswered one can be sent beside it', async ({
+  server,
+  phoneAt,
+}) => {
+  const { ana, post } = await groupWithPost(server);
+  const page = await phoneAt(ana, `groups/post/${post.id}`);
+  await field(page, 'Comment').fill('Well done');
+  const reconnect = await pressAndStayCutOff(page, 'Send', `POST /posts/${post.id}/comments`);
+  await field(page, 'Comment').fill('Who is coming?');
+  reconnect();
+  await button(page, 'Send').click();
+  await confirm(page, 'Cancel');
+  const letThrough = await holdRequests(page, 'POST /posts');
+  await button(page, 'Send').click();
+  await field(page, 'Comment').fill('Who is coming? I am');
+  letThrough();
+  await expectShown(page, '2 comments', 'Well done', 'Who is coming?');
+  await expect(field(page, 'Comment')).toHaveValue('I am');
 });

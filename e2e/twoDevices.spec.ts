@@ -6,7 +6,7 @@ import { button, choosePhotos, expect, field, shown } from './support/fixtures.t
 import { groupWithPost } from './support/groups.ts';
 import { cutConnection, dropConnectionAfter } from './support/outages.ts';
 import { test } from './support/quickFixtures.ts';
-import { addPhotos, chooseFromMenu, confirm, expectShown } from './support/steps.ts';
+import { addPhotos, chooseFromMenu, confirm, expectShown, untilWritten } from './support/steps.ts';
 
 async function upcomingChallenge(server: TestServer) {
   const people = [await server.moderator('Mia'), await server.moderator('Max')];
@@ -263,4 +263,24 @@ test('water settings corrected after a lost reply end as last typed, with no wor
   reconnect();
   await page.goto('/app/');
   await expect.poll(storedGoal).toBe(2600);
+});
+
+test('water settings queued in two tabs both arrive', async ({ server, phoneAt }) => {
+  const ana = await server.member();
+  const first = await phoneAt(ana, 'home/hydration');
+  await untilWritten(first);
+  const second = await first.context().newPage();
+  await second.goto('/app/home/hydration');
+  await expect(field(second, GOAL)).toHaveValue('2000');
+  const [, reconnect] = await Promise.all([cutConnection(first), cutConnection(second)]);
+  await saveSetting(first, GOAL, '3000');
+  await expectShown(first, /queued for your others/);
+  await first.close();
+  await saveSetting(second, CUP, '400');
+  await expectShown(second, /queued for your others/);
+  reconnect();
+  await second.reload();
+  await expect
+    .poll(() => ana.ok('GET /hydration/settings'))
+    .toMatchObject({ goalMl: 3000, cupMl: 400 });
 });

@@ -1,5 +1,5 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { cleanText, mapEdit, type Comment, type Group, type Page, type Post } from '@wlc/domain';
+import { mapEdit, type Comment, type Group, type Page, type Post } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { evict, FEEDS } from '../services/cache/eviction.ts';
 import {
@@ -10,7 +10,6 @@ import {
   removeFromList,
 } from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
-import { newId } from '../services/ids.ts';
 import { enqueue } from '../services/outbox/sender.ts';
 import {
   describePhotos,
@@ -108,25 +107,15 @@ export async function setLike(post: Post, liked: boolean): Promise<void> {
   cachePost({ ...post, liked, likeCount: post.likeCount + (liked ? 1 : -1) });
 }
 
-/** If an earlier try had arrived with other words, that comment is replaced. */
+/** If an earlier try with this id had arrived, resolves to that comment, or to nothing if it is deleted. */
 export async function addComment(
   postId: string,
-  draft: { id: string },
-  text: string,
-): Promise<Comment> {
-  const comment = await call('createComment', {
-    params: { id: postId },
-    body: { id: draft.id, text },
-  });
-  const isAsWanted = 'text' in comment && comment.text === cleanText(text);
-  await (isAsWanted || deleteComment(draft.id));
-  draft.id = newId();
-  if (!isAsWanted) {
-    return addComment(postId, draft, text);
-  }
+  body: { id: string; text: string },
+): Promise<Comment | undefined> {
+  const comment = await call('createComment', { params: { id: postId }, body });
   await cancelFetches('listComments');
   refresh('listComments', 'getPost');
-  return comment;
+  return 'deleted' in comment ? undefined : comment;
 }
 
 export async function deleteComment(id: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { OpenReport, ReportTargetType } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { refresh, removeFromList } from '../services/cache/queryClient.ts';
+import { isRefusal } from '../services/failures.ts';
 import { askForReason, showToast, type MenuAction } from '../store/overlays.ts';
 import { usePages, type Paged } from './useQueries.ts';
 
@@ -12,9 +13,16 @@ export async function resolveReport(
   { id, targetId }: OpenReport,
   action: 'keep' | 'remove',
 ): Promise<void> {
+  const unlist = (): void => removeFromList('listReports', report => report.targetId === targetId);
   try {
     await call('resolveReport', { params: { id }, body: { action } });
-    removeFromList('listReports', report => report.targetId === targetId);
+    unlist();
+  } catch (error) {
+    // The next report must move up now, while the tap's place is guarded, and not at the refetch.
+    if (isRefusal(error, 'already_resolved')) {
+      unlist();
+    }
+    throw error;
   } finally {
     refresh('listReports');
   }

@@ -2,7 +2,7 @@ import { changedFields, Refusal, type Challenge, type ChallengeInput } from '@wl
 import { call } from './api/call.ts';
 import { cacheChallenge } from './cache/challengeCopies.ts';
 import { challengeValuesOf, deleteChallenge, editedChallenge } from './challengeEditing.ts';
-import { isRefusal } from './failures.ts';
+import { isForbiddenOrNotFound, isRefusal } from './failures.ts';
 import { RecordCreator } from './recordCreator.ts';
 
 /** A challenge cannot be edited once it has started, so one that nobody has used is replaced. */
@@ -19,37 +19,54 @@ async function deleteIfUnused({ id, title, me }: Challenge): Promise<void> {
   });
 }
 
+async function findChallenge(id: string): Promise<Challenge | undefined> {
+  try {
+    return await cacheChallenge(await call('getChallenge', { params: { id } }));
+  } catch (error) {
+    if (!isForbiddenOrNotFound(error)) {
+      throw error;
+    }
+    return undefined;
+  }
+}
+
 /** Saves one form's new challenge, however many tries that takes. */
 export class ChallengeCreator {
   private tries = new RecordCreator<ChallengeInput>();
   private readonly renewId: () => string;
+  /** The id of a draft from an earlier visit, until it is known whether that visit saved it. */
+  private restoredId: string | undefined;
 
   /** `renewId` gives the form a new id, for when its own belongs to another challenge. */
-  constructor(renewId: () => string) {
+  constructor(renewId: () => string, restoredId?: string) {
     this.renewId = renewId;
+    this.restoredId = restoredId;
   }
 
   async save(input: ChallengeInput): Promise<void> {
+    await this.refuseIfSavedAsAnother(input);
     const stored = await this.tries.create(input, () => call('createChallenge', { body: input }));
-    if ('deleted' in stored || !(await this.bringInLine(await cacheChallenge(stored), input))) {
+    if ('deleted' in stored || !(await this.correct(await cacheChallenge(stored), input))) {
       this.tries = new RecordCreator();
       await this.save({ ...input, id: this.renewId() });
     }
   }
 
-  /** False when the stored challenge was deleted to make way for another. */
-  private async bringInLine(stored: Challenge, input: ChallengeInput): Promise<boolean> {
-    // A draft from an earlier visit may have been typed over with quite another challenge.
-    if (
-      !this.tries.hasUnansweredTry &&
-      changedFields(challengeValuesOf(stored), input).length > 0
-    ) {
+  /** A restored draft may have been typed over with quite another challenge, so it corrects none. */
+  private async refuseIfSavedAsAnother(input: ChallengeInput): Promise<void> {
+    const saved = this.restoredId && (await findChallenge(this.restoredId));
+    this.restoredId = undefined;
+    if (saved && changedFields(challengeValuesOf(saved), input).length > 0) {
       this.renewId();
       throw new Refusal(
         'id_taken',
-        `This draft was already saved as “${stored.title}”, which stays as it is. Save again to make a second challenge.`,
+        `This draft was already saved as “${saved.title}”, which stays as it is. Save again to make a second challenge.`,
       );
     }
+  }
+
+  /** False when the stored challenge was deleted to make way for another. */
+  private async correct(stored: Challenge, input: ChallengeInput): Promise<boolean> {
     try {
       await this.tries.correct(input, editedChallenge(stored.id));
       return true;

@@ -6,6 +6,7 @@ import { NO_OUTBOX, useOutbox } from '../store/outbox.ts';
 import { closeSheet } from '../store/overlays.ts';
 import { useUserData } from '../store/userData.ts';
 import { wipeDeletedUsers } from './account/deletedUsers.ts';
+import { forgetUnansweredTries } from './api/call.ts';
 import { cacheFolder, cacheSaved, persistCache, restoreCache } from './cache/persistence.ts';
 import { queryClient } from './cache/queryClient.ts';
 import { forgetDecisions, restoreDecisions } from './heldDecisions.ts';
@@ -51,6 +52,7 @@ export function switchUserData(): Promise<void> {
     const { loadedFor } = useUserData.getState();
     const userId = currentSignIn()?.user.id ?? null;
     if (userId !== loadedFor) {
+      forgetUnansweredTries();
       await ((loadedFor || userId === null) && unloadUserData());
       await (userId && loadUserData(userId));
       useUserData.setState({ loadedFor: userId, fault: undefined });

@@ -45,11 +45,7 @@ export function registerTap(tap: Tap): boolean {
  * Runs what a tap asked for, and guards the tap's place again once it is done: someone who taps
  * again at a slow reply would otherwise hit whatever that reply puts there.
  */
-export async function guardingTap<Result>(work: () => Promise<Result>): Promise<Result> {
+export function guardingTap<Result>(work: () => Promise<Result>): Promise<Result> {
   const { tap } = useLastTap.getState();
-  const result = await work();
-  if (tap && tap === latest) {
-    guard(tap);
-  }
-  return result;
+  return work().finally(() => tap && tap === latest && guard(tap));
 }

@@ -30,17 +30,15 @@ function usePullToRefresh(
 export function ScrollPage({
   children,
   onRefresh,
-  gap = 'md',
 }: {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
-  gap?: 'md' | 'xxl';
 }): ReactElement {
   return (
     <FormScrollView
       tabIndex={0}
       refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={[styles.content, { gap: SPACE[gap] }]}
+      contentContainerStyle={[styles.content, { gap: SPACE.md }]}
     >
       {children}
     </FormScrollView>

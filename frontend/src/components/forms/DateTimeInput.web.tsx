@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { FONT, RADIUS, SPACE } from '../../theme/scales.ts';
 import { useTheme } from '../../theme/theme.ts';
 import type { DateTimeInputProps } from './DateTimeInput.tsx';
+import { SavingContext } from './SavingContext.ts';
 
 export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactElement {
   const { colors } = useTheme();
@@ -10,6 +11,7 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
       type={mode}
       aria-label={label}
       value={value}
+      readOnly={useContext(SavingContext)}
       onChange={event => onChange(event.target.value)}
       style={{
         boxSizing: 'border-box',

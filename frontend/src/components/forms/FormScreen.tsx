@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
 import type { Submission } from '../../hooks/useSubmission.ts';
 import { Button } from '../common/Button.tsx';
-import { Row } from '../common/Layout.tsx';
+import { Column, Row } from '../common/Layout.tsx';
 import { Screen } from '../common/Screen.tsx';
 import { ScrollPage } from '../common/Scrolling.tsx';
 import { FormFailure } from './FormFailure.tsx';
+import { SavingContext } from './SavingContext.ts';
 
 interface Props {
   title: string;
@@ -59,7 +61,13 @@ export function FormScreen({
   );
   return (
     <Screen title={title} footer={footer}>
-      <ScrollPage gap="xxl">{children}</ScrollPage>
+      <ScrollPage>
+        <Column gap="xxl" style={isBusy && styles.locked}>
+          <SavingContext value={isBusy}>{children}</SavingContext>
+        </Column>
+      </ScrollPage>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });

@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { SPACE } from '../../theme/scales.ts';
+import { SavingContext } from './SavingContext.ts';
 
 export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   label: string;
@@ -26,6 +27,7 @@ export function Input({
       aria-label={label}
       aria-invalid={invalid}
       error={invalid}
+      readOnly={useContext(SavingContext)}
       style={[styles.box, !props.multiline && styles.oneLine, style]}
       contentStyle={[props.multiline ? styles.lines : styles.shrinkable, contentStyle]}
       outlineStyle={styles.outline}

@@ -11,6 +11,7 @@ import { Row } from '../common/Layout.tsx';
 import { Notice } from '../common/Notice.tsx';
 import { Text } from '../common/Text.tsx';
 import { FormFailure } from './FormFailure.tsx';
+import { SavingContext } from './SavingContext.ts';
 import { TextField } from './TextField.tsx';
 
 const resolver = zodResolver(z.object({ reason: textField(TEXT_LIMITS.reason) }));
@@ -28,7 +29,7 @@ export function ReasonForm({
     closeSheet();
   });
   return (
-    <>
+    <SavingContext value={submission.isBusy}>
       <Text role="heading" variant="header">
         {title}
       </Text>
@@ -64,6 +65,6 @@ export function ReasonForm({
           onPress={submission.submit}
         />
       </Row>
-    </>
+    </SavingContext>
   );
 }

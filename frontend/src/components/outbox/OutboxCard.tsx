@@ -46,14 +46,17 @@ function useDelay({ id }: OutboxItem): string | null {
   return isSending ? null : 'Waiting for an earlier item.';
 }
 
+/** For the kinds that cannot be recalled once a try has arrived. */
+const DISCARD_WARNINGS: Partial<Record<Content['kind'], string>> = {
+  entry: 'It cannot be brought back. If it has already reached the server, it stays there.',
+  waterRemoval: 'If it has already reached the server, the cup stays taken back.',
+};
+
 export function DiscardButton({ item }: { item: OutboxItem | UnreadableItem }): ReactElement {
   const isQueued = 'failure' in item && item.failure === null;
   const question = {
     title: 'Discard this?',
-    message:
-      isQueued && item.content.kind === 'entry'
-        ? 'It cannot be brought back. If it has already reached the server it stays there, and you will be told.'
-        : 'It cannot be brought back.',
+    message: (isQueued && DISCARD_WARNINGS[item.content.kind]) || 'It cannot be brought back.',
     icon: 'trash-can-outline',
     confirm: 'Discard',
     destructive: true,

@@ -42,7 +42,7 @@ export function NewChallengeForm({ draft, initial }: Props): ReactElement {
     return id;
   }
 
-  const [creator, setCreator] = useState(() => new ChallengeCreator(renewId));
+  const [creator, setCreator] = useState(() => new ChallengeCreator(renewId, draft.stored?.id));
   const submission = useSubmission(form, async input => {
     await creator.save(input);
     await draft.drop();

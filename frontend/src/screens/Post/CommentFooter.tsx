@@ -5,8 +5,9 @@ import { Composer } from '../../components/forms/Composer.tsx';
 import { useAction } from '../../hooks/useAction.ts';
 import { setMembership, useGroup } from '../../hooks/useGroups.ts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
-import { addComment } from '../../hooks/usePosts.ts';
+import { addComment, deleteComment } from '../../hooks/usePosts.ts';
 import { newId } from '../../services/ids.ts';
+import { ask } from '../../store/overlays.ts';
 
 interface Props {
   post: Post;
@@ -14,10 +15,19 @@ interface Props {
   onSent: (comment: Comment) => void;
 }
 
+function askToReplace({ text }: Comment): Promise<boolean> {
+  return ask({
+    title: 'Replace your earlier comment?',
+    message: `“${text}” did arrive. To keep both, cancel and send again.`,
+    icon: 'comment-edit-outline',
+    confirm: 'Replace',
+  });
+}
+
 function CommentComposer({ post, listed, onSent }: Props): ReactElement {
   const [text, setText] = useState('');
   // The id lasts until the comment is confirmed or given up, so that sending it again makes no twin.
-  const draft = useRef({ id: newId() });
+  const draftId = useRef(newId());
   const action = useAction();
   const hasText = cleanText(text) !== '';
   useLeaveGuard(hasText, action);
@@ -25,12 +35,12 @@ function CommentComposer({ post, listed, onSent }: Props): ReactElement {
   function type(typed: string): void {
     setText(typed);
     if (typed === '') {
-      draft.current = { id: newId() };
+      draftId.current = newId();
       action.forgetDoubt();
     }
   }
   const clearIfArrived = useEffectEvent(() => {
-    const arrived = listed?.find(({ id }) => id === draft.current.id);
+    const arrived = listed?.find(({ id }) => id === draftId.current);
     if (arrived?.text === cleanText(text) && !action.isBusy) {
       onSent(arrived);
       type('');
@@ -39,8 +49,19 @@ function CommentComposer({ post, listed, onSent }: Props): ReactElement {
   useEffect(() => clearIfArrived(), [listed, action.isBusy]);
 
   async function send(): Promise<void> {
-    onSent(await addComment(post.id, draft.current, text));
-    setText(latest => (latest === text ? '' : latest));
+    const stored = await addComment(post.id, { id: draftId.current, text });
+    if (stored?.text === cleanText(text)) {
+      draftId.current = newId();
+      onSent(stored);
+      // What was typed meanwhile stays, as the start of the next comment.
+      return setText(latest =>
+        latest.startsWith(text) ? latest.slice(text.length).trimStart() : latest,
+      );
+    }
+    const replaces = !stored || (await askToReplace(stored));
+    await (stored && replaces && deleteComment(stored.id));
+    draftId.current = newId();
+    await (replaces && send());
   }
   return (
     <Composer

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/common/Button.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { FormFailure } from '../../components/forms/FormFailure.tsx';
+import { SavingContext } from '../../components/forms/SavingContext.ts';
 import { EmailField, PasswordField, TextField } from '../../components/forms/TextField.tsx';
 import { resetPassword, useSupportContact } from '../../hooks/useAccount.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
@@ -30,7 +31,7 @@ export function ResetForm({
     onLeave();
   });
   return (
-    <>
+    <SavingContext value={submission.isBusy}>
       <Notice
         text={`Ask ${contact}. The code comes to your e-mail address and works for 24 hours.`}
       />
@@ -53,6 +54,6 @@ export function ResetForm({
       <FormFailure submission={submission} />
       <Button label="Set password" busy={submission.isBusy} onPress={submission.submit} />
       <Button kind="quiet" label="Back to sign-in" onPress={onLeave} />
-    </>
+    </SavingContext>
   );
 }

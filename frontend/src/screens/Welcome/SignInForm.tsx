@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/common/Button.tsx';
 import { FormFailure } from '../../components/forms/FormFailure.tsx';
+import { SavingContext } from '../../components/forms/SavingContext.ts';
 import { EmailField, PasswordField } from '../../components/forms/TextField.tsx';
 import { authenticate } from '../../hooks/useAccount.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
@@ -23,7 +24,7 @@ export function SignInForm({ way, typed }: Props): ReactElement {
   useKeptInput(form, typed);
   const submission = useSubmission(form, body => authenticate(way, body));
   return (
-    <>
+    <SavingContext value={submission.isBusy}>
       <EmailField
         control={form.control}
         name="email"
@@ -44,6 +45,6 @@ export function SignInForm({ way, typed }: Props): ReactElement {
         busy={submission.isBusy}
         onPress={submission.submit}
       />
-    </>
+    </SavingContext>
   );
 }

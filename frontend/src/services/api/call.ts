@@ -19,6 +19,11 @@ interface Unanswered<Name extends EndpointName> {
 /** By user, route and record. */
 const unanswered = new Map<string, unknown>();
 
+/** For a change of user. The tries hold passwords, and nobody else may build on them. */
+export function forgetUnansweredTries(): void {
+  unanswered.clear();
+}
+
 /** Throws `Unreachable` unless the server answers, in whatever way. */
 async function requireAnswer(): Promise<void> {
   await requestOnce('getHealth').catch((error: unknown) => {

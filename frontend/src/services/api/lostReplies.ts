@@ -32,13 +32,18 @@ export type LostReplyRule<Name extends EndpointName> = 'repeat' | 'leave' | Reco
 const ALREADY_GONE = { code: 'not_found', recover: async () => undefined } as const;
 
 /** Signs in with the password that was sent, and sets the one that is wanted if that differs. */
-async function signInAndCorrect({
-  sent,
-  wanted,
-}: Record<'sent' | 'wanted', Arguments<'signUp'>>): Promise<Reply<'signIn'>> {
+async function signInAndCorrect(
+  { sent, wanted }: Record<'sent' | 'wanted', Arguments<'signUp'>>,
+  { mustBeNew = false } = {},
+): Promise<Reply<'signIn'>> {
   const { email = '', password = '', requestId } = wanted.body ?? {};
   const currentPassword = sent.body?.password ?? '';
   const signIn = await requestOnce('signIn', { body: { email, password: currentPassword } });
+  // An account that has been used since is no longer the business of whoever holds this form.
+  if (mustBeNew && signIn.user.displayName !== null) {
+    void revokeTokens(signIn);
+    throw new Refusal('email_taken');
+  }
   if (currentPassword !== password) {
     await requestOnce(
       'changePassword',
@@ -51,7 +56,11 @@ async function signInAndCorrect({
 
 /** What each change does when its reply is lost. A new changing route does not compile without one. */
 export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
-  signUp: { code: 'email_taken', key: ({ body }) => body?.email, recover: signInAndCorrect },
+  signUp: {
+    code: 'email_taken',
+    key: ({ body }) => body?.email,
+    recover: attempt => signInAndCorrect(attempt, { mustBeNew: true }),
+  },
   resetPassword: {
     code: 'invalid_credentials',
     key: ({ body }) => [body?.email, body?.code],

@@ -9,6 +9,7 @@ import {
   type HydrationChanges,
   type HydrationSettings,
 } from '@wlc/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { exclusively } from '../../device/locks';
 import { userKey } from '../../storage/disk.ts';
@@ -41,13 +42,18 @@ export function readSettings(userId: string): Promise<StoredSettings | undefined
 function store(change: (stored: StoredSettings) => Partial<StoredSettings> | false): Promise<void> {
   return exclusively('hydration settings', async () => {
     const { userId, settings, unsent, superseded, refusal } = useHydration.getState();
-    const stored = { settings, unsent, superseded, refusal };
+    const inMemory = { settings, unsent, superseded, refusal };
+    // The disk comes first, because another tab may have queued an edit there.
+    const stored = (userId && (await readSettings(userId))) || inMemory;
     const changes = change(stored);
+    const latest = { ...stored, ...changes };
     if (userId !== null && changes) {
-      await format.write(settingsKey(userId), { ...stored, ...changes }).catch(() => {
+      await format.write(settingsKey(userId), latest).catch(() => {
         throw new DeviceFault('The settings could not be saved on your device.');
       });
-      useHydration.setState(changes);
+    }
+    if (userId === useHydration.getState().userId && !isEqual(inMemory, latest)) {
+      useHydration.setState(latest);
     }
   });
 }
@@ -102,14 +108,14 @@ export function sendSettings(): Promise<void> {
         : call('saveHydrationSettings', { body: settings }, { userId }));
       // An edit made meanwhile follows on from the values just sent.
       await store(({ unsent }) =>
-        unsent === edit
+        isEqual(unsent, edit)
           ? { settings: saved, unsent: null }
           : { unsent: unsent && { ...unsent, from: { ...unsent.from, ...sent } } },
       );
     } catch (error) {
       if (error instanceof Refusal && !isWorthKeeping(error)) {
         const reason = await explain(error, edit);
-        await store(({ unsent }) => unsent === edit && { refusal: reason });
+        await store(({ unsent }) => isEqual(unsent, edit) && { refusal: reason });
       }
     }
   }).catch(() => undefined);

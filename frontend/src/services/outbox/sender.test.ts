@@ -110,6 +110,16 @@ test('a discarded post leaves none of its text behind, and nothing at all once i
   expect(await onDisk()).toEqual([]);
 });
 
+test('a recall that must wait holds up no other item', async () => {
+  answerWith(() => [503, NEW_REFUSAL]);
+  await addCup(100);
+  await discardItem((await storedItems())[0]!);
+  await storedItems();
+  const taken = acceptCups();
+  await addCup(200);
+  expect([await storedItems(), taken, useOutbox.getState().recalls.length]).toEqual([[], [200], 1]);
+});
+
 test('Retry sends a refused item under its first id, and Discard removes another', async () => {
   acceptCups(() => [422, NEW_REFUSAL]);
   const [retried, discarded] = [await addCup(100), await addCup(200)];

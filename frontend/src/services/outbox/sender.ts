@@ -72,11 +72,15 @@ async function attempt(userId: string, item: StoredItem): Promise<void> {
 /** The oldest item that heads its lane, and would not just meet a trouble that another has met. */
 function nextToTry(items: StoredItem[]): StoredItem | undefined {
   const blockedLanes = new Set<string>();
+  // No item waits on one that its owner cannot see: a recall, or one that has been discarded.
+  const isShown = (item: StoredItem): boolean =>
+    isListed(item) && items.some(({ id }) => id === item.id);
   for (const candidate of items.filter(item => item.failure === null)) {
     const mustWait =
       blockedLanes.has(laneOf(candidate)) ||
       setbacks.some(
-        ({ item, error }) => item.id === candidate.id || sharesTrouble(error, item, candidate),
+        ({ item, error }) =>
+          item.id === candidate.id || (isShown(item) && sharesTrouble(error, item, candidate)),
       );
     if (!mustWait) {
       return candidate;
