@@ -23,6 +23,7 @@ export class Attempt {
   readonly device: Device;
   private readonly server: TestServer;
   private before: Facts = new Map();
+  private lastWords: Words | undefined;
 
   constructor(action: Action, device: Device, server: TestServer) {
     this.action = action;
@@ -68,7 +69,13 @@ export class Attempt {
   /** By Retry where the screen offers it. */
   async actAgain(taps = this.action.taps) {
     await this.device.skip(A_WHILE_MS);
-    await this.act((await button(this.device.page, 'Retry').isVisible()) ? ['Retry'] : taps);
+    const { page } = this.device;
+    const retry = button(page, 'Retry');
+    // A form that is closing uncovers the screen that has Retry, and that tells the setback again.
+    const sameAgain = (await this.control(taps[0]!)).and(page.locator(':not(:disabled)'));
+    await expect(retry.or(sameAgain).first()).toBeVisible();
+    this.expectNothingSaidBut(this.lastWords, await this.device.takeAlerts());
+    await this.act((await retry.isVisible()) ? ['Retry'] : taps);
   }
 
   /** The server has made the change `times` times, and no other change. */
@@ -133,7 +140,8 @@ export class Attempt {
   }
 
   private async expectOnlySaid(words: Words | undefined) {
-    const { device, action } = this;
+    const { device } = this;
+    this.lastWords = words;
     const alerts: string[] = [];
     const isSaid = async () => {
       const isShown = words === undefined || (await shown(device.page, words).isVisible());
@@ -141,8 +149,12 @@ export class Attempt {
       return isShown || alerts.some(alert => fits(alert, words)) || alerts;
     };
     await expect.poll(isSaid, { ...OFTEN, message: `the screen says ${words}` }).toBe(true);
+    this.expectNothingSaidBut(words, alerts);
+  }
+
+  private expectNothingSaidBut(words: Words | undefined, alerts: string[]) {
     expect(
-      alerts.filter(alert => !fits(alert, words) && !fits(alert, action.manner.progress)),
+      alerts.filter(alert => !fits(alert, words) && !fits(alert, this.action.manner.progress)),
       'what else the screen said',
     ).toEqual([]);
   }
