@@ -8,9 +8,14 @@ import { noteRefusedSubmit } from '../store/refusedSubmits.ts';
 import { useRecheckedErrors } from './useRecheckedErrors.ts';
 import { useUnsavedWork } from './useUnsavedWork.ts';
 
+// Nobody changes a field this soon, and locking would only slow a save that is done by then.
+const LOCK_AFTER_MS = 250;
+
 export interface Submission {
   submit: () => void;
   isBusy: boolean;
+  /** The save is taking a while, and a change made to the form now would be lost. */
+  isLocked: boolean;
   isDone: boolean;
   /** The error of the last save, unless it is shown beside a field; otherwise null. */
   failure: unknown;
@@ -23,12 +28,13 @@ export function useSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   save: (values: Output) => Promise<unknown>,
 ): Submission {
-  const [state, setState] = useState<Omit<Submission, 'submit'>>({
+  const [state, setState] = useState<Omit<Submission, 'submit' | 'isLocked'>>({
     isBusy: false,
     isDone: false,
     failure: null,
     isInDoubt: false,
   });
+  const [isLocked, setLocked] = useState(false);
   // State lags a render behind, and a double tap does not.
   const isRunning = useRef(false);
   useUnsavedWork(form.formState.isDirty || state.isBusy);
@@ -44,6 +50,7 @@ export function useSubmission<Values extends FieldValues, Output>(
 
   const run = form.handleSubmit(async values => {
     setState(({ isInDoubt }) => ({ isBusy: true, isDone: false, failure: null, isInDoubt }));
+    const locking = setTimeout(() => setLocked(true), LOCK_AFTER_MS);
     try {
       await guardingTap(() => save(values));
       setState({ isBusy: false, isDone: true, failure: null, isInDoubt: false });
@@ -57,6 +64,8 @@ export function useSubmission<Values extends FieldValues, Output>(
       }));
       noteRefusedSubmit();
     }
+    clearTimeout(locking);
+    setLocked(false);
   }, noteRefusedSubmit);
 
   function submit(): void {
@@ -65,5 +74,5 @@ export function useSubmission<Values extends FieldValues, Output>(
       void run().finally(() => (isRunning.current = false));
     }
   }
-  return { ...state, submit };
+  return { ...state, isLocked, submit };
 }

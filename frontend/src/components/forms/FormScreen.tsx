@@ -32,7 +32,7 @@ export function FormScreen({
   children,
 }: Props): ReactElement {
   const { goBack } = useNavigation();
-  const { isDone, isBusy, submit } = submission;
+  const { isDone, isBusy, isLocked, submit } = submission;
   useLeaveGuard(hasInput && !isDone, submission);
   const leave = useEffectEvent(onDone ?? goBack);
   useEffect(() => {
@@ -62,8 +62,8 @@ export function FormScreen({
   return (
     <Screen title={title} footer={footer}>
       <ScrollPage>
-        <Column gap="xxl" style={isBusy && styles.locked}>
-          <SavingContext value={isBusy}>{children}</SavingContext>
+        <Column gap="xxl" style={isLocked && styles.locked}>
+          <SavingContext value={isLocked}>{children}</SavingContext>
         </Column>
       </ScrollPage>
     </Screen>

@@ -29,7 +29,7 @@ export function ReasonForm({
     closeSheet();
   });
   return (
-    <SavingContext value={submission.isBusy}>
+    <SavingContext value={submission.isLocked}>
       <Text role="heading" variant="header">
         {title}
       </Text>

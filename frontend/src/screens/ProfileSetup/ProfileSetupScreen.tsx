@@ -11,7 +11,7 @@ export function ProfileSetupScreen(): ReactElement {
   const { fields, submission } = useProfileForm();
   return (
     <AuthCard title="Set up your profile" line="You can change all of this later.">
-      <SavingContext value={submission.isBusy}>{fields}</SavingContext>
+      <SavingContext value={submission.isLocked}>{fields}</SavingContext>
       <FormFailure submission={submission} />
       <Button label="Continue" busy={submission.isBusy} onPress={submission.submit} />
       <Button kind="quiet" label="Sign out" onPress={() => perform(signOut)} />

@@ -31,7 +31,7 @@ export function ResetForm({
     onLeave();
   });
   return (
-    <SavingContext value={submission.isBusy}>
+    <SavingContext value={submission.isLocked}>
       <Notice
         text={`Ask ${contact}. The code comes to your e-mail address and works for 24 hours.`}
       />

@@ -24,7 +24,7 @@ export function SignInForm({ way, typed }: Props): ReactElement {
   useKeptInput(form, typed);
   const submission = useSubmission(form, body => authenticate(way, body));
   return (
-    <SavingContext value={submission.isBusy}>
+    <SavingContext value={submission.isLocked}>
       <EmailField
         control={form.control}
         name="email"
