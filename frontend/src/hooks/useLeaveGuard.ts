@@ -23,12 +23,13 @@ const PERHAPS_SAVED: Question = {
 /** Asks before leaving unsaved input or an unanswered save. A save under way cannot be discarded, so it is waited for. */
 export function useLeaveGuard(
   hasUnsavedInput: boolean,
-  save: { isBusy?: boolean; isInDoubt?: boolean } = {},
+  save: { isBusy?: boolean; isLocked?: boolean; isInDoubt?: boolean } = {},
 ): void {
   const navigation = useNavigation();
   useUnsavedWork(hasUnsavedInput);
   useEffect(() => (save.isBusy ? () => withdrawToast(STILL_SAVING) : undefined), [save.isBusy]);
-  usePreventRemove(Boolean(hasUnsavedInput || save.isBusy || save.isInDoubt), ({ data }) => {
+  // Raising the guard renders the whole navigator, so a quick save does not raise it by itself.
+  usePreventRemove(Boolean(hasUnsavedInput || save.isLocked || save.isInDoubt), ({ data }) => {
     if (save.isBusy) {
       showToast(STILL_SAVING, 'info');
     } else {
