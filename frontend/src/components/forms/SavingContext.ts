@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True while a form is being saved. Its inputs are then read-only, since a change would be lost. */
+/** True once a form's save takes a while. Its inputs are then read-only, since a change would be lost. */
 export const SavingContext = createContext(false);
