@@ -13,6 +13,8 @@ export const TEXT_LIMITS = {
   activityName: { min: 1, max: 60 },
   note: { min: 0, max: 280 },
   reason: { min: 0, max: 280 },
+  suspensionReason: { min: 1, max: 280 },
+  nameSearch: { min: 0, max: 60 },
   message: { min: 0, max: 1000 },
   groupName: { min: 3, max: 60 },
   groupDescription: { min: 0, max: 500 },
@@ -36,6 +38,10 @@ export const NUMBER_LIMITS = {
 export const DEFAULT_PAGE_SIZE = 30;
 export const PRIVATE_CHALLENGE_SEATS = 50;
 export const REPORTS_TO_HIDE_A_POST = 3;
+export const REPORTS_PER_DAY = 20;
+export const DECISIONS_PER_ENTRY = 50;
+/** Rejected ones included. A challenge has at most 620 slots. */
+export const ENTRIES_PER_PARTICIPANT = 2000;
 export const MAX_JSON_BYTES = 256 * 1024;
 export const MAX_FRAME_BYTES = 16 * 1024;
 

@@ -22,6 +22,8 @@ export interface Engine {
   transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** What makes a `SELECT` lock its rows. */
   lockClauses: Record<LockMode, Sql>;
+  /** A `JOIN` that reads its left side first, whatever the planner would guess. */
+  orderedJoin: Sql;
   /** Empties SQLite's write-ahead log, so that no copy of a deleted row stays in the data folder. */
   checkpoint(): Promise<void>;
   close(): Promise<void>;

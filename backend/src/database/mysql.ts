@@ -22,6 +22,7 @@ export function openMysql(url: string): Engine {
   return {
     sequelize,
     lockClauses: { exclusive: sql`FOR UPDATE`, shared: sql`LOCK IN SHARE MODE` },
+    orderedJoin: sql`STRAIGHT_JOIN`,
     async select<Row>({ clause }: Selection<Row>, from: Sql, transaction?: Transaction) {
       const query = sql`${clause} ${from}`;
       return (await (transaction ? runIn(transaction, query) : reading.read(query))) as Row[];

@@ -104,6 +104,7 @@ export function openSqlite(file: string): Engine {
     sequelize,
     // The one writer holds the whole database.
     lockClauses: { exclusive: sql``, shared: sql`` },
+    orderedJoin: sql`CROSS JOIN`,
     select: async <Row>({ clause }: Selection<Row>, from: Sql, transaction?: Transaction) =>
       (transaction ? writer : reader).select(clause, from) as Row[],
     async execute({ text, values }) {

@@ -8,6 +8,10 @@ import { createChallengeTables } from './002-challenges.ts';
 import { createCommunityTables } from './003-community.ts';
 import { allowDeletedWaterLogs } from './004-deleted-water-logs.ts';
 import { rememberPasswordRequests } from './005-password-requests.ts';
+import { allowCorrections } from './006-corrections.ts';
+import { indexNames } from './007-name-search.ts';
+import { addModerationTables } from './008-moderation.ts';
+import { allowLongWork } from './009-long-work.ts';
 import { createTable, type MigrationContext } from './table.ts';
 
 const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
@@ -16,6 +20,10 @@ const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
   '003-community': createCommunityTables,
   '004-deleted-water-logs': allowDeletedWaterLogs,
   '005-password-requests': rememberPasswordRequests,
+  '006-corrections': allowCorrections,
+  '007-name-search': indexNames,
+  '008-moderation': addModerationTables,
+  '009-long-work': allowLongWork,
 };
 
 // The lock is held by name in MySQL, where a change of schema would release a row lock.

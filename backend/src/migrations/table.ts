@@ -56,3 +56,21 @@ export async function addColumn(
     await tx.execute(new Sql(`ALTER TABLE ${table} ADD COLUMN ${column} ${type}`));
   }
 }
+
+/** Safe to run again, like `createTable`. */
+export async function addIndex(
+  { tx, dialect }: MigrationContext,
+  table: string,
+  name: string,
+  columns: string,
+): Promise<void> {
+  const key = `${table}_${name}`;
+  const existing = {
+    sqlite: sql`FROM sqlite_master WHERE type = 'index' AND name = ${key}`,
+    mysql: sql`FROM information_schema.statistics
+      WHERE table_schema = DATABASE() AND table_name = ${table} AND index_name = ${key}`,
+  };
+  if (!(await tx.exists(existing[dialect]))) {
+    await tx.execute(new Sql(`CREATE INDEX ${key} ON ${table} (${columns})`));
+  }
+}

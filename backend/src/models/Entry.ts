@@ -26,6 +26,7 @@ export const ENTRIES = defineTable('entries', {
   loggedAt: INSTANT,
   createdAt: INSTANT,
   reviewedAt: nullable(INSTANT),
+  forYesterday: FLAG,
 });
 
 export type EntryRow = RowOf<typeof ENTRIES>;

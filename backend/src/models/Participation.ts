@@ -1,5 +1,5 @@
 import type { ParticipationState } from '@wlc/domain';
-import { INSTANT, INTEGER, oneOf, primaryKey, TEXT } from '../database/columns.ts';
+import { FLAG, INSTANT, INTEGER, oneOf, primaryKey, TEXT } from '../database/columns.ts';
 import type { RowOf } from '../database/selection.ts';
 import { defineTable } from '../database/table.ts';
 
@@ -11,6 +11,8 @@ export const PARTICIPATIONS = defineTable('participations', {
   timeZone: TEXT,
   score: INTEGER,
   state: oneOf<ParticipationState>(),
+  /** They had already left when they were removed, so readmitting does not put them back. */
+  leftBeforeRemoval: FLAG,
 });
 
 export type ParticipationRow = RowOf<typeof PARTICIPATIONS>;

@@ -6,7 +6,7 @@ import { defineTable } from '../database/table.ts';
 export const PENDING_REVIEWS = defineTable('pending_reviews', {
   entrySeq: primaryKey(BIGINT),
   /** A name from `entryQueues`. */
-  queue: TEXT,
+  queue: primaryKey(TEXT),
   challengeId: TEXT,
   activityId: TEXT,
   userId: TEXT,

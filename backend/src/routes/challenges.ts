@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { endpoints } from '@wlc/domain';
 import type { Context } from '../context/context.ts';
+import { askModerator } from '../services/challenges/askingModerators.ts';
 import {
   createChallenge,
   replayChallenge,
@@ -11,11 +12,8 @@ import { deleteChallenge } from '../services/challenges/deletion.ts';
 import { featureChallenge } from '../services/challenges/featuring.ts';
 import { replaceInviteCode } from '../services/challenges/inviteCodes.ts';
 import { joinByCode, joinChallenge, leaveChallenge } from '../services/challenges/joining.ts';
-import {
-  listParticipants,
-  readmitParticipant,
-  removeParticipant,
-} from '../services/challenges/participants.ts';
+import { listParticipants } from '../services/challenges/participants.ts';
+import { readmitParticipant, removeParticipant } from '../services/challenges/removal.ts';
 import { readHome } from '../services/home/home.ts';
 import { readLeaderboard } from '../services/scores/leaderboard.ts';
 import { exportResults } from '../services/scores/results.ts';
@@ -59,12 +57,13 @@ export function challengeRoutes(route: Route, context: Context): void {
   route(endpoints.readmitParticipant, ({ caller, params }) =>
     readmitParticipant(context, caller, params),
   );
+  route(endpoints.askModerator, ({ caller, params }) => askModerator(context, caller, params.id));
 
   route(endpoints.getLeaderboard, ({ caller, params, query }) =>
     readLeaderboard(context, caller, params.id, query),
   );
   route(endpoints.getResultsCsv, async ({ caller, params, response }) => {
-    const csv = await exportResults(context, caller, params.id);
-    await pipeline(csv, response.attachment('results.csv'));
+    const { fileName, csv } = await exportResults(context, caller, params.id);
+    await pipeline(csv, response.attachment(fileName));
   });
 }

@@ -8,7 +8,7 @@ import {
   tombstoneSchema,
 } from '../schemas/fields.ts';
 import { joinByCodeInput } from '../schemas/inviteCode.ts';
-import { leaderboardSchema, participantSchema } from '../schemas/leaderboard.ts';
+import { leaderboardSchema, participantQuery, participantSchema } from '../schemas/leaderboard.ts';
 import type { Endpoint } from './endpoint.ts';
 
 export const challengeEndpoints = {
@@ -80,19 +80,25 @@ export const challengeEndpoints = {
   listParticipants: {
     method: 'get',
     path: '/challenges/{id}/participants',
-    summary: 'Active or removed participants, by join time',
-    query: pageQuery.extend({ state: z.enum(['active', 'removed']).default('active') }),
+    summary: 'Participants by join time, by name when searched, or the quietest first',
+    query: participantQuery,
     reply: pageOf(participantSchema),
   },
   removeParticipant: {
     method: 'delete',
     path: '/challenges/{id}/participants/{userId}',
-    summary: 'Remove a participant',
+    summary: 'Remove a participant, or someone who has left',
   },
   readmitParticipant: {
     method: 'post',
     path: '/challenges/{id}/participants/{userId}/readmit',
-    summary: 'Let a removed participant join again',
+    summary: 'Let a removed participant join again or, after the end, put them back',
+  },
+  askModerator: {
+    method: 'post',
+    path: '/challenges/{id}/ask-moderator',
+    summary: 'Open my overdue entries to moderators as well as the creator',
+    reply: challengeSchema,
   },
   getLeaderboard: {
     method: 'get',

@@ -4,7 +4,10 @@ import { pageOf, pageQuery, tombstoneSchema } from '../schemas/fields.ts';
 import {
   decisionResultSchema,
   decisionsInput,
+  memberEntriesSchema,
   reviewCountsSchema,
+  reviewedQuery,
+  reviewItemSchema,
   reviewQuery,
   reviewQueueSchema,
 } from '../schemas/review.ts';
@@ -19,6 +22,23 @@ export const entryEndpoints = {
     creates: true,
     reply: entrySchema.or(tombstoneSchema),
   },
+  withdrawEntry: {
+    method: 'delete',
+    path: '/entries/{id}',
+    summary: 'Withdraw my pending or approved entry',
+  },
+  eraseEntryPhoto: {
+    method: 'delete',
+    path: '/entries/{id}/photo',
+    summary: 'Erase the photo of my rejected entry, or of an approved one once results are final',
+  },
+  listMemberEntries: {
+    method: 'get',
+    path: '/challenges/{id}/participants/{userId}/entries',
+    summary: "A member's entries that I may review, newest first",
+    query: pageQuery,
+    reply: memberEntriesSchema,
+  },
   listMyEntries: {
     method: 'get',
     path: '/challenges/{id}/entries',
@@ -32,6 +52,13 @@ export const entryEndpoints = {
     summary: 'Proofs that I may review',
     query: reviewQuery,
     reply: reviewQueueSchema,
+  },
+  listReviewed: {
+    method: 'get',
+    path: '/reviews/decided',
+    summary: 'Decided entries that I may review, the latest decision first',
+    query: reviewedQuery,
+    reply: pageOf(reviewItemSchema),
   },
   countReviews: {
     method: 'get',
@@ -49,7 +76,7 @@ export const entryEndpoints = {
   decide: {
     method: 'post',
     path: '/reviews',
-    summary: 'Approve or reject proofs',
+    summary: 'Approve or reject entries, or take a second look',
     body: decisionsInput,
     reply: z.object({ results: z.array(decisionResultSchema) }),
   },

@@ -23,7 +23,7 @@ export const groupEndpoints = {
     summary: 'Publish a group',
     body: groupInput,
     creates: true,
-    reply: groupSchema,
+    reply: groupSchema.or(tombstoneSchema),
   },
   getGroup: { method: 'get', path: '/groups/{id}', summary: 'One group', reply: groupSchema },
   updateGroup: {
@@ -33,6 +33,7 @@ export const groupEndpoints = {
     body: groupChanges,
     reply: groupSchema,
   },
+  deleteGroup: { method: 'delete', path: '/groups/{id}', summary: 'Delete a group and its posts' },
   joinGroup: { method: 'post', path: '/groups/{id}/join', summary: 'Join a group' },
   leaveGroup: { method: 'post', path: '/groups/{id}/leave', summary: 'Leave a group' },
   listGroupPosts: {
@@ -65,7 +66,11 @@ export const groupEndpoints = {
     body: postChanges,
     reply: postSchema,
   },
-  deletePost: { method: 'delete', path: '/posts/{id}', summary: 'Delete my post' },
+  deletePost: {
+    method: 'delete',
+    path: '/posts/{id}',
+    summary: 'Delete my post or, as a moderator, any',
+  },
   likePost: { method: 'put', path: '/posts/{id}/like', summary: 'Like a post' },
   unlikePost: { method: 'delete', path: '/posts/{id}/like', summary: 'Take my like back' },
   listComments: {
@@ -83,5 +88,9 @@ export const groupEndpoints = {
     creates: true,
     reply: commentSchema.or(tombstoneSchema),
   },
-  deleteComment: { method: 'delete', path: '/comments/{id}', summary: 'Delete my comment' },
+  deleteComment: {
+    method: 'delete',
+    path: '/comments/{id}',
+    summary: 'Delete my comment or, as a moderator, any',
+  },
 } as const satisfies Record<string, Endpoint>;

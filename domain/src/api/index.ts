@@ -5,6 +5,7 @@ import { entryEndpoints } from './entries.ts';
 import { groupEndpoints } from './groups.ts';
 import { hydrationEndpoints } from './hydration.ts';
 import { mediaEndpoints } from './media.ts';
+import { moderationEndpoints } from './moderation.ts';
 import { reportEndpoints } from './reports.ts';
 import { serverEndpoints } from './server.ts';
 
@@ -16,6 +17,7 @@ export const endpoints = {
   ...groupEndpoints,
   ...hydrationEndpoints,
   ...mediaEndpoints,
+  ...moderationEndpoints,
   ...reportEndpoints,
   ...serverEndpoints,
 };

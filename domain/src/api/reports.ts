@@ -6,7 +6,7 @@ export const reportEndpoints = {
   createReport: {
     method: 'post',
     path: '/reports',
-    summary: 'Report a post, comment or message',
+    summary: 'Report a post, comment, message, profile or challenge',
     body: reportInput,
     creates: true,
     reply: reportSchema,
@@ -14,7 +14,7 @@ export const reportEndpoints = {
   listReports: {
     method: 'get',
     path: '/reports',
-    summary: 'Open reports, oldest first',
+    summary: 'Open reports, one for each reported item, oldest first',
     query: pageQuery,
     reply: pageOf(openReportSchema),
   },

@@ -4,8 +4,8 @@ import { VISIBILITIES, type ChallengeOwnership, type Role, type Visibility } fro
 // and everything else follows from those two. A creator's queue is named by their id, and the
 // moderators' two by the challenge's visibility. The database stores these names.
 
-/** Who, beside its owner, sees and reviews a proof. */
-export const PROOF_AUDIENCES = ['creator', 'moderators'] as const;
+/** Who, beside its owner, sees and reviews a proof. Only its owner can make it `both`. */
+export const PROOF_AUDIENCES = ['creator', 'moderators', 'both'] as const;
 export type ProofAudience = (typeof PROOF_AUDIENCES)[number];
 
 /** An entry's owner and audience, with its challenge's visibility and creator. */
@@ -19,7 +19,9 @@ interface Reviewer {
   role: Role;
 }
 
-/** The audience of a member's new entry, and of any that is still pending. */
+export const OVERDUE_AFTER_MS = 168 * 60 * 60_000;
+
+/** The audience of a member's new entry, and of a pending one until they ask a moderator. */
 export function proofAudience(
   { visibility, creatorId }: ChallengeOwnership,
   memberId: string,
@@ -31,12 +33,10 @@ export function proofAudience(
 
 /** The queues of an entry. One that a deleted creator decided has none: only its owner sees it. */
 export function entryQueues({ audience, visibility, creatorId }: ReviewSubject): string[] {
-  switch (audience) {
-    case 'creator':
-      return creatorId === null ? [] : [creatorId];
-    case 'moderators':
-      return [visibility];
-  }
+  return [
+    ...(audience !== 'moderators' && creatorId !== null ? [creatorId] : []),
+    ...(audience === 'creator' ? [] : [visibility]),
+  ];
 }
 
 /** The queues that a user reads, for all challenges or for those of one visibility. */
@@ -52,4 +52,12 @@ export function reviewerQueues({ id, role }: Reviewer, only?: Visibility): strin
 export function mayReview(user: Reviewer, entry: ReviewSubject): boolean {
   const queues = reviewerQueues(user);
   return entry.userId !== user.id && entryQueues(entry).some(queue => queues.includes(queue));
+}
+
+/** Which of one member's entries in a challenge a user may see. */
+export function audiencesOpenTo(
+  user: Reviewer,
+  member: Omit<ReviewSubject, 'audience'>,
+): ProofAudience[] {
+  return PROOF_AUDIENCES.filter(audience => mayReview(user, { ...member, audience }));
 }

@@ -58,6 +58,7 @@ export const personSchema = z.object({
   id: z.string(),
   displayName: z.string().nullable(),
   avatarUrl: z.string().nullable(),
+  isModerator: z.boolean().default(false),
 });
 export type Person = z.infer<typeof personSchema>;
 
@@ -68,14 +69,24 @@ export const earnedBadgeSchema = z.object({
 });
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
 
-export const publicProfileSchema = personSchema.extend({
+const profileSchema = personSchema.extend({
   level: z.number(),
   /** Newest first. */
   badges: z.array(earnedBadgeSchema),
 });
+export type Profile = z.infer<typeof profileSchema>;
+
+export const suspensionSchema = z.object({ reason: z.string(), suspendedAt: z.string() });
+
+export const publicProfileSchema = profileSchema.extend({
+  /** Whether I have blocked them. */
+  blocked: z.boolean().default(false),
+  /** Null for all but moderators. */
+  suspension: suspensionSchema.nullable().default(null),
+});
 export type PublicProfile = z.infer<typeof publicProfileSchema>;
 
-export const accountSchema = publicProfileSchema.extend({
+export const accountSchema = profileSchema.extend({
   authId: z.string(),
   email: z.string(),
   goal: z.string().nullable(),

@@ -66,6 +66,8 @@ export const challengeInput = editableFields
     id: idField.optional(),
     description: editableFields.shape.description.default(''),
     visibility: visibilityField,
+    /** False to host a private challenge without a seat in it. */
+    takePart: z.boolean('Say whether you take part.').optional(),
   })
   .refine(span => dayCount(span) >= challengeDays.min, {
     path: ['endDate'],
@@ -121,6 +123,8 @@ export const myParticipationSchema = z.object({
   timeZone: z.string(),
   /** The instant at which each day starts and, last, the end. */
   dayStarts: z.array(z.string()),
+  /** My overdue entries that only the creator sees, which `askModerator` would open. */
+  overdueWithCreator: z.number().default(0),
   /** A summary of each of my entries, oldest received first. Installed apps rely on this name. */
   marks: z.array(entrySummarySchema),
 });

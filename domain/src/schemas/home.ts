@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountSchema, earnedBadgeSchema } from './account.ts';
 import { challengeSchema } from './challenge.ts';
+import { decisionNoticeSchema } from './entry.ts';
 import { groupSchema } from './group.ts';
 import { hydrationSettingsSchema, waterLogSchema } from './hydration.ts';
 
@@ -9,6 +10,10 @@ export const homeSchema = z.object({
   featured: challengeSchema.nullable(),
   /** The scheduled and active challenges that I take part in. */
   challenges: z.array(challengeSchema),
+  /** How many more of them there are, past what one reply holds. */
+  moreChallenges: z.number().default(0),
+  /** The last two weeks' decisions that still stand, newest first, in ended challenges too. */
+  notices: z.array(decisionNoticeSchema).default([]),
   /** The groups I have joined, so that the app can post in them offline. */
   groups: z.array(groupSchema),
   badges: z.array(earnedBadgeSchema),

@@ -3,7 +3,10 @@ import { TEXT_LIMITS } from '../limits.ts';
 import { personSchema } from './account.ts';
 import { idField, textField } from './fields.ts';
 
-const targetTypeField = z.enum(['post', 'comment', 'message'], 'Choose post, comment or message.');
+const targetTypeField = z.enum(
+  ['post', 'comment', 'message', 'user', 'challenge'],
+  'Choose post, comment, message, user or challenge.',
+);
 
 export const reportInput = z.object({
   id: idField.optional(),
@@ -28,14 +31,24 @@ export const reportSchema = z.object({
 export type Report = z.infer<typeof reportSchema>;
 export type ReportTargetType = Report['targetType'];
 
-/** A report as a moderator sees it: with the reported item, and nothing around it. */
+/** An item's words and photos at one moment, and nothing around it. */
+export const reportedItemSchema = z.object({
+  author: personSchema,
+  title: z.string().nullable(),
+  text: z.string(),
+  imageKeys: z.array(z.string()),
+  hidden: z.boolean(),
+});
+export type ReportedItem = z.infer<typeof reportedItemSchema>;
+
+/** The oldest open report on an item, standing for them all. */
 export const openReportSchema = reportSchema.extend({
-  target: z.object({
-    author: personSchema,
-    title: z.string().nullable(),
-    text: z.string(),
-    imageKeys: z.array(z.string()),
-    hidden: z.boolean(),
-  }),
+  /** The item as it was when this report was made. */
+  target: reportedItemSchema,
+  /** Other states in which it was reported, then how it reads now. Empty if it has not changed. */
+  laterVersions: z.array(reportedItemSchema).default([]),
+  count: z.number().default(1),
+  /** The first few reasons given. */
+  reasons: z.array(z.string()).default([]),
 });
 export type OpenReport = z.infer<typeof openReportSchema>;

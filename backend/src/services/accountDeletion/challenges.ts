@@ -7,7 +7,8 @@ import { PARTICIPATIONS } from '../../models/Participation.ts';
 import { hasOtherParticipants, retireChallenge } from '../challenges/deletion.ts';
 import { vacateSeat } from '../challenges/seats.ts';
 import { findParticipation, lockChallenge } from '../lookups/challenges.ts';
-import { dequeue, handOverQueue } from '../reviewQueues/queues.ts';
+import { handOverQueue } from '../reviewQueues/handOver.ts';
+import { dequeue } from '../reviewQueues/queues.ts';
 
 /** Locks every challenge that the user has ever joined or created. */
 export async function lockChallengesOf(tx: Writer, userId: string): Promise<ChallengeRow[]> {

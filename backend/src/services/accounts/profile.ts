@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import { USERS } from '../../models/User.ts';
 import type { Caller } from '../../requests/caller.ts';
+import { indexName } from '../lookups/nameKeys.ts';
 import { lockUser } from '../lookups/users.ts';
 import { replacePhotos } from '../media/attachments.ts';
 import { readAccount } from './presenter.ts';
@@ -27,6 +28,9 @@ export function updateProfile(
         { displayName, goal, avatarKey },
         { where: { id: user.id }, transaction: tx.transaction },
       );
+    if (displayName !== user.displayName) {
+      await indexName(tx, user.id, displayName);
+    }
     return readAccount(tx, user.id);
   });
 }

@@ -28,11 +28,11 @@ import { activitiesOf, presentActivity } from '../lookups/activities.ts';
 import { findChallenge, statusFor } from '../lookups/challenges.ts';
 import { lockUser } from '../lookups/users.ts';
 import { requireManager, requireModerator } from '../permissions/permissions.ts';
-import { restartStandings } from '../scores/standings.ts';
+import { restartStandings } from '../scores/weeks.ts';
 import { readChallenge } from './browsing.ts';
 import { ensureFeatured, lockChallengeWithItsMonth, lockFeatureCandidates } from './featuring.ts';
 import { unusedInviteCode } from './inviteCodes.ts';
-import { takeSeat } from './seats.ts';
+import { hostWithoutSeat, takeSeat } from './seats.ts';
 
 const PRIVATE_PER_DAY = 10;
 const DAY_MS = 24 * 60 * 60_000;
@@ -124,7 +124,9 @@ async function storeChallenge(
   );
   await saveActivities(tx, id, input.activities);
   await ensureFeatured(tx, created.month);
-  if (isPrivate) {
+  if (isPrivate && input.takePart === false) {
+    await hostWithoutSeat(context, tx, caller, id);
+  } else if (isPrivate) {
     await takeSeat(context, tx, caller, { challenge: created, participation: undefined });
   }
   return readChallenge(context, caller, id, tx);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { monthOf, type Challenge, type Page, type PageQuery } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
@@ -18,20 +19,32 @@ export async function readChallenge(
   return presentChallenge(context, db, caller, await findChallengeFor(db, caller, id));
 }
 
-export function presentChallenges(
+// Someone can be in any number of challenges, each with hundreds of entries.
+const ENTRIES_PER_REPLY = 3000;
+const CHALLENGES_PER_TURN = 5;
+
+/** The first of these challenges: as many as one reply can hold, and at least one. */
+export async function presentChallenges(
   context: Context,
   caller: Caller,
   rows: ChallengeRow[],
 ): Promise<Challenge[]> {
   const { db } = context;
-  return Promise.all(
-    rows.map(async challenge =>
-      presentChallenge(context, db, caller, {
-        challenge,
-        participation: await findParticipation(db, challenge.id, caller.id),
-      }),
-    ),
-  );
+  const presented: Challenge[] = [];
+  let entries = 0;
+  for (const challenge of rows) {
+    const participation = await findParticipation(db, challenge.id, caller.id);
+    const shown = await presentChallenge(context, db, caller, { challenge, participation });
+    presented.push(shown);
+    entries += shown.me?.marks.length ?? 0;
+    if (entries >= ENTRIES_PER_REPLY) {
+      break;
+    }
+    if (presented.length % CHALLENGES_PER_TURN === 0) {
+      await setImmediate();
+    }
+  }
+  return presented;
 }
 
 const LISTED_CHALLENGE = CHALLENGES.as('c');
@@ -59,6 +72,6 @@ export async function listChallenges(
     LISTED_CHALLENGE,
     sql`FROM ${source} LIMIT ${query.limit + 1}`,
   );
-  const { items, nextCursor } = cutPage(rows, query, row => row.seq);
-  return { items: await presentChallenges(context, caller, items), nextCursor };
+  const items = await presentChallenges(context, caller, rows.slice(0, query.limit));
+  return { items, nextCursor: cutPage(rows, { limit: items.length }, row => row.seq).nextCursor };
 }

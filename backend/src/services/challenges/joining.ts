@@ -1,10 +1,4 @@
-import {
-  fieldRefusal,
-  PRIVATE_CHALLENGE_SEATS,
-  readInviteCode,
-  Refusal,
-  type Challenge,
-} from '@wlc/domain';
+import { fieldRefusal, readInviteCode, Refusal, type Challenge } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
@@ -20,7 +14,7 @@ import {
 } from '../lookups/challenges.ts';
 import { lockUser } from '../lookups/users.ts';
 import { readChallenge } from './browsing.ts';
-import { takeSeat, vacateSeat } from './seats.ts';
+import { requireFreeSeat, takeSeat, vacateSeat } from './seats.ts';
 
 async function joinIfAllowed(
   context: Context,
@@ -37,15 +31,7 @@ async function joinIfAllowed(
     if (statusFor(context, view, caller) === 'ended') {
       throw new Refusal('challenge_ended');
     }
-    if (
-      challenge.visibility === 'private' &&
-      challenge.participantCount >= PRIVATE_CHALLENGE_SEATS
-    ) {
-      throw new Refusal(
-        'challenge_full',
-        `This challenge is full: it holds ${PRIVATE_CHALLENGE_SEATS} people.`,
-      );
-    }
+    requireFreeSeat(challenge);
     await lockUser(tx, caller.id);
     await takeSeat(context, tx, caller, view);
   }
@@ -59,7 +45,12 @@ export function joinChallenge(
 ): Promise<Created<Challenge>> {
   return context.db.write(async tx => {
     const view = await lockChallengeFor(tx, caller, id);
-    if (view.challenge.visibility === 'private' && view.participation?.state === 'left') {
+    const { visibility, creatorId } = view.challenge;
+    if (
+      visibility === 'private' &&
+      view.participation?.state === 'left' &&
+      creatorId !== caller.id
+    ) {
       throw new Refusal('forbidden', 'Rejoin this challenge with its invite code.');
     }
     return joinIfAllowed(context, tx, caller, view);

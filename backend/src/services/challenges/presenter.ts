@@ -16,16 +16,23 @@ import { dayStartsIn } from '../../time/timeZones.ts';
 import { entrySummariesOf } from '../entries/presenter.ts';
 import { activitiesOf, presentActivity } from '../lookups/activities.ts';
 import { statusFor, type ChallengeView } from '../lookups/challenges.ts';
+import { overdueWithCreator } from '../lookups/entries.ts';
 import { PERSON, presentPerson } from '../lookups/users.ts';
 import { rankOf, WHOLE_CHALLENGE } from '../scores/standings.ts';
 
 async function presentParticipation(
+  { now }: Context,
   db: Reader,
   challenge: ChallengeRow,
   activities: Activity[],
   { userId, state, joinedAt, score, timeZone }: ParticipationRow,
 ): Promise<MyParticipation> {
   const entries = await entrySummariesOf(db, challenge.id, userId);
+  const mayBeOverdue =
+    challenge.visibility === 'private' && entries.some(({ status }) => status === 'pending');
+  const overdue = mayBeOverdue
+    ? await overdueWithCreator(db, { challengeId: challenge.id, userId }, now())
+    : [];
   return {
     state,
     joinedAt: isoOf(joinedAt),
@@ -34,6 +41,7 @@ async function presentParticipation(
     rank: state === 'active' ? await rankOf(db, challenge, WHOLE_CHALLENGE, score) : null,
     timeZone,
     dayStarts: dayStartsIn(timeZone, challenge),
+    overdueWithCreator: overdue.filter(({ audience }) => audience === 'creator').length,
     marks: entries,
   };
 }
@@ -64,6 +72,8 @@ export async function presentChallenge(
     participantCount: challenge.participantCount,
     possiblePoints: possiblePoints({ startDate, endDate, activities }),
     featured: challenge.featuredMonth !== null,
-    me: participation ? await presentParticipation(db, challenge, activities, participation) : null,
+    me: participation
+      ? await presentParticipation(context, db, challenge, activities, participation)
+      : null,
   };
 }

@@ -28,13 +28,16 @@ import { attachPhotos } from '../media/attachments.ts';
 import { isSamePicture } from '../media/fingerprint.ts';
 import { requireActive } from '../permissions/permissions.ts';
 import { enqueue } from '../reviewQueues/queues.ts';
-import { awardPoints, grantBadge } from '../scores/awards.ts';
+import { awardPoints } from '../scores/awards.ts';
+import { grantBadge } from '../scores/badges.ts';
 import {
   awaitsModerator,
   entrySummariesOf,
   hasModeratorBesides,
+  presentEntries,
   presentEntry,
 } from './presenter.ts';
+import { replayWithdrawal } from './withdrawing.ts';
 
 const REPLAYED_ENTRY = ENTRIES.as('e').and(CHALLENGES.as('c').pick('deletedAt'));
 const FINGERPRINT = MEDIA.as('m').pick('fingerprint');
@@ -51,12 +54,10 @@ export async function replayEntry(
     sql`FROM entries e JOIN challenges c ON c.id = e.challengeId WHERE e.id = ${id}`,
   );
   if (!stored) {
-    return undefined;
+    return replayWithdrawal(db, caller, id);
   }
   requireOwnId(stored.userId, caller.id);
-  return stored.deletedAt === null
-    ? presentEntry(stored, await hasModeratorBesides(db, caller.id))
-    : tombstone(id);
+  return stored.deletedAt === null ? (await presentEntries(db, [stored]))[0] : tombstone(id);
 }
 
 /** Whether the member used this picture before, in another slot of this challenge. */
@@ -65,7 +66,7 @@ async function isReusedPhoto(
   userId: string,
   activity: ActivityRow,
   dayDate: string,
-  photoKey: string | null,
+  photoKey: string,
 ): Promise<boolean> {
   const photo = await tx.first(FINGERPRINT, sql`FROM media m WHERE m.id = ${photoKey}`);
   const earlier = await tx.select(
@@ -106,6 +107,7 @@ async function storeEntry(
     entries,
     hasPhoto: photoKey !== null,
     resubmitOf: input.resubmitOf ?? null,
+    forYesterday: input.forYesterday ?? false,
     tappedAt: input.loggedAt ? Date.parse(input.loggedAt) : now,
     receivedAt: now,
   });
@@ -139,11 +141,14 @@ async function storeEntry(
     resubmittedLater: flag(admitted.resubmittedLater),
     sentLate: flag(admitted.sentLate),
     reusedPhoto: flag(
-      needsReview && (await isReusedPhoto(tx, userId, activity, dayDate, photoKey)),
+      needsReview &&
+        photoKey !== null &&
+        (await isReusedPhoto(tx, userId, activity, dayDate, photoKey)),
     ),
     loggedAt: admitted.loggedAt,
     createdAt: now,
     reviewedAt: needsReview ? null : now,
+    forYesterday: flag(admitted.forYesterday),
   };
   const seq = await tx.insert(ENTRIES, entry);
   if (entries.length === 0) {
@@ -152,7 +157,11 @@ async function storeEntry(
   await (needsReview
     ? enqueue(tx, { ...entry, seq, visibility, creatorId })
     : awardPoints(context, tx, { challenge, activities, activity, participation, dayDate }));
-  return presentEntry(entry, !awaitsModerator(entry) || (await hasModeratorBesides(tx, userId)));
+  return presentEntry(
+    entry,
+    [],
+    !awaitsModerator(entry) || (await hasModeratorBesides(tx, userId)),
+  );
 }
 
 export function createEntry(

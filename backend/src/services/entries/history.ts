@@ -1,19 +1,29 @@
 import {
+  audiencesOpenTo,
   mayReview,
-  PROOF_AUDIENCES,
   Refusal,
   type Page,
   type PageQuery,
   type ProgressEntry,
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
+import type { Reader } from '../../database/database.ts';
 import { list, sql } from '../../database/sql.ts';
-import { ENTRIES } from '../../models/Entry.ts';
+import { ENTRIES, type EntryRow } from '../../models/Entry.ts';
 import type { Caller } from '../../requests/caller.ts';
-import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
+import { cutPage, seqBelow } from '../../requests/paging.ts';
 import { findChallengeFor } from '../lookups/challenges.ts';
 import { findReviewable } from '../lookups/entries.ts';
-import { hasModeratorBesides, presentEntry } from './presenter.ts';
+import { presentEntries } from './presenter.ts';
+
+async function presentPage(
+  db: Reader,
+  rows: EntryRow[],
+  query: PageQuery,
+): Promise<Page<ProgressEntry>> {
+  const { items, nextCursor } = cutPage(rows, query, row => row.seq);
+  return { items: await presentEntries(db, items), nextCursor };
+}
 
 export async function listMyEntries(
   { db }: Context,
@@ -28,8 +38,7 @@ export async function listMyEntries(
     WHERE userId = ${caller.id} AND challengeId = ${challengeId} AND seq < ${seqBelow(query)}
     ORDER BY seq DESC LIMIT ${query.limit + 1}`,
   );
-  const hasModerator = await hasModeratorBesides(db, caller.id);
-  return presentSeqPage(rows, query, row => presentEntry(row, hasModerator));
+  return presentPage(db, rows, query);
 }
 
 /** A member's proofs from before this entry, as far as the caller may review each. */
@@ -44,7 +53,7 @@ export async function listEarlierProofs(
     throw new Refusal('not_found');
   }
   // After a hand-over, moderators still must not see what the creator decided.
-  const audiences = PROOF_AUDIENCES.filter(audience => mayReview(caller, { ...entry, audience }));
+  const audiences = audiencesOpenTo(caller, entry);
   const rows = await db.select(
     ENTRIES,
     sql`FROM entries
@@ -52,5 +61,5 @@ export async function listEarlierProofs(
       AND photoKey IS NOT NULL AND seq < ${Math.min(entry.seq, seqBelow(query))}
     ORDER BY seq DESC LIMIT ${query.limit + 1}`,
   );
-  return presentSeqPage(rows, query, presentEntry);
+  return presentPage(db, rows, query);
 }

@@ -71,6 +71,9 @@ export function statusFor(
   return statusOn(challenge, dateIn((participation ?? caller).timeZone, now()));
 }
 
-export function hasFinalResults({ now }: Context, challenge: ChallengeRow): boolean {
+export function hasFinalResults(
+  { now }: Context,
+  challenge: Pick<ChallengeRow, 'startDate' | 'endDate' | 'pendingCount'>,
+): boolean {
   return now() >= deliveryClosesAt(challenge) && challenge.pendingCount === 0;
 }

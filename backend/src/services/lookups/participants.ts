@@ -18,7 +18,7 @@ export function participantsAfter<Row>(
   return db.select(
     selection,
     sql`FROM participations p JOIN users u ON u.id = p.userId
-    WHERE p.challengeId = ${challengeId} AND p.state = ${state}
+    WHERE p.challengeId = ${challengeId} AND p.state = ${state} AND u.deletionRequestedAt IS NULL
       AND p.joinedAt >= ${joinedAt} AND (p.joinedAt > ${joinedAt} OR p.userId > ${userId})
     ORDER BY p.joinedAt, p.userId LIMIT ${limit}`,
   );

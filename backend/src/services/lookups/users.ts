@@ -1,15 +1,19 @@
-import { mediaUrl, Refusal, type Person } from '@wlc/domain';
+import { mediaUrl, Refusal, type Person, type Role } from '@wlc/domain';
 import type { Writer } from '../../database/database.ts';
 import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
 import { USERS, type UserRow } from '../../models/User.ts';
 
 /** What a list joins from `users u` to show someone. */
-export const PERSON = USERS.as('u').pick('displayName', 'avatarKey');
-type PersonColumns = RowOf<typeof PERSON>;
+export const PERSON = USERS.as('u').pick('displayName', 'avatarKey', 'role');
+type PersonColumns = Omit<RowOf<typeof PERSON>, 'role'> & { role: Role | null };
 
-export function presentName({ displayName, avatarKey }: PersonColumns): Omit<Person, 'id'> {
-  return { displayName, avatarUrl: avatarKey && mediaUrl(avatarKey) };
+export function presentName({ displayName, avatarKey, role }: PersonColumns): Omit<Person, 'id'> {
+  return {
+    displayName,
+    avatarUrl: avatarKey && mediaUrl(avatarKey),
+    isModerator: role === 'moderator',
+  };
 }
 
 export function presentPerson(id: string, columns: PersonColumns): Person {

@@ -41,7 +41,7 @@ const CHECKS: Record<string, Sql> = {
   'participant count of challenge': sql`SELECT id FROM challenges c WHERE participantCount <> (
     SELECT COUNT(*) FROM participations WHERE challengeId = c.id AND state = 'active')`,
   'pending count of challenge': sql`SELECT id FROM challenges c WHERE pendingCount <> (
-    SELECT COUNT(*) FROM pending_reviews r JOIN participations p ON p.userId = r.userId AND p.challengeId = r.challengeId
+    SELECT COUNT(DISTINCT r.entrySeq) FROM pending_reviews r JOIN participations p ON p.userId = r.userId AND p.challengeId = r.challengeId
     WHERE r.challengeId = c.id AND p.state = 'active')`,
   'place in a review queue of entry': sql`SELECT e.id FROM pending_reviews r
     JOIN entries e ON e.seq = r.entrySeq JOIN challenges c ON c.id = e.challengeId
@@ -99,7 +99,8 @@ async function misqueuedEntries(db: Reader): Promise<string[]> {
   return pending
     .filter(
       entry =>
-        entry.audience !== proofAudience(entry, entry.userId) ||
+        (entry.audience === 'both' ? 'creator' : entry.audience) !==
+          proofAudience(entry, entry.userId) ||
         entry.queues?.split(',').sort().join() !== entryQueues(entry).sort().join(),
     )
     .slice(0, EXAMPLES_SHOWN)

@@ -1,19 +1,14 @@
-import {
-  entryQueues,
-  PROOF_AUDIENCES,
-  proofAudience,
-  reviewerQueues,
-  type ProofAudience,
-} from '@wlc/domain';
+import { entryQueues, type ProofAudience } from '@wlc/domain';
 import { inBatches } from '../../database/batches.ts';
 import type { Writer } from '../../database/database.ts';
 import { insertInto } from '../../database/inserts.ts';
 import { list, sql, type Sql } from '../../database/sql.ts';
 import { tally } from '../../database/tallies.ts';
 import type { EntryRow } from '../../models/Entry.ts';
+import { PAST_REVIEWS } from '../../models/PastReview.ts';
 import { PENDING_REVIEWS, type PendingReviewRow } from '../../models/PendingReview.ts';
 import { REVIEW_COUNTS } from '../../models/ReviewCount.ts';
-import { REVIEWABLE, type Reviewable } from '../lookups/entries.ts';
+import type { Reviewable } from '../lookups/entries.ts';
 
 // A pending entry has a row of `pending_reviews` in each queue that `entryQueues` names, and
 // `review_counts` has the queues' lengths. The entry's challenge must be locked to change them.
@@ -71,7 +66,7 @@ export async function dequeueChallenge(tx: Writer, challengeId: string): Promise
 }
 
 /** Gives pending entries another audience, and moves them to its queues. */
-async function changeAudience(
+export async function changeAudience(
   tx: Writer,
   entries: Reviewable[],
   audience: ProofAudience,
@@ -87,16 +82,10 @@ async function changeAudience(
   }
 }
 
-/** Passes on what a deleted creator had not decided, once their challenges have no creator. */
-export async function handOverQueue(tx: Writer, formerCreatorId: string): Promise<void> {
-  const ownQueues = reviewerQueues({ id: formerCreatorId, role: 'member' });
-  const waiting = await tx.select(
-    REVIEWABLE,
-    sql`FROM pending_reviews r JOIN entries e ON e.seq = r.entrySeq
-      JOIN challenges c ON c.id = e.challengeId WHERE r.queue IN ${list(ownQueues)}`,
-  );
-  for (const audience of PROOF_AUDIENCES) {
-    const entries = waiting.filter(entry => proofAudience(entry, entry.userId) === audience);
-    await changeAudience(tx, entries, audience);
+/** Puts an entry that was just decided at the head of its queues' Reviewed lists. */
+export async function listAsReviewed(tx: Writer, entry: Reviewable): Promise<void> {
+  if (entry.status !== 'pending') {
+    await tx.execute(sql`DELETE FROM past_reviews WHERE entrySeq = ${entry.seq}`);
   }
+  await tx.execute(insertInto(PAST_REVIEWS, placesOf(entry)));
 }

@@ -18,6 +18,7 @@ import { readCursor, writeCursor } from '../../requests/paging.ts';
 import { findChallengeFor, hasFinalResults } from '../lookups/challenges.ts';
 import { PERSON, presentName } from '../lookups/users.ts';
 import { requireListAccess } from '../permissions/permissions.ts';
+import { pendingWith } from './pendingResults.ts';
 import { rankOf, WHOLE_CHALLENGE } from './standings.ts';
 
 const BOARD_ROW = STANDINGS.as('s').pick('userId', 'score', 'joinedAt').and(PERSON);
@@ -168,5 +169,6 @@ export async function readLeaderboard(
     me: (await presentRows(board, mine))[0] ?? null,
     final: hasFinalResults(context, challenge),
     pendingCount: challenge.pendingCount,
+    pendingWith: await pendingWith(db, challenge),
   };
 }

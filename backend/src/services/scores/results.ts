@@ -4,6 +4,7 @@ import {
   percentOf,
   pointsToComplete,
   possiblePoints,
+  resultsFileName,
   withSharedRanks,
   type Ranked,
 } from '@wlc/domain';
@@ -16,14 +17,24 @@ import { sql } from '../../database/sql.ts';
 import { PARTICIPATIONS } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { activitiesOf } from '../lookups/activities.ts';
-import { findChallengeFor } from '../lookups/challenges.ts';
+import { findChallengeFor, hasFinalResults } from '../lookups/challenges.ts';
 import { participantsAfter, type JoinPosition } from '../lookups/participants.ts';
 import { PERSON } from '../lookups/users.ts';
 import { requireManager } from '../permissions/permissions.ts';
 
 // Other requests are served between one batch and the next.
 const BATCH = 250;
-const HEADINGS = ['rank', 'name', 'score', 'percent', 'completed', 'entries sent late'];
+// Programs read these by position, so a new one goes at the end.
+const HEADINGS = [
+  'rank',
+  'name',
+  'score',
+  'percent',
+  'completed',
+  'entries sent late',
+  'challenge',
+  'results',
+];
 const SENT_LATE = sql`(SELECT COUNT(*) FROM entries e
   WHERE e.userId = p.userId AND e.challengeId = p.challengeId AND e.sentLate = 1)`;
 const RESULT = PARTICIPATIONS.as('p')
@@ -35,6 +46,13 @@ interface Result {
   name: string | null;
   score: number;
   sentLate: number;
+}
+
+/** What is the same on every row. */
+interface Sheet {
+  possible: number;
+  title: string;
+  standing: 'final' | 'provisional';
 }
 
 /** Results are read in join order, which no approval changes, so everyone appears exactly once. */
@@ -59,7 +77,10 @@ async function readResults(db: Reader, challengeId: string): Promise<Result[]> {
   return results.sort((a, b) => b.score - a.score);
 }
 
-async function* csvOf(results: Ranked<Result>[], possible: number): AsyncGenerator<string> {
+async function* csvOf(
+  results: Ranked<Result>[],
+  { possible, title, standing }: Sheet,
+): AsyncGenerator<string> {
   // The byte-order mark makes Excel read UTF-8.
   yield stringify([HEADINGS], { bom: true, record_delimiter: 'windows' });
 
@@ -67,7 +88,7 @@ async function* csvOf(results: Ranked<Result>[], possible: number): AsyncGenerat
     const records = results.slice(start, start + BATCH).map(({ rank, row }) => {
       const { name, score, sentLate } = row;
       const completed = score >= pointsToComplete(possible) ? 'yes' : 'no';
-      return [rank, name, score, percentOf(score, possible), completed, sentLate];
+      return [rank, name, score, percentOf(score, possible), completed, sentLate, title, standing];
     });
     // A name with a semicolon is quoted, or some locales' spreadsheets would split it.
     yield stringify(records, {
@@ -80,12 +101,21 @@ async function* csvOf(results: Ranked<Result>[], possible: number): AsyncGenerat
 }
 
 export async function exportResults(
-  { db }: Context,
+  context: Context,
   caller: Caller,
   id: string,
-): Promise<Readable> {
+): Promise<{ fileName: string; csv: Readable }> {
+  const { db } = context;
   const { challenge } = await findChallengeFor(db, caller, id);
   requireManager(challenge, caller);
-  const possible = possiblePoints({ ...challenge, activities: await activitiesOf(db, id) });
-  return Readable.from(csvOf(withSharedRanks(await readResults(db, id)), possible));
+  const isFinal = hasFinalResults(context, challenge);
+  const sheet: Sheet = {
+    possible: possiblePoints({ ...challenge, activities: await activitiesOf(db, id) }),
+    title: challenge.title,
+    standing: isFinal ? 'final' : 'provisional',
+  };
+  return {
+    fileName: resultsFileName(challenge.title, isFinal),
+    csv: Readable.from(csvOf(withSharedRanks(await readResults(db, id)), sheet)),
+  };
 }

@@ -1,7 +1,7 @@
-import { weekCount, weekOf, type Span } from '@wlc/domain';
+import { weekCount, weekOf } from '@wlc/domain';
 import { INTEGER, nullable } from '../../database/columns.ts';
 import type { Reader, Writer } from '../../database/database.ts';
-import { insertInto, insertSelected } from '../../database/inserts.ts';
+import { insertInto } from '../../database/inserts.ts';
 import { computed } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
 import { tally } from '../../database/tallies.ts';
@@ -70,7 +70,7 @@ export async function leaveStandings(
 }
 
 /** Does nothing for someone who has left: their rows are rebuilt if they return. */
-export async function raiseStandings(
+export async function moveStandings(
   tx: Writer,
   challenge: ChallengeRow,
   { userId, dayDate }: Pick<EntryRow, 'userId' | 'dayDate'>,
@@ -83,24 +83,4 @@ export async function raiseStandings(
     await tally(tx, SCORE_COUNTS, { ...standing, score: standing.score + points }, 1);
   }
   await tx.execute(sql`UPDATE standings SET score = score + ${points} WHERE ${affected}`);
-}
-
-/** Gives a challenge the weeks of its new dates. It has not started, so everyone is on 0. */
-export async function restartStandings(
-  tx: Writer,
-  challenge: ChallengeRow,
-  dates: Span,
-): Promise<void> {
-  const { seq } = challenge;
-  const weeks = weekCount(dates);
-  await tx.execute(sql`DELETE FROM standings WHERE challengeSeq = ${seq} AND week > ${weeks}`);
-  await tx.execute(sql`DELETE FROM score_counts WHERE challengeSeq = ${seq} AND week > ${weeks}`);
-  const whole = sql`WHERE challengeSeq = ${seq} AND week = ${WHOLE_CHALLENGE}`;
-  for (let week = weekCount(challenge) + 1; week <= weeks; week += 1) {
-    const newWeek = computed('week', INTEGER, sql`${week}`);
-    const standings = STANDINGS.pick('userId', 'challengeSeq', 'score', 'joinedAt').and(newWeek);
-    const counts = SCORE_COUNTS.pick('challengeSeq', 'score', 'total').and(newWeek);
-    await tx.execute(insertSelected(STANDINGS, standings, sql`FROM standings ${whole}`));
-    await tx.execute(insertSelected(SCORE_COUNTS, counts, sql`FROM score_counts ${whole}`));
-  }
 }
