@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { seedCommunity } from '../backend/src/demo/community.ts';
 import { PASSWORD } from '../backend/src/testing/testServer.ts';
+import { checkAccessibility } from './support/axe.ts';
 import { button, expect, signIn, tab, test } from './support/fixtures.ts';
 
 // With SCREENSHOTS=folder this also saves a picture of each screen; SIZE=320x568 sets the window.
@@ -23,20 +23,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     async function check(name: string, ready: string | RegExp, skeletons = 0) {
       await expect(page.getByText(ready).filter({ visible: true }).first()).toBeVisible();
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(skeletons);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      if (process.env.SCREENSHOTS) {
-        await page.screenshot({ path: `${process.env.SCREENSHOTS}/${colorScheme}-${name}.png` });
-      }
-      const serious = violations.filter(
-        ({ impact }) => impact === 'serious' || impact === 'critical',
-      );
-      expect
-        .soft(
-          serious.map(
-            ({ id, nodes }) => `${name}: ${id} ${nodes[0]?.html} ${nodes[0]?.any[0]?.message}`,
-          ),
-        )
-        .toEqual([]);
+      await checkAccessibility(page, `${colorScheme}-${name}`);
     }
     async function visit(path: string, name: string, ready: string | RegExp) {
       await page.goto(`/app/${path}`);

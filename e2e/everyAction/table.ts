@@ -5,6 +5,9 @@ import { CHALLENGE_ACTIONS } from './rows/challenges.ts';
 import { CHAT_ACTIONS } from './rows/chat.ts';
 import { GROUP_ACTIONS } from './rows/groups.ts';
 import { HYDRATION_ACTIONS } from './rows/hydration.ts';
+import { CORRECTION_ACTIONS } from './rows/corrections.ts';
+import { HOSTING_ACTIONS } from './rows/hosting.ts';
+import { MODERATION_ACTIONS } from './rows/moderation.ts';
 import { PROOF_ACTIONS } from './rows/proofs.ts';
 import { REPORT_ACTIONS } from './rows/reports.ts';
 
@@ -14,6 +17,9 @@ export const ACTIONS: Action[] = [
   ...PROOF_ACTIONS,
   ...GROUP_ACTIONS,
   ...REPORT_ACTIONS,
+  ...CORRECTION_ACTIONS,
+  ...HOSTING_ACTIONS,
+  ...MODERATION_ACTIONS,
   ...CHAT_ACTIONS,
   ...HYDRATION_ACTIONS,
 ];

@@ -17,6 +17,8 @@ export type InnerRoutes = {
   Notifications: undefined;
   Moderator: undefined;
   Reports: undefined;
+  Suspensions: undefined;
+  Blocked: undefined;
 };
 
 export type FirstRoutes = {
@@ -37,8 +39,9 @@ export type OverRoutes = {
   ChallengeEditor:
     | { visibility?: Visibility; month?: CalendarMonth; editId?: string; copyId?: string }
     | undefined;
-  LogActivity: { challengeId: string; activityId?: string; resubmitOf?: string };
+  LogActivity: { challengeId: string; activityId?: string; resubmitOf?: string; day?: 'yesterday' };
   ValidationQueue: { challengeId?: string } | undefined;
+  MemberMonth: { challengeId: string; userId: string };
   Chat: ById;
   PostEditor: { groupId: string; postId?: string };
   GroupEditor: Partial<ById> | undefined;

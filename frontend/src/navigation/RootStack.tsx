@@ -11,6 +11,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScree
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen.tsx';
 import { GroupEditorScreen } from '../screens/GroupEditor/GroupEditorScreen.tsx';
 import { LogActivityScreen } from '../screens/LogActivity/LogActivityScreen.tsx';
+import { MemberMonthScreen } from '../screens/MemberMonth/MemberMonthScreen.tsx';
 import { PostEditorScreen } from '../screens/PostEditor/PostEditorScreen.tsx';
 import { ValidationQueueScreen } from '../screens/ValidationQueue/ValidationQueueScreen.tsx';
 import { navigationTheme } from '../theme/libraryThemes.ts';
@@ -40,6 +41,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ChallengeEditor" component={ChallengeEditorScreen} />
         <Stack.Screen name="LogActivity" component={LogActivityScreen} />
         <Stack.Screen name="ValidationQueue" component={ValidationQueueScreen} />
+        <Stack.Screen name="MemberMonth" component={MemberMonthScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="PostEditor" component={PostEditorScreen} />
         <Stack.Screen name="GroupEditor" component={GroupEditor} />

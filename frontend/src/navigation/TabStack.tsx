@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { forModerators } from '../components/common/NotForYou.tsx';
+import { BlockedScreen } from '../screens/Blocked/BlockedScreen.tsx';
 import { ChallengeDetailScreen } from '../screens/ChallengeDetail/ChallengeDetailScreen.tsx';
 import { ChallengesScreen } from '../screens/Challenges/ChallengesScreen.tsx';
 import { GroupFeedScreen } from '../screens/GroupFeed/GroupFeedScreen.tsx';
@@ -14,6 +15,7 @@ import { ParticipantsScreen } from '../screens/Participants/ParticipantsScreen.t
 import { PostScreen } from '../screens/Post/PostScreen.tsx';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen.tsx';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen.tsx';
+import { SuspensionsScreen } from '../screens/Suspensions/SuspensionsScreen.tsx';
 import { UnsentScreen } from '../screens/Unsent/UnsentScreen.tsx';
 import type { FirstRoutes, StackRoutes } from '../routes.ts';
 import { useStackOptions } from './stackOptions.ts';
@@ -29,6 +31,7 @@ const FIRST_SCREENS = {
 
 const Moderator = forModerators('Moderator mode', ModeratorScreen);
 const Reports = forModerators('Reports', ReportsScreen);
+const Suspensions = forModerators('Suspended members', SuspensionsScreen);
 
 export function TabStack({ first }: { first: keyof FirstRoutes }): ReactElement {
   return (
@@ -44,6 +47,8 @@ export function TabStack({ first }: { first: keyof FirstRoutes }): ReactElement 
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Moderator" component={Moderator} />
       <Stack.Screen name="Reports" component={Reports} />
+      <Stack.Screen name="Suspensions" component={Suspensions} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
     </Stack.Navigator>
   );
 }

@@ -15,6 +15,8 @@ const INNER_PATHS: Record<keyof InnerRoutes, string> = {
   Notifications: 'notifications',
   Moderator: 'moderator',
   Reports: 'reports',
+  Suspensions: 'suspensions',
+  Blocked: 'blocked',
 };
 
 function tabAt(
@@ -45,6 +47,7 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       ChallengeEditor: 'challenge-editor',
       LogActivity: 'log/:challengeId',
       ValidationQueue: 'review',
+      MemberMonth: 'month/:challengeId/:userId',
       Chat: 'chat/:id',
       PostEditor: 'post-editor/:groupId',
       GroupEditor: 'group-editor',

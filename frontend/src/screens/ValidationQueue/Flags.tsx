@@ -7,6 +7,7 @@ export const FLAG_PILLS: Record<ReviewFlag, PillProps> = {
   overdue: { label: 'Overdue', tone: 'danger' },
   sent_late: { label: 'Sent late', tone: 'warning' },
   resubmitted: { label: 'Resubmitted', tone: 'info' },
+  for_yesterday: { label: 'For yesterday', tone: 'neutral' },
   reused_photo: { label: 'Reused photo', tone: 'danger' },
 };
 

@@ -86,6 +86,7 @@ export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
   deletePost: ALREADY_GONE,
   deleteComment: ALREADY_GONE,
   deleteWaterLog: ALREADY_GONE,
+  deleteGroup: ALREADY_GONE,
 
   signIn: 'leave',
   signOut: 'leave',
@@ -93,6 +94,7 @@ export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
   uploadMedia: 'leave',
   createEntry: 'leave',
   createPost: 'leave',
+  deleteSuspendedAccount: 'leave',
   createWaterLog: 'leave',
 
   updateProfile: 'repeat',
@@ -107,6 +109,9 @@ export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
   removeParticipant: 'repeat',
   readmitParticipant: 'repeat',
   decide: 'repeat',
+  withdrawEntry: 'repeat',
+  eraseEntryPhoto: 'repeat',
+  askModerator: 'repeat',
   deleteMessage: 'repeat',
   createGroup: 'repeat',
   updateGroup: 'repeat',
@@ -118,6 +123,12 @@ export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
   createComment: 'repeat',
   createReport: 'repeat',
   resolveReport: 'repeat',
+  suspendUser: 'repeat',
+  liftSuspension: 'repeat',
+  clearName: 'repeat',
+  clearAvatar: 'repeat',
+  blockUser: 'repeat',
+  unblockUser: 'repeat',
   saveHydrationSettings: 'repeat',
   updateHydrationSettings: 'repeat',
 };

@@ -11,7 +11,15 @@ const PAGES_KEPT = 2;
 // AsyncStorage cannot read back a value of over 2 MB on Android.
 const MOST_CHARACTERS = 600_000;
 // Other people's proofs and reports are not for keeping, and are no use offline.
-const NOT_KEPT = new Set(['listReviews', 'countReviews', 'listEarlierProofs', 'listReports']);
+const NOT_KEPT = new Set([
+  'listReviews',
+  'countReviews',
+  'listReviewed',
+  'listEarlierProofs',
+  'listMemberEntries',
+  'listReports',
+  'listSuspensions',
+]);
 
 const format = storedFormat(
   MIGRATIONS.cachedReply,
@@ -28,10 +36,11 @@ export function cacheFolder(userId: string): string {
   return userKey(userId, 'cache/');
 }
 
-function fitsItsRoute(name: string, data: unknown): boolean {
-  const schema = (endpoints as Record<string, Endpoint>)[name]?.reply;
-  const replies = isPaged(data) && Array.isArray(data.pages) ? data.pages : [data];
-  return replies.every(reply => schema?.safeParse(reply).success);
+/** A stored reply as its route's schema reads it, which fills in the fields added since. */
+function readStored(name: string, data: unknown): unknown {
+  const reply = (endpoints as Record<string, Endpoint>)[name]?.reply;
+  const schema = reply && isPaged(data) ? z.looseObject({ pages: z.array(reply) }) : reply;
+  return schema?.safeParse(data).data;
 }
 
 /** What cannot be read is dropped: the server still has it. */
@@ -39,8 +48,9 @@ export async function restoreCache(userId: string): Promise<void> {
   const unreadable: string[] = [];
   for (const [key, text] of await readAll(await keysUnder(cacheFolder(userId)))) {
     const stored = format.decode(text);
-    if (stored && fitsItsRoute(stored.queryKey[0], stored.data)) {
-      queryClient.setQueryData(stored.queryKey, stored.data, { updatedAt: stored.updatedAt });
+    const data = stored && readStored(stored.queryKey[0], stored.data);
+    if (stored && data !== undefined) {
+      queryClient.setQueryData(stored.queryKey, data, { updatedAt: stored.updatedAt });
     } else {
       unreadable.push(key);
     }

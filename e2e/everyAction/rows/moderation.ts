@@ -1,0 +1,3 @@
+import type { Action } from '../action.ts';
+
+export const MODERATION_ACTIONS: Action[] = [];

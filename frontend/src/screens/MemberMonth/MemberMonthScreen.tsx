@@ -1,0 +1,3 @@
+export function MemberMonthScreen(): null {
+  return null;
+}

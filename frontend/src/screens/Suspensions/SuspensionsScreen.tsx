@@ -1,0 +1,3 @@
+export function SuspensionsScreen(): null {
+  return null;
+}
