@@ -43,6 +43,8 @@ export type ClientFrame = ({ type: 'message.send' } & MessageInput) | { type: 'p
 export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.new'), message: messageSchema }),
   z.object({ type: z.literal('message.deleted'), id: z.string() }),
+  /** An account was deleted, and with it every message that it sent. */
+  z.object({ type: z.literal('messages.deleted'), senderId: z.string() }),
   refusalSchema.extend({ type: z.literal('error'), id: z.string().optional() }),
   z.object({ type: z.literal('pong') }),
 ]);

@@ -14,24 +14,23 @@ import { lockUser } from '../lookups/users.ts';
 import { eraseChallengeHistory, lockChallengesOf, withdrawFromChallenges } from './challenges.ts';
 import { lockCommunityOf, withdrawFromCommunity } from './community.ts';
 
-/** Takes away at once all that others could see. `eraseDeletedAccounts` does the rest. */
 export async function deleteAccount(
   context: Context,
   caller: Caller,
   password: string,
   address: string,
 ): Promise<void> {
-  const { authId } = await confirmPassword(context, caller, {
-    password,
-    field: 'password',
-    address,
-  });
-  const userId = caller.id;
+  await confirmPassword(context, caller, { password, field: 'password', address });
+  await deleteConfirmedAccount(context, caller.id);
+}
+
+/** Takes away at once all that others could see. `eraseDeletedAccounts` does the rest. */
+export async function deleteConfirmedAccount(context: Context, userId: string): Promise<void> {
   await context.db.write(async tx => {
     const { model, transaction } = tx;
     await lockChallengesOf(tx, userId);
     await lockCommunityOf(tx, userId);
-    await lockUser(tx, userId);
+    const { authId } = await lockUser(tx, userId);
     await endSignIns(context, tx, { userId });
     // The lists are read again, because the user could add to them until their own row was locked.
     await withdrawFromChallenges(context, tx, userId, await lockChallengesOf(tx, userId));
