@@ -32,6 +32,8 @@ export interface ReasonRequest {
   warning?: string;
   presets: string[];
   confirm: string;
+  /** An empty reason is refused. */
+  isRequired?: boolean;
   /** The sheet stays open, with what was typed, if this fails. */
   submit: (reason: string) => unknown;
 }

@@ -14,16 +14,22 @@ import { FormFailure } from './FormFailure.tsx';
 import { SavingContext } from './SavingContext.ts';
 import { TextField } from './TextField.tsx';
 
-const resolver = zodResolver(z.object({ reason: textField(TEXT_LIMITS.reason) }));
+const reasonField = textField(TEXT_LIMITS.reason);
+const ANY_REASON = z.object({ reason: reasonField });
+const SOME_REASON = z.object({ reason: reasonField.refine(Boolean, 'Give a reason.') });
 
 export function ReasonForm({
   title,
   warning,
   presets,
   confirm,
+  isRequired,
   submit,
 }: ReasonRequest): ReactElement {
-  const form = useForm({ resolver, defaultValues: { reason: '' } });
+  const form = useForm({
+    resolver: zodResolver(isRequired ? SOME_REASON : ANY_REASON),
+    defaultValues: { reason: '' },
+  });
   const submission = useSubmission(form, async ({ reason }) => {
     await submit(reason);
     closeSheet();
@@ -39,12 +45,12 @@ export function ReasonForm({
         label="Common reasons"
         options={presets.map(preset => ({ value: preset, label: preset }))}
         value={form.watch('reason')}
-        onChange={preset => form.setValue('reason', preset)}
+        onChange={preset => form.setValue('reason', preset, { shouldValidate: true })}
       />
       <TextField
         control={form.control}
         name="reason"
-        label="Reason (optional)"
+        label={isRequired ? 'Reason' : 'Reason (optional)'}
         limit={TEXT_LIMITS.reason}
         onSubmitEditing={submission.submit}
       />
