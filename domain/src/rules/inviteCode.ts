@@ -1,4 +1,4 @@
-import { withoutInvisibles } from './text.ts';
+import { normalizeText, withoutInvisibles } from './text.ts';
 
 /** No 0, O, 1, I or L, which are mistaken for each other. */
 export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -18,7 +18,7 @@ const SPACED_AFTER_LABEL = /(?:\bCODE(?: IS\b)?|:)[^A-Z\d,.;!?]{0,9}([A-Z\d -]+)
 
 /** A code as people type it: only its letters and digits matter, in any case or width. */
 export function withoutFiller(typed: string): string {
-  return typed.normalize('NFKC').toUpperCase().replace(FILLER, '');
+  return normalizeText(typed, 'NFKC').toUpperCase().replace(FILLER, '');
 }
 
 /** Where an invite link points, below the app's address. */
@@ -31,7 +31,8 @@ function captures(text: string, ...patterns: RegExp[]): string[] {
 }
 
 function codesAmong(pieces: string[]): string[] {
-  return [...new Set(pieces.map(withoutFiller))].filter(code => WELL_FORMED.test(code));
+  const longEnough = pieces.filter(piece => piece.length >= INVITE_CODE_LENGTH);
+  return [...new Set(longEnough.map(withoutFiller))].filter(code => WELL_FORMED.test(code));
 }
 
 /** A label can head a list, "Code: K7M2QX or 8HJ3PW", so what follows counts if it is no word. */
@@ -46,7 +47,7 @@ function labelledCodes(prose: string): string[] {
 
 /** Each code that a text may mean. Words such as "summer" fit too, so the surest sign decides. */
 export function possibleInviteCodes(typed: string): string[] {
-  const text = withoutInvisibles(typed.normalize('NFKC'))
+  const text = withoutInvisibles(normalizeText(typed, 'NFKC'))
     .toUpperCase()
     .replace(/[\p{Dash}\u30FC]/gu, '-');
   const prose = text.replace(WEB_ADDRESS, ' ');

@@ -1,4 +1,4 @@
-import { withoutInvisibles } from './text.ts';
+import { couldFit, normalizeText, withoutInvisibles } from './text.ts';
 
 /** The units that each kind of field takes, and how many places each moves the decimal point. */
 const UNITS = {
@@ -25,6 +25,7 @@ interface Decimal {
   fraction: string;
 }
 
+const LONGEST_NUMBER = 100;
 const DIGIT = /\p{Nd}/u;
 const AMOUNT_AND_UNIT = /^([\d ,.'’\u066B\u066C]*\d[,.]?) ?(?:(\p{L}[\p{L}\p{M} ]{0,19})\.?)?$/u;
 // U+066B and U+066C are the Arabic decimal and thousands separators.
@@ -43,7 +44,7 @@ function valueOfDigit(digit: string): number {
 
 function inPlainCharacters(typed: string): string {
   // NFKC would turn the superscript of "5²" into a digit, and make 52.
-  const text = withoutInvisibles(typed.replace(/\p{No}/gu, '?').normalize('NFKC'));
+  const text = withoutInvisibles(normalizeText(typed.replace(/\p{No}/gu, '?'), 'NFKC'));
   return Array.from(text, character =>
     DIGIT.test(character) ? valueOfDigit(character) : character,
   )
@@ -69,7 +70,11 @@ function unread(problem?: string): TypedNumber {
 
 /** Reads "٢٥٠", "250.0", "2,000" and "2,5 l" as a whole number of the field's unit. */
 export function readTypedNumber(typed: string, fieldUnit: FieldUnit): TypedNumber {
-  const [, amount, unit] = AMOUNT_AND_UNIT.exec(inPlainCharacters(typed)) ?? [];
+  const text = typed.trim();
+  if (!couldFit(text, LONGEST_NUMBER)) {
+    return unread();
+  }
+  const [, amount, unit] = AMOUNT_AND_UNIT.exec(inPlainCharacters(text)) ?? [];
   if (amount === undefined) {
     return unread();
   }

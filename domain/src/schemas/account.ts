@@ -11,22 +11,28 @@ import {
   optionalTextField,
   seenValues,
   withLength,
+  withSizeCheck,
 } from './fields.ts';
 
 const EMAIL_ERROR = 'Enter an e-mail address such as name@example.com.';
+const LONGEST_EMAIL = 254;
+const LONGEST_SECRET = 100;
 
-export const emailField = z
-  .string(EMAIL_ERROR)
+export const emailField = withSizeCheck(z.string(EMAIL_ERROR).trim(), LONGEST_EMAIL, EMAIL_ERROR)
   .toLowerCase()
   .overwrite(cleanText)
-  .max(254, { error: EMAIL_ERROR, abort: true })
+  .max(LONGEST_EMAIL, { error: EMAIL_ERROR, abort: true })
   .refine(
     email => /^[^@]+@[^@.]+(\.[^@.]+)+$/.test(email) && !/[\s\p{C}<>,;]/u.test(email),
     EMAIL_ERROR,
   );
 
 // Keyboards differ in how they compose accents, and the same password must work on all of them.
-const typedPassword = z.string('Enter a password.').normalize('NFC');
+// Stored hashes are of exact NFC, so this cannot be `normalizeText`.
+const typedPassword = withSizeCheck(
+  z.string('Enter a password.'),
+  TEXT_LIMITS.password.max,
+).normalize('NFC');
 const newPassword = withLength(typedPassword, TEXT_LIMITS.password);
 const existingPassword = typedPassword.min(1, 'Enter your password.');
 /** The same for each try at setting one password, so that the server can name a repeat. */
@@ -34,9 +40,15 @@ const requestId = idField.optional();
 
 export const signUpInput = z.object({ email: emailField, password: newPassword, requestId });
 export const signInInput = z.object({ email: emailField, password: existingPassword });
-export const refreshInput = z.object({ refreshToken: z.string() });
+export const refreshInput = z.object({
+  refreshToken: withSizeCheck(z.string(), LONGEST_SECRET, 'This is not a refresh token.'),
+});
 export const resetPasswordInput = signUpInput.extend({
-  code: z.string('Enter the reset code.').trim().min(1, 'Enter the reset code.'),
+  code: withSizeCheck(
+    z.string('Enter the reset code.').trim(),
+    LONGEST_SECRET,
+    'This is too long. Enter only the reset code.',
+  ).min(1, 'Enter the reset code.'),
 });
 export const changePasswordInput = z.object({
   currentPassword: existingPassword,

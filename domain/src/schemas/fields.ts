@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { DEFAULT_PAGE_SIZE, NUMBER_LIMITS, type Range } from '../limits.ts';
 import {
   cleanText,
+  couldFit,
   countCodePoints,
   hasControlCharacter,
   hasVisibleCharacter,
   isStorable,
 } from '../rules/text.ts';
 
-export const idField = z.guid('This is not a valid id.').toLowerCase();
+export const idField = z.guid({ error: 'This is not a valid id.', abort: true }).toLowerCase();
 
 export const mediaKeyField = z
   .string('This is not a photo key.')
@@ -30,6 +31,15 @@ export const instantField = z.iso.datetime({
   error: 'Give a date and time such as 2027-01-15T18:00:00Z.',
 });
 
+/** Refuses what is far over `characters`, and skips every later check. It goes before the rest. */
+export function withSizeCheck(
+  text: z.ZodString,
+  characters: number,
+  error = `Use at most ${characters} characters.`,
+): z.ZodString {
+  return text.refine(value => couldFit(value, characters), { error, abort: true });
+}
+
 export function withLength(text: z.ZodString, { min, max }: Range): z.ZodString {
   const tooShort = min === 1 ? 'This cannot be empty.' : `Use at least ${min} characters.`;
   return text
@@ -41,7 +51,8 @@ export function withLength(text: z.ZodString, { min, max }: Range): z.ZodString 
 
 /** Free text, which may run over several lines. */
 export function textField(length: Range): z.ZodString {
-  return withLength(z.string('Enter some text.').overwrite(cleanText), length);
+  const trimmed = withSizeCheck(z.string('Enter some text.').trim(), length.max);
+  return withLength(trimmed.overwrite(cleanText), length);
 }
 
 /** Free text that is null when left blank. */
