@@ -210,6 +210,7 @@ test('a profile keeps what a change leaves out, and others see only part of it',
     id: ana.id,
     displayName: '李明',
     avatarUrl: `/media/${avatarKey}`,
+    isModerator: false,
     level: 1,
     badges: [],
   });

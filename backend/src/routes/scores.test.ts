@@ -1,3 +1,4 @@
+import type { Challenge } from '@wlc/domain';
 import {
   allPages,
   createChallenge,
@@ -9,6 +10,7 @@ import {
   publishJanuary,
   times,
 } from '../testing/challenges.ts';
+import type { Client } from '../testing/client.ts';
 import { serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();
@@ -20,24 +22,27 @@ const DAILY = {
   ],
 };
 
+/** Sends these days' walks now. The reviewer approves those that wait for being so late. */
 async function walkOn(
-  member: Parameters<typeof log>[0],
-  challenge: Parameters<typeof log>[1],
+  { member, reviewer }: Record<'member' | 'reviewer', Client>,
+  challenge: Challenge,
   from: number,
   to: number,
 ) {
   for (let day = from; day <= to; day += 1) {
-    await log(member, challenge, 'Walk', {
-      loggedAt: new Date(Date.UTC(2027, 0, day, 13)).toISOString(),
-    });
+    const loggedAt = new Date(Date.UTC(2027, 0, day, 13)).toISOString();
+    const entry = await log(member, challenge, 'Walk', { loggedAt });
+    if (entry.status === 'pending') {
+      await decide(reviewer, entry);
+    }
   }
 }
 
-const badgesOf = async (member: Parameters<typeof log>[0]) =>
+const badgesOf = async (member: Client) =>
   (await member.ok('GET /account')).badges.map(({ code }) => code).sort();
 
 test('ties share a rank and are listed by join time, on every page and from any side', async () => {
-  const { challenge, path } = await publishJanuary(server, DAILY);
+  const { creator, challenge, path } = await publishJanuary(server, DAILY);
   const members = [];
   for (const name of ['Third', 'First', 'Second', 'Idle', 'Gone', 'Idler']) {
     server.travelTo(server.now() + 1000);
@@ -50,7 +55,7 @@ test('ties share a rank and are listed by join time, on every page and from any 
     [1, 1],
     [0, 2],
   ] as const) {
-    await walkOn(members[index]!, challenge, from, 31);
+    await walkOn({ member: members[index]!, reviewer: creator }, challenge, from, 31);
     await log(members[index]!, challenge, 'Weigh-in');
   }
   const lines = (items: { rank: number; displayName: string; score: number }[]) =>
@@ -103,7 +108,7 @@ test('results are provisional until delivery has closed and no active participan
 });
 
 test('perfect from 8 January is 290 and completes it; from the 9th is 280 and does not', async () => {
-  const { challenge, path } = await publishJanuary(server, DAILY);
+  const { creator, challenge, path } = await publishJanuary(server, DAILY);
   const [eighth, ninth] = [await joinNew(server, challenge), await joinNew(server, challenge)];
   server.travelTo('2027-01-31T20:00:00Z');
   for (const [member, from, score, completed] of [
@@ -111,7 +116,7 @@ test('perfect from 8 January is 290 and completes it; from the 9th is 280 and do
     [ninth, 9, 280, false],
   ] as const) {
     await log(member, challenge, 'Weigh-in');
-    await walkOn(member, challenge, from, 31);
+    await walkOn({ member, reviewer: creator }, challenge, from, 31);
     expect(await member.ok(`GET ${path}`)).toMatchObject({ possiblePoints: 360, me: { score } });
     expect((await badgesOf(member)).includes('challenge_completed')).toBe(completed);
   }
@@ -173,16 +178,16 @@ test('the results file is UTF-8 for a spreadsheet, and names stay text', async (
     members.push(await joinNew(server, challenge, name));
   }
   server.travelTo('2027-01-31T20:00:00Z');
-  await walkOn(members[1]!, challenge, 3, 31);
+  await walkOn({ member: members[1]!, reviewer: creator }, challenge, 3, 31);
   await creator.freshToken();
   const reply = await creator.raw(`GET ${path}/results.csv`).responseType('arraybuffer');
   expect(reply.headers['content-type']).toBe('text/csv; charset=utf-8');
   expect(reply.body.toString().split('\r\n')).toEqual([
-    '\uFEFFrank,name,score,percent,completed,entries sent late',
-    '1,"李明, ""Li""",290,80,yes,28',
-    "2,'=1+1,0,0,no,0",
-    `2,"'@x;=2",0,0,no,0`,
-    "2,'-3,0,0,no,0",
+    '\uFEFFrank,name,score,percent,completed,entries sent late,challenge,results',
+    '1,"李明, ""Li""",290,80,yes,28,January reset,provisional',
+    "2,'=1+1,0,0,no,0,January reset,provisional",
+    `2,"'@x;=2",0,0,no,0,January reset,provisional`,
+    "2,'-3,0,0,no,0,January reset,provisional",
     '',
   ]);
 });

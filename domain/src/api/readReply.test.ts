@@ -11,6 +11,7 @@ const ACCOUNT = {
   email: 'ana@example.com',
   displayName: 'Ana',
   avatarUrl: null,
+  isModerator: false,
   goal: null,
   role: 'member',
   points: 0,
@@ -35,6 +36,7 @@ const ME = {
   rank: 1,
   timeZone: 'UTC',
   dayStarts: [],
+  overdueWithCreator: 0,
   marks: [ENTRY],
 };
 const CHALLENGE = {
