@@ -7,7 +7,9 @@ export const batchSchema = z.object({
   id: z.string(),
   /** Undo is possible until this instant. */
   sendAt: z.number(),
-  decisions: z.array(decisionInput.extend({ entryId: z.string(), label: z.string() })),
+  /** For one member's late entries, which are told of as one decision: that member's name. */
+  lateEntriesOf: z.string().optional(),
+  decisions: z.array(z.object({ ...decisionInput.shape, entryId: z.string(), label: z.string() })),
 });
 export type Batch = z.infer<typeof batchSchema>;
 
@@ -16,7 +18,7 @@ interface DecisionsState {
   held: Batch[];
   /** The batches past Undo that the server has not answered yet. */
   due: Batch[];
-  /** The entries of held, due and answered batches, all of which leave the queue. */
+  /** The pending entries of held, due and answered batches, all of which leave the queue. */
   decidedIds: ReadonlySet<string>;
   /** What the last try to send `due` met. */
   delay: string | null;
