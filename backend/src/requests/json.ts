@@ -1,7 +1,7 @@
 import { Refusal } from '@wlc/domain';
 
 // The largest real input, 100 decisions, has 500. Parsing 256 KB of brackets would take 30 ms.
-export const MOST_JSON_VALUES = 2000;
+const MOST_JSON_VALUES = 2000;
 
 /** Counts the commas and opening brackets outside strings, and stops at the limit. */
 function holdsTooManyValues(text: string): boolean {

@@ -1,6 +1,7 @@
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { CHAT_PATH, CHAT_SUBPROTOCOL, MAX_FRAME_BYTES, Refusal } from '@wlc/domain';
+import AsyncLock from 'async-lock';
 import { WebSocketServer } from 'ws';
 import { describeError } from '../config/log.ts';
 import type { Context } from '../context/context.ts';
@@ -8,13 +9,28 @@ import { requireServedApp } from '../middleware/appVersion.ts';
 import { refusalFor } from '../middleware/refusals.ts';
 import { identify } from '../services/accounts/signIns.ts';
 import { requireChatAccess } from '../services/chat/messages.ts';
+import { AccountSockets } from './accountSockets.ts';
+import { FloodGuard } from './floods.ts';
 import { answerFrames } from './frames.ts';
 import { Rooms, type ChatClient } from './rooms.ts';
 
 const HEARTBEAT_MS = 25_000;
 
+const SOCKET_OPTIONS = {
+  noServer: true,
+  clientTracking: false,
+  maxPayload: MAX_FRAME_BYTES,
+  maxFragments: 32,
+  // One read can hold 10,000 empty frames. Other work gets a turn between any two of them.
+  allowSynchronousEvents: false,
+  /** How long a client that ignores a close frame keeps its connection, in milliseconds. */
+  closeTimeout: 2000,
+  handleProtocols: () => CHAT_SUBPROTOCOL,
+};
+
 async function authorise(
   context: Context,
+  floods: FloodGuard,
   request: IncomingMessage,
 ): Promise<Pick<ChatClient, 'caller' | 'challengeId'>> {
   requireServedApp(context.settings, request);
@@ -22,8 +38,10 @@ async function authorise(
   if (url?.pathname !== CHAT_PATH) {
     throw new Refusal('not_found');
   }
-  const [scheme, token = ''] = request.headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
+  const [scheme, token = ''] =
+    request.headers['sec-websocket-protocol']?.split(',', 2).map(protocol => protocol.trim()) ?? [];
   const identity = await identify(context, scheme === CHAT_SUBPROTOCOL ? token : '');
+  await floods.admit(identity.id);
   await context.limits.consume('requests', identity.id);
   const challengeId = url.searchParams.get('challengeId')?.trim().toLowerCase() ?? '';
   await requireChatAccess(context.db, identity, challengeId);
@@ -38,22 +56,23 @@ function refuseUpgrade(connection: Duplex, refusal: Refusal): void {
 
 export function serveChat(server: Server, context: Context): { close(): void } {
   const rooms = new Rooms(context);
-  const sockets = new WebSocketServer({
-    noServer: true,
-    clientTracking: false,
-    maxPayload: MAX_FRAME_BYTES,
-    handleProtocols: () => CHAT_SUBPROTOCOL,
-  });
+  const sockets = new WebSocketServer(SOCKET_OPTIONS);
+  const floods = new FloodGuard();
+  const accountSockets = new AccountSockets();
+  // `floods` bounds how many frames can wait.
+  const accountTurns = new AsyncLock({ maxPending: Infinity });
 
   server.on('upgrade', (request, connection, head) => {
     connection.on('error', () => connection.destroy());
-    authorise(context, request).then(
+    authorise(context, floods, request).then(
       admitted =>
         sockets.handleUpgrade(request, connection, head, socket => {
           const client = { ...admitted, socket, answeredPing: true };
           // ws closes the socket itself, with the code that names the fault.
           socket.on('error', () => undefined);
-          answerFrames(context, client);
+          floods.watch(client.caller.id, socket, connection);
+          accountSockets.add(client.caller.id, socket);
+          answerFrames(context, accountTurns, client);
           rooms.add(client).catch(() => socket.terminate());
         }),
       (error: unknown) => refuseUpgrade(connection, refusalFor(context, error)),

@@ -1,7 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { messageInput, parseOrRefuse, Refusal, type Message, type ServerFrame } from '@wlc/domain';
+import type AsyncLock from 'async-lock';
 import { z } from 'zod';
 import type { Context } from '../context/context.ts';
 import { refusalFor } from '../middleware/refusals.ts';
+import { parseJson } from '../requests/json.ts';
 import { replayDespite, type Created } from '../requests/replay.ts';
 import { replayMessage, sendMessage } from '../services/chat/messages.ts';
 import { encodeFrame, sendFrame, type ChatClient } from './rooms.ts';
@@ -10,7 +13,7 @@ const envelope = z.looseObject({ type: z.enum(['message.send', 'ping']) });
 
 function readFrame(data: Buffer): z.infer<typeof envelope> {
   try {
-    return envelope.parse(JSON.parse(data.toString()));
+    return envelope.parse(parseJson(data.toString()));
   } catch {
     throw new Refusal('malformed', 'Send JSON whose type is "message.send" or "ping".');
   }
@@ -49,21 +52,30 @@ async function replyTo(
   }
 }
 
-/** Answers frames in order, and reads no more while any wait, so a fast sender fills no memory. */
-export function answerFrames(context: Context, client: ChatClient): void {
-  const { socket } = client;
-  let latest = Promise.resolve();
+/**
+ * Answers an account's frames in order, one a turn of the event loop however many sockets it has.
+ * A socket is not read while its frames wait, so a fast sender fills no memory.
+ */
+export function answerFrames(context: Context, accountTurns: AsyncLock, client: ChatClient): void {
+  const { socket, caller } = client;
+  const isOpen = (): boolean => socket.readyState === socket.OPEN;
+  let waiting = 0;
   socket.on('message', (data: Buffer) => {
+    if (!isOpen()) {
+      return;
+    }
     socket.pause();
-    const turn = latest.then(async () => {
-      const reply = socket.readyState === socket.OPEN && (await replyTo(context, client, data));
+    waiting += 1;
+    void accountTurns.acquire(caller.id, async () => {
+      await setImmediate();
+      const reply = isOpen() && (await replyTo(context, client, data));
       if (reply) {
         sendFrame(socket, encodeFrame(reply));
       }
-      if (latest === turn) {
+      waiting -= 1;
+      if (waiting === 0 && isOpen()) {
         socket.resume();
       }
     });
-    latest = turn;
   });
 }

@@ -7,7 +7,12 @@ import { idField, mediaKeyField, textField } from './fields.ts';
 export const CHAT_PATH = '/ws';
 /** Browsers cannot send headers, so the token follows this name as a second subprotocol. */
 export const CHAT_SUBPROTOCOL = 'bearer';
-export const CHAT_CLOSE_CODES = { signedOut: 4401, notParticipant: 4403 } as const;
+export const CHAT_CLOSE_CODES = {
+  signedOut: 4401,
+  notParticipant: 4403,
+  tooManySockets: 4409,
+  flooding: 4429,
+} as const;
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
 
 export const messageSchema = z.object({
