@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { emailField, profileInput } from '../schemas/account.ts';
+import { emailField, profileInput, signUpInput } from '../schemas/account.ts';
 import { textField } from '../schemas/fields.ts';
-import { comparableName, countCharacters } from './text.ts';
+import { cleanText, comparableName, couldFit, countCharacters } from './text.ts';
 
 const isName = (displayName: string) => profileInput.safeParse({ displayName }).success;
 
@@ -18,6 +18,58 @@ test('a counter on screen never disagrees with the limit', () => {
     ),
     { seed: 1 },
   );
+});
+
+test('the size check passes every character, decomposed', () => {
+  const characters = Array.from({ length: 0x30000 }, (_, code) => String.fromCodePoint(code));
+  expect(characters.filter(character => !couldFit(character.normalize('NFD'), 1))).toEqual([]);
+});
+
+test('text at its limit is valid when decomposed, padded or piled with marks', () => {
+  const field = textField({ min: 0, max: 100 });
+  const padding = ' \n'.repeat(50_000);
+  const greek = '\u1F82'.repeat(100);
+  expect(field.parse(padding + greek.normalize('NFD') + padding)).toBe(greek);
+  const pile = '\u0301\u0316'.repeat(48);
+  expect(field.parse(`e\u0301x${pile}e\u0301!`)).toBe(`\u00E9x${pile}\u00E9!`);
+  for (const typed of [`${greek}!`, 'x'.repeat(100_000)]) {
+    expect(field.safeParse(typed).error?.issues).toMatchObject([
+      { message: 'Use at most 100 characters.' },
+    ]);
+  }
+});
+
+test('cleaning is NFC short of 31 marks in a row, and a second cleaning changes nothing', () => {
+  const marks = (most: number) =>
+    fc.string({
+      unit: fc.constantFrom(...'\u0301\u0316\u0344\u0F73'),
+      maxLength: most,
+      size: 'max',
+    });
+  const texts = (mostMarks: number) =>
+    fc
+      .array(fc.tuple(fc.constantFrom(...'ae \u00E9\uFB2C\u1100\u1161'), marks(mostMarks)))
+      .map(parts => parts.flat().join(''));
+  fc.assert(
+    fc.property(texts(30), text => cleanText(text) === text.normalize('NFC').trim()),
+    { seed: 1 },
+  );
+  fc.assert(
+    fc.property(texts(60), text => cleanText(cleanText(text)) === cleanText(text)),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test('a password is exact NFC whatever it holds, as its stored hash is', () => {
+  const password = `a${'\u0301\u0316'.repeat(60)}`;
+  expect(signUpInput.parse({ email: 'a@b.de', password }).password).toBe(password.normalize('NFC'));
+});
+
+test('a counter does not normalise a paste that no field could hold', () => {
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+  expect(countCharacters(`a${'\u0301'.repeat(64_000)}${'\u0316'.repeat(64_000)}`)).toBe(128_001);
+  expect(normalize).not.toHaveBeenCalled();
+  normalize.mockRestore();
 });
 
 test('a name needs a visible character and holds no control character', () => {
