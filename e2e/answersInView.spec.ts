@@ -81,7 +81,7 @@ test('the message on a repeated activity name goes when the first is renamed or 
   }
 });
 
-test('"See why" opens on the reason, though many entries are newer', async ({
+test('"Details" opens on the rejected entry, though many entries are newer', async ({
   server,
   phoneAt,
 }) => {
@@ -95,7 +95,8 @@ test('"See why" opens on the reason, though many entries are newer', async ({
   }
   await decide(creator, proof, 'rejected', 'The photo is unclear');
   const page = await phoneAt(ana, 'home');
-  await button(page, 'See why').click();
+  await button(page, 'Details').click();
+  await expectInView(page, 'Rejected');
   await expectInView(page, 'The photo is unclear');
 });
 

@@ -77,8 +77,8 @@ test('a month: publish, join late, log, reject, resubmit, approve, weekly view, 
   await leaveQueue();
 
   await ana.reload();
-  await button(ana, 'See why').click();
-  await expectShown(ana, 'The photo is unclear');
+  await button(ana, 'Details').click();
+  await expectShown(ana, 'My days', 'The photo is unclear');
   await button(ana, 'Resubmit').click();
   await expectShown(ana, 'For Sat 9 Jan');
   await submitWithPhoto(ana, 2);
@@ -116,7 +116,7 @@ test('a month: publish, join late, log, reject, resubmit, approve, weekly view, 
   );
 });
 
-test('Home tells of a rejection that cannot be answered too, for a few days', async ({
+test('Home tells of a rejection that cannot be answered too, for two weeks', async ({
   server,
   phone,
   travelTo,
@@ -128,9 +128,10 @@ test('Home tells of a rejection that cannot be answered too, for a few days', as
   await decide(creator, first, 'rejected');
   await decide(creator, await log(ana, challenge, 'Meal', { resubmitOf: first.id }), 'rejected');
   const page = await phone(ana);
-  await expectShown(page, '1 proof was rejected in January reset.');
-  await travelTo('2027-01-09T12:00:00Z');
-  await expect(button(page, 'See why')).toBeHidden();
+  await expectShown(page, 'Meal for Fri 1 Jan was rejected');
+  await expect(button(page, 'Resubmit')).toBeHidden();
+  await travelTo('2027-01-20T12:00:00Z');
+  await expect(button(page, 'Details')).toBeHidden();
 });
 
 test('a creator edits, copies, removes, readmits and deletes; a member leaves', async ({

@@ -1,8 +1,20 @@
-import type { Challenge, ProgressEntry } from '@wlc/domain';
-import { progressIn, type ChallengeProgress } from '../services/challengeProgress.ts';
+import {
+  deliveryClosesAt,
+  type Challenge,
+  type EntrySummary,
+  type ProgressEntry,
+} from '@wlc/domain';
+import { call } from '../services/api/call.ts';
+import { cacheChallenge } from '../services/cache/challengeCopies.ts';
+import { forgetEntryPhoto } from '../services/cache/entryCopies.ts';
+import { activityOf, progressIn, type ChallengeProgress } from '../services/challengeProgress.ts';
+import { lostDayWarning, withdrawEntry } from '../services/withdrawEntry.ts';
+import { isKind, type OutboxItem } from '../storage/outboxItems.ts';
+import { countOf } from '../wording/numbers.ts';
+import { perform } from './useAction.ts';
 import { useWholeOutbox } from './useOutboxItems.ts';
-import { usePages, type Paged } from './useQueries.ts';
-import { useToday } from './useToday.ts';
+import { usePages, useRecord, type Paged } from './useQueries.ts';
+import { useClockReading, useToday } from './useToday.ts';
 
 export function useChallengeProgress(challenge: Challenge): ChallengeProgress {
   return progressIn(challenge, useWholeOutbox(), useToday(challenge));
@@ -10,4 +22,48 @@ export function useChallengeProgress(challenge: Challenge): ChallengeProgress {
 
 export function useMyEntries(id: string, enabled: boolean): Paged<ProgressEntry> {
   return usePages('listMyEntries', { params: { id } }, { enabled });
+}
+
+/** A challenge's entries and withdrawals in the outbox, newest first. */
+export function useUnsentIn(challengeId: string): OutboxItem<'entry' | 'withdrawal'>[] {
+  return useWholeOutbox()
+    .filter(item => isKind(item, 'entry') || isKind(item, 'withdrawal'))
+    .filter(({ content }) => content.challengeId === challengeId)
+    .reverse();
+}
+
+/** Undefined while the server is being asked. If it cannot be, results count as still open. */
+export function useResultsFinal(challenge: Challenge, enabled: boolean): boolean | undefined {
+  const canBeFinal = useClockReading(now => now >= deliveryClosesAt(challenge));
+  const { data, error } = useRecord(
+    'getLeaderboard',
+    { params: { id: challenge.id }, query: { limit: 1 } },
+    { enabled: enabled && canBeFinal },
+  );
+  return canBeFinal && (data?.final ?? (error ? false : undefined));
+}
+
+export function askToWithdraw(challenge: Challenge, entry: EntrySummary): Promise<boolean> {
+  const { name = 'this entry', points = 0 } = activityOf(challenge, entry) ?? {};
+  const loss =
+    entry.status === 'approved' ? `, and its ${countOf(points, 'point')} taken back` : '';
+  const outlook = lostDayWarning(challenge.id, entry.id) ?? 'You can log it again.';
+  return perform(() => withdrawEntry(challenge, entry), {
+    question: {
+      title: `Withdraw ${name}?`,
+      message: `${outlook} The entry is erased with any photo and note${loss}.`,
+      icon: 'undo-variant',
+      confirm: 'Withdraw',
+      destructive: true,
+    },
+  });
+}
+
+export async function eraseEntryPhoto(id: string): Promise<void> {
+  await call('eraseEntryPhoto', { params: { id } });
+  await forgetEntryPhoto(id);
+}
+
+export function askModerator(id: string): Promise<Challenge> {
+  return call('askModerator', { params: { id } }).then(cacheChallenge);
 }

@@ -1,14 +1,18 @@
 import {
+  admitEntry,
   canResubmit,
   challengeDateAt,
+  entriesInSlot,
   localDateOf,
   openRejections,
+  Refusal,
   slotHolder,
   statusOn,
   type Activity,
   type CalendarDate,
   type Challenge,
   type ChallengeStatus,
+  type EntryAttempt,
   type EntrySummary,
 } from '@wlc/domain';
 import { isKind, type OutboxItem } from '../storage/outboxItems.ts';
@@ -26,7 +30,11 @@ export function dateAt(instant: number, challenge?: Challenge): CalendarDate {
 }
 
 /** An entry of mine, on the server or in the outbox. A queued one holds its slot as pending. */
-export type MyEntry = EntrySummary & { queued?: OutboxItem<'entry'> };
+export type MyEntry = EntrySummary & {
+  queued?: OutboxItem<'entry'>;
+  /** Its withdrawal is queued. */
+  isWithdrawing?: boolean;
+};
 
 // The same item gives the same entry, so that its row need not render again.
 const queuedEntries = new WeakMap<OutboxItem, MyEntry>();
@@ -51,7 +59,10 @@ export interface ChallengeProgress {
   challenge: Challenge;
   today: CalendarDate;
   status: ChallengeStatus;
+  /** As they will be once the outbox is sent. */
   entries: MyEntry[];
+  /** The same, with those whose withdrawal the server has yet to confirm. */
+  shownEntries: MyEntry[];
   canLog: boolean;
   /** Activities that can still be logged today. */
   left: Activity[];
@@ -74,7 +85,18 @@ export function progressIn(
         !known.some(entry => entry.id === id),
     )
     .map(asEntry);
-  const entries = [...known, ...queued];
+  const withdrawnIds = outbox
+    .filter(item => isKind(item, 'withdrawal'))
+    .flatMap(({ content, failure }) => (failure === null ? content.entryId : []));
+  const shownEntries: MyEntry[] = [
+    ...known.map(entry =>
+      entry.status !== 'rejected' && withdrawnIds.includes(entry.id)
+        ? { ...entry, isWithdrawing: true }
+        : entry,
+    ),
+    ...queued,
+  ];
+  const entries = shownEntries.filter(entry => !entry.isWithdrawing);
   const status = statusOn(challenge, today);
   const canLog = status === 'active' && challenge.me?.state === 'active';
   return {
@@ -82,6 +104,7 @@ export function progressIn(
     today,
     status,
     entries,
+    shownEntries,
     canLog,
     left: canLog
       ? challenge.activities.filter(activity => !slotHolder(entries, activity, today))
@@ -90,17 +113,59 @@ export function progressIn(
   };
 }
 
-const FINAL_REJECTION_SHOWN_MS = 3 * 24 * 60 * 60_000;
-
-/** The rejections to draw attention to: those that can be answered, and final ones for a few days. */
-export function recentRejections({ entries, rejections }: ChallengeProgress): MyEntry[] {
-  return entries.filter(
-    entry =>
-      rejections.includes(entry) ||
-      (entry.status === 'rejected' &&
-        entry.resubmittedLater &&
-        serverNow() - Date.parse(entry.reviewedAt ?? '') < FINAL_REJECTION_SHOWN_MS),
+/** What a checklist shows for an activity today: its entry, or else the last one that it had. */
+export function todaysEntry(
+  { entries, shownEntries, today }: ChallengeProgress,
+  activity: Activity,
+): MyEntry | undefined {
+  return (
+    slotHolder(entries, activity, today) ?? entriesInSlot(shownEntries, activity, today).at(-1)
   );
+}
+
+/** Everything is logged for today, and nothing of it waits for the server or a reviewer. */
+export function isDayApproved({ challenge, entries, today }: ChallengeProgress): boolean {
+  return challenge.activities.every(
+    activity => slotHolder(entries, activity, today)?.status === 'approved',
+  );
+}
+
+export function activityOf(
+  challenge: Challenge | undefined,
+  { activityId }: { activityId: string },
+): Activity | undefined {
+  return challenge?.activities.find(({ id }) => id === activityId);
+}
+
+/** What the rules of admission need to know of me and an activity. */
+export function situationOf(
+  { challenge, entries }: ChallengeProgress,
+  activity: Activity,
+): Pick<EntryAttempt, 'challenge' | 'activity' | 'participation' | 'entries'> {
+  const { me } = challenge;
+  const participation = me ? { ...me, joinedAt: Date.parse(me.joinedAt) } : undefined;
+  return { challenge, activity, participation, entries };
+}
+
+/** The activities that can be logged for yesterday now. */
+export function openYesterday(progress: ChallengeProgress): Activity[] {
+  const now = serverNow();
+  const attempt = { hasPhoto: true, resubmitOf: null, tappedAt: now, receivedAt: now };
+  return progress.challenge.activities.filter(
+    activity =>
+      !(
+        admitEntry({
+          ...situationOf(progress, activity),
+          ...attempt,
+          forYesterday: true,
+        }) instanceof Refusal
+      ),
+  );
+}
+
+/** I created it, and have no part in its results. */
+export function isOnlyHosting({ creatorId, me }: Challenge, myId: string): boolean {
+  return creatorId === myId && me?.state === 'left' && me.marks.length === 0;
 }
 
 /** The rejected entry that a new one would stand in for; none when it must be logged afresh. */

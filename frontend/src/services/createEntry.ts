@@ -5,13 +5,12 @@ import {
   type AdmittedEntry,
   type Challenge,
 } from '@wlc/domain';
-import { useConnection } from '../store/connection.ts';
 import { useOutbox } from '../store/outbox.ts';
 import { showToast } from '../store/overlays.ts';
-import { SENDING_RESUMES } from '../wording/connection.ts';
 import { countOf } from '../wording/numbers.ts';
-import { progressIn } from './challengeProgress.ts';
+import { progressIn, situationOf } from './challengeProgress.ts';
 import { tapLightly } from '../device/haptics';
+import { announceNotSent, announceQueued } from './outbox/announcements.ts';
 import { enqueue, type Outcome } from './outbox/sender.ts';
 import type { LocalPhoto } from './photos/types.ts';
 import { serverNow } from './serverClock.ts';
@@ -22,43 +21,32 @@ interface EntryTarget {
   activity: Activity;
   /** The id of the rejected entry that this one stands in for. */
   resubmitOf?: string;
+  forYesterday?: boolean;
 }
 
 /** The server's answer to an entry, as far as this device's copy and outbox can tell. */
 export function predictAdmission(
-  { challenge, activity, resubmitOf }: EntryTarget,
+  { challenge, activity, resubmitOf, forYesterday }: EntryTarget,
   hasPhoto: boolean,
   tappedAt: number = serverNow(),
 ): AdmittedEntry | Refusal {
-  const { me } = challenge;
   return admitEntry({
-    challenge,
-    activity,
-    participation: me ? { ...me, joinedAt: Date.parse(me.joinedAt) } : undefined,
-    entries: progressIn(challenge, useOutbox.getState().items).entries,
+    ...situationOf(progressIn(challenge, useOutbox.getState().items), activity),
     hasPhoto,
     resubmitOf: resubmitOf ?? null,
+    forYesterday,
     tappedAt,
     receivedAt: serverNow(),
   });
 }
 
-function announceQueued(): void {
-  const { status } = useConnection.getState();
-  showToast(
-    status === 'online'
-      ? 'Queued. Sending it now.'
-      : `Queued. It will be sent when ${SENDING_RESUMES[status]}.`,
-    'info',
-  );
-}
-
-function announceOutcome({ points }: Activity, outcome: Outcome): void {
+/** The outbox itself says why an entry that needs no proof is pending. */
+function announceOutcome({ points, proofRequired }: Activity, outcome: Outcome): void {
   if ('failure' in outcome) {
-    showToast(`Not sent: ${outcome.failure}`, 'danger');
+    announceNotSent(outcome.failure);
   } else if (outcome.receipt?.status === 'approved') {
     showToast(`Logged: ${countOf(points, 'point')}.`);
-  } else if (outcome.receipt?.status === 'pending') {
+  } else if (outcome.receipt?.status === 'pending' && proofRequired) {
     showToast('Logged. It counts once it is approved.');
   }
 }
@@ -88,6 +76,7 @@ export function createEntry({
         loggedAt: new Date(tappedAt).toISOString(),
         dayDate: admitted.dayDate,
         resubmitOf,
+        forYesterday: admitted.forYesterday,
       },
       photo && [photo],
       outcome => announceOutcome(activity, outcome),

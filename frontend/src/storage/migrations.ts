@@ -14,6 +14,14 @@ function addGroupsToHome(value: unknown): unknown {
     : reply;
 }
 
+/** A step and not a default, so that an older tab cannot send yesterday's entry as today's. */
+function addForYesterday(value: unknown): unknown {
+  const item = value as { content: { kind: string } };
+  return item.content.kind === 'entry'
+    ? { ...item, content: { forYesterday: false, ...item.content } }
+    : item;
+}
+
 /**
  * Each kind of stored value, with its steps in order: the first takes version 1 to version 2. To
  * change a stored shape, add a step. A released step never changes.
@@ -21,11 +29,12 @@ function addGroupsToHome(value: unknown): unknown {
 export const MIGRATIONS = {
   signIn: [],
   clock: [],
-  outboxItem: [],
+  outboxItem: [addForYesterday],
   challengeDraft: [],
   hydrationSettings: [holdUnsentSettingsAsEdit],
   waterLogs: [],
   cachedReply: [addGroupsToHome],
   heldDecisions: [],
   unsentMessage: [],
+  dismissedNotices: [],
 } satisfies Record<string, MigrationStep[]>;

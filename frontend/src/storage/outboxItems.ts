@@ -13,7 +13,19 @@ const entry = z.object({
   /** The app's own reckoning, for showing it until the server answers. */
   dayDate: z.string(),
   resubmitOf: z.string().nullable(),
+  forYesterday: z.boolean(),
 });
+
+/** Takes back the entry whose id is `entryId`, whether or not it has arrived yet. */
+const withdrawal = entry
+  .pick({
+    challengeId: true,
+    challengeTitle: true,
+    activityId: true,
+    activityName: true,
+    dayDate: true,
+  })
+  .extend({ kind: z.literal('withdrawal'), entryId: z.string() });
 
 const post = z.object({
   kind: z.literal('post'),
@@ -43,7 +55,10 @@ const recall = z.object({
   kind: z.literal('recall'),
   recordId: z.string(),
   of: z.discriminatedUnion('kind', [
-    entry.pick({ kind: true, challengeId: true, activityName: true }),
+    // An older app did not record the activity.
+    entry
+      .pick({ kind: true, challengeId: true, activityId: true, activityName: true })
+      .partial({ activityId: true }),
     z.object({ kind: z.enum(['post', 'water', 'message']) }),
   ]),
 });
@@ -53,7 +68,7 @@ export type Recall = z.infer<typeof recall>;
 const itemSchema = z.object({
   id: z.string(),
   order: z.number(),
-  content: z.discriminatedUnion('kind', [entry, post, water, waterRemoval, recall]),
+  content: z.discriminatedUnion('kind', [entry, withdrawal, post, water, waterRemoval, recall]),
   /** `key` is null until the photo is uploaded. */
   photos: z.array(z.object({ name: z.string(), key: z.string().nullable() })),
   /** Why it is "Not sent"; null while it is queued. */
@@ -78,7 +93,7 @@ export interface UnreadableItem {
 }
 
 /** Items of one lane must reach the server in order. Any other item may pass one that waits. */
-export function laneOf({ content }: StoredItem): string {
+function laneOf({ content }: StoredItem): string {
   switch (content.kind) {
     case 'entry':
       return `${content.activityId} ${content.dayDate}`;
@@ -87,9 +102,31 @@ export function laneOf({ content }: StoredItem): string {
     case 'water':
     case 'waterRemoval':
       return 'water';
+    case 'withdrawal':
+      return content.entryId;
     case 'recall':
       return content.recordId;
   }
+}
+
+/** The activity in which an item frees a slot. */
+function activityFreedBy({ content }: StoredItem): string | undefined {
+  if (content.kind === 'recall') {
+    return content.of.kind === 'entry' ? content.of.activityId : undefined;
+  }
+  return content.kind === 'withdrawal' ? content.activityId : undefined;
+}
+
+/** The lanes that must wait for as long as this item does. */
+export function lanesHeldBy(item: StoredItem): string[] {
+  const freed = activityFreedBy(item);
+  return freed === undefined ? [laneOf(item)] : [laneOf(item), freed];
+}
+
+/** An entry also follows its activity's withdrawals: of any day, since a once activity has one slot. */
+export function lanesOf(item: StoredItem): string[] {
+  const { content } = item;
+  return content.kind === 'entry' ? [laneOf(item), content.activityId] : [laneOf(item)];
 }
 
 export function isKind<K extends Kind>(item: OutboxItem, kind: K): item is OutboxItem<K> {

@@ -20,13 +20,16 @@ export const STATUS_PILLS: Record<ChallengeStatus, PillProps> = {
   ended: { label: 'Ended', tone: 'neutral', icon: 'flag-checkered' },
 };
 
-const ENTRY_PILLS: Record<EntryStatus, PillProps> = {
+export const ENTRY_PILLS: Record<EntryStatus, PillProps> = {
   pending: { label: 'Pending', tone: 'warning', icon: 'clock-outline' },
   approved: { label: 'Approved', tone: 'success', icon: 'check' },
   rejected: { label: 'Rejected', tone: 'danger', icon: 'close' },
 };
 
 export function EntryPill({ entry }: { entry: MyEntry }): ReactElement {
+  if (entry.isWithdrawing) {
+    return <Pill tone="info" icon="tray-full" label="Withdrawal queued" />;
+  }
   return entry.queued ? (
     <OutboxPill item={entry.queued} />
   ) : (

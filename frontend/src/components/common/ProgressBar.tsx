@@ -9,10 +9,13 @@ export function ProgressBar({
   value,
   of,
   label,
+  isConfirmed = true,
 }: {
   value: number;
   of: number;
   label: string;
+  /** False while some of `value` still waits for a yes, so that a full bar is not yet green. */
+  isConfirmed?: boolean;
 }): ReactElement {
   const styles = useStyles();
   const percent = Math.min(100, Math.floor((value * 100) / of));
@@ -27,7 +30,7 @@ export function ProgressBar({
       style={styles.track}
     >
       <View style={[styles.track, { width: `${percent}%` }]}>
-        <Gradient stops={percent === 100 ? DONE_GRADIENT : undefined} />
+        <Gradient stops={percent === 100 && isConfirmed ? DONE_GRADIENT : undefined} />
       </View>
     </View>
   );

@@ -3,10 +3,12 @@ import { perform } from '../../hooks/useAction.ts';
 import { useKeptPhotos } from '../../hooks/useOutboxItems.ts';
 import type { Content, OutboxItem, UnreadableItem } from '../../storage/outboxItems.ts';
 import { discardItem, retryItem } from '../../services/outbox/sender.ts';
+import { lostDayWarning } from '../../services/withdrawEntry.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { SENDING_RESUMES } from '../../wording/connection.ts';
 import { formatDay } from '../../wording/dates.ts';
+import { describeDay } from '../../wording/entries.ts';
 import { Button } from '../common/Button.tsx';
 import { Card } from '../common/Card.tsx';
 import { Column, Row } from '../common/Layout.tsx';
@@ -20,8 +22,13 @@ function describe(content: Content): { title: string; place: string; text?: stri
     case 'entry':
       return {
         title: content.activityName,
-        place: `${formatDay(content.dayDate)} · ${content.challengeTitle}`,
+        place: `${describeDay(content)} · ${content.challengeTitle}`,
         text: content.note,
+      };
+    case 'withdrawal':
+      return {
+        title: `Withdrawing ${content.activityName}`,
+        place: `${formatDay(content.dayDate)} · ${content.challengeTitle}`,
       };
     case 'post':
       return { title: content.title, place: content.groupName, text: content.description };
@@ -46,29 +53,42 @@ function useDelay({ id }: OutboxItem): string | null {
   return isSending ? null : 'Waiting for an earlier item.';
 }
 
-/** For the kinds that cannot be recalled once a try has arrived. */
-const DISCARD_WARNINGS: Partial<Record<Content['kind'], string>> = {
-  entry: 'It cannot be brought back. If it has already reached the server, it stays there.',
-  waterRemoval: 'If it has already reached the server, the cup stays taken back.',
-};
+const IS_FINAL = 'It cannot be brought back.';
+
+function discardWarning(item: OutboxItem | UnreadableItem): string {
+  if (!('content' in item)) {
+    return IS_FINAL;
+  }
+  const { id, content, failure } = item;
+  switch (content.kind) {
+    case 'entry':
+      return [IS_FINAL, lostDayWarning(content.challengeId, id)].filter(Boolean).join(' ');
+    case 'withdrawal':
+      return failure === null
+        ? 'If it has already reached the server, the entry stays withdrawn.'
+        : 'The entry stays as it is.';
+    case 'waterRemoval':
+      return failure === null
+        ? 'If it has already reached the server, the cup stays taken back.'
+        : IS_FINAL;
+    default:
+      return IS_FINAL;
+  }
+}
 
 export function DiscardButton({ item }: { item: OutboxItem | UnreadableItem }): ReactElement {
   const isQueued = 'failure' in item && item.failure === null;
-  const question = {
-    title: 'Discard this?',
-    message: (isQueued && DISCARD_WARNINGS[item.content.kind]) || 'It cannot be brought back.',
-    icon: 'trash-can-outline',
-    confirm: 'Discard',
-    destructive: true,
-  } as const;
-  return (
-    <Button
-      kind={isQueued ? 'plain' : 'danger'}
-      flex={1}
-      label="Discard"
-      onPress={() => perform(() => discardItem(item), { question })}
-    />
-  );
+  const discard = (): Promise<boolean> =>
+    perform(() => discardItem(item), {
+      question: {
+        title: 'Discard this?',
+        message: discardWarning(item),
+        icon: 'trash-can-outline',
+        confirm: 'Discard',
+        destructive: true,
+      },
+    });
+  return <Button kind={isQueued ? 'plain' : 'danger'} flex={1} label="Discard" onPress={discard} />;
 }
 
 export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {

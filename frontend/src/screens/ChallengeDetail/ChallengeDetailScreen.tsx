@@ -6,10 +6,12 @@ import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList, type ListContent } from '../../components/common/Scrolling.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
 import { useChallenge } from '../../hooks/useChallenges.ts';
 import { useChallengeProgress } from '../../hooks/useEntries.ts';
 import type { Paged } from '../../hooks/useQueries.ts';
 import type { DetailSegment, ScreenProps } from '../../routes.ts';
+import { isOnlyHosting } from '../../services/challengeProgress.ts';
 import { showMenu } from '../../store/overlays.ts';
 import { Overview } from './Overview.tsx';
 import { TodaySegment } from './TodaySegment.tsx';
@@ -73,9 +75,10 @@ function Detail({
     progress: () => asElements(myEntries),
     leaderboard: () => asElements(leaderboard),
   }[segment]();
+  const hasProgress = !isOnlyHosting(challenge, useAccount().id) && challenge.me !== null;
   const segments = [
     { value: 'today', label: progress.status === 'ended' ? 'Recap' : 'Today' },
-    ...(challenge.me ? [{ value: 'progress', label: 'Progress' } as const] : []),
+    ...(hasProgress ? [{ value: 'progress', label: 'Progress' } as const] : []),
     { value: 'leaderboard', label: 'Leaderboard' },
   ] as const;
   const mainAction = useMainAction(progress);

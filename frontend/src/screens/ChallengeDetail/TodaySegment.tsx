@@ -1,4 +1,5 @@
-import { entriesInSlot, slotHolder, type Challenge } from '@wlc/domain';
+import { useNavigation } from '@react-navigation/native';
+import { isDaily, type Challenge } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { ChecklistRow } from '../../components/challenge/ChecklistRow.tsx';
 import { DayTurnNote } from '../../components/challenge/DayTurnNote.tsx';
@@ -9,21 +10,29 @@ import { Notice } from '../../components/common/Notice.tsx';
 import { ProgressBar } from '../../components/common/ProgressBar.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
 import { perform } from '../../hooks/useAction.ts';
 import { leaveChallenge } from '../../hooks/useChallenges.ts';
-import type { ChallengeProgress } from '../../services/challengeProgress.ts';
-import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
+import { useUnsentIn } from '../../hooks/useEntries.ts';
+import {
+  isDayApproved,
+  isOnlyHosting,
+  openYesterday,
+  todaysEntry,
+  type ChallengeProgress,
+} from '../../services/challengeProgress.ts';
 import { formatDay } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
+import { AskModerator } from './AskModerator.tsx';
 import { InviteCard } from './InviteCard.tsx';
 import { Recap } from './Recap.tsx';
 
-function Checklist({
-  progress: { challenge, today, entries, canLog, left },
-}: {
-  progress: ChallengeProgress;
-}): ReactElement {
+function Checklist({ progress }: { progress: ChallengeProgress }): ReactElement {
+  const { navigate } = useNavigation();
+  const { challenge, today, canLog, left } = progress;
   const { activities } = challenge;
+  // A once activity can as well be logged today.
+  const missed = openYesterday(progress).find(isDaily);
   const done = activities.length - left.length;
   return (
     <Card>
@@ -35,17 +44,36 @@ function Checklist({
           {canLog ? `${done}/${activities.length}` : countOf(challenge.possiblePoints, 'point')}
         </Text>
       </Row>
-      {canLog && <ProgressBar label="Logged today" value={done} of={activities.length} />}
+      {canLog && (
+        <ProgressBar
+          label="Logged today"
+          value={done}
+          of={activities.length}
+          isConfirmed={isDayApproved(progress)}
+        />
+      )}
       {activities.map(activity => (
         <ChecklistRow
           key={activity.id}
+          challenge={challenge}
           activity={activity}
-          entry={
-            slotHolder(entries, activity, today) ?? entriesInSlot(entries, activity, today).at(-1)
-          }
+          entry={todaysEntry(progress, activity)}
           canLog={canLog}
         />
       ))}
+      {missed && (
+        <Button
+          kind="quiet"
+          label="Log for yesterday"
+          onPress={() =>
+            navigate('LogActivity', {
+              challengeId: challenge.id,
+              activityId: missed.id,
+              day: 'yesterday',
+            })
+          }
+        />
+      )}
     </Card>
   );
 }
@@ -71,9 +99,8 @@ function LeaveButton({ challenge: { id, visibility } }: { challenge: Challenge }
 export function TodaySegment({ progress }: { progress: ChallengeProgress }): ReactElement {
   const { challenge, status } = progress;
   const { id, title, inviteCode, me } = challenge;
-  const notSent = useOutboxItems('entry').filter(
-    ({ content, failure }) => content.challengeId === id && failure !== null,
-  );
+  const notSent = useUnsentIn(id).filter(({ failure }) => failure !== null);
+  const isHost = isOnlyHosting(challenge, useAccount().id);
   const isOpen = status !== 'ended';
   return (
     <>
@@ -84,6 +111,10 @@ export function TodaySegment({ progress }: { progress: ChallengeProgress }): Rea
           text="You were removed from this challenge. Your entries and points stay."
         />
       )}
+      {isHost && (
+        <Notice icon="crown-outline" text="You host this challenge without taking part." />
+      )}
+      <AskModerator challenge={challenge} />
       {notSent.map(item => (
         <OutboxCard key={item.id} item={item} />
       ))}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Challenge } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button.tsx';
 import { Text } from '../../components/common/Text.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
 import { useAction } from '../../hooks/useAction.ts';
-import { changeChallenge, joinByCode } from '../../hooks/useChallenges.ts';
-import type { ChallengeProgress } from '../../services/challengeProgress.ts';
+import { changeChallenge } from '../../hooks/useChallenges.ts';
+import { isOnlyHosting, type ChallengeProgress } from '../../services/challengeProgress.ts';
 import { challengesTab } from '../../routes.ts';
 import { lateJoinNote } from './completion.ts';
 
@@ -14,7 +14,8 @@ export function useMainAction(progress: ChallengeProgress): ReactElement | null 
   const { navigate } = useNavigation();
   const action = useAction();
   const { challenge, status, canLog } = progress;
-  const { id, me, inviteCode } = challenge;
+  const { id, me, creatorId } = challenge;
+  const myId = useAccount().id;
   if (canLog) {
     return (
       <Button
@@ -27,7 +28,7 @@ export function useMainAction(progress: ChallengeProgress): ReactElement | null 
   if (status === 'ended' || (me && me.state !== 'left')) {
     return null;
   }
-  if (challenge.visibility === 'private' && inviteCode === null) {
+  if (challenge.visibility === 'private' && creatorId !== myId) {
     return (
       <Button
         kind="plain"
@@ -37,8 +38,7 @@ export function useMainAction(progress: ChallengeProgress): ReactElement | null 
     );
   }
   const note = lateJoinNote(progress);
-  const join = (): Promise<Challenge> =>
-    inviteCode === null ? changeChallenge('joinChallenge', id) : joinByCode(inviteCode);
+  const wayBack = isOnlyHosting(challenge, myId) ? 'Take part' : 'Rejoin';
   return (
     <>
       {note !== null && (
@@ -47,9 +47,13 @@ export function useMainAction(progress: ChallengeProgress): ReactElement | null 
         </Text>
       )}
       <Button
-        label={me ? 'Rejoin' : 'Join'}
+        label={me ? wayBack : 'Join'}
         busy={action.isBusy}
-        onPress={() => action.perform(join, { done: 'You are in. Good luck!' })}
+        onPress={() =>
+          action.perform(() => changeChallenge('joinChallenge', id), {
+            done: 'You are in. Good luck!',
+          })
+        }
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { currentStreak, isDaily, type MyParticipation, type ProgressEntry } from '@wlc/domain';
 import { useEffect, type ReactElement } from 'react';
+import { HeatMap } from '../../components/challenge/HeatMap.tsx';
 import { ScoreBar } from '../../components/challenge/ScoreBar.tsx';
 import { Card } from '../../components/common/Card.tsx';
 import { Row } from '../../components/common/Layout.tsx';
@@ -7,14 +8,15 @@ import { Fact, Figure, SectionTitle } from '../../components/common/Rows.tsx';
 import type { ListContent } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
-import { useMyEntries } from '../../hooks/useEntries.ts';
-import { recentRejections, type ChallengeProgress } from '../../services/challengeProgress.ts';
-import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
+import { useDismissedNotices } from '../../hooks/useDismissedNotices.ts';
+import { useMyEntries, useResultsFinal, useUnsentIn } from '../../hooks/useEntries.ts';
+import type { ChallengeProgress } from '../../services/challengeProgress.ts';
+import { recentRejections } from '../../services/entryNews.ts';
 import type { OutboxItem } from '../../storage/outboxItems.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
+import { AskModerator } from './AskModerator.tsx';
 import { completionNote } from './completion.ts';
 import { EntryCard } from './EntryCard.tsx';
-import { HeatMap } from './HeatMap.tsx';
 
 function Figures({
   progress,
@@ -50,11 +52,16 @@ export function useProgressSegment(
 ): ListContent<ProgressEntry | OutboxItem> {
   const { id, me } = progress.challenge;
   const entries = useMyEntries(id, isShown);
-  const unsent = useOutboxItems('entry').filter(
-    item => item.content.challengeId === id && !entries.data?.some(entry => entry.id === item.id),
+  const resultsFinal = useResultsFinal(progress.challenge, isShown);
+  const isListed = (entryId: string): boolean =>
+    entries.data?.some(entry => entry.id === entryId) ?? false;
+  // A queued withdrawal shows on its entry's own card.
+  const unsent = useUnsentIn(id).filter(({ id: itemId, content, failure }) =>
+    content.kind === 'entry' ? !isListed(itemId) : failure !== null || !isListed(content.entryId),
   );
-  // Recent rejections go above all else, so that "See why" opens on the reason.
-  const rejectedIds = recentRejections(progress).map(entry => entry.id);
+  // Recent rejections go above all else, so that Home's "Details" opens on them.
+  const { isDismissed } = useDismissedNotices();
+  const rejectedIds = recentRejections(progress, isDismissed).map(entry => entry.id);
   const rejected = entries.data?.filter(entry => rejectedIds.includes(entry.id)) ?? [];
   const others = entries.data?.filter(entry => !rejected.includes(entry));
   useEffect(() => {
@@ -62,21 +69,27 @@ export function useProgressSegment(
       entries.loadMore();
     }
   });
+  const cardOf = (entry: ProgressEntry): ReactElement => (
+    <EntryCard key={entry.id} entry={entry} progress={progress} resultsFinal={resultsFinal} />
+  );
   return {
     pages: {
       ...entries,
       data: unsent.length > 0 ? [...unsent, ...(others ?? [])] : others,
     },
     keyOf: row => row.id,
-    render: row =>
-      'content' in row ? <OutboxCard item={row} /> : <EntryCard entry={row} progress={progress} />,
+    render: row => ('content' in row ? <OutboxCard item={row} /> : cardOf(row)),
     header: me && (
       <>
-        {rejected.map(entry => (
-          <EntryCard key={entry.id} entry={entry} progress={progress} />
-        ))}
+        {rejected.map(cardOf)}
         <Figures progress={progress} me={me} />
-        <HeatMap progress={progress} />
+        <AskModerator challenge={progress.challenge} />
+        <HeatMap
+          title="My days"
+          span={progress.challenge}
+          entries={progress.shownEntries}
+          today={progress.today}
+        />
         {(rejected.length === 0 || unsent.length + (others?.length ?? 0) > 0) && (
           <SectionTitle title="My entries" />
         )}

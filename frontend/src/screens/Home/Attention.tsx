@@ -13,9 +13,9 @@ import { useHydration } from '../../store/hydration.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { SENDING_RESUMES } from '../../wording/connection.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
-import { RejectionNotice } from './RejectionNotice.tsx';
+import { EntryNews } from './EntryNews.tsx';
 
-/** What waits for me: unsent items, rejections to answer, proofs to review. */
+/** What waits for me: unsent items, decisions on my entries, proofs to review. */
 export function Attention({
   home,
   myChallenges,
@@ -54,9 +54,7 @@ export function Attention({
         />
       )}
       <DecisionNotices />
-      {myChallenges.map(progress => (
-        <RejectionNotice key={progress.challenge.id} progress={progress} />
-      ))}
+      <EntryNews notices={home?.notices ?? []} myChallenges={myChallenges} />
       {home?.monthToPublish && <PublishReminder month={home.monthToPublish} />}
       {home && home.toReview > 0 && (
         <Card>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { monthOf } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { PictureCard } from '../../components/challenge/PictureCard.tsx';
+import { Button } from '../../components/common/Button.tsx';
 import { SectionTitle } from '../../components/common/Rows.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { ScrollPage } from '../../components/common/Scrolling.tsx';
@@ -13,6 +14,7 @@ import { useDayTurns, useToday } from '../../hooks/useToday.ts';
 import { challengesTab } from '../../routes.ts';
 import { useWholeOutbox } from '../../hooks/useOutboxItems.ts';
 import { formatDay } from '../../wording/dates.ts';
+import { countOf } from '../../wording/numbers.ts';
 import { Attention } from './Attention.tsx';
 import { Greeting } from './Greeting.tsx';
 import { MyChallengeCard } from './MyChallengeCard.tsx';
@@ -24,7 +26,7 @@ export function HomeScreen(): ReactElement {
   const home = useHome();
   const outbox = useWholeOutbox();
   const today = useToday();
-  const { challenges = [], featured, badges = [] } = home.data ?? {};
+  const { challenges = [], moreChallenges = 0, featured, badges = [] } = home.data ?? {};
   useDayTurns(challenges);
   const myChallenges = challenges
     .map(challenge => progressIn(challenge, outbox))
@@ -53,6 +55,13 @@ export function HomeScreen(): ReactElement {
         {myChallenges.map(progress => (
           <MyChallengeCard key={progress.challenge.id} progress={progress} />
         ))}
+        {moreChallenges > 0 && (
+          <Button
+            kind="quiet"
+            label={`See ${countOf(moreChallenges, 'more challenge')}`}
+            onPress={() => navigate('Tabs', challengesTab({ view: 'mine' }))}
+          />
+        )}
         {home.data && myChallenges.length === 0 && (
           <EmptyState
             icon="trophy-outline"

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { slotHolder } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { ChecklistRow } from '../../components/challenge/ChecklistRow.tsx';
 import { timeLeft } from '../../components/challenge/Pills.tsx';
@@ -9,13 +8,10 @@ import { Column, Row } from '../../components/common/Layout.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Touchable } from '../../components/common/Touchable.tsx';
-import type { ChallengeProgress } from '../../services/challengeProgress.ts';
+import { todaysEntry, type ChallengeProgress } from '../../services/challengeProgress.ts';
 
-export function MyChallengeCard({
-  progress: { challenge, today, canLog, left, entries },
-}: {
-  progress: ChallengeProgress;
-}): ReactElement {
+export function MyChallengeCard({ progress }: { progress: ChallengeProgress }): ReactElement {
+  const { challenge, today, canLog, left } = progress;
   const { navigate } = useNavigation();
   const { id, title, activities } = challenge;
   const time = timeLeft(challenge, today);
@@ -42,10 +38,16 @@ export function MyChallengeCard({
       )}
       {canLog &&
         activities.map(activity => {
-          const holder = slotHolder(entries, activity, today);
+          const entry = todaysEntry(progress, activity);
           return (
-            (!holder || holder.queued) && (
-              <ChecklistRow key={activity.id} activity={activity} entry={holder} canLog />
+            (left.includes(activity) || entry?.queued) && (
+              <ChecklistRow
+                key={activity.id}
+                challenge={challenge}
+                activity={activity}
+                entry={entry?.status === 'rejected' ? undefined : entry}
+                canLog
+              />
             )
           );
         })}

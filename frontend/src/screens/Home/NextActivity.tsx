@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isDaily } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button.tsx';
-import type { ChallengeProgress } from '../../services/challengeProgress.ts';
+import { isDayApproved, type ChallengeProgress } from '../../services/challengeProgress.ts';
 import { DONE_GRADIENT } from '../../theme/colors.ts';
 
 export function NextActivity({
@@ -32,7 +32,7 @@ export function NextActivity({
     <Button
       pill
       icon="check"
-      stops={DONE_GRADIENT}
+      stops={running.every(isDayApproved) ? DONE_GRADIENT : undefined}
       label="Today is done"
       onPress={() => navigate('ChallengeDetail', { id, segment: 'progress' })}
     />

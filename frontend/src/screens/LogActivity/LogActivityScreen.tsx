@@ -27,14 +27,16 @@ import { PhotoField } from '../../components/photos/PhotoField.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { useChallenge } from '../../hooks/useChallenges.ts';
 import { useChallengeProgress } from '../../hooks/useEntries.ts';
-import { createEntry } from '../../services/createEntry.ts';
-import { resubmittable } from '../../services/challengeProgress.ts';
+import { createEntry, predictAdmission } from '../../services/createEntry.ts';
+import { openYesterday, resubmittable } from '../../services/challengeProgress.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { OverRoutes, ScreenProps } from '../../routes.ts';
 import { formatDay } from '../../wording/dates.ts';
+import { closedDayNote } from '../../wording/entries.ts';
 import { nameOf } from '../../wording/people.ts';
 import { ActivityOption } from './ActivityOption.tsx';
-import { useFormDay } from './useFormDay.ts';
+import { DayChoice, NewDayNotice } from './DayChoice.tsx';
+import { useFormDay, type EntryTiming } from './useFormDay.ts';
 
 const resolver = zodResolver(
   entryInput
@@ -87,9 +89,21 @@ function LogForm({
   const activity = activities.find(({ id }) => id === chosenId) ?? (first as Activity);
   // Fixed on opening, so that the entry can never slide silently from the rejected day to today.
   const [resubmitOf] = useState(() => resubmittable(progress, activity, params.resubmitOf));
-  const formDay = useFormDay(challenge);
+  const formDay = useFormDay(challenge, params.day === 'yesterday');
   const dayDate = resubmitOf?.dayDate ?? formDay.date;
   const isTaken = slotHolder(progress.entries, activity, dayDate) !== undefined;
+  const target = { challenge, activity, resubmitOf: resubmitOf?.id };
+  // A resubmission takes its day from the rejected entry.
+  const timing = (): EntryTiming =>
+    resubmitOf ? { ...formDay.timing(), forYesterday: false } : formDay.timing();
+  const { tappedAt, forYesterday } = timing();
+  const admitted = predictAdmission({ ...target, forYesterday }, true, tappedAt);
+  const isReviewedAnyway =
+    !activity.proofRequired && !(admitted instanceof Refusal) && admitted.status === 'pending';
+  const offersDays =
+    !resubmitOf &&
+    progress.canLog &&
+    (dayDate < progress.today || openYesterday(progress).includes(activity));
 
   function besideItsField(error: unknown): never {
     const code = error instanceof Refusal && error.code;
@@ -100,16 +114,12 @@ function LogForm({
     throw code === 'photo_required' ? fieldRefusal(code, 'photos') : error;
   }
 
-  const submission = useSubmission(form, ({ note, photos: [photo] }) =>
-    createEntry({
-      challenge,
-      activity,
-      note,
-      photo,
-      resubmitOf: resubmitOf?.id,
-      tappedAt: formDay.stamp(),
-    }).catch(besideItsField),
-  );
+  const submission = useSubmission(form, async ({ note, photos: [photo] }) => {
+    if (!resubmitOf && formDay.isClosed()) {
+      throw new Refusal('too_late', closedDayNote(dayDate));
+    }
+    await createEntry({ ...target, ...timing(), note, photo }).catch(besideItsField);
+  });
 
   return (
     <FormScreen
@@ -124,11 +134,11 @@ function LogForm({
             For {formatDay(dayDate)}
           </Text>
           <Text variant="caption">{challenge.title}</Text>
-          {!resubmitOf && progress.canLog && dayDate < progress.today && (
+          {!resubmitOf && progress.canLog && <NewDayNotice day={formDay} today={progress.today} />}
+          {isReviewedAnyway && (
             <Notice
-              icon="weather-night"
-              text={`A new day has begun. This still counts for ${formatDay(dayDate)}.`}
-              action={{ label: 'Use today', onPress: formDay.moveToToday }}
+              icon="account-eye-outline"
+              text="An earlier entry was rejected, so this one counts once it is reviewed. It needs no photo."
             />
           )}
           <DayTurnNote challenge={challenge} />
@@ -152,6 +162,7 @@ function LogForm({
             </Column>
           </Card>
         </Field>
+        {offersDays && <DayChoice day={formDay} today={progress.today} />}
         <PhotoField
           label="Photo"
           aside={

@@ -36,6 +36,12 @@ export function newerCopyOf(id: string, than: number): Challenge | undefined {
     .find((challenge): challenge is Challenge => challenge?.id === id);
 }
 
+/** The freshest copy on this device. */
+export function cachedChallenge(id: string): Challenge | undefined {
+  const own = queryClient.getQueryState<Challenge>(keyFor('getChallenge', { params: { id } }));
+  return newerCopyOf(id, own?.dataUpdatedAt ?? 0) ?? own?.data;
+}
+
 /** Refetches what is on screen, after anything that moves seats, entries or scores. */
 export function refreshChallenges(): void {
   refresh(

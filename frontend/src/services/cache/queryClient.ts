@@ -48,6 +48,14 @@ export type ListName = {
 }[EndpointName];
 export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
 
+/** An edit that puts `item` first in a list, and takes any older copy of it out. */
+export function headedBy<Item extends { id: string }>(item: Item) {
+  return <Listed extends { items: Item[] }>(page: Listed, pageIndex: number): Listed => {
+    const others = page.items.filter(other => other.id !== item.id);
+    return { ...page, items: pageIndex === 0 ? [item, ...others] : others };
+  };
+}
+
 export function removeFromList<Name extends ListName>(
   name: Name,
   isGone: (item: ItemOf<Name>) => boolean,

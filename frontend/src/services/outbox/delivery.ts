@@ -1,36 +1,26 @@
-import { entrySummarySchema, type Post, type ProgressEntry } from '@wlc/domain';
+import type { Post, ProgressEntry } from '@wlc/domain';
 import { useOutbox } from '../../store/outbox.ts';
+import { showToast } from '../../store/overlays.ts';
+import { whyItWaits } from '../../wording/entries.ts';
 import { call } from '../api/call.ts';
 import { uploadPhoto } from '../api/media.ts';
-import { CHALLENGE_HOLDERS, editChallenge, refreshChallenges } from '../cache/challengeCopies.ts';
+import { cachedChallenge } from '../cache/challengeCopies.ts';
+import { cacheEntry } from '../cache/entryCopies.ts';
 import { cacheSaved } from '../cache/persistence.ts';
-import { cancelFetches, editCached, queryClient, refresh } from '../cache/queryClient.ts';
+import { cancelFetches, editCached, headedBy, queryClient, refresh } from '../cache/queryClient.ts';
 import { DeviceFault, isRefusal, UnreadableReply } from '../failures.ts';
 import { storeWaterLog } from '../hydration/waterLogs.ts';
 import { openKeptPhoto } from '../photos/keptPhotos';
 import type { StoredItem } from '../../storage/outboxItems.ts';
 import { amendItem } from './outboxStorage.ts';
-import { recallRecord } from './recall.ts';
+import { deleteEntry, recallRecord } from './recall.ts';
 
-function headedBy<Item extends { id: string }>(item: Item) {
-  return <Page extends { items: Item[] }>(page: Page, pageIndex: number): Page => {
-    const others = page.items.filter(other => other.id !== item.id);
-    return { ...page, items: pageIndex === 0 ? [item, ...others] : others };
-  };
-}
-
-async function cacheEntry(entry: ProgressEntry): Promise<void> {
-  const { id, challengeId } = entry;
-  await cancelFetches(...CHALLENGE_HOLDERS, 'listMyEntries');
-  editChallenge(challengeId, ({ me, ...challenge }) => ({
-    ...challenge,
-    me: me && {
-      ...me,
-      marks: [...me.marks.filter(other => other.id !== id), entrySummarySchema.parse(entry)],
-    },
-  }));
-  editCached('listMyEntries', headedBy(entry), { params: { id: challengeId } });
-  refreshChallenges();
+/** From the outbox, since an entry that is days late has usually outlived the screen that logged it. */
+function announceWait(entry: ProgressEntry): void {
+  const reason = whyItWaits(entry, cachedChallenge(entry.challengeId));
+  if (reason !== null) {
+    showToast(`Logged. ${reason}`, 'warning');
+  }
 }
 
 async function cachePost(post: Post): Promise<void> {
@@ -49,11 +39,18 @@ async function createAndCache(
 ): Promise<Receipt> {
   switch (content.kind) {
     case 'entry': {
-      const { activityId, note, loggedAt, resubmitOf } = content;
-      const body = { id, activityId, note, loggedAt, resubmitOf, photoKey: keys[0] };
+      const { activityId, note, loggedAt, resubmitOf, forYesterday } = content;
+      const body = { id, activityId, note, loggedAt, resubmitOf, forYesterday, photoKey: keys[0] };
       const entry = await call('createEntry', { body }, { userId });
-      return 'deleted' in entry ? undefined : cacheEntry(entry).then(() => entry);
+      if ('deleted' in entry) {
+        return undefined;
+      }
+      await cacheEntry(entry);
+      announceWait(entry);
+      return entry;
     }
+    case 'withdrawal':
+      return void (await deleteEntry(userId, content.challengeId, content.entryId));
     case 'post': {
       const body = { id, title: content.title, description: content.description, imageKeys: keys };
       const post = await call('createPost', { params: { id: content.groupId }, body }, { userId });

@@ -32,6 +32,12 @@ function keyOf(userId: string, id = ''): string {
   return userKey(userId, OUTBOX_FOLDER + id);
 }
 
+/** Every readable item, recalls included, oldest first. */
+export function allItems(): StoredItem[] {
+  const { items, recalls } = useOutbox.getState();
+  return [...items, ...recalls].sort((a, b) => a.order - b.order);
+}
+
 function inOrder(stored: StoredItem[]): { items: OutboxItem[]; recalls: StoredItem[] } {
   stored.sort((a, b) => a.order - b.order);
   return { items: stored.filter(isListed), recalls: stored.filter(item => !isListed(item)) };
@@ -82,7 +88,7 @@ export function addItem(
     const kept = photos.map((photo, index) => ({ photo, name: keptPhotoName(id, index) }));
     const item = {
       id,
-      order: Math.max(serverNow(), (useOutbox.getState().items.at(-1)?.order ?? 0) + 1),
+      order: Math.max(serverNow(), (allItems().at(-1)?.order ?? 0) + 1),
       content,
       photos: kept.map(({ name }) => ({ name, key: null })),
       failure: null,

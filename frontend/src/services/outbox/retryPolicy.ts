@@ -3,6 +3,7 @@ import {
   DeviceFault,
   isRefusal,
   isSignInTrouble,
+  isTemporary,
   isWorthKeeping,
   Unreachable,
   UnreadableReply,
@@ -28,11 +29,15 @@ export function isLasting(error: unknown, item: StoredItem): boolean {
 
 /** Whether `other` would only meet the trouble that `item` met, and so should wait with it. */
 export function sharesTrouble(error: unknown, item: StoredItem, other: StoredItem): boolean {
-  if (item.photos.length === 0 || isSignInTrouble(error) || isRefusal(error, 'app_too_old')) {
-    return !isServerFault(error);
+  if (isSignInTrouble(error) || isRefusal(error, 'app_too_old')) {
+    return true;
   }
   // An upload can fail where text gets through: on a weak signal, or when the server's disk is full.
-  return (
-    other.photos.length > 0 && (error instanceof Unreachable || isRefusal(error, 'rate_limited'))
-  );
+  const isAsHeavy = item.photos.length === 0 || other.photos.length > 0;
+  if (error instanceof Unreachable) {
+    return isAsHeavy;
+  }
+  // Each kind has limits of its own, and a server that is short of space still takes entries.
+  const isLimit = isTemporary(error) && !isServerFault(error);
+  return isLimit && isAsHeavy && other.content.kind === item.content.kind;
 }

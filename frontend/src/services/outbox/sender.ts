@@ -9,12 +9,13 @@ import type { LocalPhoto } from '../photos/types.ts';
 import { createRecord, uploadPhotos, type Receipt } from './delivery.ts';
 import {
   isListed,
-  laneOf,
+  lanesHeldBy,
+  lanesOf,
   recallOf,
   type Content,
   type StoredItem,
 } from '../../storage/outboxItems.ts';
-import { addItem, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';
+import { addItem, allItems, amendItem, loadOutbox, readItem, removeItem } from './outboxStorage.ts';
 import { isLasting, isServerFault, sharesTrouble } from './retryPolicy.ts';
 
 /** What became of an item: the server's record of it, or why it is Not sent. */
@@ -72,12 +73,12 @@ async function attempt(userId: string, item: StoredItem): Promise<void> {
 /** The oldest item that heads its lane, and would not just meet a trouble that another has met. */
 function nextToTry(items: StoredItem[]): StoredItem | undefined {
   const blockedLanes = new Set<string>();
-  // No item waits on one that its owner cannot see: a recall, or one that has been discarded.
+  // No item shares the trouble of one that its owner cannot see: a recall, or a discarded one.
   const isShown = (item: StoredItem): boolean =>
     isListed(item) && items.some(({ id }) => id === item.id);
   for (const candidate of items.filter(item => item.failure === null)) {
     const mustWait =
-      blockedLanes.has(laneOf(candidate)) ||
+      lanesOf(candidate).some(lane => blockedLanes.has(lane)) ||
       setbacks.some(
         ({ item, error }) =>
           item.id === candidate.id || (isShown(item) && sharesTrouble(error, item, candidate)),
@@ -85,7 +86,7 @@ function nextToTry(items: StoredItem[]): StoredItem | undefined {
     if (!mustWait) {
       return candidate;
     }
-    blockedLanes.add(laneOf(candidate));
+    lanesHeldBy(candidate).forEach(lane => blockedLanes.add(lane));
   }
   return undefined;
 }
@@ -97,8 +98,8 @@ function retryAll(): Promise<void> {
 
 async function drain(): Promise<void> {
   for (;;) {
-    const { userId, items, recalls } = useOutbox.getState();
-    const next = nextToTry([...items, ...recalls]);
+    const { userId } = useOutbox.getState();
+    const next = nextToTry(allItems());
     if (!next || userId === null || userId !== currentSignIn()?.user.id) {
       break;
     }
@@ -165,7 +166,7 @@ export async function discardItem({
   content?: Content;
 }): Promise<void> {
   const userId = ownerId();
-  if (content && content.kind !== 'waterRemoval') {
+  if (content && content.kind !== 'waterRemoval' && content.kind !== 'withdrawal') {
     await addItem(userId, recallOf(id, content), []);
   }
   await removeItem(userId, id);

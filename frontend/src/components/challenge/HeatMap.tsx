@@ -1,11 +1,18 @@
-import { datesOf, spanOfWeek, weekCount, type EntryStatus } from '@wlc/domain';
+import {
+  datesOf,
+  spanOfWeek,
+  weekCount,
+  type CalendarDate,
+  type EntryStatus,
+  type EntrySummary,
+  type Span,
+} from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/common/Card.tsx';
-import { Icon } from '../../components/common/Icon.tsx';
-import { Column, Row } from '../../components/common/Layout.tsx';
-import { Text } from '../../components/common/Text.tsx';
-import type { MyEntry, ChallengeProgress } from '../../services/challengeProgress.ts';
+import { Card } from '../common/Card.tsx';
+import { Icon } from '../common/Icon.tsx';
+import { Column, Row } from '../common/Layout.tsx';
+import { Text } from '../common/Text.tsx';
 import { SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatDay } from '../../wording/dates.ts';
@@ -42,26 +49,30 @@ function Cell({
 }
 
 /** What most needs the member's eye that day. A rejection that has been answered no longer does. */
-function statusOfDay(entries: MyEntry[], date: string | undefined): EntryStatus | undefined {
+function statusOfDay(entries: EntrySummary[], date: string | undefined): EntryStatus | undefined {
   const latestByActivity = new Map(
     entries.filter(entry => entry.dayDate === date).map(entry => [entry.activityId, entry.status]),
   );
   return [...STATES].reverse().find(state => [...latestByActivity.values()].includes(state));
 }
 
+interface Props {
+  title: string;
+  span: Span;
+  /** Oldest first. */
+  entries: EntrySummary[];
+  today?: CalendarDate;
+}
+
 /** A row for each week of the challenge. */
-export function HeatMap({
-  progress: { challenge, entries, today },
-}: {
-  progress: ChallengeProgress;
-}): ReactElement {
-  const weeks = Array.from({ length: weekCount(challenge) }, (_, index) =>
-    datesOf(spanOfWeek(challenge, index + 1)),
+export function HeatMap({ title, span, entries, today }: Props): ReactElement {
+  const weeks = Array.from({ length: weekCount(span) }, (_, index) =>
+    datesOf(spanOfWeek(span, index + 1)),
   );
   return (
     <Card>
       <Text role="heading" variant="section">
-        My days
+        {title}
       </Text>
       <Column gap="xs">
         {weeks.map(dates => (
