@@ -79,12 +79,13 @@ export async function factsOn(server: TestServer): Promise<Facts> {
   await describe(PARTICIPATIONS, ({ userId, challengeId, state }) => [
     names[challengeId] && `${names[userId]} in ${names[challengeId]}: ${state}`,
   ]);
-  await describe(ENTRIES, ({ userId, activityId, status, photoKey, note, reason }) => {
+  await describe(ENTRIES, ({ userId, activityId, status, photoKey, note, reason, audience }) => {
     const entry = `${names[userId]}'s ${names[activityId]}`;
     return [
       `${entry} is ${status}${withPhoto(photoKey)}`,
       note && `${entry} has the note ${note}`,
       reason && `${entry} has the reason ${reason}`,
+      audience === 'both' && `${entry} is open to moderators`,
     ];
   });
   await describe(MESSAGES, ({ id, senderId, text, imageKey }) => [

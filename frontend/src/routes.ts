@@ -43,6 +43,9 @@ export type OverRoutes = {
   ValidationQueue: { challengeId?: string } | undefined;
   MemberMonth: { challengeId: string; userId: string };
   Chat: ById;
+  /** A profile opened from a chat, and its posts, lead back to that chat. */
+  Member: ById;
+  Post: ById;
   PostEditor: { groupId: string; postId?: string };
   GroupEditor: Partial<ById> | undefined;
   EditProfile: undefined;

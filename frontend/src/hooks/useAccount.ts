@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { mapEdit, type Account, type PublicProfile } from '@wlc/domain';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { call, type Arguments } from '../services/api/call.ts';
+import { applyBlock } from '../services/blocks.ts';
 import { keyFor, queryClient } from '../services/cache/queryClient.ts';
 import {
   describePhotos,
@@ -45,7 +46,16 @@ export function useFreshAccessToken(): {
 }
 
 export function usePublicProfile(id: string): Loaded<PublicProfile> {
-  return useRecord('getUser', { params: { id } });
+  const profile = useRecord('getUser', { params: { id } });
+  // A block may have been made or lifted on another device, or by a request that lost its reply.
+  const wasBlocked = useRef(false);
+  useWhenFetched(profile.data, profile.updatedAt, ({ blocked }) => {
+    if (blocked !== wasBlocked.current) {
+      void applyBlock(id, blocked);
+    }
+  });
+  useEffect(() => void (wasBlocked.current = profile.data?.blocked ?? false));
+  return profile;
 }
 
 export function useSupportContact(): string | null | undefined {
@@ -66,7 +76,7 @@ export function useSignOutReason(): string | undefined {
   }
   return data?.deleted
     ? 'You were signed out because this account has been deleted.'
-    : 'You were signed out, because your password was changed or this sign-in had expired. Anything unsent is kept for when you sign in again.';
+    : 'You were signed out, because your password was changed, this sign-in had expired or your account was suspended. Anything unsent is kept for when you sign in again.';
 }
 
 export async function authenticate(

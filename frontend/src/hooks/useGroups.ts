@@ -1,5 +1,6 @@
 import { mapEdit, type Group } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
+import { evict } from '../services/cache/eviction.ts';
 import { cachedHome, refreshHome } from '../services/cache/home.ts';
 import { cancelFetches, editCached, refresh } from '../services/cache/queryClient.ts';
 import { isForbiddenOrNotFound } from '../services/failures.ts';
@@ -54,6 +55,13 @@ export async function setMembership(group: Group, joined: boolean): Promise<void
   await cacheGroup({ ...group, joined });
 }
 
+export async function deleteGroup(id: string): Promise<void> {
+  await call('deleteGroup', { params: { id } });
+  await cancelFetches('listGroups', 'getHome');
+  evict('getGroup', id);
+  void refreshHome();
+}
+
 export interface GroupValues extends Pick<Group, 'name' | 'description'> {
   photos: ChosenPhoto[];
 }
@@ -89,17 +97,21 @@ export function updateGroup(
   return saveWithPhotos(editor, values, editedGroup(id));
 }
 
+/** Resolves to false if an earlier try with this id had arrived, and that group has been deleted. */
 export function createGroup(
   id: string,
   creator: RecordCreator<GroupValues>,
   { photos: chosen, ...text }: GroupValues,
-): Promise<void> {
+): Promise<boolean> {
   return withUploadedPhotos(chosen, async photos => {
     const [values, body] = [
       { ...text, photos },
       { id, ...text, coverKey: photos[0]?.key },
     ];
-    await creator.create(values, () => call('createGroup', { body }));
+    if ('deleted' in (await creator.create(values, () => call('createGroup', { body })))) {
+      return false;
+    }
     await creator.correct(values, editedGroup(id));
+    return true;
   });
 }

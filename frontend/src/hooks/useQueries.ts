@@ -95,6 +95,7 @@ export function usePages<Name extends ListName>(
       }),
     [listId],
   );
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
@@ -105,13 +106,20 @@ export function usePages<Name extends ListName>(
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     getPreviousPageParam: page => page.previousCursor,
-    subscribed: useIsFocused(),
+    subscribed: isFocused,
     refetchInterval: ({ state }) =>
       everyMs !== undefined &&
       everyMs * Math.ceil((state.data?.pages.length ?? 1) / PAGES_PER_POLL),
     enabled,
   });
   const pages = isForbiddenOrNotFound(query.error) ? undefined : query.data?.pages;
+  // The server sends an empty page, and a cursor, after passing over many blocked or hidden rows.
+  const endsOnEmptyPage = query.hasNextPage && pages?.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (endsOnEmptyPage && isFocused && enabled !== false && !query.isFetching && !query.error) {
+      void query.fetchNextPage();
+    }
+  });
   const data = useMemo(() => {
     const items = pages?.flatMap(page => page.items);
     // A row that moved between two page loads would otherwise show twice.
@@ -122,7 +130,7 @@ export function usePages<Name extends ListName>(
     );
   }, [pages]);
   return {
-    data: data as ItemOf<Name>[] | undefined,
+    data: endsOnEmptyPage && data?.length === 0 ? undefined : (data as ItemOf<Name>[] | undefined),
     firstPage: pages?.[0] as Reply<Name> | undefined,
     updatedAt: query.dataUpdatedAt,
     error: query.error,

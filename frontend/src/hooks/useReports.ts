@@ -1,8 +1,10 @@
-import type { OpenReport, ReportTargetType } from '@wlc/domain';
+import type { Account, OpenReport, ReportTargetType } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { refresh, removeFromList } from '../services/cache/queryClient.ts';
 import { isRefusal } from '../services/failures.ts';
 import { askForReason, showToast, type MenuAction } from '../store/overlays.ts';
+import { removalQuestion, REPORTED_KINDS } from '../wording/reports.ts';
+import { perform } from './useAction.ts';
 import { usePages, type Paged } from './useQueries.ts';
 
 export function useOpenReports(): Paged<OpenReport> {
@@ -29,13 +31,14 @@ export async function resolveReport(
 }
 
 export function reportAction(targetType: ReportTargetType, targetId: string): MenuAction {
+  const { noun, reasons } = REPORTED_KINDS[targetType];
   return {
     label: 'Report',
     icon: 'flag-outline',
     run: () =>
       askForReason({
-        title: `Report this ${targetType}`,
-        presets: ['Spam', 'Unkind or abusive', 'Unsafe advice', 'Inappropriate photo'],
+        title: `Report this ${noun}`,
+        presets: reasons,
         confirm: 'Report',
         async submit(reason) {
           await call('createReport', { body: { targetType, targetId, reason } });
@@ -43,4 +46,20 @@ export function reportAction(targetType: ReportTargetType, targetId: string): Me
         },
       }),
   };
+}
+
+/** What can be done about another's post or comment: anyone reports it, and a moderator removes it. */
+export function actionsOnOthers(
+  { role }: Account,
+  kind: 'post' | 'comment',
+  id: string,
+  remove: () => Promise<unknown>,
+): MenuAction[] {
+  const removal: MenuAction = {
+    label: 'Remove',
+    icon: 'trash-can-outline',
+    destructive: true,
+    run: () => perform(remove, { question: removalQuestion(kind), done: 'Removed.' }),
+  };
+  return [reportAction(kind, id), ...(role === 'moderator' ? [removal] : [])];
 }

@@ -11,7 +11,9 @@ import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScree
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen.tsx';
 import { GroupEditorScreen } from '../screens/GroupEditor/GroupEditorScreen.tsx';
 import { LogActivityScreen } from '../screens/LogActivity/LogActivityScreen.tsx';
+import { MemberScreen } from '../screens/Member/MemberScreen.tsx';
 import { MemberMonthScreen } from '../screens/MemberMonth/MemberMonthScreen.tsx';
+import { PostScreen } from '../screens/Post/PostScreen.tsx';
 import { PostEditorScreen } from '../screens/PostEditor/PostEditorScreen.tsx';
 import { ValidationQueueScreen } from '../screens/ValidationQueue/ValidationQueueScreen.tsx';
 import { navigationTheme } from '../theme/libraryThemes.ts';
@@ -43,6 +45,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ValidationQueue" component={ValidationQueueScreen} />
         <Stack.Screen name="MemberMonth" component={MemberMonthScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Member" component={MemberScreen} />
+        <Stack.Screen name="Post" component={PostScreen} />
         <Stack.Screen name="PostEditor" component={PostEditorScreen} />
         <Stack.Screen name="GroupEditor" component={GroupEditor} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />

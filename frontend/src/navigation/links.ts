@@ -49,6 +49,8 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       ValidationQueue: 'review',
       MemberMonth: 'month/:challengeId/:userId',
       Chat: 'chat/:id',
+      Member: INNER_PATHS.Member,
+      Post: INNER_PATHS.Post,
       PostEditor: 'post-editor/:groupId',
       GroupEditor: 'group-editor',
       EditProfile: 'edit-profile',

@@ -1,9 +1,10 @@
 import type { Person } from '@wlc/domain';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { nameOf } from '../../wording/people.ts';
+import { RADIUS, SPACE } from '../../theme/scales.ts';
+import { themedStyles } from '../../theme/theme.ts';
+import { nameOf, spokenName } from '../../wording/people.ts';
+import { Icon, type IconName } from './Icon.tsx';
 import { Row } from './Layout.tsx';
-import { Pill } from './Pill.tsx';
 import { Text } from './Text.tsx';
 
 interface Props extends Pick<ComponentProps<typeof Text>, 'variant' | 'color' | 'centred'> {
@@ -14,7 +15,18 @@ interface Props extends Pick<ComponentProps<typeof Text>, 'variant' | 'color' | 
   shownAs?: string;
 }
 
-/** A name and its marks. A mark is a filled pill outside the text, which no name can draw. */
+function Mark({ icon, label }: { icon: IconName; label: string }): ReactElement {
+  return (
+    <Row gap="xs" style={useStyles().mark}>
+      <Icon name={icon} size="chip" color="onAccent" />
+      <Text variant="chip" color="onAccent">
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** A name and its marks. A mark is a solid pill outside the text, which no name can draw. */
 export function PersonName({
   person,
   isCreator,
@@ -23,20 +35,38 @@ export function PersonName({
   color,
   centred,
 }: Props): ReactElement {
+  const styles = useStyles();
+  const spoken = spokenName({ ...person, displayName: shownAs }, isCreator);
   return (
-    <Row gap="xs" style={[styles.row, centred && styles.centred]}>
-      <Text variant={variant} color={color} numberOfLines={1} style={styles.name}>
+    <Row
+      {...(spoken !== shownAs && { accessible: true, role: 'img', 'aria-label': spoken })}
+      gap="xs"
+      style={[styles.row, centred && styles.centred]}
+    >
+      <Text
+        variant={variant}
+        color={color}
+        centred={centred}
+        numberOfLines={variant === 'title' ? undefined : 1}
+        style={styles.name}
+      >
         {shownAs}
       </Text>
-      {person.isModerator && <Pill tone="info" icon="shield-check" label="Moderator" />}
-      {isCreator && <Pill tone="info" icon="crown" label="Creator" />}
+      {person.isModerator && <Mark icon="shield-check" label="Moderator" />}
+      {isCreator && <Mark icon="crown" label="Creator" />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { flexShrink: 1, flexWrap: 'wrap', maxWidth: '100%' },
   centred: { justifyContent: 'center' },
   // Stacked accents must not reach beyond their own line.
   name: { flexShrink: 1, overflow: 'hidden' },
-});
+  mark: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accent,
+  },
+}));

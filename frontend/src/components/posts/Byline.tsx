@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Person } from '@wlc/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { showMenu, type MenuAction } from '../../store/overlays.ts';
-import { nameOf } from '../../wording/people.ts';
 import { Avatar } from '../common/Avatar.tsx';
 import { IconButton } from '../common/Button.tsx';
 import { Column, Row } from '../common/Layout.tsx';
+import { PersonName } from '../common/PersonName.tsx';
 import { Text } from '../common/Text.tsx';
 import { Touchable } from '../common/Touchable.tsx';
 
 interface Props {
   person: Person;
-  detail: string;
+  isCreator?: boolean;
+  detail?: string;
   menu?: { title: string; actions: MenuAction[] };
+  /** A control at the end of the row. */
+  children?: ReactNode;
 }
 
 /** Someone's avatar and name, which lead to their profile. */
-export function Byline({ person, detail, menu }: Props): ReactElement {
+export function Byline({ person, isCreator, detail, menu, children }: Props): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Row>
@@ -25,10 +28,8 @@ export function Byline({ person, detail, menu }: Props): ReactElement {
         <Row gap="md">
           <Avatar person={person} />
           <Column gap="none" grow>
-            <Text variant="label" numberOfLines={1}>
-              {nameOf(person)}
-            </Text>
-            <Text variant="caption">{detail}</Text>
+            <PersonName person={person} isCreator={isCreator} />
+            {detail !== undefined && <Text variant="caption">{detail}</Text>}
           </Column>
         </Row>
       </Touchable>
@@ -40,6 +41,7 @@ export function Byline({ person, detail, menu }: Props): ReactElement {
           onPress={() => showMenu(menu.title, menu.actions)}
         />
       )}
+      {children}
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { deleteAction, useAction } from '../../hooks/useAction.ts';
 import { deletePost, setLike } from '../../hooks/usePosts.ts';
-import { reportAction } from '../../hooks/useReports.ts';
+import { actionsOnOthers } from '../../hooks/useReports.ts';
 import type { MenuAction } from '../../store/overlays.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
@@ -25,17 +25,19 @@ export function PostCard({ post, whole }: { post: Post; whole?: boolean }): Reac
   const { perform, isBusy } = useAction();
   const { id, groupId, title, liked } = post;
   const open = (): void => navigate('Post', { id });
+  const account = useAccount();
+  const remove = (): Promise<unknown> => deletePost(id).then(() => whole && goBack());
   const actions: MenuAction[] =
-    post.authorId === useAccount().id
+    post.authorId === account.id
       ? [
           {
             label: 'Edit',
             icon: 'pencil-outline',
             run: () => navigate('PostEditor', { groupId, postId: id }),
           },
-          deleteAction('post', () => deletePost(id).then(() => whole && goBack())),
+          deleteAction('post', remove),
         ]
-      : [reportAction('post', id)];
+      : actionsOnOthers(account, 'post', id, remove);
   const words = (
     <Column gap="xs">
       <Text variant="cardTitle">{title}</Text>

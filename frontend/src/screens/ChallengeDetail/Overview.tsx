@@ -4,14 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { STATUS_PILLS, timeLeft } from '../../components/challenge/Pills.tsx';
 import { Button } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
+import { Icon } from '../../components/common/Icon.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
+import { PersonName } from '../../components/common/PersonName.tsx';
 import { Pill } from '../../components/common/Pill.tsx';
 import { Fact } from '../../components/common/Rows.tsx';
 import { Text } from '../../components/common/Text.tsx';
-import type { ChallengeProgress } from '../../services/challengeProgress.ts';
+import { useAccount } from '../../hooks/useAccount.ts';
+import { isOnlyHosting, type ChallengeProgress } from '../../services/challengeProgress.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
-import { nameOf } from '../../wording/people.ts';
 
 export function Overview({
   progress: { challenge, status, today },
@@ -19,6 +21,7 @@ export function Overview({
   progress: ChallengeProgress;
 }): ReactElement {
   const { navigate } = useNavigation();
+  const myId = useAccount().id;
   const { id, me, creator, visibility, participantCount, description } = challenge;
   const [isUnfolded, setUnfolded] = useState(me?.state !== 'active');
   const isPrivate = visibility === 'private';
@@ -28,7 +31,9 @@ export function Overview({
       <Row wrap>
         <Pill {...STATUS_PILLS[status]} />
         {status !== 'ended' && <Pill {...timeLeft(challenge, today)} />}
-        {me && <Pill tone="info" label={`${percentOf(me.score, challenge.possiblePoints)}%`} />}
+        {me && !isOnlyHosting(challenge, myId) && (
+          <Pill tone="info" label={`${percentOf(me.score, challenge.possiblePoints)}%`} />
+        )}
         {challenge.featured && <Pill tone="info" icon="star" label="Featured" />}
       </Row>
       <Text role="heading" variant="title">
@@ -52,10 +57,13 @@ export function Overview({
               : countOf(participantCount, 'participant')
           }
         />
-        <Fact
-          icon={isPrivate ? 'lock-outline' : 'earth'}
-          text={`${isPrivate ? 'Private' : 'Public'}${creator ? `, by ${nameOf(creator)}` : ''}`}
-        />
+        <Row>
+          <Icon name={isPrivate ? 'lock-outline' : 'earth'} />
+          <Row wrap grow gap="xs">
+            <Text variant="caption">{`${isPrivate ? 'Private' : 'Public'}${creator ? ', by' : ''}`}</Text>
+            {creator && <PersonName person={creator} isCreator variant="caption" />}
+          </Row>
+        </Row>
       </Column>
       {me?.state === 'active' && (
         <Button

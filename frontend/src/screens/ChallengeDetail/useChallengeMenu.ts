@@ -3,6 +3,7 @@ import { managesChallenge } from '@wlc/domain';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { deleteAction, perform } from '../../hooks/useAction.ts';
 import { changeChallenge, exportResults } from '../../hooks/useChallenges.ts';
+import { reportAction } from '../../hooks/useReports.ts';
 import { deleteChallenge } from '../../services/challengeEditing.ts';
 import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { showToast, type MenuAction } from '../../store/overlays.ts';
@@ -10,7 +11,8 @@ import { showToast, type MenuAction } from '../../store/overlays.ts';
 export function useChallengeMenu({ challenge, status }: ChallengeProgress): MenuAction[] {
   const { navigate, goBack } = useNavigation();
   const { id, featured, visibility } = challenge;
-  const isManager = managesChallenge(challenge, useAccount());
+  const account = useAccount();
+  const isManager = managesChallenge(challenge, account);
   const isPublic = visibility === 'public';
 
   async function saveResults(): Promise<void> {
@@ -74,6 +76,7 @@ export function useChallengeMenu({ challenge, status }: ChallengeProgress): Menu
         icon: 'file-delimited-outline',
         run: () => perform(saveResults),
       },
+    challenge.creatorId !== account.id && reportAction('challenge', id),
     isManager && deleteAction('challenge', () => deleteChallenge(id).then(goBack)),
   ];
   return actions.filter(action => action !== false);

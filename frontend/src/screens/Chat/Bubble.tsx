@@ -1,43 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Message } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../components/common/Avatar.tsx';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
+import { PersonName } from '../../components/common/PersonName.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
 import { deleteAction } from '../../hooks/useAction.ts';
 import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { reportAction } from '../../hooks/useReports.ts';
 import { ChatRoom, type Outgoing } from '../../services/chat/room.ts';
-import { showMenu } from '../../store/overlays.ts';
+import { showMenu, type MenuAction } from '../../store/overlays.ts';
 import { RADIUS, SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatMoment } from '../../wording/dates.ts';
-import { nameOf } from '../../wording/people.ts';
 
 export function MessageBubble({
   message,
   isMine,
+  isByCreator,
   room,
 }: {
   message: Message;
   isMine: boolean;
+  isByCreator: boolean;
   room: ChatRoom;
 }): ReactElement {
   const styles = useStyles();
   const { id, sender, text, imageKey, deleted } = message;
-  const action = isMine
-    ? deleteAction('message', () => room.deleteMessage(id))
-    : reportAction('message', id);
-  const name = isMine ? 'You' : sender && nameOf(sender);
+  const { navigate } = useNavigation();
+  const other = isMine || deleted ? null : sender;
+  const actions: MenuAction[] = other
+    ? [
+        {
+          label: 'View profile',
+          icon: 'account-outline',
+          run: () => navigate('Member', { id: other.id }),
+        },
+        reportAction('message', id),
+      ]
+    : [deleteAction('message', () => room.deleteMessage(id))];
   return (
     <Row top gap="xs" style={isMine && styles.reversed}>
-      {!isMine && sender && !deleted && <Avatar person={sender} size={32} />}
+      {other && <Avatar person={other} size={32} />}
       <Column gap="xs" style={[styles.bubble, isMine && styles.mine]}>
-        <Text variant="chip" color="secondary">
-          {deleted ? '' : `${name} · `}
-          {formatMoment(message.createdAt)}
-        </Text>
+        <Row wrap gap="xs">
+          {other && <PersonName person={other} isCreator={isByCreator} variant="chip" />}
+          <Text variant="chip" color="secondary">
+            {isMine && !deleted ? 'You · ' : ''}
+            {formatMoment(message.createdAt)}
+          </Text>
+        </Row>
         {imageKey !== null && (
           <Thumbnail photo={{ key: imageKey }} label="Image" size={{ width: 180, height: 180 }} />
         )}
@@ -52,7 +66,7 @@ export function MessageBubble({
           icon="dots-vertical"
           color="secondary"
           label={`Options: ${text || 'image'}`}
-          onPress={() => showMenu(text || 'Image', [action])}
+          onPress={() => showMenu(text || 'Image', actions)}
         />
       )}
     </Row>

@@ -108,7 +108,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
           keyExtractor={row => row.id}
           renderItem={({ item }) =>
             'seq' in item ? (
-              <MessageBubble message={item} isMine={item.senderId === myId} room={room} />
+              <MessageBubble
+                message={item}
+                isMine={item.senderId === myId}
+                isByCreator={item.senderId === challenge?.creatorId}
+                room={room}
+              />
             ) : (
               <OutgoingBubble message={item} room={room} />
             )

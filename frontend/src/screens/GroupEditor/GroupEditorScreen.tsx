@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { groupInput, TEXT_LIMITS, type Group } from '@wlc/domain';
+import { groupInput, Refusal, TEXT_LIMITS, type Group } from '@wlc/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
@@ -24,14 +24,26 @@ const resolver = zodResolver(
   groupInput.pick({ name: true, description: true }).extend({ photos: chosenPhotosField }),
 );
 
+function newDraft(): { id: string; creator: RecordCreator<GroupValues> } {
+  return { id: newId(), creator: new RecordCreator() };
+}
+
 function GroupForm({ group }: { group?: Group }): ReactElement {
-  const [id] = useState(group?.id ?? newId);
   const stored = groupValuesOf(group);
   const form = useForm({ resolver, defaultValues: stored });
   const editor = useRecordEditor(form, stored);
-  const [creator] = useState(() => new RecordCreator<GroupValues>());
+  const [draft, setDraft] = useState(newDraft);
+  async function publish(values: GroupValues): Promise<void> {
+    if (!(await createGroup(draft.id, draft.creator, values))) {
+      setDraft(newDraft());
+      throw new Refusal(
+        'id_taken',
+        'This group was published, and a moderator has deleted it since. Publish again to make it anew.',
+      );
+    }
+  }
   const submission = useSubmission(form, values =>
-    group ? updateGroup(id, editor, values) : createGroup(id, creator, values),
+    group ? updateGroup(group.id, editor, values) : publish(values),
   );
   return (
     <FormScreen

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Group } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
+import { Row } from '../../components/common/Layout.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
@@ -9,15 +11,26 @@ import { OutboxCard } from '../../components/outbox/OutboxCard.tsx';
 import { GroupSummary } from '../../components/posts/GroupSummary.tsx';
 import { PostCard } from '../../components/posts/PostCard.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
-import { useAction } from '../../hooks/useAction.ts';
-import { setMembership, useGroup } from '../../hooks/useGroups.ts';
+import { perform, useAction } from '../../hooks/useAction.ts';
+import { deleteGroup, setMembership, useGroup } from '../../hooks/useGroups.ts';
 import { useOutboxItems } from '../../hooks/useOutboxItems.ts';
 import { useFeed } from '../../hooks/usePosts.ts';
 import type { ScreenProps } from '../../routes.ts';
+import type { Question } from '../../store/overlays.ts';
+
+function deletionQuestion({ name }: Group): Question {
+  return {
+    title: `Delete ${name}?`,
+    message: 'All its posts and comments are deleted for everyone. This cannot be undone.',
+    icon: 'trash-can-outline',
+    confirm: 'Delete',
+    destructive: true,
+  };
+}
 
 export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactElement {
   const { id } = route.params;
-  const { navigate } = useNavigation();
+  const { navigate, goBack } = useNavigation();
   const isModerator = useAccount().role === 'moderator';
   const group = useGroup(id).data;
   const feed = useFeed('listGroupPosts', id);
@@ -29,12 +42,25 @@ export function GroupFeedScreen({ route }: ScreenProps<'GroupFeed'>): ReactEleme
     <Screen
       title="Group"
       actions={
-        isModerator && (
-          <IconButton
-            icon="pencil-outline"
-            label="Edit group"
-            onPress={() => navigate('GroupEditor', { id })}
-          />
+        isModerator &&
+        group && (
+          <Row gap="none">
+            <IconButton
+              icon="pencil-outline"
+              label="Edit group"
+              onPress={() => navigate('GroupEditor', { id })}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete group"
+              onPress={() =>
+                perform(() => deleteGroup(id).then(goBack), {
+                  question: deletionQuestion(group),
+                  done: 'Group deleted.',
+                })
+              }
+            />
+          </Row>
         )
       }
       floating={

@@ -27,8 +27,13 @@ export function ModeratorScreen(): ReactElement {
           <LinkRow
             icon="flag-outline"
             label="Reports"
-            detail="Posts, comments and messages"
+            detail="Posts, comments, messages, profiles and challenges"
             onPress={() => navigate('Reports')}
+          />
+          <LinkRow
+            icon="account-lock-outline"
+            label="Suspended members"
+            onPress={() => navigate('Suspensions')}
           />
         </Card>
         <SectionTitle title="Publish" />
@@ -47,7 +52,7 @@ export function ModeratorScreen(): ReactElement {
           <LinkRow
             icon="account-group-outline"
             label="New group"
-            detail="Edit a group from its feed"
+            detail="Edit or delete a group from its feed"
             onPress={() => navigate('GroupEditor')}
           />
         </Card>

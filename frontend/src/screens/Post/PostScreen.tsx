@@ -12,7 +12,7 @@ import { useAccount } from '../../hooks/useAccount.ts';
 import { deleteAction } from '../../hooks/useAction.ts';
 import { deleteComment, useComments, usePost } from '../../hooks/usePosts.ts';
 import { useWhenFetched } from '../../hooks/useQueries.ts';
-import { reportAction } from '../../hooks/useReports.ts';
+import { actionsOnOthers } from '../../hooks/useReports.ts';
 import type { ScreenProps } from '../../routes.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
@@ -21,7 +21,7 @@ import { CommentFooter } from './CommentFooter.tsx';
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const post = usePost(route.params.id);
   const comments = useComments(route.params.id);
-  const myId = useAccount().id;
+  const account = useAccount();
   // Comments sent from here head the list, whose end may be many pages away.
   const [sent, setSent] = useState<Comment[]>([]);
   // A sent comment that the whole list lacks has been deleted elsewhere.
@@ -64,11 +64,10 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
               detail={formatMoment(createdAt)}
               menu={{
                 title: text,
-                actions: [
-                  author.id === myId
-                    ? deleteAction('comment', () => remove(id))
-                    : reportAction('comment', id),
-                ],
+                actions:
+                  author.id === account.id
+                    ? [deleteAction('comment', () => remove(id))]
+                    : actionsOnOthers(account, 'comment', id, () => remove(id)),
               }}
             />
             <Text selectable>{text}</Text>

@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
+import { PersonName } from '../../components/common/PersonName.tsx';
 import { Figure, LinkRow, SectionTitle } from '../../components/common/Rows.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { ScrollPage } from '../../components/common/Scrolling.tsx';
@@ -18,7 +19,6 @@ import { copyText } from '../../device/sharing';
 import { signOut } from '../../services/account/signOut.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
-import { nameOf } from '../../wording/people.ts';
 
 function Summary({ account }: { account: Account }): ReactElement {
   const { navigate } = useNavigation();
@@ -27,7 +27,7 @@ function Summary({ account }: { account: Account }): ReactElement {
       <Row gap="lg">
         <Avatar person={account} size={80} />
         <Column gap="none" grow>
-          <Text variant="title">{nameOf(account)}</Text>
+          <PersonName person={account} variant="title" />
           <Text variant="caption">{account.email}</Text>
         </Column>
       </Row>
@@ -89,6 +89,11 @@ export function ProfileScreen(): ReactElement {
             icon="bell-outline"
             label="Notifications"
             onPress={() => navigate('Notifications')}
+          />
+          <LinkRow
+            icon="account-cancel-outline"
+            label="Blocked members"
+            onPress={() => navigate('Blocked')}
           />
           <LinkRow
             icon="email-outline"

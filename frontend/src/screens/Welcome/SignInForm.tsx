@@ -8,21 +8,31 @@ import { SavingContext } from '../../components/forms/SavingContext.ts';
 import { EmailField, PasswordField } from '../../components/forms/TextField.tsx';
 import { authenticate } from '../../hooks/useAccount.ts';
 import { useSubmission } from '../../hooks/useSubmission.ts';
+import { asSuspendedSignIn, type SuspendedSignIn } from '../../services/account/suspended.ts';
 import { useKeptInput, type TypedCredentials } from './useKeptInput.ts';
 
 interface Props {
   way: 'signIn' | 'signUp';
   typed: TypedCredentials;
+  onSuspended: (suspended: SuspendedSignIn) => void;
 }
 
-export function SignInForm({ way, typed }: Props): ReactElement {
+export function SignInForm({ way, typed, onSuspended }: Props): ReactElement {
   const isNew = way === 'signUp';
   const form = useForm({
     resolver: zodResolver(isNew ? signUpInput : signInInput),
     defaultValues: { ...typed },
   });
   useKeptInput(form, typed);
-  const submission = useSubmission(form, body => authenticate(way, body));
+  const submission = useSubmission(form, body =>
+    authenticate(way, body).catch((error: unknown) => {
+      const suspended = asSuspendedSignIn(error, body);
+      if (!suspended) {
+        throw error;
+      }
+      onSuspended(suspended);
+    }),
+  );
   return (
     <SavingContext value={submission.isLocked}>
       <EmailField

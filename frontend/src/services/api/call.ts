@@ -39,7 +39,7 @@ async function sendChange<Name extends EndpointName>(
   options: CallOptions,
   rule: Exclude<LostReplyRule<Name>, 'leave'>,
 ): Promise<Reply<Name>> {
-  const userId = currentSignIn()?.user.id ?? '';
+  const userId = options.userId ?? currentSignIn()?.user.id ?? '';
   const recovery = rule === 'repeat' ? undefined : rule;
   const subject = JSON.stringify([userId, name, args.params, recovery?.key?.(args)]);
   const { requestId = newId(), tries: earlier = [] } =

@@ -31,6 +31,20 @@ export type LostReplyRule<Name extends EndpointName> = 'repeat' | 'leave' | Reco
 
 const ALREADY_GONE = { code: 'not_found', recover: async () => undefined } as const;
 
+/** A deleted account is refused just as an ended sign-in or a changed password is, so this asks. */
+function accountAlreadyGone(
+  code: RefusalCode,
+): Recovery<'deleteAccount' | 'deleteSuspendedAccount'> {
+  return {
+    code,
+    async recover({ userId }) {
+      if (!(await requestOnce('getDeletion', { params: { id: userId } })).deleted) {
+        throw new Refusal(code);
+      }
+    },
+  };
+}
+
 /** Signs in with the password that was sent, and sets the one that is wanted if that differs. */
 async function signInAndCorrect(
   { sent, wanted }: Record<'sent' | 'wanted', Arguments<'signUp'>>,
@@ -74,14 +88,8 @@ export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
         body: body && { ...body, currentPassword: sent.body?.password ?? '' },
       }),
   },
-  deleteAccount: {
-    code: 'unauthorized',
-    async recover({ userId }) {
-      if (!(await requestOnce('getDeletion', { params: { id: userId } })).deleted) {
-        throw new Refusal('unauthorized');
-      }
-    },
-  },
+  deleteAccount: accountAlreadyGone('unauthorized'),
+  deleteSuspendedAccount: accountAlreadyGone('invalid_credentials'),
   deleteChallenge: ALREADY_GONE,
   deletePost: ALREADY_GONE,
   deleteComment: ALREADY_GONE,
@@ -94,7 +102,6 @@ export const ON_LOST_REPLY: { [Name in ChangeName]: LostReplyRule<Name> } = {
   uploadMedia: 'leave',
   createEntry: 'leave',
   createPost: 'leave',
-  deleteSuspendedAccount: 'leave',
   createWaterLog: 'leave',
 
   updateProfile: 'repeat',

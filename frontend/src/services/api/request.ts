@@ -23,7 +23,7 @@ export interface Arguments<Name extends EndpointName> {
 export type Reply<Name extends EndpointName> = Parsed<Named<Name>, 'reply'>;
 
 export interface CallOptions extends AxiosRequestConfig {
-  /** Refuse to send unless this user is the one signed in. */
+  /** Whose request it is. Unless its route is open, it is sent only while they are signed in. */
   userId?: string;
   /** Send with this token, in place of the signed-in user's. */
   accessToken?: string;

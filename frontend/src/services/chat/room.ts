@@ -1,4 +1,4 @@
-import type { Message, ServerFrame } from '@wlc/domain';
+import { CHAT_CLOSE_CODES, type Message, type ServerFrame } from '@wlc/domain';
 import { createStore } from 'zustand';
 import { recallOf } from '../../storage/outboxItems.ts';
 import { currentSignIn } from '../../store/auth.ts';
@@ -7,6 +7,7 @@ import { call } from '../api/call.ts';
 import { keepingDoubt } from '../api/doubt.ts';
 import { uploadPhoto } from '../api/media.ts';
 import { BackOff } from '../backOff.ts';
+import { onBlockChange } from '../blocks.ts';
 import { requireConnection } from '../connection.ts';
 import { isForbiddenOrNotFound, messageOf, Unconfirmed, Unreachable } from '../failures.ts';
 import { newId } from '../ids.ts';
@@ -16,6 +17,12 @@ import { Transcript } from './transcript.ts';
 import { UnsentMessages, type UnsentMessage } from './unsentMessages.ts';
 
 const ECHO_WAIT_MS = 5000;
+// Coming straight back from one of these would only displace another socket, or flood again.
+const OVERUSE_CODES: (number | undefined)[] = [
+  CHAT_CLOSE_CODES.tooManySockets,
+  CHAT_CLOSE_CODES.flooding,
+];
+const OVERUSE_WAIT_MS = 60_000;
 
 export interface Outgoing extends UnsentMessage {
   /** Why the message failed; null while it is being sent. */
@@ -48,7 +55,8 @@ export class ChatRoom {
   private opening: Promise<void> | undefined;
   /** Rises with each try, so that a try that was overtaken can tell. */
   private attempts = 0;
-  private stopWatching: (() => void) | undefined;
+  private overuseTimer: ReturnType<typeof setTimeout> | undefined;
+  private stopWatching: (() => void)[] = [];
 
   constructor(challengeId: string) {
     this.challengeId = challengeId;
@@ -58,12 +66,18 @@ export class ChatRoom {
   }
 
   open(): void {
-    this.stopWatching = useConnection.subscribe(({ status }) => {
+    const stopWatchingConnection = useConnection.subscribe(({ status }) => {
       // A socket that has opened is left to its heartbeat.
       if (status === 'online' && this.backOff.isWaiting) {
         this.connect();
       }
     });
+    const stopWatchingBlocks = onBlockChange((userId, blocked) => {
+      this.transcript.startOver(blocked ? userId : undefined);
+      this.publish();
+      this.connect();
+    });
+    this.stopWatching = [stopWatchingConnection, stopWatchingBlocks];
     this.connect();
     void this.unsent.load().then(stored => {
       const failed = stored.map(message => ({
@@ -82,7 +96,7 @@ export class ChatRoom {
   }
 
   close(): void {
-    this.stopWatching?.();
+    this.stopWatching.forEach(stop => stop());
     this.backOff.reset();
     this.closeSocket();
   }
@@ -133,7 +147,7 @@ export class ChatRoom {
     if (await this.catchUp(attempt)) {
       this.socket = openChatSocket(this.challengeId, currentSignIn()?.accessToken ?? '', {
         onFrame: frame => this.handleFrame(frame),
-        onLost: () => this.tryAgainLater(),
+        onLost: closeCode => this.tryAgainLater(closeCode),
       });
       if (await this.socket.opened) {
         // Fetches what was said between the call above and now.
@@ -176,14 +190,20 @@ export class ChatRoom {
   }
 
   private closeSocket(): number {
+    clearTimeout(this.overuseTimer);
     this.socket?.close();
     this.socket = undefined;
     return (this.attempts += 1);
   }
 
-  private tryAgainLater(): void {
+  private tryAgainLater(closeCode?: number): void {
     this.closeSocket();
-    this.backOff.schedule(() => this.connect());
+    if (OVERUSE_CODES.includes(closeCode)) {
+      this.backOff.reset();
+      this.overuseTimer = setTimeout(() => this.connect(), OVERUSE_WAIT_MS);
+    } else {
+      this.backOff.schedule(() => this.connect());
+    }
   }
 
   /** Fetches missed messages. False if that failed, or a later attempt overtook this one. */
@@ -210,6 +230,8 @@ export class ChatRoom {
       this.transcript.add([frame.message]);
     } else if (frame.type === 'message.deleted') {
       this.transcript.markDeleted(frame.id);
+    } else if (frame.type === 'messages.deleted') {
+      this.transcript.markSenderDeleted(frame.senderId);
     } else if (frame.type === 'error') {
       this.fail(frame.id, frame.message);
     }

@@ -12,8 +12,8 @@ const HEARTBEAT_MS = 15_000;
 
 interface Listeners {
   onFrame(frame: ServerFrame): void;
-  /** Not called after `close`. */
-  onLost(): void;
+  /** Not called after `close`. There is no code when the socket only fell silent. */
+  onLost(closeCode?: number): void;
 }
 
 export interface ChatSocket {
@@ -51,9 +51,9 @@ export function openChatSocket(
       reportOpened(false);
     },
   };
-  function reportLost(): void {
+  function reportLost(closeCode?: number): void {
     chatSocket.close();
-    listeners.onLost();
+    listeners.onLost(closeCode);
   }
   const heartbeat = setInterval(() => {
     if (!hasReceived) {
@@ -74,6 +74,6 @@ export function openChatSocket(
       listeners.onFrame(frame);
     }
   };
-  socket.onclose = reportLost;
+  socket.onclose = ({ code }) => reportLost(code);
   return chatSocket;
 }

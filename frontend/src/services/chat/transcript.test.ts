@@ -91,3 +91,48 @@ test('the newest 60 are there offline, until the reader is shut out', () => {
   reopened.forget();
   expect(new Transcript('c').messages).toBeUndefined();
 });
+
+function writeAs(senderId: string) {
+  write(1);
+  const sender = { id: senderId, displayName: senderId, avatarUrl: null, isModerator: false };
+  Object.assign(chat[0]!, { senderId, sender });
+}
+
+test("a deleted account's messages lose their words and sender, offline and in late copies too", () => {
+  ['bo', 'cy', 'bo'].forEach(writeAs);
+  const transcript = new Transcript('c');
+  transcript.add(chat.slice(0, 2));
+  transcript.markSenderDeleted('bo');
+  transcript.add(chat);
+  const { messages } = new Transcript('c');
+  expect(lines(messages)).toEqual(['3 Message deleted', '2 Text 2', '1 Message deleted']);
+  expect(messages!.map(({ sender }) => sender?.id)).toEqual([undefined, 'cy', undefined]);
+});
+
+test('a block drops their messages and a reply asked for before it; unblocking fetches them again', async () => {
+  ['bo', 'cy'].forEach(writeAs);
+  const transcript = new Transcript('c');
+  await transcript.catchUp();
+  const underWay = transcript.catchUp();
+  transcript.startOver('bo');
+  await underWay;
+  expect(lines(transcript.messages)).toEqual(['2 Text 2']);
+
+  jest.advanceTimersByTime(10 * 60_000);
+  transcript.startOver();
+  await transcript.catchUp();
+  expect(lines(transcript.messages)).toEqual(['2 Text 2', '1 Text 1']);
+});
+
+test('empty pages are passed over until one has a message', async () => {
+  write(1);
+  answerWith(({ params: { cursor = '0' } = {} }) => [
+    200,
+    cursor === '2'
+      ? { items: chat, nextCursor: null }
+      : { items: [], nextCursor: `${+cursor + 1}` },
+  ]);
+  const transcript = new Transcript('c');
+  await transcript.catchUp();
+  expect(lines(transcript.messages)).toEqual(['1 Text 1']);
+});
