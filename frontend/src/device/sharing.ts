@@ -14,7 +14,9 @@ export async function shareText(message: string): Promise<'shared' | 'copied'> {
 /** Android's share sheet takes no file from React Native, so there it goes to Downloads. */
 export async function saveTextFile(name: string, text: string): Promise<'shared' | 'downloaded'> {
   if (Platform.OS === 'android') {
-    await writeFile(`${DownloadDirectoryPath}/${name}`, text, 'utf8');
+    // The time in its name keeps it from replacing an earlier file there.
+    const unusedName = name.replace(/(\.\w+)?$/, `-${Date.now()}$1`);
+    await writeFile(`${DownloadDirectoryPath}/${unusedName}`, text, 'utf8');
     return 'downloaded';
   }
   await writeFile(`${CachesDirectoryPath}/${name}`, text, 'utf8');

@@ -15,6 +15,7 @@ const format = storedFormat<ChallengeInput>(
     title: z.string(),
     description: z.string(),
     visibility: visibilityField,
+    takePart: z.boolean().optional(),
     startDate: z.string(),
     endDate: z.string(),
     activities: z.array(activityInput.extend({ name: z.string(), points: z.number().catch(NaN) })),

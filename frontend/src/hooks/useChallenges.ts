@@ -1,4 +1,10 @@
-import type { CalendarMonth, Challenge, Participant } from '@wlc/domain';
+import {
+  resultsFileName,
+  type CalendarMonth,
+  type Challenge,
+  type Participant,
+  type ParticipantQuery,
+} from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import {
   cacheChallenge,
@@ -40,8 +46,11 @@ export function useMyChallenges(): Paged<Challenge> {
   return withItemsFromHome(useAllPages('listChallenges', { query }), home => home.challenges);
 }
 
-export function useParticipants(id: string, state: 'active' | 'removed'): Paged<Participant> {
-  return usePages('listParticipants', { params: { id }, query: { state } });
+export function useParticipants(
+  id: string,
+  query: Partial<Pick<ParticipantQuery, 'state' | 'search' | 'order'>>,
+): Paged<Participant> {
+  return usePages('listParticipants', { params: { id }, query });
 }
 
 export function joinByCode(code: string): Promise<Challenge> {
@@ -73,11 +82,10 @@ export async function changeParticipant(
   refreshChallenges();
 }
 
-export async function exportResults({ id, endDate }: Challenge): Promise<'shared' | 'downloaded'> {
+export async function exportResults({ id, title }: Challenge): Promise<'shared' | 'downloaded'> {
+  // Asked first, so that results which become final meanwhile are at worst named provisional.
+  const { final } = await call('getLeaderboard', { params: { id }, query: { limit: 1 } });
   const csv: unknown = await call('getResultsCsv', { params: { id } }, { timeout: 120_000 });
   // Decoding may have dropped the mark that makes Excel read the file as UTF-8.
-  return saveTextFile(
-    `results-${endDate}-${Date.now()}.csv`,
-    BYTE_ORDER_MARK + String(csv).trimStart(),
-  );
+  return saveTextFile(resultsFileName(title, final), BYTE_ORDER_MARK + String(csv).trimStart());
 }

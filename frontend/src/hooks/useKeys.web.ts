@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { KeyMap } from './useKeys.ts';
 
 export const HAS_KEYS = true;
 
 export function useKeys(keys: KeyMap): void {
+  // A covered screen stays mounted, and must not act unseen.
+  const isFocused = useIsFocused();
   useEffect(() => {
     function press(event: KeyboardEvent): void {
       const action = keys[event.key.toLowerCase()];
@@ -14,7 +17,7 @@ export function useKeys(keys: KeyMap): void {
         event.repeat ||
         document.querySelector('[aria-modal]')
       );
-      if (action && isForUs) {
+      if (action && isForUs && isFocused) {
         event.preventDefault();
         action();
       }

@@ -30,6 +30,21 @@ async function findChallenge(id: string): Promise<Challenge | undefined> {
   }
 }
 
+function hasSeatAsAsked(
+  { visibility, me }: Challenge,
+  { takePart = true }: ChallengeInput,
+): boolean {
+  return visibility === 'public' || (me?.state === 'active') === takePart;
+}
+
+/** Takes the creator's seat in their private challenge, or gives it up. */
+async function switchSeat({ id, me, inviteCode }: Challenge): Promise<void> {
+  await (me?.state === 'active'
+    ? call('leaveChallenge', { params: { id } })
+    : call('joinByCode', { body: { code: inviteCode ?? '' } }));
+  await findChallenge(id);
+}
+
 /** Saves one form's new challenge, however many tries that takes. */
 export class ChallengeCreator {
   private tries = new RecordCreator<ChallengeInput>();
@@ -45,10 +60,14 @@ export class ChallengeCreator {
 
   async save(input: ChallengeInput): Promise<void> {
     await this.refuseIfSavedAsAnother(input);
-    const stored = await this.tries.create(input, () => call('createChallenge', { body: input }));
-    if ('deleted' in stored || !(await this.correct(await cacheChallenge(stored), input))) {
+    // A seat is no field of the challenge, so no edit corrects it.
+    const { takePart, ...fields } = input;
+    const stored = await this.tries.create(fields, () => call('createChallenge', { body: input }));
+    if ('deleted' in stored || !(await this.correct(await cacheChallenge(stored), fields))) {
       this.tries = new RecordCreator();
       await this.save({ ...input, id: this.renewId() });
+    } else if (this.tries.hasUnansweredTry && !hasSeatAsAsked(stored, input)) {
+      await switchSeat(stored);
     }
   }
 
@@ -56,7 +75,10 @@ export class ChallengeCreator {
   private async refuseIfSavedAsAnother(input: ChallengeInput): Promise<void> {
     const saved = this.restoredId && (await findChallenge(this.restoredId));
     this.restoredId = undefined;
-    if (saved && changedFields(challengeValuesOf(saved), input).length > 0) {
+    if (
+      saved &&
+      (changedFields(challengeValuesOf(saved), input).length > 0 || !hasSeatAsAsked(saved, input))
+    ) {
       this.renewId();
       throw new Refusal(
         'id_taken',

@@ -1,4 +1,4 @@
-import { NUMBER_LIMITS, type Decision, type DecisionResult, type ReviewItem } from '@wlc/domain';
+import { NUMBER_LIMITS, type Decision, type ReviewItem } from '@wlc/domain';
 import { tapLightly } from '../device/haptics';
 import { disk, keysUnder, readAll, userKey } from '../storage/disk.ts';
 import { MIGRATIONS } from '../storage/migrations.ts';
@@ -12,8 +12,9 @@ import { call } from './api/call.ts';
 import { KEEP_ALIVE } from './api/keepAlive';
 import { BackOff } from './backOff.ts';
 import { refreshChallenges } from './cache/challengeCopies.ts';
-import { refresh } from './cache/queryClient.ts';
+import { editCached, refresh } from './cache/queryClient.ts';
 import { requireConnection } from './connection.ts';
+import { describeLosses, whyLost, type Loss } from './decisionOutcomes.ts';
 import { isWorthKeeping, messageOf, Unreachable, UnreadableReply } from './failures.ts';
 import { newId } from './ids.ts';
 import { serverNow } from './serverClock.ts';
@@ -21,6 +22,10 @@ import { serverNow } from './serverClock.ts';
 // A decision is held back for Undo, and stays on disk until the server has answered it.
 
 const UNDO_MS = 5000;
+// A browser refuses a request that is to outlive its page if the body is over 64 KiB.
+const REQUEST_BYTES = 60_000;
+const MOST_BYTES_PER_CHARACTER = 3;
+const LISTS_OF_DECIDED = ['listReviewed', 'listMemberEntries'] as const;
 
 const format = storedFormat(MIGRATIONS.heldDecisions, batchSchema);
 const backOff = new BackOff(1000, 60_000);
@@ -35,27 +40,40 @@ function keyOf(userId: string, batchId = ''): string {
   return userKey(userId, `decisions/${batchId}`);
 }
 
+/** A second look is about an entry that has left the queue for good. */
+function pendingIdsOf(decisions: Decision[]): string[] {
+  return decisions
+    .filter(({ from = 'pending' }) => from === 'pending')
+    .map(({ entryId }) => entryId);
+}
+
 function takeFromQueue({ decisions }: Batch): void {
   setState({
-    decidedIds: new Set([...getState().decidedIds, ...decisions.map(({ entryId }) => entryId)]),
+    decidedIds: new Set([...getState().decidedIds, ...pendingIdsOf(decisions)]),
   });
 }
 
 function returnToQueue(decisions: Decision[]): void {
   const decidedIds = new Set(getState().decidedIds);
-  decisions.forEach(({ entryId }) => decidedIds.delete(entryId));
+  pendingIdsOf(decisions).forEach(id => decidedIds.delete(id));
   setState({ decidedIds });
 }
 
-/** Null when the decision holds, also because an earlier request of ours had arrived. */
-function whyLost(decision: Decision, result: DecisionResult, userId: string): string | null {
-  if (result.outcome === 'already_reviewed' && result.status) {
-    const isMine = result.reviewerId === userId;
-    return isMine && result.status === decision.status
-      ? null
-      : `already ${result.status} by ${isMine ? 'you' : 'another reviewer'}.`;
+/** Fewer than the server takes when their reason, which they share, is long. */
+function decisionsPerRequest({ decisions: [first] }: Batch): number {
+  const bytes = JSON.stringify({ ...first, label: undefined }).length * MOST_BYTES_PER_CHARACTER;
+  return Math.min(NUMBER_LIMITS.decisions.max, Math.ceil(REQUEST_BYTES / bytes));
+}
+
+/** Until the lists are fetched again, they must not offer the same decision a second time. */
+function showInLists(decisions: Decision[]): void {
+  const statuses = new Map(decisions.map(({ entryId, status }) => [entryId, status]));
+  for (const name of LISTS_OF_DECIDED) {
+    editCached(name, page => ({
+      ...page,
+      items: page.items.map(item => ({ ...item, status: statuses.get(item.id) ?? item.status })),
+    }));
   }
-  return result.outcome === 'applied' ? null : 'it could no longer be decided.';
 }
 
 /** These proofs show again if the server still has them in the queue. */
@@ -72,18 +90,20 @@ function reportUnknown(decisions: Decision[]): void {
 async function send(batch: Batch): Promise<void> {
   const userId = reviewerId();
   const unanswered = [...batch.decisions];
-  const lost: string[] = [];
+  const lost: Loss[] = [];
+  const standing: Decision[] = [];
   const unknown: Decision[] = [];
   try {
     while (unanswered.length > 0) {
-      const decisions = unanswered.slice(0, NUMBER_LIMITS.decisions.max);
+      const decisions = unanswered.slice(0, decisionsPerRequest(batch));
       const body = { decisions: decisions.map(({ label, ...decision }) => decision) };
       const { results } = await call('decide', { body }, { ...KEEP_ALIVE, userId });
       for (const decision of unanswered.splice(0, decisions.length)) {
         // A result whose outcome is new to this app has been left out of the reply.
         const result = results.find(({ entryId }) => entryId === decision.entryId);
         const why = result && whyLost(decision, result, userId);
-        lost.push(...(why ? [`${decision.label}: ${why}`] : []));
+        lost.push(...(why ? [{ label: decision.label, why }] : []));
+        standing.push(...(why === null ? [decision] : []));
         unknown.push(...(result ? [] : [decision]));
       }
     }
@@ -95,21 +115,22 @@ async function send(batch: Batch): Promise<void> {
     if (error instanceof UnreadableReply) {
       unknown.push(...unanswered);
     } else {
-      lost.push(...unanswered.map(({ label }) => `${label}: ${messageOf(error)}`));
+      lost.push(...unanswered.map(({ label }) => ({ label, why: messageOf(error) })));
       returnToQueue(unanswered);
     }
   }
   reportUnknown(unknown);
   await disk.removeItem(keyOf(userId, batch.id)).catch(() => undefined);
+  showInLists(standing);
   setState(state => ({
     due: state.due.filter(other => other !== batch),
-    lost: [...state.lost, ...lost],
+    lost: [...state.lost, ...describeLosses(batch, lost)],
   }));
   if (getState().due.length === 0) {
     backOff.reset();
     setState({ delay: null });
   }
-  refresh('listReviews', 'countReviews');
+  refresh('listReviews', 'countReviews', ...LISTS_OF_DECIDED);
   refreshChallenges();
 }
 
@@ -129,15 +150,21 @@ export function releaseDecisions(batches: Batch[] = getState().held): void {
 }
 
 /** Throws when the server cannot be asked, since the queue on screen may be out of date. */
-export function decide(proofs: ReviewItem[], verdict: Omit<Decision, 'entryId'>): void {
+export function decide(
+  proofs: ReviewItem[],
+  verdict: Pick<Decision, 'status' | 'reason'>,
+  about: Pick<Batch, 'lateEntriesOf'> = {},
+): void {
   requireConnection();
   tapLightly();
   const batch = {
     id: newId(),
     sendAt: serverNow() + UNDO_MS,
+    ...about,
     decisions: proofs.map(proof => ({
       ...verdict,
       entryId: proof.id,
+      from: proof.status,
       label: describeProof(proof),
     })),
   };

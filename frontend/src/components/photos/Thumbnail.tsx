@@ -16,6 +16,7 @@ interface Props {
   photo: ChosenPhoto;
   label: string;
   size?: Pick<ImageStyle, 'width' | 'height' | 'flex'>;
+  onLoad?: () => void;
 }
 
 /** A photo that is on the server opens full size on a tap. */
@@ -23,6 +24,7 @@ export function Thumbnail({
   photo,
   label,
   size = { width: TILE_SIZE, height: TILE_SIZE },
+  onLoad,
 }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
@@ -40,6 +42,7 @@ export function Thumbnail({
           path={mediaUrl(photo.key)}
           thumb
           label=""
+          onLoad={onLoad}
           style={[StyleSheet.absoluteFill, styles.tile]}
         />
       </Touchable>

@@ -3,56 +3,75 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/common/Avatar.tsx';
 import { Icon } from '../../components/common/Icon.tsx';
-import { Row } from '../../components/common/Layout.tsx';
+import { Column } from '../../components/common/Layout.tsx';
+import { PersonName } from '../../components/common/PersonName.tsx';
 import { Text } from '../../components/common/Text.tsx';
+import { Touchable } from '../../components/common/Touchable.tsx';
 import { RADIUS, SPACE } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
-import { nameOf } from '../../wording/people.ts';
+import { nameOf, spokenName } from '../../wording/people.ts';
 
 const PODIUM = 3;
 
-export function RankRow({
-  row,
-  isMe,
-  isPinned,
-}: {
+interface Props {
   row: LeaderboardRow;
   isMe: boolean;
+  isCreator?: boolean;
   isPinned?: boolean;
-}): ReactElement {
+  /** Opens their month, for whoever reviews them. */
+  onOpen?: () => void;
+}
+
+export function RankRow({ row, isMe, isCreator, isPinned, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const { rank, score } = row;
   const isOnPodium = rank <= PODIUM && score > 0;
-  const name = `${nameOf(row)}${isMe ? ' (you)' : ''}`;
-  return (
-    <Row
-      accessible
-      role="group"
-      aria-label={`${isPinned ? 'My rank' : 'Rank'} ${rank}: ${name}, ${countOf(score, 'point')}`}
-      gap="md"
-      style={[styles.row, isOnPodium && styles.podium, isMe && styles.me]}
-    >
+  const you = isMe ? ' (you)' : '';
+  const sentence = `${isPinned ? 'My rank' : 'Rank'} ${rank}: ${spokenName(row, isCreator)}${you}, ${countOf(score, 'point')}`;
+  const style = [styles.row, isOnPodium && styles.podium, isMe && styles.me];
+  const content = (
+    <>
       <View style={[styles.rank, isOnPodium && styles.medal]}>
         <Text variant="label" color={isOnPodium ? 'warning' : 'secondary'}>
           {formatNumber(rank)}
         </Text>
       </View>
       <Avatar person={row} />
-      <Text variant="label" numberOfLines={1} grow>
-        {isPinned ? 'You' : name}
-      </Text>
+      <Column grow>
+        {isPinned ? (
+          <Text variant="label" numberOfLines={1}>
+            You
+          </Text>
+        ) : (
+          <PersonName person={row} isCreator={isCreator} shownAs={`${nameOf(row)}${you}`} />
+        )}
+      </Column>
       {isOnPodium && <Icon name="trophy" color="warning" />}
       <Text variant="cardTitle" color="accent">
         {formatNumber(score)}
       </Text>
-    </Row>
+    </>
+  );
+  return onOpen ? (
+    <Touchable aria-label={`${sentence}. See their month`} onPress={onOpen} style={style}>
+      {content}
+      <Icon name="chevron-right" size="chip" />
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={sentence} style={style}>
+      {content}
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
   row: {
     minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,

@@ -1,32 +1,26 @@
-import {
-  deliveryClosesAt,
-  percentOf,
-  pointsToComplete,
-  type Challenge,
-  type Leaderboard,
-  type MyParticipation,
-} from '@wlc/domain';
+import { percentOf, pointsToComplete, type Challenge, type MyParticipation } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/common/Card.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { Figure, IconTile } from '../../components/common/Rows.tsx';
 import { Text } from '../../components/common/Text.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
 import { useResult } from '../../hooks/useLeaderboard.ts';
 import { serverNow } from '../../services/serverClock.ts';
-import { formatMoment } from '../../wording/dates.ts';
 import { countOf, formatNumber } from '../../wording/numbers.ts';
+import { describeResults } from '../../wording/results.ts';
 
-export function resultNote(challenge: Challenge, { final, pendingCount }: Leaderboard): string {
-  if (final) {
-    return 'Final results.';
-  }
-  const closesAt = deliveryClosesAt(challenge);
-  const waiting =
-    pendingCount > 0 && `${countOf(pendingCount, 'proof waits', 'proofs wait')} for review.`;
-  const closing =
-    serverNow() < closesAt && `Entries logged offline can arrive until ${formatMoment(closesAt)}.`;
-  return ['Provisional.', waiting, closing].filter(Boolean).join(' ');
+/** Whether the results are final and, if not, what they wait for. */
+export function ResultNotice({ challenge }: { challenge: Challenge }): ReactElement | null {
+  const { id } = useAccount();
+  const result = useResult(challenge.id);
+  return result ? (
+    <Notice
+      tone={result.final ? 'success' : 'warning'}
+      text={describeResults(challenge, result, { id, now: serverNow() })}
+    />
+  ) : null;
 }
 
 export function Recap({
@@ -36,7 +30,6 @@ export function Recap({
   challenge: Challenge;
   me: MyParticipation;
 }): ReactElement {
-  const result = useResult(challenge.id);
   const isCompleted = me.score >= pointsToComplete(challenge.possiblePoints);
   const days = new Set(
     me.marks.filter(entry => entry.status === 'approved').map(entry => entry.dayDate),
@@ -66,9 +59,7 @@ export function Recap({
         />
         <Figure value={`${percentOf(me.score, challenge.possiblePoints)}%`} label="Of all points" />
       </Row>
-      {result && (
-        <Notice tone={result.final ? 'success' : 'warning'} text={resultNote(challenge, result)} />
-      )}
+      <ResultNotice challenge={challenge} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { spanOfWeek, weekCount, weekOf, type LeaderboardRow } from '@wlc/domain';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/common/Button.tsx';
@@ -9,16 +10,19 @@ import { EmptyState } from '../../components/common/States.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import type { ChallengeProgress } from '../../services/challengeProgress.ts';
 import { useLeaderboard, type LeaderboardView } from '../../hooks/useLeaderboard.ts';
+import { reviewsMember } from '../../services/reviewing.ts';
+import { serverNow } from '../../services/serverClock.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
+import { describeResults } from '../../wording/results.ts';
 import { RankRow } from './RankRow.tsx';
-import { resultNote } from './Recap.tsx';
 
 export function useLeaderboardSegment(
   { challenge, today }: ChallengeProgress,
   isShown: boolean,
 ): ListContent<LeaderboardRow> & { pinned: ReactElement | undefined; isAroundMe: boolean } {
-  const myId = useAccount().id;
+  const { navigate } = useNavigation();
+  const account = useAccount();
   const [view, setView] = useState<LeaderboardView>({ week: undefined, aroundMe: false });
   const { firstPage, loadEarlier, ...pages } = useLeaderboard(challenge.id, view, isShown);
   const weeksBegun = Math.max(0, Math.min(weekCount(challenge), weekOf(challenge, today)));
@@ -37,7 +41,18 @@ export function useLeaderboardSegment(
     pages,
     isAroundMe: view.aroundMe,
     keyOf: row => row.userId,
-    render: row => <RankRow row={row} isMe={row.userId === myId} />,
+    render: row => (
+      <RankRow
+        row={row}
+        isMe={row.userId === account.id}
+        isCreator={row.userId === challenge.creatorId}
+        onOpen={
+          reviewsMember(account, challenge, row.userId)
+            ? () => navigate('MemberMonth', { challengeId: challenge.id, userId: row.userId })
+            : undefined
+        }
+      />
+    ),
     empty: (
       <EmptyState
         icon="podium"
@@ -56,7 +71,7 @@ export function useLeaderboardSegment(
         {firstPage && (
           <Notice
             tone={firstPage.final ? 'success' : 'neutral'}
-            text={`${resultNote(challenge, firstPage)} ${basis}`}
+            text={`${describeResults(challenge, firstPage, { id: account.id, now: serverNow() })} ${basis}`}
           />
         )}
         {loadEarlier && (

@@ -13,6 +13,7 @@ import { ChallengeCreator } from '../../services/challengeCreator.ts';
 import { newId } from '../../services/ids.ts';
 import { showToast } from '../../store/overlays.ts';
 import { ChallengeFields } from './ChallengeFields.tsx';
+import { TakingPart } from './TakingPart.tsx';
 
 interface Props {
   draft: ChallengeDraft;
@@ -85,6 +86,7 @@ export function NewChallengeForm({ draft, initial }: Props): ReactElement {
         />
       )}
       <ChallengeFields control={form.control} />
+      {!isPublic && <TakingPart control={form.control} />}
     </FormScreen>
   );
 }

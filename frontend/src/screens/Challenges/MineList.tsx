@@ -10,6 +10,7 @@ import { SectionTitle } from '../../components/common/Rows.tsx';
 import { PagedList } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
 import { Text } from '../../components/common/Text.tsx';
+import { useAccount } from '../../hooks/useAccount.ts';
 import { useMyChallenges } from '../../hooks/useChallenges.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
 import { dateAt } from '../../services/challengeProgress.ts';
@@ -19,8 +20,13 @@ import { countOf } from '../../wording/numbers.ts';
 
 const GROUPS = ['Ending soon', 'Running', 'Upcoming', 'Finished', 'No longer in'] as const;
 
-function groupOf(challenge: Challenge): (typeof GROUPS)[number] {
-  if (challenge.me?.state !== 'active') {
+/** I created it and manage it, without a seat. */
+function onlyHosts({ visibility, creatorId, me }: Challenge, myId: string): boolean {
+  return visibility === 'private' && creatorId === myId && me?.state !== 'active';
+}
+
+function groupOf(challenge: Challenge, myId: string): (typeof GROUPS)[number] {
+  if (challenge.me?.state !== 'active' && !onlyHosts(challenge, myId)) {
     return 'No longer in';
   }
   const today = dateAt(serverNow(), challenge);
@@ -32,11 +38,12 @@ function MineCard({ challenge }: { challenge: Challenge }): ReactElement {
   const { navigate } = useNavigation();
   const { id, title, inviteCode, participantCount, visibility } = challenge;
   const status = statusOn(challenge, useToday(challenge));
+  const isHosted = onlyHosts(challenge, useAccount().id);
   const facts = `${formatSpan(challenge)} · ${countOf(participantCount, 'participant')} · ${visibility}`;
   const code = status !== 'ended' && inviteCode !== null && `Code ${inviteCode}`;
   return (
     <Card
-      label={[title, status, facts, code].filter(Boolean).join(', ')}
+      label={[title, status, isHosted && 'hosting', facts, code].filter(Boolean).join(', ')}
       onPress={() => navigate('ChallengeDetail', { id })}
     >
       <Column gap="xs">
@@ -47,22 +54,24 @@ function MineCard({ challenge }: { challenge: Challenge }): ReactElement {
       </Column>
       <Row wrap>
         <Pill {...STATUS_PILLS[status]} />
+        {isHosted && <Pill icon="crown-outline" label="Hosting" />}
         {code && <Pill icon="ticket-confirmation-outline" label={code} />}
       </Row>
-      {status !== 'scheduled' && <ScoreBar challenge={challenge} />}
+      {status !== 'scheduled' && !isHosted && <ScoreBar challenge={challenge} />}
     </Card>
   );
 }
 
 export function MineList(): ReactElement {
   const { navigate } = useNavigation();
+  const myId = useAccount().id;
   const mine = useMyChallenges();
   const { data } = mine;
   useDayTurns(data ?? []);
   const rows =
     data &&
     GROUPS.flatMap(name => {
-      const members = data.filter(challenge => groupOf(challenge) === name);
+      const members = data.filter(challenge => groupOf(challenge, myId) === name);
       return members.length === 0 ? [] : [`${name} (${members.length})`, ...members];
     });
   return (

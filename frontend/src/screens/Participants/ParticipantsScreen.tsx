@@ -1,93 +1,154 @@
-import { managesChallenge, type Participant } from '@wlc/domain';
+import { useNavigation } from '@react-navigation/native';
+import {
+  managesChallenge,
+  statusOn,
+  TEXT_LIMITS,
+  type Challenge,
+  type Participant,
+  type ParticipantQuery,
+} from '@wlc/domain';
+import { debounce } from 'es-toolkit/function';
 import { useState, type ReactElement } from 'react';
-import { Segments } from '../../components/common/Choices.tsx';
+import { Chips, Segments } from '../../components/common/Choices.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
+import { Input } from '../../components/forms/Input.tsx';
 import { Byline } from '../../components/posts/Byline.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
-import { perform } from '../../hooks/useAction.ts';
-import { changeParticipant, useChallenge, useParticipants } from '../../hooks/useChallenges.ts';
+import { useChallenge, useParticipants } from '../../hooks/useChallenges.ts';
+import { useToday } from '../../hooks/useToday.ts';
 import type { ScreenProps } from '../../routes.ts';
+import { reviewsMember } from '../../services/reviewing.ts';
 import type { MenuAction } from '../../store/overlays.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
+import { removeOrReadmit } from './participantActions.ts';
 
-function actionFor(challengeId: string, participant: Participant): MenuAction {
-  const name = nameOf(participant);
-  const question = {
-    title: `Remove ${name}?`,
-    message:
-      'They drop off the leaderboard and the chat, and cannot rejoin until you readmit them.',
-    icon: 'account-remove-outline',
-    confirm: 'Remove',
-    destructive: true,
-  } as const;
-  return participant.state === 'removed'
-    ? {
-        label: 'Readmit',
-        icon: 'account-check-outline',
-        run: () =>
-          perform(() => changeParticipant('readmitParticipant', challengeId, participant.userId), {
-            done: `${name} may join again.`,
-          }),
-      }
-    : {
-        label: 'Remove',
-        icon: question.icon,
-        destructive: true,
-        run: () =>
-          perform(() => changeParticipant('removeParticipant', challengeId, participant.userId), {
-            question,
-            done: `${name} has been removed.`,
-          }),
-      };
+const TYPING_PAUSE_MS = 250;
+
+const STATES = [
+  { value: 'active', label: 'Active' },
+  { value: 'left', label: 'Left' },
+  { value: 'removed', label: 'Removed' },
+] as const;
+const ORDERS = [
+  { value: 'joined', label: 'First to join' },
+  { value: 'quietest', label: 'Quietest first' },
+] as const;
+const EMPTY_LINES: Record<Participant['state'], string> = {
+  active: 'People appear here as they join.',
+  left: 'Nobody has left.',
+  removed: 'Nobody has been removed.',
+};
+
+function describeActivity({ score, joinedAt, lastLoggedAt }: Participant): string {
+  const logged = lastLoggedAt ? `last logged ${formatMoment(lastLoggedAt)}` : 'nothing logged yet';
+  const when = lastLoggedAt === undefined ? `joined ${formatMoment(joinedAt)}` : logged;
+  return `${countOf(score, 'point')} · ${when}`;
+}
+
+interface RowProps {
+  challenge: Challenge | undefined;
+  participant: Participant;
+  hasEnded: boolean;
+}
+
+function ParticipantRow({ challenge, participant, hasEnded }: RowProps): ReactElement {
+  const { navigate } = useNavigation();
+  const account = useAccount();
+  const { userId } = participant;
+  const actions: MenuAction[] = [];
+  if (challenge && reviewsMember(account, challenge, userId)) {
+    actions.push({
+      label: 'See their month',
+      icon: 'calendar-month-outline',
+      run: () => navigate('MemberMonth', { challengeId: challenge.id, userId }),
+    });
+  }
+  if (challenge && managesChallenge(challenge, account) && userId !== account.id) {
+    actions.push(removeOrReadmit({ challengeId: challenge.id, participant, hasEnded }));
+  }
+  return (
+    <Byline
+      person={{ ...participant, id: userId }}
+      isCreator={userId === challenge?.creatorId}
+      detail={describeActivity(participant)}
+      menu={actions.length > 0 ? { title: nameOf(participant), actions } : undefined}
+    />
+  );
+}
+
+function SearchBox({ onSearch }: { onSearch: (search: string) => void }): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [searchSoon] = useState(() => debounce(onSearch, TYPING_PAUSE_MS));
+  return (
+    <Input
+      label="Search by name"
+      placeholder="Search by name"
+      value={typed}
+      maxLength={TEXT_LIMITS.nameSearch.max}
+      onChangeText={text => {
+        setTyped(text);
+        searchSoon(text.trim());
+      }}
+      enterKeyHint="search"
+      autoCorrect={false}
+      autoComplete="off"
+    />
+  );
 }
 
 export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): ReactElement {
   const { id } = route.params;
   const account = useAccount();
   const challenge = useChallenge(id).data;
-  const [state, setState] = useState<'active' | 'removed'>('active');
+  const today = useToday(challenge);
+  const [state, setState] = useState<Participant['state']>('active');
+  const [order, setOrder] = useState<ParticipantQuery['order']>('joined');
+  const [search, setSearch] = useState('');
   const isManager = challenge !== undefined && managesChallenge(challenge, account);
+  const hasEnded = challenge !== undefined && statusOn(challenge, today) === 'ended';
+  const canSort = isManager && challenge.visibility === 'private' && state === 'active';
+  const pages = useParticipants(id, {
+    state,
+    ...(search !== '' && { search }),
+    ...(canSort && order === 'quietest' && { order }),
+  });
+  // The server keeps a host who takes no part among those who have left.
+  const listed = pages.data?.filter(({ userId }) => state !== 'left' || userId !== account.id);
   return (
     <Screen title="Participants">
       <PagedList
-        pages={useParticipants(id, state)}
+        pages={{ ...pages, data: listed }}
         keyOf={({ userId }) => userId}
         header={
-          isManager && (
-            <Segments
-              label="Participants"
-              value={state}
-              onChange={setState}
-              options={[
-                { value: 'active', label: 'Active' },
-                { value: 'removed', label: 'Removed' },
-              ]}
-            />
-          )
+          <>
+            {isManager && (
+              <Segments label="Participants" value={state} onChange={setState} options={STATES} />
+            )}
+            <SearchBox onSearch={setSearch} />
+            {canSort && <Chips label="Order" value={order} onChange={setOrder} options={ORDERS} />}
+          </>
         }
         render={participant => (
-          <Byline
-            person={{ ...participant, id: participant.userId }}
-            detail={`${countOf(participant.score, 'point')} · joined ${formatMoment(participant.joinedAt)}`}
-            menu={
-              isManager && participant.userId !== account.id
-                ? { title: nameOf(participant), actions: [actionFor(id, participant)] }
-                : undefined
-            }
-          />
+          <ParticipantRow challenge={challenge} participant={participant} hasEnded={hasEnded} />
         )}
         empty={
-          <EmptyState
-            icon="account-multiple-outline"
-            title="Nobody here"
-            line={
-              state === 'active' ? 'People appear here as they join.' : 'Nobody has been removed.'
-            }
-          />
+          search === '' ? (
+            <EmptyState
+              icon="account-multiple-outline"
+              title="Nobody here"
+              line={EMPTY_LINES[state]}
+            />
+          ) : (
+            <EmptyState
+              icon="account-search-outline"
+              title="Nobody found"
+              line="Try the first letters of any word of their name."
+            />
+          )
         }
       />
     </Screen>

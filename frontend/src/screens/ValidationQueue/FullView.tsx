@@ -3,32 +3,30 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
+import { Fact } from '../../components/common/Rows.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { Spacer } from '../../components/common/Scrolling.tsx';
 import { Text } from '../../components/common/Text.tsx';
 import { Thumbnail } from '../../components/photos/Thumbnail.tsx';
 import { ZoomablePhoto } from '../../components/photos/ZoomablePhoto.tsx';
+import { Flags } from '../../components/review/Flags.tsx';
+import { MemberLink } from '../../components/review/MemberLink.tsx';
+import { askToReject } from '../../components/review/rejecting.ts';
+import { UndoBar } from '../../components/review/UndoBar.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { decide, undoDecisions } from '../../services/heldDecisions.ts';
 import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
 import { useEarlierProofs } from '../../hooks/useReviews.ts';
 import { prefetchImages } from '../../services/photos/imageCache';
+import { waitsForBeingLate } from '../../services/lateBatches.ts';
 import { DOUBLE_TAP_MS } from '../../store/lastTap.ts';
-import { askForReason } from '../../store/overlays.ts';
 import { SPACE } from '../../theme/scales.ts';
 import { formatDay, formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
-import { Flags } from './Flags.tsx';
-import { UndoBar } from './UndoBar.tsx';
+import { describeMissingPhoto } from '../../wording/proofs.ts';
 
 const PREFETCHED = 3;
-const REASONS = [
-  'The photo is unclear',
-  'It does not show the activity',
-  'This photo was used before',
-  'Not from that day',
-];
 
 function EarlierProofs({ entryId }: { entryId: string }): ReactElement {
   const { data, error, loadMore } = useEarlierProofs(entryId);
@@ -69,6 +67,16 @@ function EarlierProofs({ entryId }: { entryId: string }): ReactElement {
   );
 }
 
+/** With no photo to look at, the reviewer needs to know why the entry is here at all. */
+function WhyItWaits({ item }: { item: ReviewItem }): ReactElement {
+  const why = waitsForBeingLate(item)
+    ? 'It arrived more than 48 hours after its day.'
+    : item.resubmitOf !== null && 'It answers a rejection, which their month shows.';
+  return (
+    <Fact icon="image-off-outline" text={`${describeMissingPhoto(item)}. ${why || ''}`.trim()} />
+  );
+}
+
 interface Props {
   items: ReviewItem[];
   item: ReviewItem;
@@ -78,7 +86,7 @@ interface Props {
 
 export function FullView({ items, item, onShow }: Props): ReactElement {
   const [loadedId, setLoadedId] = useState<string>();
-  const { id, member, activity, challenge, note } = item;
+  const { id, member, activity, challenge, note, photoKey } = item;
   const index = items.indexOf(item);
   const [previous, next] = [items[index - 1], items[index + 1]];
   // The second press of a doubled key must not approve the proof that has just appeared.
@@ -87,11 +95,11 @@ export function FullView({ items, item, onShow }: Props): ReactElement {
     const timer = setTimeout(() => setSettledId(id), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [id]);
-  const hasBeenSeen = loadedId === id && settledId === id;
+  const hasBeenSeen = (photoKey === null || loadedId === id) && settledId === id;
 
   const upcoming = items
     .slice(index + 1, index + 1 + PREFETCHED)
-    .map(({ photoKey }) => mediaUrl(photoKey ?? ''))
+    .flatMap(({ photoKey: key }) => (key === null ? [] : mediaUrl(key)))
     .join();
   useEffect(() => prefetchImages(upcoming.split(',').filter(Boolean)), [upcoming]);
 
@@ -100,16 +108,7 @@ export function FullView({ items, item, onShow }: Props): ReactElement {
     onShow(next ?? previous);
   }
   const approve = (): unknown => hasBeenSeen && perform(async () => settle('approved'));
-  const reject = (): void =>
-    askForReason({
-      title: `Reject ${nameOf(member)}'s proof?`,
-      warning: item.answerable
-        ? undefined
-        : 'They can no longer resubmit for this day, so a rejection is final.',
-      presets: REASONS,
-      confirm: 'Reject',
-      submit: reason => settle('rejected', reason),
-    });
+  const reject = (): void => askToReject(item, reason => settle('rejected', reason));
   useKeys({
     a: approve,
     r: reject,
@@ -163,31 +162,38 @@ export function FullView({ items, item, onShow }: Props): ReactElement {
         </>
       }
     >
-      <ZoomablePhoto
-        key={id}
-        photoKey={item.photoKey ?? ''}
-        label={`${nameOf(member)}'s proof`}
-        onLoad={() => setLoadedId(id)}
-      />
-      <ScrollView tabIndex={0} style={styles.facts} contentContainerStyle={styles.factList}>
+      {photoKey !== null && (
+        <ZoomablePhoto
+          key={id}
+          photoKey={photoKey}
+          label={`${nameOf(member)}'s proof`}
+          onLoad={() => setLoadedId(id)}
+        />
+      )}
+      <ScrollView
+        tabIndex={0}
+        style={photoKey !== null && styles.underPhoto}
+        contentContainerStyle={styles.factList}
+      >
         <Column gap="none">
           <Text variant="cardTitle">
             {activity.name} · {formatDay(item.dayDate)}
           </Text>
           <Text variant="caption">
-            {challenge.title} · {countOf(activity.points, 'point')} · received{' '}
-            {formatMoment(item.createdAt)}
+            {countOf(activity.points, 'point')} · received {formatMoment(item.createdAt)}
           </Text>
         </Column>
         <Flags flags={item.flags} />
+        {photoKey === null && <WhyItWaits item={item} />}
         {note !== null && <Text>{note}</Text>}
-        <EarlierProofs entryId={id} />
+        <MemberLink member={member} challenge={challenge} />
+        {photoKey !== null && <EarlierProofs entryId={id} />}
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexGrow: 0, maxHeight: '45%' },
+  underPhoto: { flexGrow: 0, maxHeight: '45%' },
   factList: { padding: SPACE.lg, gap: SPACE.sm },
 });

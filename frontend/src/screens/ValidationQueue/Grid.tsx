@@ -6,34 +6,40 @@ import { Row } from '../../components/common/Layout.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList } from '../../components/common/Scrolling.tsx';
 import { Text } from '../../components/common/Text.tsx';
+import { UndoBar } from '../../components/review/UndoBar.tsx';
 import { perform } from '../../hooks/useAction.ts';
 import { decide, undoDecisions } from '../../services/heldDecisions.ts';
 import { HAS_KEYS, useKeys } from '../../hooks/useKeys';
 import { useWhenFetched, type Paged } from '../../hooks/useQueries.ts';
 import { useReviewCounts, type QueueFilters } from '../../hooks/useReviews.ts';
+import { isBatch, type QueueTile } from '../../services/lateBatches.ts';
 import { useDecisions } from '../../store/decisions.ts';
 import { COLUMN_WIDTH, SPACE } from '../../theme/scales.ts';
 import { EmptyQueue } from './EmptyQueue.tsx';
 import { Filters, withoutEmptyFilters } from './Filters.tsx';
+import { LateBatchTile } from './LateBatchTile.tsx';
 import { ProofTile } from './ProofTile.tsx';
-import { UndoBar } from './UndoBar.tsx';
 
 const LEAST_TILE_WIDTH = 108;
 const LEAST_DESK_TILE_WIDTH = 170;
 
 interface Props {
-  queue: Paged<ReviewItem>;
+  queue: Paged<QueueTile>;
+  /** No waiting entry of the challenges shown is out of sight. */
+  isWhole: boolean;
+  /** The switch between the queue and the reviewed entries. */
+  lists: ReactElement;
   filters: QueueFilters;
   onFilters: (filters: QueueFilters) => void;
-  onOpen: (item: ReviewItem) => void;
+  onOpen: (tile: QueueTile) => void;
 }
 
-export function Grid({ queue, filters, onFilters, onOpen }: Props): ReactElement {
+export function Grid({ queue, isWhole, lists, filters, onFilters, onOpen }: Props): ReactElement {
   const { data: counts, updatedAt } = useReviewCounts();
   useWhenFetched(counts, updatedAt, fetched => onFilters(withoutEmptyFilters(filters, fetched)));
   const [loadedIds, setLoadedIds] = useState<ReadonlySet<string>>(new Set());
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const items = queue.data ?? [];
+  const items = queue.data?.filter((tile): tile is ReviewItem => !isBatch(tile)) ?? [];
   const selected = items.filter(({ id }) => selectedIds.includes(id));
   // A reused photo needs a closer look, so "Select all" passes it over.
   const plain = items.filter(
@@ -47,6 +53,8 @@ export function Grid({ queue, filters, onFilters, onOpen }: Props): ReactElement
       room / ((room > COLUMN_WIDTH.usual ? LEAST_DESK_TILE_WIDTH : LEAST_TILE_WIDTH) + SPACE.sm),
     ),
   );
+
+  const width = Math.floor(room / columns) - SPACE.sm;
 
   const toggleAll = (): void =>
     setSelectedIds(selected.length > 0 ? [] : plain.map(({ id }) => id));
@@ -107,22 +115,36 @@ export function Grid({ queue, filters, onFilters, onOpen }: Props): ReactElement
         numColumns={columns}
         columnWrapperStyle={styles.row}
         keyOf={({ id }) => id}
-        header={counts && <Filters counts={counts} filters={filters} onChange={onFilters} />}
-        render={item => (
-          <ProofTile
-            item={item}
-            width={Math.floor(room / columns) - SPACE.sm}
-            isLoaded={loadedIds.has(item.id)}
-            isSelected={selectedIds.includes(item.id)}
-            onLoad={() => setLoadedIds(ids => new Set(ids).add(item.id))}
-            onOpen={() => onOpen(item)}
-            onToggle={() =>
-              setSelectedIds(ids =>
-                ids.includes(item.id) ? ids.filter(id => id !== item.id) : [...ids, item.id],
-              )
-            }
-          />
-        )}
+        header={
+          <>
+            {lists}
+            {counts && <Filters counts={counts} filters={filters} onChange={onFilters} />}
+          </>
+        }
+        render={item =>
+          isBatch(item) ? (
+            <LateBatchTile
+              batch={item}
+              isWhole={isWhole}
+              width={width}
+              onOpen={() => onOpen(item)}
+            />
+          ) : (
+            <ProofTile
+              item={item}
+              width={width}
+              isLoaded={loadedIds.has(item.id)}
+              isSelected={selectedIds.includes(item.id)}
+              onLoad={() => setLoadedIds(ids => new Set(ids).add(item.id))}
+              onOpen={() => onOpen(item)}
+              onToggle={() =>
+                setSelectedIds(ids =>
+                  ids.includes(item.id) ? ids.filter(id => id !== item.id) : [...ids, item.id],
+                )
+              }
+            />
+          )
+        }
         empty={<EmptyQueue />}
       />
     </Screen>

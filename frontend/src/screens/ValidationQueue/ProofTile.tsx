@@ -2,20 +2,20 @@ import { mediaUrl, type ReviewItem } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/common/Icon.tsx';
-import { Column } from '../../components/common/Layout.tsx';
-import { Text } from '../../components/common/Text.tsx';
 import { Touchable } from '../../components/common/Touchable.tsx';
 import { RemoteImage } from '../../components/photos/RemoteImage.tsx';
-import { RADIUS, SPACE } from '../../theme/scales.ts';
+import { FLAG_PILLS } from '../../components/review/Flags.tsx';
+import { RADIUS } from '../../theme/scales.ts';
 import { themedStyles } from '../../theme/theme.ts';
 import { formatDay } from '../../wording/dates.ts';
-import { nameOf } from '../../wording/people.ts';
-import { describeProof } from '../../wording/proofs.ts';
-import { FLAG_PILLS, Flags } from './Flags.tsx';
+import { spokenName } from '../../wording/people.ts';
+import { describeMissingPhoto, describeProof } from '../../wording/proofs.ts';
+import { Tile, TileWords } from './Tile.tsx';
 
 interface Props {
   item: ReviewItem;
   width: number;
+  /** Only an entry whose photo has been shown can be selected. Any other must be opened. */
   isLoaded: boolean;
   isSelected: boolean;
   onLoad: () => void;
@@ -33,35 +33,38 @@ export function ProofTile({
   onToggle,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { member, activity, dayDate, flags } = item;
-  const sentence = [describeProof(item), ...flags.map(flag => FLAG_PILLS[flag].label)].join(', ');
+  const { member, activity, dayDate, flags, photoKey, note } = item;
+  const words = note ?? describeMissingPhoto(item);
+  const sentence = [
+    describeProof(item, spokenName(member)),
+    ...flags.map(flag => FLAG_PILLS[flag].label),
+  ].join(', ');
   return (
     <View style={{ width }}>
-      <Touchable
-        aria-label={`Proof: ${sentence}`}
-        onPress={onOpen}
-        style={[styles.tile, isSelected && styles.selected]}
-      >
-        <RemoteImage
-          path={mediaUrl(item.photoKey ?? '')}
-          thumb
-          label=""
-          onLoad={onLoad}
-          style={styles.photo}
-        />
-        <Column gap="xs" style={styles.words}>
-          <Text variant="chip" numberOfLines={1}>
-            {nameOf(member)}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {activity.name}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {formatDay(dayDate)}
-          </Text>
-          <Flags flags={flags} />
-        </Column>
-      </Touchable>
+      <Tile
+        label={photoKey === null ? `Entry: ${sentence}. ${words}` : `Proof: ${sentence}`}
+        picture={
+          photoKey === null ? (
+            <TileWords
+              icon={note === null ? 'image-off-outline' : 'note-text-outline'}
+              text={words}
+            />
+          ) : (
+            <RemoteImage
+              path={mediaUrl(photoKey)}
+              thumb
+              label=""
+              onLoad={onLoad}
+              style={styles.photo}
+            />
+          )
+        }
+        member={member}
+        lines={[activity.name, formatDay(dayDate)]}
+        flags={flags}
+        isSelected={isSelected}
+        onOpen={onOpen}
+      />
       {isLoaded && (
         <Touchable
           role="checkbox"
@@ -79,19 +82,8 @@ export function ProofTile({
   );
 }
 
-const useStyles = themedStyles(({ colors, shadows }) => ({
-  tile: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: RADIUS.control,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-    ...shadows.card,
-  },
-  selected: { borderColor: colors.accent },
+const useStyles = themedStyles(({ colors }) => ({
   photo: { aspectRatio: 1 },
-  words: { padding: SPACE.sm, rowGap: 2 },
   tickTarget: {
     position: 'absolute',
     top: 0,

@@ -1,7 +1,7 @@
 import type { ReviewFlag } from '@wlc/domain';
-import type { ReactElement } from 'react';
-import { Row } from '../../components/common/Layout.tsx';
-import { Pill, type PillProps } from '../../components/common/Pill.tsx';
+import type { ReactElement, ReactNode } from 'react';
+import { Row } from '../common/Layout.tsx';
+import { Pill, type PillProps } from '../common/Pill.tsx';
 
 export const FLAG_PILLS: Record<ReviewFlag, PillProps> = {
   overdue: { label: 'Overdue', tone: 'danger' },
@@ -11,9 +11,17 @@ export const FLAG_PILLS: Record<ReviewFlag, PillProps> = {
   reused_photo: { label: 'Reused photo', tone: 'danger' },
 };
 
-export function Flags({ flags }: { flags: ReviewFlag[] }): ReactElement | null {
-  return flags.length === 0 ? null : (
+/** `children` are pills that come first. */
+export function Flags({
+  flags,
+  children,
+}: {
+  flags: ReviewFlag[];
+  children?: ReactNode;
+}): ReactElement | null {
+  return flags.length === 0 && !children ? null : (
     <Row wrap gap="xs">
+      {children}
       {flags.map(flag => (
         <Pill key={flag} {...FLAG_PILLS[flag]} />
       ))}
