@@ -7,14 +7,14 @@ import { soupWeek, soupWeekWithGuests, type World } from '../world.ts';
 
 const ENTRY: Manner = { ...queued('Queued'), progress: /^Queued\./, quietAfter: ['a refusal'] };
 
-const DECISION: Manner = {
+export const DECISION: Manner = {
   unsent: 'No connection',
   unanswered: /^1 decision queued/,
   retriedAfter: ['no network'],
 };
 
 const tickOfCy = (page: Page) => page.getByRole('checkbox', { name: /^Select: Cy/ });
-const wrongDay = (page: Page) => page.getByRole('radio', { name: 'Not from that day' });
+export const wrongDay = (page: Page) => page.getByRole('radio', { name: 'Not from that day' });
 
 async function queueOfTwo(world: World) {
   const { challenge, guests } = await soupWeekWithGuests(world);

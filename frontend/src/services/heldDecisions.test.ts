@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@wlc/domain';
-import { disk } from '../storage/disk.ts';
+import { disk, userKey } from '../storage/disk.ts';
 import { useAuth } from '../store/auth.ts';
 import { setConnectionStatus } from '../store/connection.ts';
 import { useDecisions } from '../store/decisions.ts';
@@ -16,14 +16,31 @@ import {
 const state = useDecisions.getState;
 const pass = jest.advanceTimersByTimeAsync;
 
-function approve(...ids: string[]) {
-  const proofs = ids.map(id => ({
+function entries(ids: string[], status = 'pending') {
+  return ids.map(id => ({
     id,
+    status,
     member: { displayName: id },
     activity: { name: 'Meal' },
     dayDate: '2027-01-10',
-  }));
-  decide(proofs as ReviewItem[], { status: 'approved' });
+  })) as ReviewItem[];
+}
+
+function approve(...ids: string[]) {
+  decide(entries(ids), { status: 'approved' });
+}
+
+/** Lists the decisions of each request, and applies them all. */
+function serverRecording() {
+  const requests: { entryId: string }[][] = [];
+  answerWith(({ data }) => {
+    requests.push(data.decisions);
+    return [
+      200,
+      { results: data.decisions.map(({ entryId }) => ({ entryId, outcome: 'applied' })) },
+    ];
+  });
+  return requests;
 }
 
 /** Lists the entry ids of each request. */
@@ -119,8 +136,74 @@ test('each decision that lost is named, and one of mine that had already arrived
   await pass(5000);
   expect(state().lost).toEqual([
     'Bo, Meal, Sun 10 Jan: already rejected by another reviewer.',
-    'Di, Meal, Sun 10 Jan: it could no longer be decided.',
+    'Di, Meal, Sun 10 Jan: withdrawn, or no longer yours to review.',
   ]);
+});
+
+test.each([
+  [{ outcome: 'results_final' }, 'the results are final.'],
+  [{ outcome: 'slot_taken' }, 'another entry has taken its place.'],
+  [{ outcome: 'too_many_decisions' }, 'it has been decided too often to be approved again.'],
+  [
+    { outcome: 'already_reviewed', status: 'approved', reviewerId: 'other' },
+    'already approved by another reviewer.',
+  ],
+  [{ outcome: 'already_reviewed', status: 'approved', reviewerId: ACCOUNT.id }, null],
+])('a second look that meets %j', async (result, why) => {
+  serverDeciding({ Bo: result });
+  decide(entries(['Bo'], 'rejected'), { status: 'approved' });
+  await pass(5000);
+  expect(state().lost).toEqual(why ? [`Bo, Meal, Sun 10 Jan: ${why}`] : []);
+});
+
+test('a second look keeps the status that was seen through a restart', async () => {
+  const requests = serverRecording();
+  decide(entries(['a'], 'approved'), { status: 'rejected', reason: 'Cake' });
+  await restart();
+  await pass(5000);
+  expect(requests).toEqual([
+    [{ entryId: 'a', from: 'approved', status: 'rejected', reason: 'Cake' }],
+  ]);
+});
+
+test('undoing a second look does not put its entry back in the queue', async () => {
+  serverDeciding();
+  approve('a');
+  await pass(5000);
+  decide(entries(['a'], 'approved'), { status: 'rejected', reason: 'Cake' });
+  await undoDecisions();
+  expect([...state().decidedIds]).toEqual(['a']);
+});
+
+test('a batch that 0.1.0 held is sent', async () => {
+  const requests = serverRecording();
+  const decision = { entryId: 'a', status: 'rejected', reason: '' };
+  const value = { id: 'old', sendAt: 0, decisions: [{ ...decision, label: 'Ana' }] };
+  await disk.setItem(userKey(ACCOUNT.id, 'decisions/old'), JSON.stringify({ version: 1, value }));
+  await restart();
+  await pass(5000);
+  expect([requests, [...state().decidedIds]]).toEqual([[[{ ...decision, reason: null }]], ['a']]);
+});
+
+test('late entries that lose are told once for each cause', async () => {
+  const taken = { outcome: 'already_reviewed', status: 'rejected', reviewerId: 'other' };
+  serverDeciding({ a: taken, b: taken, c: { outcome: 'not_found' } });
+  decide(entries(['a', 'b', 'c', 'd']), { status: 'approved' }, { lateEntriesOf: 'Ana' });
+  await pass(5000);
+  expect(state().lost).toEqual([
+    'Ana, 2 late entries: already rejected by another reviewer.',
+    'Ana, 1 late entry: withdrawn, or no longer yours to review.',
+  ]);
+});
+
+test('with a long reason, each request stays small enough to outlive its page', async () => {
+  const requests = serverRecording();
+  const ids = Array.from({ length: 130 }, (_, index) => String(index).padStart(36, '0'));
+  decide(entries(ids), { status: 'rejected', reason: '늦'.repeat(280) });
+  await pass(5000);
+  expect(requests.flat().map(({ entryId }) => entryId)).toEqual(ids);
+  const sizes = requests.map(decisions => Buffer.byteLength(JSON.stringify({ decisions })));
+  expect(Math.max(...sizes)).toBeLessThan(64 * 1024);
 });
 
 test.each([

@@ -62,7 +62,7 @@ function returnToQueue(decisions: Decision[]): void {
 /** Fewer than the server takes when their reason, which they share, is long. */
 function decisionsPerRequest({ decisions: [first] }: Batch): number {
   const bytes = JSON.stringify({ ...first, label: undefined }).length * MOST_BYTES_PER_CHARACTER;
-  return Math.min(NUMBER_LIMITS.decisions.max, Math.ceil(REQUEST_BYTES / bytes));
+  return Math.min(NUMBER_LIMITS.decisions.max, Math.max(1, Math.floor(REQUEST_BYTES / bytes)));
 }
 
 /** Until the lists are fetched again, they must not offer the same decision a second time. */
