@@ -128,15 +128,15 @@ export const CHALLENGE_ACTIONS: Action[] = [
     shows: ['Rejoin'],
   },
   {
-    name: 'Rejoin my own private challenge',
-    route: 'joinByCode',
+    name: 'Take part in my own private challenge',
+    route: 'joinChallenge',
     manner: BUTTON,
     async arrange(world) {
       const { challenge } = await soupWeekWithGuests(world);
       await world.ana.ok(`POST /challenges/${challenge.id}/leave`);
       return pathOf(challenge);
     },
-    taps: ['Rejoin'],
+    taps: ['Take part'],
     adds: ['Ana in Soup week: active'],
     removes: ['Ana in Soup week: left'],
     shows: ['Leave challenge'],

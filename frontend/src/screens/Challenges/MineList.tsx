@@ -13,20 +13,15 @@ import { Text } from '../../components/common/Text.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { useMyChallenges } from '../../hooks/useChallenges.ts';
 import { useDayTurns, useToday } from '../../hooks/useToday.ts';
-import { dateAt } from '../../services/challengeProgress.ts';
+import { dateAt, isOnlyHosting } from '../../services/challengeProgress.ts';
 import { serverNow } from '../../services/serverClock.ts';
 import { formatSpan } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 
 const GROUPS = ['Ending soon', 'Running', 'Upcoming', 'Finished', 'No longer in'] as const;
 
-/** I created it and manage it, without a seat. */
-function onlyHosts({ visibility, creatorId, me }: Challenge, myId: string): boolean {
-  return visibility === 'private' && creatorId === myId && me?.state !== 'active';
-}
-
 function groupOf(challenge: Challenge, myId: string): (typeof GROUPS)[number] {
-  if (challenge.me?.state !== 'active' && !onlyHosts(challenge, myId)) {
+  if (challenge.me?.state !== 'active' && !isOnlyHosting(challenge, myId)) {
     return 'No longer in';
   }
   const today = dateAt(serverNow(), challenge);
@@ -38,7 +33,7 @@ function MineCard({ challenge }: { challenge: Challenge }): ReactElement {
   const { navigate } = useNavigation();
   const { id, title, inviteCode, participantCount, visibility } = challenge;
   const status = statusOn(challenge, useToday(challenge));
-  const isHosted = onlyHosts(challenge, useAccount().id);
+  const isHosted = isOnlyHosting(challenge, useAccount().id);
   const facts = `${formatSpan(challenge)} · ${countOf(participantCount, 'participant')} · ${visibility}`;
   const code = status !== 'ended' && inviteCode !== null && `Code ${inviteCode}`;
   return (
