@@ -7,10 +7,13 @@ import { asOperatorError } from './config/settings.ts';
 import { loadCertificate } from './config/tls.ts';
 import type { Context } from './context/context.ts';
 import { scheduleUpkeep } from './jobs/upkeep.ts';
+import { limitPipelining } from './middleware/pipelining.ts';
 import { serveChat } from './sockets/chat.ts';
 
 // Idle connections stay open longer than a proxy keeps them, so it never reuses a closing one.
 const KEEP_ALIVE_MS = 75_000;
+// However steadily a body arrives, it must be whole by then.
+const LONGEST_REQUEST_MS = 5 * 60_000;
 const STOP_GRACE_MS = 8000;
 
 export interface RunningServer {
@@ -28,7 +31,7 @@ export async function startServer(
   webBuildFolder: string,
 ): Promise<RunningServer> {
   const { host, port, behindProxy } = context.settings;
-  const app = createApp(context, webBuildFolder);
+  const app = limitPipelining(createApp(context, webBuildFolder));
   const server = behindProxy
     ? http.createServer(app)
     : await createTlsServer(context, app).catch(
@@ -38,6 +41,7 @@ export async function startServer(
         ),
       );
   server.keepAliveTimeout = KEEP_ALIVE_MS;
+  server.requestTimeout = LONGEST_REQUEST_MS;
   const connections = new Set<Socket>();
   server.on('connection', (connection: Socket) =>
     connections.add(connection.once('close', () => connections.delete(connection))),

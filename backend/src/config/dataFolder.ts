@@ -10,6 +10,8 @@ export interface DataFolder {
   media: string;
   /** Uploads as they arrived, for the moment until they are decoded. */
   incoming: string;
+  /** Holds some space, to be given up when the disk is full. */
+  ballast: string;
   secret: string;
   certificate: string;
   certificateKey: string;
@@ -21,6 +23,7 @@ export function dataFolderAt(root: string): DataFolder {
     database: path.join(root, 'wlc.sqlite'),
     media: path.join(root, 'media'),
     incoming: path.join(root, 'incoming'),
+    ballast: path.join(root, 'ballast'),
     secret: path.join(root, 'token-secret'),
     certificate: path.join(root, 'localhost.crt'),
     certificateKey: path.join(root, 'localhost.key'),

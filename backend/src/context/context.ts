@@ -1,10 +1,12 @@
 import type { KeyObject } from 'node:crypto';
 import { createDataFolder, loadTokenSecret, type DataFolder } from '../config/dataFolder.ts';
+import { Disk } from '../config/disk.ts';
 import { createLog, type Log } from '../config/log.ts';
 import { asOperatorError, type Settings } from '../config/settings.ts';
 import { openDatabase, type Database } from '../database/database.ts';
 import { createLiveEvents, type LiveEvents } from '../liveEvents/liveEvents.ts';
 import { migrate } from '../migrations/migrate.ts';
+import { createQueues, type Queues } from '../rateLimits/queues.ts';
 import { createRateLimits, type RateLimits } from '../rateLimits/rateLimits.ts';
 
 /** The parts of a context that no setting changes, and that tests replace. */
@@ -19,10 +21,12 @@ export interface Context extends ContextOptions {
   settings: Settings;
   log: Log;
   folder: DataFolder;
+  disk: Disk;
   tokenSecret: KeyObject;
   db: Database;
   events: LiveEvents;
   limits: RateLimits;
+  queues: Queues;
   close(): Promise<void>;
 }
 
@@ -45,28 +49,33 @@ export async function openContext(
     'Set DATA_DIR to a folder that this user can write.',
   );
   const folder = await createDataFolder(settings.dataDir).catch(unusableFolder);
-  const db = await openMigrated(settings).catch(
-    asOperatorError(
-      'The database cannot be opened',
-      settings.databaseUrl === null
-        ? 'Check DATA_DIR, or restore from a backup.'
-        : 'Check DATABASE_URL, and that the database exists and its server is running.',
-    ),
-  );
-  const tokenSecret = await loadTokenSecret(folder);
   const log = createLog(settings.logLevel);
+  const disk = new Disk(folder, log);
+  const db = await disk
+    .makingRoom(() => openMigrated(settings))
+    .catch(
+      asOperatorError(
+        'The database cannot be opened',
+        settings.databaseUrl === null
+          ? 'Check DATA_DIR, or restore from a backup.'
+          : 'Check DATABASE_URL, and that the database exists and its server is running.',
+      ),
+    );
+  const tokenSecret = await loadTokenSecret(folder);
   const events = createLiveEvents(settings.redisUrl, log);
-  const limits = createRateLimits(settings.redisUrl, log);
+  const limits = createRateLimits(settings.redisUrl, log, now);
   return {
     now,
     passwordCost,
     settings,
     log,
     folder,
+    disk,
     tokenSecret,
-    db,
+    db: { ...db, write: work => disk.makingRoom(() => db.write(work)) },
     events,
     limits,
+    queues: createQueues(settings),
     async close() {
       limits.close();
       events.close();

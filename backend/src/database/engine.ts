@@ -24,7 +24,10 @@ export interface Engine {
   lockClauses: Record<LockMode, Sql>;
   /** A `JOIN` that reads its left side first, whatever the planner would guess. */
   orderedJoin: Sql;
-  /** Empties SQLite's write-ahead log, so that no copy of a deleted row stays in the data folder. */
+  /**
+   * Empties SQLite's write-ahead log, so that no copy of a deleted row stays in the data folder.
+   * While another process uses the log, this resolves at once and finishes the job afterwards.
+   */
   checkpoint(): Promise<void>;
   close(): Promise<void>;
 }

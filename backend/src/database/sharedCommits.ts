@@ -1,11 +1,16 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type { Transaction } from 'sequelize';
 import type { Engine } from './engine.ts';
 
 // The driver is synchronous, so every socket waits while a commit gathers its writes.
 const LONGEST_TURN_MS = 15;
 
+// While another process, such as `wlc`, holds the write lock.
+const LOCK_WAIT_MS = 5000;
+const LOCK_RETRY_MS = 4;
+
 interface Write {
+  askedAt: number;
   work(transaction: Transaction): Promise<unknown>;
   resolve(result: unknown): void;
   reject(error: unknown): void;
@@ -14,6 +19,7 @@ interface Write {
 interface WritingConnection {
   /** Runs one task at a time on the writing connection. */
   inTurn(task: () => Promise<void>): Promise<void>;
+  /** Runs `work` in the transaction that has been begun, and ends it. */
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
   run(statement: string): void;
 }
@@ -45,9 +51,30 @@ export function sharingCommits({ inTurn, transact, run }: WritingConnection): En
     return answer;
   }
 
+  /** Resolves to false if every waiting write had to be given up first. */
+  async function begin(): Promise<boolean> {
+    while (waiting.length > 0) {
+      try {
+        run('BEGIN IMMEDIATE');
+        return true;
+      } catch (error) {
+        const isLocked = String((error as { code?: string }).code).startsWith('SQLITE_BUSY');
+        const cutOff = isLocked ? performance.now() - LOCK_WAIT_MS : Infinity;
+        while (waiting[0] && waiting[0].askedAt <= cutOff) {
+          waiting.shift()?.reject(error);
+        }
+        await sleep(LOCK_RETRY_MS);
+      }
+    }
+    return false;
+  }
+
   async function commitWaiting(): Promise<void> {
     // Lets the sockets be read, and with them more writes arrive.
     await setImmediate();
+    if (!(await begin())) {
+      return;
+    }
     const taken = waiting.splice(0, 1);
     const answers: (() => void)[] = [];
     try {
@@ -66,7 +93,7 @@ export function sharingCommits({ inTurn, transact, run }: WritingConnection): En
 
   return <Result>(work: (transaction: Transaction) => Promise<Result>) =>
     new Promise<Result>((resolve, reject) => {
-      waiting.push({ work, resolve, reject });
+      waiting.push({ askedAt: performance.now(), work, resolve, reject });
       void inTurn(async () => (waiting.length > 0 ? commitWaiting() : undefined));
     });
 }

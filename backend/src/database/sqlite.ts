@@ -2,7 +2,7 @@ import { closeSync, existsSync, openSync } from 'node:fs';
 import Driver from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { Sequelize, Transaction } from 'sequelize';
+import { Sequelize, type Transaction } from 'sequelize';
 import { OWNER_ONLY } from '../config/dataFolder.ts';
 import type { Engine } from './engine.ts';
 import type { Selection } from './selection.ts';
@@ -10,8 +10,9 @@ import { sharingCommits } from './sharedCommits.ts';
 import { sql, type Sql } from './sql.ts';
 import { sqlite3Over, type Prepare } from './sqlite3Adapter.ts';
 
-// How long to wait while another process, such as `wlc`, writes.
-const BUSY_TIMEOUT_MS = 10_000;
+// The driver waits for a lock on the event loop. That is harmless only while the file is opened.
+const BUSY_TIMEOUT_MS = { opening: 10_000, reading: 50, writing: 0 };
+const CHECKPOINT_RETRY_MS = 1000;
 
 // The system caches the file too, and each commit empties the reader's cache.
 const CACHE_KB = 4000;
@@ -45,8 +46,13 @@ function rowReader(statement: Driver.Statement): RowReader {
 }
 
 function connect(file: string, pragmas: string[]): Connection {
-  const handle = new Driver(file, { timeout: BUSY_TIMEOUT_MS });
-  [`cache_size = -${CACHE_KB}`, ...pragmas].forEach(pragma => handle.pragma(pragma));
+  const handle = new Driver(file, { timeout: BUSY_TIMEOUT_MS.opening });
+  try {
+    [`cache_size = -${CACHE_KB}`, ...pragmas].forEach(pragma => handle.pragma(pragma));
+  } catch (error) {
+    handle.close();
+    throw error;
+  }
   // Statements are found by their two parts: joining them for every query would cost more.
   const readersFrom = memoised(() => new Map<string, RowReader>());
   return {
@@ -77,13 +83,13 @@ export function openSqlite(file: string): Engine {
     'secure_delete = ON',
     // What undoes a savepoint would otherwise be written to a file outside the data folder.
     'temp_store = MEMORY',
+    `busy_timeout = ${BUSY_TIMEOUT_MS.writing}`,
   ]);
-  const reader = connect(file, ['query_only = ON']);
+  const reader = connect(file, ['query_only = ON', `busy_timeout = ${BUSY_TIMEOUT_MS.reading}`]);
   const sequelize = new Sequelize({
     dialect: 'sqlite',
     storage: file,
     dialectModule: sqlite3Over(writer.prepare),
-    transactionType: Transaction.TYPES.IMMEDIATE,
     logging: false,
   });
   const inTurn = pLimit(1);
@@ -100,6 +106,24 @@ export function openSqlite(file: string): Engine {
     }
   }
 
+  let checkpointRetry: NodeJS.Timeout | undefined;
+
+  /** Another process's snapshot or write keeps the journal in use, so this tries until it is over. */
+  function checkpoint(): Promise<void> {
+    return inTurn(() => {
+      clearTimeout(checkpointRetry);
+      // The first column tells whether another connection was in the way.
+      if (
+        writer.handle.open &&
+        writer.handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true })
+      ) {
+        // A failing disk is left to the next upkeep, which logs it.
+        const retry = (): void => void checkpoint().catch(() => undefined);
+        checkpointRetry = setTimeout(retry, CHECKPOINT_RETRY_MS).unref();
+      }
+    });
+  }
+
   return {
     sequelize,
     // The one writer holds the whole database.
@@ -112,9 +136,10 @@ export function openSqlite(file: string): Engine {
       return { matchedRows: changes, insertedSeq: Number(lastInsertRowid) };
     },
     transact: sharingCommits({ inTurn, transact, run }),
-    checkpoint: () => inTurn(() => void writer.handle.pragma('wal_checkpoint(TRUNCATE)')),
+    checkpoint,
     close: () =>
       inTurn(async () => {
+        clearTimeout(checkpointRetry);
         await sequelize.close();
         reader.handle.close();
         writer.handle.close();

@@ -9,6 +9,9 @@ type Callback = (this: unknown, error: unknown, rows?: unknown[]) => void;
 // makes SQLite compile each prepared statement again.
 const REDUNDANT_PRAGMA = 'PRAGMA FOREIGN_KEYS=ON';
 
+// The engine has begun the transaction already, because it may have had to wait for the lock.
+const BEGIN = /^BEGIN\b/;
+
 /** sqlite3 names a parameter `$1` where better-sqlite3 names it `1`. */
 function withoutSigils(bindings: Bindings): Bindings {
   return Array.isArray(bindings)
@@ -25,6 +28,10 @@ export function sqlite3Over(prepare: Prepare): object {
 
     all(text: string, second: Bindings | Callback = [], third?: Callback): void {
       const [bindings, done] = typeof second === 'function' ? [[], second] : [second, third];
+      if (BEGIN.test(text)) {
+        done?.call({}, null, []);
+        return;
+      }
       try {
         const statement = prepare(text);
         if (statement.reader) {

@@ -3,15 +3,20 @@ import { promisify } from 'node:util';
 import { fieldRefusal, MAX_JSON_BYTES, PHOTO, Refusal } from '@wlc/domain';
 import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
+import type { Sender } from '../rateLimits/fairQueue.ts';
+import type { Queues } from '../rateLimits/queues.ts';
+import { parseJson } from '../requests/json.ts';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const LARGEST_BODY_BYTES = PHOTO.maxBytes + MULTIPART_OVERHEAD_BYTES;
+const SMALL_JSON_BYTES = 16 * 1024;
+const LONGEST_SILENCE_MS = 60_000;
 const JSON_TOO_LARGE = `A request can hold at most ${MAX_JSON_BYTES / 1024} KB.`;
 const PHOTO_TOO_LARGE = `A photo can be at most ${PHOTO.maxBytes / 1024 / 1024} MB.`;
 const ONE_PHOTO = 'Send one photo as the multipart field "file".';
 
 // A body is JSON whatever its declared type: `curl -d` says that JSON is a form.
-const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => true }));
+const receiveText = promisify(express.text({ limit: MAX_JSON_BYTES, type: () => true }));
 
 /** Refuses by Content-Length, because the parsers read an oversized body to its end first. */
 function refuseIfDeclaredOver(request: Request, bytes: number, message: string): void {
@@ -31,14 +36,51 @@ export async function discardBody(request: Request): Promise<void> {
   }
 }
 
-export async function readJson(request: Request, response: Response): Promise<unknown> {
-  refuseIfDeclaredOver(request, MAX_JSON_BYTES, JSON_TOO_LARGE);
-  await parseJson(request, response).catch((error: { type?: string }) => {
+/** The most that a body can turn out to hold. */
+function declaredBytes({ headers }: Request): number {
+  return headers['transfer-encoding'] || headers['content-encoding']
+    ? Infinity
+    : Number(headers['content-length'] ?? 0);
+}
+
+/** Closes the connection if nothing arrives for a while, which ends `receiving` too. */
+function unlessSilent<Body>({ socket }: Request, receiving: Promise<Body>): Promise<Body> {
+  socket.setTimeout(LONGEST_SILENCE_MS);
+  return receiving.finally(() => socket.setTimeout(0));
+}
+
+async function readText(request: Request, response: Response): Promise<string> {
+  await receiveText(request, response).catch((error: { type?: string }) => {
     throw error.type === 'entity.too.large'
       ? new Refusal('too_large', JSON_TOO_LARGE)
       : new Refusal('malformed', 'The body is not valid JSON.');
   });
-  return (request.body as unknown) ?? {};
+  const text = (request.body as string | undefined) || '{}';
+  // The request may yet wait in a queue, and should hold no more than it needs.
+  request.body = undefined;
+  return text;
+}
+
+/** Resolves to what `check` makes of the body. Large bodies are read and checked a few at a time. */
+export async function readJson<Checked>(
+  { largeBodies, turns }: Queues,
+  { request, response, sender }: { request: Request; response: Response; sender: Sender },
+  check: (sent: object) => Checked,
+): Promise<Checked> {
+  refuseIfDeclaredOver(request, MAX_JSON_BYTES, JSON_TOO_LARGE);
+  if (declaredBytes(request) <= SMALL_JSON_BYTES) {
+    return check(parseJson(await readText(request, response)));
+  }
+  return largeBodies.run(sender, async () => {
+    const text = await unlessSilent(request, readText(request, response));
+    return turns.run(sender, () => check(parseJson(text)));
+  });
+}
+
+/** What an upload may put on the disk. One that says it is too large is refused. */
+export function uploadBytes(request: Request): number {
+  refuseIfDeclaredOver(request, LARGEST_BODY_BYTES, PHOTO_TOO_LARGE);
+  return Math.min(declaredBytes(request), PHOTO.maxBytes);
 }
 
 type WithUpload = <Result>(
@@ -52,16 +94,21 @@ export function uploadsInto(folder: string): WithUpload {
   const limits = { fileSize: PHOTO.maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   const parseMultipart = promisify(multer({ dest: folder, limits }).single('file'));
   return async (request, response, use) => {
-    refuseIfDeclaredOver(request, LARGEST_BODY_BYTES, PHOTO_TOO_LARGE);
-    await parseMultipart(request, response).catch((error: NodeJS.ErrnoException) => {
-      if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-        throw new Refusal('too_large', PHOTO_TOO_LARGE);
-      }
-      // A failure of our disk is not the sender's fault.
-      throw error.syscall === 'open' || error.syscall === 'write'
-        ? error
-        : new Refusal('malformed', ONE_PHOTO);
-    });
+    // multer would wait for ever for a request that has been cut off already.
+    if (request.destroyed) {
+      throw new Refusal('malformed', ONE_PHOTO);
+    }
+    await unlessSilent(request, parseMultipart(request, response)).catch(
+      (error: NodeJS.ErrnoException) => {
+        if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+          throw new Refusal('too_large', PHOTO_TOO_LARGE);
+        }
+        // A failure of our disk is not the sender's fault.
+        throw error.syscall === 'open' || error.syscall === 'write'
+          ? error
+          : new Refusal('malformed', ONE_PHOTO);
+      },
+    );
     const file = request.file?.path;
     if (file === undefined) {
       throw fieldRefusal('invalid', 'file', ONE_PHOTO);

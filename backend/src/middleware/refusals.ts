@@ -1,15 +1,17 @@
+import type { IncomingMessage } from 'node:http';
 import { Refusal } from '@wlc/domain';
 import type { ErrorRequestHandler } from 'express';
 import { ConnectionError } from 'sequelize';
+import { isOutOfSpace } from '../config/disk.ts';
 import { describeError } from '../config/log.ts';
 import type { Context } from '../context/context.ts';
-import { RateRefusal } from '../rateLimits/rateLimits.ts';
+import { RateRefusal } from '../rateLimits/rateRefusal.ts';
+import { senderOf } from './senders.ts';
 
 // A phone keeps trying after a 503, where an hour of 500s would mark its item "Not sent".
 const TEMPORARY_FAULTS = [
-  'ENOSPC',
-  'SQLITE_FULL',
   'SQLITE_BUSY',
+  'SQLITE_BUSY_RECOVERY',
   'ER_LOCK_WAIT_TIMEOUT',
   'ER_LOCK_DEADLOCK',
   'PROTOCOL_CONNECTION_LOST',
@@ -29,17 +31,26 @@ export function refusalFor({ log }: Context, error: unknown): Refusal {
   const described = describeError(error);
   log.error('request failed', described);
   const isTemporary =
-    error instanceof ConnectionError || TEMPORARY_FAULTS.includes(String(described.code));
+    error instanceof ConnectionError ||
+    isOutOfSpace(error) ||
+    TEMPORARY_FAULTS.includes(String(described.code));
   return new Refusal(isTemporary ? 'unavailable' : 'internal');
 }
 
+/** A refusal waits for a turn too, or a flood of them would be as fast as its sender can make it. */
+export function turnToRefuse(context: Context, request: IncomingMessage): Promise<void> {
+  const nothing = (): void => undefined;
+  return context.queues.turns.run(senderOf(context, request, 'refused'), nothing).catch(nothing);
+}
+
 export function answerWithRefusal(context: Context): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return async (error: unknown, request, response, _next) => {
     if (response.headersSent) {
       response.destroy();
       return;
     }
     const refusal = refusalFor(context, error);
+    await turnToRefuse(context, request);
     if (refusal instanceof RateRefusal) {
       response.set('Retry-After', String(refusal.retryAfterSeconds));
     }

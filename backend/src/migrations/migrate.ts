@@ -12,6 +12,7 @@ import { allowCorrections } from './006-corrections.ts';
 import { indexNames } from './007-name-search.ts';
 import { addModerationTables } from './008-moderation.ts';
 import { allowLongWork } from './009-long-work.ts';
+import { createHealthChecks } from './010-health-checks.ts';
 import { createTable, type MigrationContext } from './table.ts';
 
 const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
@@ -24,6 +25,7 @@ const STEPS: Record<string, (context: MigrationContext) => Promise<void>> = {
   '007-name-search': indexNames,
   '008-moderation': addModerationTables,
   '009-long-work': allowLongWork,
+  '010-health-checks': createHealthChecks,
 };
 
 // The lock is held by name in MySQL, where a change of schema would release a row lock.

@@ -3,6 +3,8 @@ import AsyncLock from 'async-lock';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Log } from '../config/log.ts';
 import { connectRedis } from '../redis/redis.ts';
+import { createDailyLimits, type DailyLimits } from './dailyLimits.ts';
+import { RateRefusal } from './rateRefusal.ts';
 
 // rate-limiter-flexible takes durations in seconds.
 const MINUTE = 60;
@@ -10,6 +12,7 @@ const HOUR = 60 * MINUTE;
 
 const RATES = {
   requests: { points: 1200, duration: MINUTE, what: 'requests a minute' },
+  openRequests: { points: 3000, duration: MINUTE, what: 'such requests a minute from one network' },
   messages: { points: 60, duration: MINUTE, what: 'messages a minute' },
   uploads: { points: 300, duration: HOUR, what: 'uploads an hour' },
   signUps: { points: 300, duration: HOUR, what: 'sign-ups an hour from one network' },
@@ -36,17 +39,7 @@ const RATES = {
 type Rate = keyof typeof RATES;
 type Limiter = RateLimiterMemory | RateLimiterRedis;
 
-export class RateRefusal extends Refusal {
-  readonly retryAfterSeconds: number;
-
-  constructor(limit: string, waitMs: number) {
-    const seconds = Math.max(1, Math.ceil(waitMs / 1000));
-    const minutes = Math.ceil(seconds / MINUTE);
-    const wait = minutes > 120 ? `${Math.ceil(seconds / HOUR)} hours` : `${minutes} min`;
-    super('rate_limited', `The limit is ${limit}. Try again in ${wait}.`);
-    this.retryAfterSeconds = seconds;
-  }
-}
+export { RateRefusal };
 
 interface FailureLimit {
   rate: 'wrongCodes' | 'wrongPasswords' | 'wrongResetCodes';
@@ -56,7 +49,7 @@ interface FailureLimit {
   failure: RefusalCode;
 }
 
-export interface RateLimits {
+export interface RateLimits extends DailyLimits {
   /** Counts one use, and refuses past the limit. */
   consume(rate: Rate, who: string): Promise<void>;
   /** Runs `attempt` unless too many have failed. Only a failed attempt stays counted. */
@@ -71,7 +64,11 @@ async function refund(limiter: Limiter, who: string): Promise<void> {
   }
 }
 
-export function createRateLimits(redisUrl: string | null, log: Log): RateLimits {
+export function createRateLimits(
+  redisUrl: string | null,
+  log: Log,
+  now = (): number => Date.now(),
+): RateLimits {
   const redis = redisUrl === null ? null : connectRedis(redisUrl, log);
   const limiters: Partial<Record<Rate, Limiter[]>> = {};
   const attempts = new AsyncLock({ maxPending: Infinity });
@@ -125,6 +122,7 @@ export function createRateLimits(redisUrl: string | null, log: Log): RateLimits 
   }
 
   return {
+    ...createDailyLimits(redis, now),
     consume,
     // One person's attempts take turns, or a burst of right ones would meet the limit.
     limitFailures: ({ rate, who, address, failure }, attempt) =>

@@ -1,5 +1,6 @@
 import {
   fillPath,
+  idField,
   parseOrRefuse,
   Refusal,
   type Endpoint,
@@ -8,10 +9,14 @@ import {
 } from '@wlc/domain';
 import type { IRouter, Request, Response } from 'express';
 import type { Context } from '../context/context.ts';
-import { addressOf, authenticate } from '../middleware/authenticate.ts';
+import { authenticate } from '../middleware/authenticate.ts';
 import { readJson } from '../middleware/bodies.ts';
+import { senderOf } from '../middleware/senders.ts';
+import { storeWithinLimits } from '../middleware/storageLimits.ts';
+import type { Sender } from '../rateLimits/fairQueue.ts';
 import type { Caller } from '../requests/caller.ts';
 import { replayDespite, type Created } from '../requests/replay.ts';
+import { costOf, type Cost } from './costs.ts';
 
 export interface Call<E extends Endpoint> {
   caller: E extends { open: true } ? undefined : Caller;
@@ -19,6 +24,7 @@ export interface Call<E extends Endpoint> {
   query: Parsed<E, 'query'>;
   body: Parsed<E, 'body'>;
   address: () => string;
+  sender: Sender;
   request: Request;
   response: Response;
 }
@@ -34,8 +40,8 @@ type Answer<E extends Endpoint> = E extends { creates: true }
 type Replay<E extends Endpoint> = (caller: Caller, id: string) => Promise<Reply<E> | undefined>;
 
 /**
- * Serves one endpoint: authenticates, limits, validates, calls `handle` and sends its answer.
- * `replay` lets a repeated create succeed even when the rest of its body would be refused.
+ * Serves one endpoint: authenticates, validates, applies `costs.ts`, calls `handle` and answers.
+ * `replay` lets a repeated create succeed even when its body or a limit would be refused.
  */
 export type Route = <E extends Endpoint>(
   endpoint: E,
@@ -63,29 +69,92 @@ function send(endpoint: Endpoint, response: Response, answer: unknown): void {
   }
 }
 
+/** A body once it has been validated, or why it is refused. A replay needs only its id. */
+interface CheckedBody {
+  id?: string;
+  body?: unknown;
+  refusal?: unknown;
+}
+
+function checkBody(schema: NonNullable<Endpoint['body']>, sent: { id?: unknown }): CheckedBody {
+  try {
+    const body = parseOrRefuse(schema, sent);
+    return { id: (body as { id?: string }).id, body };
+  } catch (refusal) {
+    return { id: idField.safeParse(sent.id).data, refusal };
+  }
+}
+
+/** Runs a request's work when its turn comes, in the queue for its kind. */
+function inQueue(
+  { queues }: Context,
+  { endpoint, cost }: { endpoint: Endpoint; cost: Cost },
+  sender: Sender,
+  work: () => Promise<void>,
+): Promise<void> {
+  const queue = cost.queue ?? (endpoint.method === 'get' ? 'none' : 'writes');
+  if (queue === 'none') {
+    return queues.turns.run(sender, work);
+  }
+  // Passwords and uploads spend their time off the event loop.
+  const needsTurn = queue === 'writes' || queue === 'exports';
+  return queues[queue].run(sender, needsTurn ? () => queues.turns.run(sender, work) : work);
+}
+
 export function routesOn(router: IRouter, context: Context): Route {
   return (endpoint, handle, replay) => {
     const path = fillPath(endpoint.path, name => `:${name}`);
+    const cost = costOf(endpoint);
+
     router[endpoint.method](path, async (request: Request, response: Response) => {
       const caller = endpoint.open ? undefined : await authenticate(context, request);
-      const sent = endpoint.body && (await readJson(request, response));
-      let body: unknown;
-      try {
-        body = endpoint.body && parseOrRefuse(endpoint.body, sent);
-      } catch (refusal) {
-        const replayed = await replayDespite(refusal, sent, id => caller && replay?.(caller, id));
-        return send(endpoint, response, replayed);
+      const sender = senderOf(context, request, caller?.id ?? path);
+      if (!caller) {
+        // Each route counts apart, so that a flood of one leaves health checks and refresh alone.
+        await context.limits.consume('openRequests', `${sender.address} ${path}`);
       }
-      const call = {
-        caller,
-        params: paramsOf(request),
-        query: endpoint.query && parseOrRefuse(endpoint.query, request.query),
-        body,
-        address: () => addressOf(request),
-        request,
-        response,
-      };
-      send(endpoint, response, await handle(call as Parameters<typeof handle>[0]));
+      const schema = endpoint.body;
+      const { id, body, refusal }: CheckedBody = schema
+        ? await readJson(context.queues, { request, response, sender }, sent =>
+            checkBody(schema, sent),
+          )
+        : {};
+      const replayOr = (reason: unknown): Promise<unknown> =>
+        replayDespite(reason, { id }, stored => caller && replay?.(caller, stored));
+
+      async function answer(): Promise<unknown> {
+        if (refusal) {
+          return replayOr(refusal);
+        }
+        const call = {
+          caller,
+          params: paramsOf(request),
+          query: endpoint.query && parseOrRefuse(endpoint.query, request.query),
+          body,
+          address: () => sender.address,
+          sender,
+          request,
+          response,
+        };
+        const store = async (): Promise<unknown> => handle(call as Parameters<typeof handle>[0]);
+        if (caller && cost.daily) {
+          const use = { kind: cost.daily, who: caller.id, amount: cost.amount?.(body as never) };
+          return storeWithinLimits(context, use, store, replayOr);
+        }
+        if (cost.needsRoom) {
+          await context.disk.requireRoom();
+        }
+        return store();
+      }
+
+      // Before signing in, people at one address are told apart by the e-mail that they give.
+      const email = caller ? undefined : (body as { email?: string } | undefined)?.email;
+      await inQueue(
+        context,
+        { endpoint, cost },
+        email ? { ...sender, account: email } : sender,
+        async () => send(endpoint, response, await answer()),
+      );
     });
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  fieldRefusal,
   Refusal,
   type Page,
   type PageQuery,
@@ -18,6 +19,9 @@ import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { isoOf } from '../../time/instants.ts';
 import { lockUser } from '../lookups/users.ts';
+
+// Home holds all of a date's cups, and looks through those taken back as well.
+const CUPS_PER_DATE = 500;
 
 function presentWaterLog({
   id,
@@ -78,6 +82,15 @@ export function logWater(
   return db.write(async tx => {
     await lockUser(tx, caller.id);
     return createOnce(await replayWaterLog(tx, caller, id), async () => {
+      const lastAllowed = await tx.pluck(
+        WATER_LOGS,
+        'seq',
+        sql`FROM water_logs WHERE userId = ${caller.id} AND dayDate = ${dayDate}
+        LIMIT 1 OFFSET ${CUPS_PER_DATE - 1}`,
+      );
+      if (lastAllowed.length > 0) {
+        throw fieldRefusal('invalid', 'dayDate', `A day can hold at most ${CUPS_PER_DATE} cups.`);
+      }
       const row = {
         id,
         userId: caller.id,

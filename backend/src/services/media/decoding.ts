@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { PHOTO, Refusal } from '@wlc/domain';
-import pLimit from 'p-limit';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
+import { FairQueue, type Sender } from '../../rateLimits/fairQueue.ts';
 import type { PhotoSize } from './files.ts';
 import { fingerprintOf } from './fingerprint.ts';
 import { shrinkInOwnProcess } from './heavyDecoding.ts';
@@ -17,8 +17,14 @@ const READING = { failOn: 'error', limitInputPixels: false, autoOrient: true } a
 // Optimised coding saves a few per cent of the file, and holds the whole picture in memory to do so.
 const WRITING = { quality: PHOTO.quality, optimiseCoding: false };
 
-// This limit bounds the memory that uploads take, however many arrive.
-const twoAtATime = pLimit(2);
+// These bound the memory that uploads take, however many arrive. A heavy photo waits apart, so that
+// it holds up none of the app's.
+const decodings = new FairQueue({ what: 'photos', running: { all: 2 }, waiting: { all: 200 } });
+const heavyDecodings = new FairQueue({
+  what: 'very large photos',
+  running: { all: 1 },
+  waiting: { all: 64 },
+});
 
 export interface CleanPhoto extends Record<PhotoSize, Buffer> {
   fingerprint: string;
@@ -41,18 +47,22 @@ function pictureOf({ data, info: { width, height, channels } }: Pixels): Sharp {
   return sharp(data, { raw: { width, height, channels } });
 }
 
-async function rebuild(upload: string): Promise<CleanPhoto> {
+/** Reads only the header, and refuses what is no JPEG or has too many pixels. */
+async function isHeavy(upload: string): Promise<boolean> {
   const start = await buffer(createReadStream(upload, { end: JPEG_START.length - 1 }));
   if (!start.equals(JPEG_START)) {
     refuseAsUnreadable();
   }
-  const original = sharp(upload, READING);
-  const { width, height, isProgressive } = await original.metadata().catch(refuseAsUnreadable);
+  const { width, height, isProgressive } = await sharp(upload, READING)
+    .metadata()
+    .catch(refuseAsUnreadable);
   if (width * height > PHOTO.maxPixels) {
     throw new Refusal('too_large', `A photo can have at most ${PHOTO.maxPixels / 1e6} megapixels.`);
   }
-  const isHeavy = isProgressive && width * height > PHOTO.longEdge ** 2;
-  const source = isHeavy ? sharp(await shrinkInOwnProcess(upload, READING)) : original;
+  return isProgressive && width * height > PHOTO.longEdge ** 2;
+}
+
+async function rebuild(source: Sharp): Promise<CleanPhoto> {
   const full = await shrunk(source, PHOTO.longEdge)
     .jpeg(WRITING)
     .toBuffer()
@@ -69,6 +79,17 @@ async function rebuild(upload: string): Promise<CleanPhoto> {
 }
 
 /** The photo upright, within the size limit, and rebuilt from its pixels to leave no metadata. */
-export function cleanPhoto(file: string): Promise<CleanPhoto> {
-  return twoAtATime(() => rebuild(file));
+export async function cleanPhoto(
+  file: string,
+  sender: Sender = { address: '', account: '' },
+): Promise<CleanPhoto> {
+  const photo = await decodings.run(sender, async () =>
+    (await isHeavy(file)) ? undefined : rebuild(sharp(file, READING)),
+  );
+  return (
+    photo ??
+    heavyDecodings.run(sender, async () =>
+      rebuild(sharp(await shrinkInOwnProcess(file, READING, { left: sender.left }))),
+    )
+  );
 }

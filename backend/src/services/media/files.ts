@@ -1,10 +1,7 @@
-import { mkdir, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Refusal } from '@wlc/domain';
 import { flush, OWNER_ONLY, type DataFolder } from '../../config/dataFolder.ts';
 
-// Disk space kept free for the database, so that logging and reviewing go on.
-const RESERVE = { bytes: 200 * 1024 * 1024, share: 0.1 };
 const ABANDONED_AFTER_MS = 60 * 60_000;
 
 export const PHOTO_SIZES = ['full', 'thumb'] as const;
@@ -35,13 +32,6 @@ export async function savePhotoFiles(
 
 export async function deletePhotoFiles(folder: DataFolder, key: string): Promise<void> {
   await Promise.all(PHOTO_SIZES.map(size => rm(photoPath(folder, key, size), { force: true })));
-}
-
-export async function requireRoomForPhotos({ media }: DataFolder): Promise<void> {
-  const { bavail, blocks, bsize } = await statfs(media);
-  if (bavail * bsize < Math.min(RESERVE.bytes, blocks * bsize * RESERVE.share)) {
-    throw new Refusal('unavailable', 'The server has no room for photos right now.');
-  }
 }
 
 /** Deletes what a crash left among the incoming uploads. File times are by the real clock. */

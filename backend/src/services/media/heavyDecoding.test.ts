@@ -15,7 +15,10 @@ test('a decoding that never ends is stopped at the limit, and the next photo get
   execFileSync('mkfifo', [endless]);
   writeFileSync(photo, await makePhoto(1, 2000, 1000));
 
-  const [stopped, next] = [shrinkInOwnProcess(endless, {}, 500), shrinkInOwnProcess(photo, {})];
+  const [stopped, next] = [
+    shrinkInOwnProcess(endless, {}, { timeLimitMs: 500 }),
+    shrinkInOwnProcess(photo, {}),
+  ];
   await expect(stopped).rejects.toMatchObject({
     code: 'too_large',
     message: expect.stringContaining('takes too long'),

@@ -2,8 +2,8 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { PHOTO, Refusal } from '@wlc/domain';
-import pLimit from 'p-limit';
 import type { SharpOptions } from 'sharp';
+import { clientLeft } from '../../rateLimits/fairQueue.ts';
 import { UNREADABLE_EXIT_CODE, type ShrinkJob } from './shrinkJob.ts';
 
 // A large progressive JPEG takes 100 MB to decode, and glibc keeps that much for every thread that
@@ -17,30 +17,34 @@ const PROGRAM = __filename.endsWith('.ts')
   ? ['--require', 'tsx/cjs', 'shrinkJpeg.ts']
   : ['shrinkJpeg.js'];
 
-const oneAtATime = pLimit(1);
-
 function refuseOrRethrow(error: ExecFileException): never {
+  if (error.name === 'AbortError') {
+    throw clientLeft();
+  }
   if (error.killed) {
     throw new Refusal('too_large', TOO_SLOW);
   }
   throw error.code === UNREADABLE_EXIT_CODE ? new Refusal('not_a_jpeg') : error;
 }
 
-/** Resolves to a PNG of the stored size. */
+/** Resolves to a PNG of the stored size. The process is stopped if the client has `left`. */
 export async function shrinkInOwnProcess(
   file: string,
   reading: SharpOptions,
-  timeLimitMs = TIME_LIMIT_MS,
+  { left, timeLimitMs = TIME_LIMIT_MS }: { left?: AbortSignal; timeLimitMs?: number } = {},
 ): Promise<Buffer> {
   const job: ShrinkJob = { file: path.resolve(file), reading, longEdge: PHOTO.longEdge };
-  const { stdout } = await oneAtATime(() =>
-    promisify(execFile)(process.execPath, [...PROGRAM, JSON.stringify(job)], {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [...PROGRAM, JSON.stringify(job)],
+    {
       cwd: __dirname,
       encoding: 'buffer',
       maxBuffer: Infinity,
       timeout: timeLimitMs,
+      signal: left,
       killSignal: 'SIGKILL',
-    }),
+    },
   ).catch(refuseOrRethrow);
   return stdout;
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   createDataFolder,
@@ -18,6 +19,7 @@ import { IS_ATTACHED, isStillAttached } from './check.ts';
 
 // A backup is laid out like a data folder. This file marks it as one, and is its lock.
 const MARKER = 'wlc-backup.lock';
+const GIVE_WAY_MS = 15;
 
 function requireSqlite({ databaseUrl }: Settings): void {
   if (databaseUrl !== null) {
@@ -151,13 +153,22 @@ async function takeSnapshot(context: Context, target: DataFolder): Promise<Backu
   return { photos: keys.length, copied, missing };
 }
 
+/** Leaves the write lock free between transactions, for long enough that the server gets it. */
+function givingWay(context: Context): Context {
+  const { db } = context;
+  return {
+    ...context,
+    db: { ...db, write: work => db.write(work).finally(() => sleep(GIVE_WAY_MS)) },
+  };
+}
+
 export async function backUp(context: Context, root: string): Promise<BackupReport> {
   requireSqlite(context.settings);
   const lock = await lockBackupFolder(context, root);
   try {
     const target = dataFolderAt(root);
     await mkdir(target.media, { recursive: true, mode: OWNER_ONLY.folder });
-    await eraseDeletedAccounts(context);
+    await eraseDeletedAccounts(givingWay(context));
     return await takeSnapshot(context, target);
   } finally {
     lock.close();

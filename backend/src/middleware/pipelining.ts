@@ -1,0 +1,27 @@
+import type { RequestListener } from 'node:http';
+import type { Socket } from 'node:net';
+
+const MOST_PIPELINED = 32;
+
+/**
+ * Closes a connection that sends many requests without waiting for their replies. Node would hand
+ * over the thousands that fit in one read before it looked at any other connection.
+ */
+export function limitPipelining(app: RequestListener): RequestListener {
+  const pipelined = new WeakMap<Socket, number>();
+  return (request, response) => {
+    const { socket } = request;
+    const count = (change: number): unknown =>
+      pipelined.set(socket, (pipelined.get(socket) ?? 0) + change);
+    // A reply has no socket while an earlier one is using it.
+    if (response.socket === null) {
+      if (pipelined.get(socket) === MOST_PIPELINED) {
+        socket.destroy();
+        return;
+      }
+      count(1);
+      response.once('finish', () => count(-1));
+    }
+    app(request, response);
+  };
+}
