@@ -12,6 +12,7 @@ import { entryRoutes } from './routes/entries.ts';
 import { groupRoutes } from './routes/groups.ts';
 import { hydrationRoutes } from './routes/hydration.ts';
 import { mediaRoutes } from './routes/media.ts';
+import { moderationRoutes } from './routes/moderation.ts';
 import { reportRoutes } from './routes/reports.ts';
 import { routesOn } from './routes/route.ts';
 import { serverRoutes } from './routes/server.ts';
@@ -26,6 +27,7 @@ const ROUTES = [
   groupRoutes,
   hydrationRoutes,
   reportRoutes,
+  moderationRoutes,
   serverRoutes,
 ];
 

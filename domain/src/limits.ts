@@ -39,6 +39,7 @@ export const DEFAULT_PAGE_SIZE = 30;
 export const PRIVATE_CHALLENGE_SEATS = 50;
 export const REPORTS_TO_HIDE_A_POST = 3;
 export const REPORTS_PER_DAY = 20;
+export const BLOCKS_PER_ACCOUNT = 1000;
 export const DECISIONS_PER_ENTRY = 50;
 /** Rejected ones included. A challenge has at most 620 slots. */
 export const ENTRIES_PER_PARTICIPANT = 2000;

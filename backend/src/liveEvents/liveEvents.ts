@@ -8,7 +8,8 @@ const RESYNC_EVERY_MS = 1000;
 
 /** A change that open chat sockets must act on. Publish it after the commit. */
 export type LiveEvent =
-  | { type: 'chat'; challengeId: string; frame: ServerFrame }
+  /** `hiddenFrom` names the users who have blocked the frame's author. */
+  | { type: 'chat'; challengeId: string; frame: ServerFrame; hiddenFrom?: string[] }
   | { type: 'signInsEnded'; signInIds: string[] }
   | { type: 'participationEnded'; challengeId: string; userId: string }
   | { type: 'challengeDeleted'; challengeId: string }

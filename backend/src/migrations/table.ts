@@ -57,20 +57,37 @@ export async function addColumn(
   }
 }
 
-/** Safe to run again, like `createTable`. */
-export async function addIndex(
-  { tx, dialect }: MigrationContext,
-  table: string,
-  name: string,
-  columns: string,
-): Promise<void> {
-  const key = `${table}_${name}`;
+function hasIndex({ tx, dialect }: MigrationContext, table: string, key: string): Promise<boolean> {
   const existing = {
     sqlite: sql`FROM sqlite_master WHERE type = 'index' AND name = ${key}`,
     mysql: sql`FROM information_schema.statistics
       WHERE table_schema = DATABASE() AND table_name = ${table} AND index_name = ${key}`,
   };
-  if (!(await tx.exists(existing[dialect]))) {
-    await tx.execute(new Sql(`CREATE INDEX ${key} ON ${table} (${columns})`));
+  return tx.exists(existing[dialect]);
+}
+
+/** Safe to run again, like `createTable`. */
+export async function addIndex(
+  context: MigrationContext,
+  table: string,
+  name: string,
+  columns: string,
+): Promise<void> {
+  const key = `${table}_${name}`;
+  if (!(await hasIndex(context, table, key))) {
+    await context.tx.execute(new Sql(`CREATE INDEX ${key} ON ${table} (${columns})`));
+  }
+}
+
+/** Safe to run again, like `createTable`. */
+export async function dropIndex(
+  context: MigrationContext,
+  table: string,
+  name: string,
+): Promise<void> {
+  const key = `${table}_${name}`;
+  if (await hasIndex(context, table, key)) {
+    const statement = { sqlite: `DROP INDEX ${key}`, mysql: `DROP INDEX ${key} ON ${table}` };
+    await context.tx.execute(new Sql(statement[context.dialect]));
   }
 }

@@ -7,8 +7,13 @@ export const MEDIA = defineTable('media', {
   /** The key that records store. */
   id: TEXT,
   ownerId: TEXT,
-  /** A job deletes the files of a discarded photo. */
-  purpose: oneOf<'unattached' | 'avatar' | 'proof' | 'post' | 'cover' | 'message' | 'discarded'>(),
+  /**
+   * A job deletes the files of a discarded photo. A reported one has left its record, and is kept
+   * for the moderators.
+   */
+  purpose: oneOf<
+    'unattached' | 'avatar' | 'proof' | 'post' | 'cover' | 'message' | 'reported' | 'discarded'
+  >(),
   recordId: nullable(TEXT),
   fingerprint: TEXT,
   createdAt: INSTANT,

@@ -1,6 +1,7 @@
-import type { Report, ReportTargetType } from '@wlc/domain';
+import type { ReportTargetType } from '@wlc/domain';
 import { INSTANT, oneOf, SEQ, TEXT } from '../database/columns.ts';
 import type { RowOf } from '../database/selection.ts';
+import { sql } from '../database/sql.ts';
 import { defineTable } from '../database/table.ts';
 
 export const REPORTS = defineTable('reports', {
@@ -10,8 +11,16 @@ export const REPORTS = defineTable('reports', {
   targetId: TEXT,
   reporterId: TEXT,
   reason: TEXT,
-  state: oneOf<Report['state']>(),
+  /** Paused while its reporter is suspended. Upheld when a moderator removed the item. */
+  state: oneOf<'open' | 'paused' | 'resolved' | 'upheld'>(),
   createdAt: INSTANT,
 });
 
 export type ReportRow = RowOf<typeof REPORTS>;
+export type ReportSubject = Pick<ReportRow, 'targetType' | 'targetId'>;
+
+export const CLOSED_STATES = sql`('resolved', 'upheld')`;
+
+export function isClosed({ state }: Pick<ReportRow, 'state'>): boolean {
+  return state === 'resolved' || state === 'upheld';
+}

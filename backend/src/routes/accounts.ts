@@ -39,5 +39,7 @@ export function accountRoutes(route: Route, context: Context): void {
   route(endpoints.getDeletion, async ({ params }) => ({
     deleted: await wasDeleted(context, params.id),
   }));
-  route(endpoints.getUser, ({ params }) => readPublicProfile(context.db, params.id));
+  route(endpoints.getUser, ({ caller, params }) =>
+    readPublicProfile(context.db, caller, params.id),
+  );
 }

@@ -1,6 +1,7 @@
 import { endpoints } from '@wlc/domain';
 import type { Context } from '../context/context.ts';
-import { deleteMessage, listMessages } from '../services/chat/messages.ts';
+import { listMessages } from '../services/chat/history.ts';
+import { deleteMessage } from '../services/chat/messages.ts';
 import type { Route } from './route.ts';
 
 export function chatRoutes(route: Route, context: Context): void {

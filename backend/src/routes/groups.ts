@@ -6,6 +6,7 @@ import {
   listComments,
   replayComment,
 } from '../services/groups/comments.ts';
+import { deleteGroup, deletePost } from '../services/groups/deletion.ts';
 import { listGroupPosts, listUserPosts, readPost } from '../services/groups/feeds.ts';
 import {
   createGroup,
@@ -15,13 +16,7 @@ import {
   setGroupMembership,
   updateGroup,
 } from '../services/groups/groups.ts';
-import {
-  createPost,
-  deletePost,
-  replayPost,
-  setLike,
-  updatePost,
-} from '../services/groups/posts.ts';
+import { createPost, replayPost, setLike, updatePost } from '../services/groups/posts.ts';
 import type { Route } from './route.ts';
 
 export function groupRoutes(route: Route, context: Context): void {
@@ -36,6 +31,7 @@ export function groupRoutes(route: Route, context: Context): void {
   route(endpoints.updateGroup, ({ caller, params, body }) =>
     updateGroup(context, caller, params.id, body),
   );
+  route(endpoints.deleteGroup, ({ caller, params }) => deleteGroup(context, caller, params.id));
   route(endpoints.joinGroup, ({ caller, params }) =>
     setGroupMembership(context, caller, params.id, true),
   );

@@ -1,11 +1,8 @@
 import { endpoints } from '@wlc/domain';
 import type { Context } from '../context/context.ts';
-import {
-  createReport,
-  listOpenReports,
-  replayReport,
-  resolveReport,
-} from '../services/moderation/reports.ts';
+import { listOpenReports } from '../services/moderation/listing.ts';
+import { createReport, replayReport } from '../services/moderation/reports.ts';
+import { resolveReport } from '../services/moderation/resolving.ts';
 import type { Route } from './route.ts';
 
 export function reportRoutes(route: Route, context: Context): void {

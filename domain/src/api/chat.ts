@@ -6,7 +6,8 @@ export const chatEndpoints = {
   listMessages: {
     method: 'get',
     path: '/challenges/{id}/messages',
-    summary: 'Messages, newest first; with since, those created or deleted since',
+    summary:
+      'Messages, newest first; with since, those created or deleted since, last change first',
     query: pageQuery.extend({ since: instantField.optional() }),
     reply: pageOf(messageSchema),
   },

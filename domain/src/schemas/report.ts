@@ -33,7 +33,8 @@ export type ReportTargetType = Report['targetType'];
 
 /** An item's words and photos at one moment, and nothing around it. */
 export const reportedItemSchema = z.object({
-  author: personSchema,
+  /** Null for a challenge whose creator has deleted their account. */
+  author: personSchema.nullable(),
   title: z.string().nullable(),
   text: z.string(),
   imageKeys: z.array(z.string()),
@@ -43,9 +44,9 @@ export type ReportedItem = z.infer<typeof reportedItemSchema>;
 
 /** The oldest open report on an item, standing for them all. */
 export const openReportSchema = reportSchema.extend({
-  /** The item as it was when this report was made. */
+  /** The item as it was when it was first reported. */
   target: reportedItemSchema,
-  /** Other states in which it was reported, then how it reads now. Empty if it has not changed. */
+  /** The last few other states in which it was reported, ending with how it reads now. Empty if it has not changed. */
   laterVersions: z.array(reportedItemSchema).default([]),
   count: z.number().default(1),
   /** The first few reasons given. */

@@ -4,15 +4,21 @@ import {
   Refusal,
   type Account,
   type EarnedBadge,
+  type Profile,
   type PublicProfile,
 } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import { CREDENTIALS } from '../../models/Credential.ts';
+import type { SuspensionRow } from '../../models/Suspension.ts';
 import { USERS, type UserRow } from '../../models/User.ts';
 import { USER_BADGES } from '../../models/UserBadge.ts';
+import type { Caller } from '../../requests/caller.ts';
 import { isoOf } from '../../time/instants.ts';
+import { findUser } from '../lookups/otherUsers.ts';
+import { findSuspension } from '../lookups/suspensions.ts';
 import { presentPerson } from '../lookups/users.ts';
+import { hasBlocked } from './blocks.ts';
 
 const ACCOUNT = USERS.as('u').and(CREDENTIALS.as('c').pick('email'));
 
@@ -28,7 +34,7 @@ async function badgesOf(db: Reader, userId: string): Promise<EarnedBadge[]> {
   }));
 }
 
-async function presentProfile(db: Reader, user: UserRow): Promise<PublicProfile> {
+async function presentProfile(db: Reader, user: UserRow): Promise<Profile> {
   return {
     ...presentPerson(user.id, user),
     level: levelOf(user.points),
@@ -36,15 +42,25 @@ async function presentProfile(db: Reader, user: UserRow): Promise<PublicProfile>
   };
 }
 
-export async function readPublicProfile(db: Reader, id: string): Promise<PublicProfile> {
-  const user = await db.first(
-    USERS,
-    sql`FROM users WHERE id = ${id} AND deletionRequestedAt IS NULL`,
-  );
-  if (!user) {
-    throw new Refusal('not_found');
-  }
-  return presentProfile(db, user);
+export function presentSuspension({
+  reason,
+  suspendedAt,
+}: SuspensionRow): NonNullable<PublicProfile['suspension']> {
+  return { reason, suspendedAt: isoOf(suspendedAt) };
+}
+
+export async function readPublicProfile(
+  db: Reader,
+  caller: Caller,
+  id: string,
+): Promise<PublicProfile> {
+  const user = await findUser(db, id);
+  const suspension = caller.role === 'moderator' ? await findSuspension(db, id) : undefined;
+  return {
+    ...(await presentProfile(db, user)),
+    blocked: await hasBlocked(db, caller.id, id),
+    suspension: suspension ? presentSuspension(suspension) : null,
+  };
 }
 
 export async function readAccount(db: Reader, id: string): Promise<Account> {
@@ -59,6 +75,8 @@ export async function readAccount(db: Reader, id: string): Promise<Account> {
     ...(await presentProfile(db, user)),
     authId: user.authId,
     email: user.email,
+    nameCleared:
+      user.displayName === null && (await db.exists(sql`FROM cleared_names WHERE userId = ${id}`)),
     goal: user.goal,
     role: user.role,
     points: user.points,

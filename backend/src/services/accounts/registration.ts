@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { fieldRefusal, Refusal, type SignedIn } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
+import type { Writer } from '../../database/database.ts';
 import { lockRows } from '../../database/locks.ts';
 import { CREDENTIALS } from '../../models/Credential.ts';
+import type { SuspensionRow } from '../../models/Suspension.ts';
 import { USERS } from '../../models/User.ts';
+import { findSuspension, isSuspended } from '../lookups/suspensions.ts';
 import { findCredential, limitWrongPasswords } from './credentials.ts';
 import { hashPassword, passwordMatches, refuseCommonPassword } from './passwords.ts';
 import { readAccount } from './presenter.ts';
@@ -56,11 +59,13 @@ export async function signUp(
   });
 }
 
-export async function signIn(
+/** Runs `proceed` under the user's lock if the password is right, and counts it if it is wrong. */
+async function withRightPassword<Result>(
   context: Context,
   { email, password }: EmailAndPassword,
   address: string,
-): Promise<SignedIn> {
+  proceed: (tx: Writer, userId: string) => Promise<Result>,
+): Promise<Result> {
   const credential = await findCredential(context.db, { email });
   const target = { email, passwordHash: credential?.passwordHash, address };
   return limitWrongPasswords(context, target, 'invalid_credentials', async () => {
@@ -74,7 +79,44 @@ export async function signIn(
       if ((await findCredential(tx, { email }))?.passwordHash !== passwordHash) {
         throw new Refusal('invalid_credentials');
       }
-      return { ...(await beginSignIn(context, tx, userId)), user: await readAccount(tx, userId) };
+      return proceed(tx, userId);
     });
+  });
+}
+
+/** `fields.userId` lets the app wipe this user's data if they go on to delete the account. */
+function suspendedRefusal({ settings }: Context, { userId, reason }: SuspensionRow): Refusal {
+  const contact =
+    settings.supportContact === null ? '' : `\nTo appeal, contact ${settings.supportContact}`;
+  return new Refusal('suspended', `This account is suspended.\nReason: ${reason}${contact}`, {
+    userId,
+  });
+}
+
+export function signIn(
+  context: Context,
+  input: EmailAndPassword,
+  address: string,
+): Promise<SignedIn> {
+  return withRightPassword(context, input, address, async (tx, userId) => {
+    const suspension = await findSuspension(tx, userId);
+    if (suspension) {
+      throw suspendedRefusal(context, suspension);
+    }
+    return { ...(await beginSignIn(context, tx, userId)), user: await readAccount(tx, userId) };
+  });
+}
+
+/** The id of the suspended user whose e-mail and password these are. */
+export function confirmSuspendedUser(
+  context: Context,
+  input: EmailAndPassword,
+  address: string,
+): Promise<string> {
+  return withRightPassword(context, input, address, async (tx, userId) => {
+    if (!(await isSuspended(tx, userId))) {
+      throw new Refusal('forbidden', 'This account is not suspended. Sign in to delete it.');
+    }
+    return userId;
   });
 }

@@ -1,45 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DELETED_MESSAGE_TEXT,
-  Refusal,
-  type Message,
-  type MessageInput,
-  type Page,
-  type PageQuery,
-} from '@wlc/domain';
+import { Refusal, type Message, type MessageInput } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
-import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
+import { BLOCKS } from '../../models/Block.ts';
 import { MESSAGES, type MessageRow } from '../../models/Message.ts';
 import type { Caller } from '../../requests/caller.ts';
-import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
-import { isoOf } from '../../time/instants.ts';
 import { findChallengeFor, lockChallengeFor, statusFor } from '../lookups/challenges.ts';
-import { lockUser, PERSON, presentPerson } from '../lookups/users.ts';
+import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, discardPhotos } from '../media/attachments.ts';
 import { requireActive, requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
-
-const SHOWN_MESSAGE = MESSAGES.as('m').and(PERSON.orNull());
-const FROM_MESSAGES = sql`FROM messages m LEFT JOIN users u ON u.id = m.senderId`;
-
-function presentMessage(row: RowOf<typeof SHOWN_MESSAGE>): Message {
-  const { id, challengeId, seq, senderId, imageKey } = row;
-  const deleted = row.deletedAt !== null;
-  return {
-    id,
-    challengeId,
-    seq,
-    senderId,
-    sender: senderId === null ? null : presentPerson(senderId, row),
-    text: deleted ? DELETED_MESSAGE_TEXT : row.text,
-    imageKey,
-    createdAt: isoOf(row.createdAt),
-    deleted,
-  };
-}
+import { FROM_MESSAGES, presentMessage, SHOWN_MESSAGE } from './presenter.ts';
 
 export async function replayMessage(
   db: Reader,
@@ -62,22 +35,14 @@ export async function requireChatAccess(
   requireActive((await findChallengeFor(db, caller, challengeId)).participation);
 }
 
-export async function listMessages(
-  db: Reader,
-  caller: Caller,
-  challengeId: string,
-  query: PageQuery & { since?: string },
-): Promise<Page<Message>> {
-  await requireChatAccess(db, caller, challengeId);
-  // The `+ 0` keeps a gap-fill on the index of changes, off a walk through the whole chat.
-  const range = query.since
-    ? sql`m.changedAt >= ${Date.parse(query.since)} AND m.seq + 0 < ${seqBelow(query)} ORDER BY m.seq + 0 DESC`
-    : sql`m.seq < ${seqBelow(query)} ORDER BY m.seq DESC`;
-  const rows = await db.select(
-    SHOWN_MESSAGE,
-    sql`${FROM_MESSAGES} WHERE m.challengeId = ${challengeId} AND ${range} LIMIT ${query.limit + 1}`,
+/** Those in the chat who have blocked the sender. An event names them, so no node keeps a list. */
+function blockersIn(db: Reader, challengeId: string, senderId: string): Promise<string[]> {
+  return db.pluck(
+    BLOCKS,
+    'blockerId',
+    sql`FROM blocks b WHERE blockedId = ${senderId} AND 'active' = (
+      SELECT state FROM participations p WHERE p.userId = b.blockerId AND p.challengeId = ${challengeId})`,
   );
-  return presentSeqPage(rows, query, presentMessage);
 }
 
 export function sendMessage(
@@ -114,11 +79,13 @@ export function sendMessage(
         deletedAt: null,
       });
       const message = (await replayMessage(tx, caller, id)) as Message;
+      const hiddenFrom = await blockersIn(tx, challengeId, caller.id);
       tx.afterCommit(() =>
         context.events.publish({
           type: 'chat',
           challengeId,
           frame: { type: 'message.new', message },
+          hiddenFrom,
         }),
       );
       return message;
@@ -127,7 +94,7 @@ export function sendMessage(
 }
 
 /** Discards the photos of the messages that match, and closes the reports on them. */
-async function releaseMessages(
+export async function releaseMessages(
   tx: Writer,
   where: Sql,
 ): Promise<Pick<MessageRow, 'id' | 'challengeId' | 'imageKey'>[]> {

@@ -9,24 +9,27 @@ import {
 } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
-import type { Reader, Writer } from '../../database/database.ts';
+import type { Reader } from '../../database/database.ts';
 import { lockRows } from '../../database/locks.ts';
 import type { RowOf } from '../../database/selection.ts';
-import { sql, type Sql } from '../../database/sql.ts';
-import { COMMENTS, type CommentRow } from '../../models/Comment.ts';
+import { sql } from '../../database/sql.ts';
+import { COMMENTS } from '../../models/Comment.ts';
 import { POSTS } from '../../models/Post.ts';
 import type { Caller } from '../../requests/caller.ts';
-import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
+import { seqAbove } from '../../requests/paging.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
+import { readShownPage } from '../../requests/shownPages.ts';
 import { isoOf } from '../../time/instants.ts';
 import { PERSON, presentPerson } from '../lookups/users.ts';
-import { requireAuthor } from '../permissions/permissions.ts';
-import { resolveReportsOn } from '../reports/closing.ts';
+import { COMMENT_EXISTS, isNotBlocked, isNotDeleted, shownIf } from '../lookups/visibility.ts';
+import { requireAuthorOrModerator } from '../permissions/permissions.ts';
+import { blankComments } from './blanking.ts';
 import { lockPostAndCaller, readPost } from './feeds.ts';
 import { requireGroupMember } from './groups.ts';
 
-const SHOWN_COMMENT = COMMENTS.as('c').and(PERSON);
-const FROM_COMMENTS = sql`FROM comments c JOIN users u ON u.id = c.authorId`;
+const SHOWN_COMMENT = COMMENTS.as('c').and(PERSON.orNull());
+const STORED_COMMENT = SHOWN_COMMENT.and(shownIf(COMMENT_EXISTS));
+const FROM_COMMENTS = sql`FROM comments c LEFT JOIN users u ON u.id = c.authorId`;
 
 function presentComment(row: RowOf<typeof SHOWN_COMMENT>): Comment {
   const { id, postId, authorId, text } = row;
@@ -47,12 +50,21 @@ export async function listComments(
   query: PageQuery,
 ): Promise<Page<Comment>> {
   await readPost(db, caller, postId);
-  const rows = await db.select(
-    SHOWN_COMMENT,
-    sql`${FROM_COMMENTS} WHERE c.postId = ${postId} AND c.deletedAt IS NULL AND c.seq > ${seqAbove(query)}
-    ORDER BY c.seq LIMIT ${query.limit + 1}`,
+  const author = sql`c.authorId`;
+  const selection = SHOWN_COMMENT.and(
+    shownIf(sql`${isNotDeleted(author)} AND ${isNotBlocked(author, caller.id)}`),
   );
-  return presentSeqPage(rows, query, presentComment);
+  return readShownPage(query, {
+    start: seqAbove(query),
+    read: (after, count) =>
+      db.select(
+        selection,
+        sql`${FROM_COMMENTS} WHERE c.postId = ${postId} AND c.deletedAt IS NULL AND c.seq > ${after}
+        ORDER BY c.seq LIMIT ${count}`,
+      ),
+    positionOf: row => row.seq,
+    present: presentComment,
+  });
 }
 
 export async function replayComment(
@@ -60,12 +72,12 @@ export async function replayComment(
   caller: Caller,
   id: string,
 ): Promise<Comment | Tombstone | undefined> {
-  const stored = await db.first(SHOWN_COMMENT, sql`${FROM_COMMENTS} WHERE c.id = ${id}`);
+  const stored = await db.first(STORED_COMMENT, sql`${FROM_COMMENTS} WHERE c.id = ${id}`);
   if (!stored) {
     return undefined;
   }
   requireOwnId(stored.authorId, caller.id);
-  return stored.deletedAt === null ? presentComment(stored) : tombstone(id);
+  return stored.isShown === 1 ? presentComment(stored) : tombstone(id);
 }
 
 export function createComment(
@@ -90,37 +102,18 @@ export function createComment(
   });
 }
 
-/** Erases the text of the comments that match. Their posts must be locked. */
-export async function blankComments({ now }: Context, tx: Writer, where: Sql): Promise<void> {
-  const live = sql`${where} AND deletedAt IS NULL`;
-  const comments = await tx.select(COMMENTS.pick('id', 'postId'), sql`FROM comments WHERE ${live}`);
-  await resolveReportsOn(tx, 'comment', comments);
-  for (const postId of new Set(comments.map(comment => comment.postId))) {
-    const blanked = await tx.execute(
-      sql`UPDATE comments SET text = '', deletedAt = ${now()} WHERE postId = ${postId} AND ${live}`,
-    );
-    await tx.execute(
-      sql`UPDATE posts SET commentCount = commentCount - ${blanked} WHERE id = ${postId}`,
-    );
-  }
-}
-
-export async function findComment(db: Reader, id: string): Promise<CommentRow> {
-  const comment = await db.first(
-    COMMENTS,
-    sql`FROM comments WHERE id = ${id} AND deletedAt IS NULL`,
-  );
-  if (!comment) {
-    throw new Refusal('not_found', 'This comment is no longer there.');
-  }
-  return comment;
-}
-
 export function deleteComment(context: Context, caller: Caller, id: string): Promise<void> {
   return context.db.write(async tx => {
-    const { authorId, postId } = await findComment(tx, id);
-    requireAuthor(authorId, caller);
-    await lockRows(tx, POSTS, [postId]);
+    const comment = await tx.first(
+      COMMENTS.as('c'),
+      sql`FROM comments c WHERE c.id = ${id} AND ${COMMENT_EXISTS}`,
+    );
+    if (!comment) {
+      throw new Refusal('not_found', 'This comment is no longer there.');
+    }
+    requireAuthorOrModerator(comment.authorId, caller);
+    await lockRows(tx, POSTS, [comment.postId]);
     await blankComments(context, tx, sql`id = ${id}`);
   });
 }
+export { blankComments };

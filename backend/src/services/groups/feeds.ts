@@ -6,21 +6,26 @@ import { sql, type Sql } from '../../database/sql.ts';
 import { POSTS, type PostRow } from '../../models/Post.ts';
 import { POST_LIKES } from '../../models/PostLike.ts';
 import type { Caller } from '../../requests/caller.ts';
-import { presentSeqPage, seqBelow } from '../../requests/paging.ts';
+import { seqBelow } from '../../requests/paging.ts';
+import { readShownPage } from '../../requests/shownPages.ts';
 import { isoOf } from '../../time/instants.ts';
-import { readPublicProfile } from '../accounts/presenter.ts';
+import { hasBlocked } from '../accounts/blocks.ts';
+import { findUser } from '../lookups/otherUsers.ts';
 import { lockUser, PERSON, presentPerson } from '../lookups/users.ts';
+import { isNotBlocked, isPostOpenTo, shownIf } from '../lookups/visibility.ts';
 import { readGroup } from './groups.ts';
 
 const SHOWN_POST = POSTS.as('p')
-  .and(PERSON)
+  .and(PERSON.orNull())
   .and(POST_LIKES.as('l').pickAs('userId', 'likedBy').orNull());
 
-/** A post hidden by reports is still its author's to see. */
-function postsSeenBy(caller: Caller): Sql {
-  return sql`FROM posts p JOIN users u ON u.id = p.authorId
-    LEFT JOIN post_likes l ON l.postId = p.id AND l.userId = ${caller.id}
-    WHERE p.deletedAt IS NULL AND (p.hidden = 0 OR p.authorId = ${caller.id})`;
+function fromPosts(caller: Caller): Sql {
+  return sql`FROM posts p LEFT JOIN users u ON u.id = p.authorId
+    LEFT JOIN post_likes l ON l.postId = p.id AND l.userId = ${caller.id}`;
+}
+
+function isShownTo({ id }: Caller): Sql {
+  return sql`${isPostOpenTo(id)} AND ${isNotBlocked(sql`p.authorId`, id)}`;
 }
 
 export function imageKeysOf({ imageKeys }: Pick<PostRow, 'imageKeys'>): string[] {
@@ -47,7 +52,10 @@ function presentPost(row: RowOf<typeof SHOWN_POST>): Post {
 }
 
 export async function readPost(db: Reader, caller: Caller, id: string): Promise<Post> {
-  const row = await db.first(SHOWN_POST, sql`${postsSeenBy(caller)} AND p.id = ${id}`);
+  const row = await db.first(
+    SHOWN_POST,
+    sql`${fromPosts(caller)} WHERE p.id = ${id} AND ${isShownTo(caller)}`,
+  );
   if (!row) {
     throw new Refusal('not_found', 'This post is no longer there.');
   }
@@ -59,18 +67,19 @@ export async function lockPostAndCaller(tx: Writer, caller: Caller, id: string):
   await lockUser(tx, caller.id);
 }
 
-async function feedOf(
-  db: Reader,
-  caller: Caller,
-  source: Sql,
-  query: PageQuery,
-): Promise<Page<Post>> {
-  const rows = await db.select(
-    SHOWN_POST,
-    sql`${postsSeenBy(caller)} AND ${source} AND p.seq < ${seqBelow(query)}
-    ORDER BY p.seq DESC LIMIT ${query.limit + 1}`,
-  );
-  return presentSeqPage(rows, query, presentPost);
+function feedOf(db: Reader, caller: Caller, source: Sql, query: PageQuery): Promise<Page<Post>> {
+  const selection = SHOWN_POST.and(shownIf(isShownTo(caller)));
+  return readShownPage(query, {
+    start: seqBelow(query),
+    read: (after, count) =>
+      db.select(
+        selection,
+        sql`${fromPosts(caller)} WHERE ${source} AND p.deletedAt IS NULL AND p.seq < ${after}
+        ORDER BY p.seq DESC LIMIT ${count}`,
+      ),
+    positionOf: row => row.seq,
+    present: presentPost,
+  });
 }
 
 export async function listGroupPosts(
@@ -89,6 +98,9 @@ export async function listUserPosts(
   authorId: string,
   query: PageQuery,
 ): Promise<Page<Post>> {
-  await readPublicProfile(db, authorId);
+  await findUser(db, authorId);
+  if (await hasBlocked(db, caller.id, authorId)) {
+    return { items: [], nextCursor: null };
+  }
   return feedOf(db, caller, sql`p.authorId = ${authorId}`, query);
 }

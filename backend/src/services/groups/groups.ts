@@ -7,6 +7,7 @@ import {
   type groupInput,
   type Page,
   type PageQuery,
+  type Tombstone,
 } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
@@ -18,7 +19,7 @@ import { TOPIC_GROUPS } from '../../models/Group.ts';
 import { GROUP_MEMBERS } from '../../models/GroupMember.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { presentSeqPage, seqAbove } from '../../requests/paging.ts';
-import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
+import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, replacePhotos } from '../media/attachments.ts';
 import { requireModerator } from '../permissions/permissions.ts';
@@ -41,14 +42,17 @@ function presentGroup({
 }
 
 export async function readGroup(db: Reader, caller: Caller, id: string): Promise<Group> {
-  const row = await db.first(SHOWN_GROUP, sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
+  const row = await db.first(
+    SHOWN_GROUP,
+    sql`${groupsSeenBy(caller)} WHERE g.id = ${id} AND g.deletedAt IS NULL`,
+  );
   if (!row) {
     throw new Refusal('not_found', 'This group was not found.');
   }
   return presentGroup(row);
 }
 
-async function lockGroup(tx: Writer, caller: Caller, id: string): Promise<Group> {
+export async function lockGroup(tx: Writer, caller: Caller, id: string): Promise<Group> {
   await lockRows(tx, TOPIC_GROUPS, [id]);
   await lockUser(tx, caller.id);
   return readGroup(tx, caller, id);
@@ -71,7 +75,7 @@ export async function listGroups(
 ): Promise<Page<Group>> {
   const rows = await db.select(
     SHOWN_GROUP,
-    sql`${groupsSeenBy(caller)} WHERE g.seq > ${seqAbove(query)} ORDER BY g.seq LIMIT ${query.limit + 1}`,
+    sql`${groupsSeenBy(caller)} WHERE g.deletedAt IS NULL AND g.seq > ${seqAbove(query)} ORDER BY g.seq LIMIT ${query.limit + 1}`,
   );
   return presentSeqPage(rows, query, presentGroup);
 }
@@ -79,7 +83,8 @@ export async function listGroups(
 export async function joinedGroups(db: Reader, caller: Caller): Promise<Group[]> {
   const rows = await db.select(
     SHOWN_GROUP,
-    sql`FROM group_members m JOIN topic_groups g ON g.id = m.groupId WHERE m.userId = ${caller.id}`,
+    sql`FROM group_members m JOIN topic_groups g ON g.id = m.groupId
+    WHERE m.userId = ${caller.id} AND g.deletedAt IS NULL`,
   );
   return rows.map(presentGroup);
 }
@@ -88,20 +93,20 @@ export async function replayGroup(
   db: Reader,
   caller: Caller,
   id: string,
-): Promise<Group | undefined> {
+): Promise<Group | Tombstone | undefined> {
   const stored = await db.first(SHOWN_GROUP, sql`${groupsSeenBy(caller)} WHERE g.id = ${id}`);
   if (!stored) {
     return undefined;
   }
   requireOwnId(stored.creatorId, caller.id);
-  return presentGroup(stored);
+  return stored.deletedAt === null ? presentGroup(stored) : tombstone(id);
 }
 
 export function createGroup(
   context: Context,
   caller: Caller,
   { id = randomUUID(), name, description, coverKey = null }: z.output<typeof groupInput>,
-): Promise<Created<Group>> {
+): Promise<Created<Group | Tombstone>> {
   return context.db.write(async tx => {
     await lockUser(tx, caller.id);
     return createOnce(await replayGroup(tx, caller, id), async () => {
@@ -115,7 +120,15 @@ export function createGroup(
       await tx
         .model(TOPIC_GROUPS)
         .create(
-          { id, name, description, coverKey, memberCount: 0, creatorId: caller.id },
+          {
+            id,
+            name,
+            description,
+            coverKey,
+            memberCount: 0,
+            creatorId: caller.id,
+            deletedAt: null,
+          },
           { transaction: tx.transaction },
         );
       return readGroup(tx, caller, id);

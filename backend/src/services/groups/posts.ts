@@ -9,33 +9,35 @@ import {
 } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
-import type { Reader, Writer } from '../../database/database.ts';
+import type { Reader } from '../../database/database.ts';
 import { lockRows } from '../../database/locks.ts';
-import { sql, type Sql } from '../../database/sql.ts';
+import { sql } from '../../database/sql.ts';
 import { TOPIC_GROUPS } from '../../models/Group.ts';
 import { POSTS } from '../../models/Post.ts';
 import { POST_LIKES } from '../../models/PostLike.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { lockUser } from '../lookups/users.ts';
-import { attachPhotos, discardPhotos, replacePhotos } from '../media/attachments.ts';
+import { POST_EXISTS, shownIf } from '../lookups/visibility.ts';
+import { attachPhotos, replacePhotos } from '../media/attachments.ts';
 import { requireAuthor } from '../permissions/permissions.ts';
-import { allowReportsAgain, resolveReportsOn } from '../reports/closing.ts';
-import { blankComments } from './comments.ts';
-import { imageKeysOf, lockPostAndCaller, readPost } from './feeds.ts';
+import { allowReportsAgain } from '../reports/closing.ts';
+import { lockPostAndCaller, readPost } from './feeds.ts';
 import { requireGroupMember } from './groups.ts';
+
+const STORED_POST = POSTS.as('p').pick('authorId').and(shownIf(POST_EXISTS));
 
 export async function replayPost(
   db: Reader,
   caller: Caller,
   id: string,
 ): Promise<Post | Tombstone | undefined> {
-  const stored = await db.first(POSTS, sql`FROM posts WHERE id = ${id}`);
+  const stored = await db.first(STORED_POST, sql`FROM posts p WHERE p.id = ${id}`);
   if (!stored) {
     return undefined;
   }
   requireOwnId(stored.authorId, caller.id);
-  return stored.deletedAt === null ? readPost(db, caller, id) : tombstone(id);
+  return stored.isShown === 1 ? readPost(db, caller, id) : tombstone(id);
 }
 
 export function createPost(
@@ -77,13 +79,6 @@ export function createPost(
   });
 }
 
-async function lockOwnPost(tx: Writer, caller: Caller, id: string): Promise<Post> {
-  await lockPostAndCaller(tx, caller, id);
-  const post = await readPost(tx, caller, id);
-  requireAuthor(post.authorId, caller);
-  return post;
-}
-
 export function updatePost(
   context: Context,
   caller: Caller,
@@ -91,10 +86,12 @@ export function updatePost(
   changes: z.output<typeof postChanges>,
 ): Promise<Post> {
   return context.db.write(async tx => {
-    const post = await lockOwnPost(tx, caller, id);
+    await lockPostAndCaller(tx, caller, id);
+    const post = await readPost(tx, caller, id);
+    requireAuthor(post.authorId, caller);
     const { title, description, imageKeys } = applyEdit(post, changes);
     if (changedFields(post, changes).length > 0) {
-      await allowReportsAgain(tx, id);
+      await allowReportsAgain(tx, 'post', id);
     }
     await replacePhotos(context, tx, post.imageKeys, imageKeys, {
       ownerId: caller.id,
@@ -109,30 +106,6 @@ export function updatePost(
         { where: { id }, transaction: tx.transaction },
       );
     return readPost(tx, caller, id);
-  });
-}
-
-/** Erases the text, images, likes and comments of the posts that match, which must be locked. */
-export async function blankPosts(context: Context, tx: Writer, where: Sql): Promise<void> {
-  const posts = await tx.select(
-    POSTS.pick('id', 'imageKeys'),
-    sql`FROM posts WHERE ${where} AND deletedAt IS NULL`,
-  );
-  for (const post of posts) {
-    await discardPhotos(tx, imageKeysOf(post));
-    await blankComments(context, tx, sql`postId = ${post.id}`);
-    await resolveReportsOn(tx, 'post', [post]);
-    await tx.execute(sql`DELETE FROM post_likes WHERE postId = ${post.id}`);
-    await tx.execute(sql`
-      UPDATE posts SET title = '', description = '', imageKeys = '[]', likeCount = 0, deletedAt = ${context.now()}
-      WHERE id = ${post.id}`);
-  }
-}
-
-export function deletePost(context: Context, caller: Caller, id: string): Promise<void> {
-  return context.db.write(async tx => {
-    await lockOwnPost(tx, caller, id);
-    await blankPosts(context, tx, sql`id = ${id}`);
   });
 }
 
@@ -161,3 +134,4 @@ export function setLike(
     );
   });
 }
+export { blankPosts } from './blanking.ts';

@@ -4,8 +4,11 @@ import type { Reader } from '../../database/database.ts';
 import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
 import { MEDIA } from '../../models/Media.ts';
+import { PARTICIPATIONS } from '../../models/Participation.ts';
+import { POSTS } from '../../models/Post.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { findReviewable } from '../lookups/entries.ts';
+import { isNotDeleted, MESSAGE_EXISTS, POST_EXISTS } from '../lookups/visibility.ts';
 import { photoPath, type PhotoSize } from './files.ts';
 
 const PHOTO_USE = MEDIA.pick('id', 'ownerId', 'purpose', 'recordId');
@@ -13,15 +16,10 @@ const PHOTO_USE = MEDIA.pick('id', 'ownerId', 'purpose', 'recordId');
 type Photo = RowOf<typeof PHOTO_USE>;
 type Rule = (db: Reader, caller: Caller, photo: Photo) => boolean | Promise<boolean>;
 
-async function isReportedTo(
-  db: Reader,
-  caller: Caller,
-  { recordId, purpose }: Photo,
-): Promise<boolean> {
+async function isReportedTo(db: Reader, caller: Caller, { recordId }: Photo): Promise<boolean> {
   return (
     caller.role === 'moderator' &&
-    (await db.exists(sql`FROM reports
-      WHERE targetId = ${recordId} AND targetType = ${purpose} AND state = 'open'`))
+    (await db.exists(sql`FROM reported_items WHERE targetId = ${recordId}`))
   );
 }
 
@@ -30,6 +28,7 @@ const MAY_SEE: Record<Photo['purpose'], Rule> = {
   unattached: (_db, caller, photo) => photo.ownerId === caller.id,
   avatar: () => true,
   cover: () => true,
+  reported: isReportedTo,
   async proof(db, caller, photo) {
     if (photo.ownerId === caller.id) {
       return true;
@@ -38,16 +37,23 @@ const MAY_SEE: Record<Photo['purpose'], Rule> = {
     return entry !== undefined && mayReview(caller, entry);
   },
   async post(db, caller, photo) {
-    const visible = await db.exists(
-      sql`FROM posts WHERE id = ${photo.recordId} AND (hidden = 0 OR authorId = ${caller.id})`,
+    const post = await db.first(
+      POSTS.as('p').pick('hidden'),
+      sql`FROM posts p WHERE p.id = ${photo.recordId} AND ${POST_EXISTS}`,
     );
-    return visible || isReportedTo(db, caller, photo);
+    return (
+      post !== undefined &&
+      (post.hidden === 0 || photo.ownerId === caller.id || isReportedTo(db, caller, photo))
+    );
   },
   async message(db, caller, photo) {
-    const inChat =
-      await db.exists(sql`FROM messages m JOIN participations p ON p.challengeId = m.challengeId
-      WHERE m.id = ${photo.recordId} AND p.userId = ${caller.id} AND p.state = 'active'`);
-    return inChat || isReportedTo(db, caller, photo);
+    const message = await db.first(
+      PARTICIPATIONS.as('p').pick('state').orNull(),
+      sql`FROM messages m
+      LEFT JOIN participations p ON p.challengeId = m.challengeId AND p.userId = ${caller.id}
+      WHERE m.id = ${photo.recordId} AND ${MESSAGE_EXISTS}`,
+    );
+    return message !== undefined && (message.state === 'active' || isReportedTo(db, caller, photo));
   },
 };
 
@@ -58,7 +64,10 @@ export async function visiblePhotoPath(
   key: string,
   size: PhotoSize,
 ): Promise<string> {
-  const photo = await db.first(PHOTO_USE, sql`FROM media WHERE id = ${key}`);
+  const photo = await db.first(
+    PHOTO_USE,
+    sql`FROM media WHERE id = ${key} AND ${isNotDeleted(sql`ownerId`)}`,
+  );
   if (!photo || !(await MAY_SEE[photo.purpose](db, caller, photo))) {
     throw new Refusal('not_found');
   }

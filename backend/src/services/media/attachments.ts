@@ -11,7 +11,7 @@ type Keys = readonly (string | null | undefined)[];
 
 interface Attachment {
   ownerId: string;
-  purpose: Exclude<MediaRow['purpose'], 'unattached' | 'discarded'>;
+  purpose: Exclude<MediaRow['purpose'], 'unattached' | 'reported' | 'discarded'>;
   recordId: string;
   /** The input field that a refusal points at. */
   field: string;
@@ -49,7 +49,18 @@ export function discardPhotos(tx: Writer, keys: Keys): Promise<void> {
   );
 }
 
-/** For an edit: attaches the keys that are new, and discards those that are gone. */
+/** For photos that leave a record which stays. One that was reported is kept for the moderators. */
+export function dropPhotos(tx: Writer, keys: Keys): Promise<void> {
+  return executeForValues(
+    tx,
+    given(keys),
+    ids => sql`UPDATE media SET purpose = CASE WHEN EXISTS (
+      SELECT 1 FROM reported_copies c WHERE c.targetId = media.recordId AND INSTR(c.imageKeys, media.id) > 0
+    ) THEN 'reported' ELSE 'discarded' END WHERE id IN ${ids}`,
+  );
+}
+
+/** For an edit: attaches the keys that are new, and drops those that are gone. */
 export async function replacePhotos(
   context: Context,
   tx: Writer,
@@ -59,7 +70,7 @@ export async function replacePhotos(
 ): Promise<void> {
   const added = after.filter((key, at) => !before.includes(key) || after.indexOf(key) < at);
   await attachPhotos(context, tx, added, attachment);
-  await discardPhotos(
+  await dropPhotos(
     tx,
     before.filter(key => !after.includes(key)),
   );

@@ -1,38 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import {
-  Refusal,
-  type OpenReport,
-  type Page,
-  type PageQuery,
-  type Report,
-  type reportInput,
-} from '@wlc/domain';
+import { Refusal, REPORTS_PER_DAY, type Report, type reportInput } from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
-import type { Reader } from '../../database/database.ts';
+import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import type { NewRow } from '../../database/table.ts';
-import { REPORTS, type ReportRow } from '../../models/Report.ts';
+import { RECENT_REPORTS } from '../../models/RecentReport.ts';
+import { isClosed, REPORTS, type ReportRow, type ReportSubject } from '../../models/Report.ts';
+import { RateRefusal } from '../../rateLimits/rateLimits.ts';
 import type { Caller } from '../../requests/caller.ts';
-import { cutPage, seqAbove } from '../../requests/paging.ts';
-import { createOnce, requireOwnId, type Created } from '../../requests/replay.ts';
+import { requireOwnId, type Created } from '../../requests/replay.ts';
 import { isoOf } from '../../time/instants.ts';
+import { isSuspended } from '../lookups/suspensions.ts';
 import { lockUser } from '../lookups/users.ts';
-import { requireModerator } from '../permissions/permissions.ts';
-import { resolveReportsOn } from '../reports/closing.ts';
-import { refreshHiding } from '../reports/hiding.ts';
-import { TARGETS } from './targets.ts';
+import { keepCopy } from '../reports/copies.ts';
+import { isAbout, refreshReportedItem } from '../reports/counting.ts';
+import { lockSubjects } from '../reports/locks.ts';
+import { goneRefusal, TARGETS, type Item } from './targets.ts';
 
-function presentReport({
-  id,
-  targetType,
-  targetId,
-  reporterId,
-  reason,
-  state,
-  createdAt,
-}: NewRow<ReportRow>): Report {
-  return { id, targetType, targetId, reporterId, reason, state, createdAt: isoOf(createdAt) };
+const DAY_MS = 24 * 60 * 60_000;
+
+export function presentReport(row: NewRow<ReportRow>): Report {
+  const { id, targetType, targetId, reporterId, reason } = row;
+  const state = isClosed(row) ? 'resolved' : 'open';
+  return { id, targetType, targetId, reporterId, reason, state, createdAt: isoOf(row.createdAt) };
 }
 
 export async function replayReport(
@@ -48,104 +39,91 @@ export async function replayReport(
   return presentReport(stored);
 }
 
+/** Counts over any 24 hours, under the reporter's lock. */
+async function countAgainstLimit(tx: Writer, reporterId: string, now: number): Promise<void> {
+  const theirs = sql`FROM recent_reports WHERE reporterId = ${reporterId}`;
+  await tx.execute(sql`DELETE ${theirs} AND createdAt <= ${now - DAY_MS}`);
+  const recent = await tx.pluck(RECENT_REPORTS, 'createdAt', theirs);
+  if (recent.length >= REPORTS_PER_DAY) {
+    throw new RateRefusal(`${REPORTS_PER_DAY} reports a day`, Math.min(...recent) + DAY_MS - now);
+  }
+  await tx.insert(RECENT_REPORTS, { reporterId, createdAt: now });
+}
+
+async function readItem(db: Reader, { targetType, targetId }: ReportSubject): Promise<Item> {
+  const item = await TARGETS[targetType].read(db, targetId);
+  if (!item) {
+    throw goneRefusal(targetType);
+  }
+  return item;
+}
+
+/** A second report of an item adds to the first. It counts only if it has an edit to show. */
+async function addToReport(
+  tx: Writer,
+  report: ReportRow,
+  reason: string,
+  now: number,
+): Promise<Report> {
+  const item = await readItem(tx, report);
+  if (isClosed(report)) {
+    throw report.state === 'upheld'
+      ? new Refusal(
+          'already_reported',
+          'You have reported this before, and a moderator dealt with it.',
+        )
+      : new Refusal('already_reported');
+  }
+  if (await keepCopy(tx, report, item)) {
+    await countAgainstLimit(tx, report.reporterId, now);
+  }
+  const changed = { ...report, reason: reason || report.reason };
+  await tx.execute(sql`UPDATE reports SET reason = ${changed.reason} WHERE seq = ${report.seq}`);
+  return presentReport(changed);
+}
+
 /** One report a person for each item, so that the same three cannot hide a kept post again. */
 export function createReport(
   { db, now }: Context,
   caller: Caller,
   { id = randomUUID(), targetType, targetId, reason }: z.output<typeof reportInput>,
 ): Promise<Created<Report>> {
-  const target = TARGETS[targetType];
-  const subject = { targetType, targetId, reporterId: caller.id };
+  const subject = { targetType, targetId };
   return db.write(async tx => {
-    const { model, transaction } = tx;
-    await target.lock(tx, targetId);
+    // A profile and its reporter are rows of one table, so they are locked together.
+    await lockSubjects(tx, [subject, { targetType: 'user', targetId: caller.id }]);
     await lockUser(tx, caller.id);
-    const repeated = await model(REPORTS).findOne({ where: subject, transaction });
-    if (repeated?.state === 'resolved' && repeated.id !== id) {
-      // An item that was removed is refused as not found.
-      await target.authorSeenBy(tx, caller, targetId);
-      throw new Refusal('already_reported');
+    if (await isSuspended(tx, caller.id)) {
+      throw new Refusal('unauthorized');
     }
-    if (repeated && repeated.id !== id && reason !== '') {
-      await model(REPORTS).update({ reason }, { where: { id: repeated.id }, transaction });
+    const replayed = await replayReport(tx, caller, id);
+    if (replayed) {
+      return { record: replayed, isNew: false };
     }
-    return createOnce(await replayReport(tx, caller, repeated?.id ?? id), async () => {
-      if ((await target.authorSeenBy(tx, caller, targetId)) === caller.id) {
-        throw new Refusal('forbidden', 'You cannot report what you wrote. Delete it instead.');
-      }
-      const row = { ...subject, id, reason, state: 'open' as const, createdAt: now() };
-      await model(REPORTS).create(row, { transaction });
-      if (targetType === 'post') {
-        await refreshHiding(tx, targetId);
-      }
-      return presentReport(row);
-    });
-  });
-}
-
-async function withTarget(db: Reader, report: ReportRow): Promise<OpenReport[]> {
-  const target = await TARGETS[report.targetType].present(db, report.targetId);
-  return target ? [{ ...presentReport(report), target }] : [];
-}
-
-export async function listOpenReports(
-  db: Reader,
-  caller: Caller,
-  query: PageQuery,
-): Promise<Page<OpenReport>> {
-  requireModerator(caller);
-  const rows = await db.select(
-    REPORTS,
-    sql`FROM reports WHERE state = 'open' AND seq > ${seqAbove(query)} ORDER BY seq LIMIT ${query.limit + 1}`,
-  );
-  const { items, nextCursor } = cutPage(rows, query, row => row.seq);
-  return {
-    items: (await Promise.all(items.map(report => withTarget(db, report)))).flat(),
-    nextCursor,
-  };
-}
-
-/** Repeating a resolution succeeds. Contradicting one is refused, since nothing would change. */
-async function requireResolvedAs(
-  db: Reader,
-  { targetType, targetId }: ReportRow,
-  action: 'keep' | 'remove',
-): Promise<void> {
-  const isKept = await db.exists(
-    sql`FROM ${TARGETS[targetType].table} WHERE id = ${targetId} AND deletedAt IS NULL`,
-  );
-  if (isKept !== (action === 'keep')) {
-    throw new Refusal(
-      'already_resolved',
-      isKept
-        ? `A moderator has already kept this ${targetType}.`
-        : `This ${targetType} has already been deleted.`,
+    const earlier = await tx.first(
+      REPORTS,
+      sql`FROM reports WHERE ${isAbout(subject)} AND reporterId = ${caller.id}`,
     );
-  }
-}
-
-export function resolveReport(
-  context: Context,
-  caller: Caller,
-  id: string,
-  action: 'keep' | 'remove',
-): Promise<void> {
-  requireModerator(caller);
-  return context.db.write(async tx => {
-    const report = await tx.model(REPORTS).findOne({ where: { id }, transaction: tx.transaction });
-    if (!report) {
-      throw new Refusal('not_found', 'This report is no longer open.');
+    if (earlier) {
+      return { record: await addToReport(tx, earlier, reason, now()), isNew: false };
     }
-    const { targetType, targetId } = report;
-    await TARGETS[targetType].lock(tx, targetId);
-    if (!(await tx.exists(sql`FROM reports WHERE id = ${id} AND state = 'open'`))) {
-      return requireResolvedAs(tx, report, action);
+    await TARGETS[targetType].requireAccess(tx, caller, targetId);
+    const item = await readItem(tx, subject);
+    if (item.authorId === caller.id) {
+      throw new Refusal('forbidden', `You cannot report your own ${TARGETS[targetType].noun}.`);
     }
-    await resolveReportsOn(tx, targetType, [{ id: targetId }]);
-    if (action === 'remove') {
-      await TARGETS[targetType].remove(context, tx, sql`id = ${targetId}`);
-    } else if (targetType === 'post') {
-      await refreshHiding(tx, targetId);
-    }
+    const row = {
+      ...subject,
+      id,
+      reporterId: caller.id,
+      reason,
+      state: 'open' as const,
+      createdAt: now(),
+    };
+    await countAgainstLimit(tx, caller.id, row.createdAt);
+    await tx.insert(REPORTS, row);
+    await keepCopy(tx, subject, item);
+    await refreshReportedItem(tx, subject);
+    return { record: presentReport(row), isNew: true };
   });
 }

@@ -1,115 +1,154 @@
-import { Refusal, type OpenReport, type ReportTargetType } from '@wlc/domain';
+import { Refusal, type ReportTargetType } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
-import { lockRows } from '../../database/locks.ts';
-import type { RowOf } from '../../database/selection.ts';
-import { sql, type Sql } from '../../database/sql.ts';
-import { CHALLENGES } from '../../models/Challenge.ts';
+import { sql } from '../../database/sql.ts';
 import { COMMENTS } from '../../models/Comment.ts';
 import { MESSAGES } from '../../models/Message.ts';
 import { POSTS } from '../../models/Post.ts';
 import { USERS } from '../../models/User.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { blankMessages, findMessageFor } from '../chat/messages.ts';
-import { blankComments, findComment } from '../groups/comments.ts';
-import { imageKeysOf, readPost } from '../groups/feeds.ts';
-import { blankPosts } from '../groups/posts.ts';
-import { PERSON, presentPerson } from '../lookups/users.ts';
+import { blankComments, blankPosts } from '../groups/blanking.ts';
+import { activitiesOf } from '../lookups/activities.ts';
+import { findChallenge, findChallengeFor } from '../lookups/challenges.ts';
+import { findUser } from '../lookups/otherUsers.ts';
+import {
+  COMMENT_EXISTS,
+  isPostOpenTo,
+  MESSAGE_EXISTS,
+  POST_EXISTS,
+} from '../lookups/visibility.ts';
+import type { Content } from '../reports/copies.ts';
+import { eraseAvatar, eraseName } from './profiles.ts';
+
+export interface Item extends Content {
+  authorId: string | null;
+  hidden?: boolean;
+}
 
 /** What differs between the kinds of item that can be reported. */
 interface Target {
-  table: Sql;
-  /** Locks the post or challenge under whose lock the item, and the reports on it, change. */
-  lock(tx: Writer, id: string): Promise<void>;
-  /** The id of the item's author. Refuses when the caller cannot see the item. */
-  authorSeenBy(db: Reader, caller: Caller, id: string): Promise<string | null>;
-  /** The item as a moderator is shown it. */
-  present(db: Reader, id: string): Promise<OpenReport['target'] | undefined>;
-  remove(context: Context, tx: Writer, where: Sql): Promise<void>;
+  /** What a message calls it. */
+  noun: string;
+  /** The item as it reads now, unless it is deleted. */
+  read(db: Reader, id: string): Promise<Item | undefined>;
+  /** Refuses when the item is closed to the caller. A block is no bar to reporting. */
+  requireAccess(db: Reader, caller: Caller, id: string): Promise<unknown>;
+  /** The item must be locked. */
+  remove(context: Context, tx: Writer, id: string): Promise<void>;
 }
 
-const AUTHOR = PERSON.and(USERS.as('u').pickAs('id', 'authorId'));
-const REPORTED_POST = POSTS.as('t').pick('title', 'description', 'imageKeys', 'hidden').and(AUTHOR);
-const REPORTED_COMMENT = COMMENTS.as('t').pick('text').and(AUTHOR);
-const REPORTED_MESSAGE = MESSAGES.as('t').pick('text', 'imageKey').and(AUTHOR);
+function keysOf(key: string | null): string {
+  return JSON.stringify(key === null ? [] : [key]);
+}
 
-function presentText(row: RowOf<typeof AUTHOR>, text: string): OpenReport['target'] {
-  return {
-    author: presentPerson(row.authorId, row),
-    title: null,
-    text,
-    imageKeys: [],
-    hidden: false,
-  };
+export function goneRefusal(type: ReportTargetType): Refusal {
+  return new Refusal('not_found', `This ${TARGETS[type].noun} is no longer there.`);
 }
 
 export const TARGETS: Record<ReportTargetType, Target> = {
   post: {
-    table: sql`posts`,
-    lock: (tx, id) => lockRows(tx, POSTS, [id]),
-    authorSeenBy: async (db, caller, id) => (await readPost(db, caller, id)).authorId,
-    async present(db, id) {
-      const row = await db.first(
-        REPORTED_POST,
-        sql`FROM posts t JOIN users u ON u.id = t.authorId WHERE t.id = ${id}`,
+    noun: 'post',
+    async read(db, id) {
+      const post = await db.first(
+        POSTS.as('p'),
+        sql`FROM posts p WHERE p.id = ${id} AND ${POST_EXISTS}`,
+      );
+      return post && { ...post, text: post.description, hidden: post.hidden === 1 };
+    },
+    async requireAccess(db, caller, id) {
+      if (!(await db.exists(sql`FROM posts p WHERE p.id = ${id} AND ${isPostOpenTo(caller.id)}`))) {
+        throw goneRefusal('post');
+      }
+    },
+    remove: (context, tx, id) => blankPosts(context, tx, sql`id = ${id}`),
+  },
+  comment: {
+    noun: 'comment',
+    async read(db, id) {
+      const comment = await db.first(
+        COMMENTS.as('c'),
+        sql`FROM comments c WHERE c.id = ${id} AND ${COMMENT_EXISTS}`,
+      );
+      return comment && { ...comment, title: null, imageKeys: keysOf(null) };
+    },
+    async requireAccess(db, caller, id) {
+      const isOpen = await db.exists(sql`FROM comments c JOIN posts p ON p.id = c.postId
+        WHERE c.id = ${id} AND ${isPostOpenTo(caller.id)}`);
+      if (!isOpen) {
+        throw goneRefusal('comment');
+      }
+    },
+    remove: (context, tx, id) => blankComments(context, tx, sql`id = ${id}`),
+  },
+  message: {
+    noun: 'message',
+    async read(db, id) {
+      const message = await db.first(
+        MESSAGES.as('m'),
+        sql`FROM messages m WHERE m.id = ${id} AND ${MESSAGE_EXISTS}`,
       );
       return (
-        row && {
-          ...presentText(row, row.description),
-          title: row.title,
-          imageKeys: imageKeysOf(row),
-          hidden: row.hidden === 1,
+        message && {
+          authorId: message.senderId,
+          title: null,
+          text: message.text,
+          imageKeys: keysOf(message.imageKey),
         }
       );
     },
-    remove: blankPosts,
+    requireAccess: findMessageFor,
+    remove: (context, tx, id) => blankMessages(context, tx, sql`id = ${id}`),
   },
-  comment: {
-    table: sql`comments`,
-    async lock(tx, id) {
-      const postIds = await tx.pluck(COMMENTS, 'postId', sql`FROM comments WHERE id = ${id}`);
-      await lockRows(tx, POSTS, postIds);
-    },
-    async authorSeenBy(db, caller, id) {
-      const { postId, authorId } = await findComment(db, id);
-      await readPost(db, caller, postId);
-      return authorId;
-    },
-    async present(db, id) {
-      const row = await db.first(
-        REPORTED_COMMENT,
-        sql`FROM comments t JOIN users u ON u.id = t.authorId WHERE t.id = ${id}`,
-      );
-      return row && presentText(row, row.text);
-    },
-    remove: blankComments,
-  },
-  message: {
-    table: sql`messages`,
-    async lock(tx, id) {
-      const challengeIds = await tx.pluck(
-        MESSAGES,
-        'challengeId',
-        sql`FROM messages WHERE id = ${id}`,
-      );
-      await lockRows(tx, CHALLENGES, challengeIds);
-    },
-    async authorSeenBy(db, caller, id) {
-      const { senderId, deletedAt } = await findMessageFor(db, caller, id);
-      if (deletedAt !== null) {
-        throw new Refusal('not_found', 'This message is no longer there.');
-      }
-      return senderId;
-    },
-    async present(db, id) {
-      const row = await db.first(
-        REPORTED_MESSAGE,
-        sql`FROM messages t JOIN users u ON u.id = t.senderId WHERE t.id = ${id}`,
+  user: {
+    noun: 'profile',
+    async read(db, id) {
+      const user = await db.first(
+        USERS,
+        sql`FROM users WHERE id = ${id} AND deletionRequestedAt IS NULL`,
       );
       return (
-        row && { ...presentText(row, row.text), imageKeys: row.imageKey ? [row.imageKey] : [] }
+        user && {
+          authorId: id,
+          title: user.displayName,
+          text: '',
+          imageKeys: keysOf(user.avatarKey),
+        }
       );
     },
-    remove: blankMessages,
+    requireAccess: (db, _caller, id) => findUser(db, id),
+    async remove(_context, tx, id) {
+      const user = await findUser(tx, id);
+      await eraseName(tx, user);
+      await eraseAvatar(tx, user);
+    },
+  },
+  challenge: {
+    noun: 'challenge',
+    async read(db, id) {
+      const challenge = await findChallenge(db, id);
+      if (challenge?.deletedAt !== null) {
+        return undefined;
+      }
+      const names = (await activitiesOf(db, id)).map(activity => activity.name).join('\n');
+      return {
+        authorId: challenge.creatorId,
+        title: challenge.title,
+        text: `${challenge.description}\n\n${names}`.trim(),
+        imageKeys: keysOf(null),
+      };
+    },
+    requireAccess: findChallengeFor,
+    // Only the words go, so that nobody loses their month.
+    async remove(_context, tx, id) {
+      await tx.execute(
+        sql`UPDATE challenges SET title = 'Challenge', description = '' WHERE id = ${id}`,
+      );
+      for (const [index, activity] of (await activitiesOf(tx, id)).entries()) {
+        await tx.execute(
+          sql`UPDATE activities SET name = ${`Activity ${index + 1}`} WHERE id = ${activity.id}`,
+        );
+      }
+    },
   },
 };

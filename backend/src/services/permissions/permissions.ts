@@ -44,6 +44,12 @@ export function requireListAccess(
   }
 }
 
+export function requireAuthorOrModerator(authorId: string, caller: Caller): void {
+  if (caller.role !== 'moderator') {
+    requireAuthor(authorId, caller);
+  }
+}
+
 export function requireAuthor(authorId: string | null, caller: Caller): void {
   if (authorId !== caller.id) {
     throw new Refusal('forbidden', 'Only its author can do that.');

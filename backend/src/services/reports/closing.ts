@@ -1,25 +1,36 @@
 import type { ReportTargetType } from '@wlc/domain';
-import { executeForValues } from '../../database/batches.ts';
+import { inBatches } from '../../database/batches.ts';
 import type { Writer } from '../../database/database.ts';
-import { sql } from '../../database/sql.ts';
+import { list, sql } from '../../database/sql.ts';
+import { CLOSED_STATES } from '../../models/Report.ts';
+import { deleteCopies } from './copies.ts';
 
-export function resolveReportsOn(
+/** Closes the reports on these items, which must be locked, and drops the copies kept of them. */
+export async function resolveReportsOn(
   tx: Writer,
   targetType: ReportTargetType,
   targets: { id: string }[],
+  state: 'resolved' | 'upheld' = 'resolved',
 ): Promise<void> {
-  return executeForValues(
-    tx,
-    targets.map(({ id }) => id),
-    ids => sql`
-    UPDATE reports SET state = 'resolved'
-    WHERE targetId IN ${ids} AND targetType = ${targetType} AND state = 'open'`,
-  );
+  for (const ids of inBatches(targets.map(({ id }) => id))) {
+    const theirs = sql`targetId IN ${list(ids)} AND targetType = ${targetType}`;
+    // `NOT IN` keeps the statement off the index of states, which holds every open report.
+    const closed = await tx.execute(
+      sql`UPDATE reports SET state = ${state} WHERE ${theirs} AND state NOT IN ${CLOSED_STATES}`,
+    );
+    if (closed > 0) {
+      await tx.execute(sql`DELETE FROM reported_items WHERE ${theirs}`);
+      await deleteCopies(tx, theirs);
+    }
+  }
 }
 
-/** A moderator kept the post as it was. Once it is edited, those who reported it may do so again. */
-export async function allowReportsAgain(tx: Writer, postId: string): Promise<void> {
-  await tx.execute(
-    sql`DELETE FROM reports WHERE targetId = ${postId} AND targetType = 'post' AND state = 'resolved'`,
-  );
+/** A moderator judged the item as it was. Once it is edited, those who reported it may do so again. */
+export async function allowReportsAgain(
+  tx: Writer,
+  targetType: ReportTargetType,
+  targetId: string,
+): Promise<void> {
+  await tx.execute(sql`DELETE FROM reports
+    WHERE targetId = ${targetId} AND targetType = ${targetType} AND state IN ${CLOSED_STATES}`);
 }
