@@ -102,6 +102,8 @@ export const accountSchema = profileSchema.extend({
   authId: z.string(),
   email: z.string(),
   goal: z.string().nullable(),
+  /** A moderator cleared the name, and no new one has been set. */
+  nameCleared: z.boolean().default(false),
   role: enumWithFallback(ROLES, 'member'),
   points: z.number(),
   createdAt: z.string(),
