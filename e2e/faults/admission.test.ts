@@ -21,6 +21,7 @@ const step = fc.record({
   hasPhoto: mostly(fc.constant(true), fc.constant(false)),
   /** Which earlier entry it names, whatever that entry's activity and status. */
   resubmits: fc.option(fc.nat(), { freq: 2 }),
+  forYesterday: mostly(fc.constant(false), fc.constant(true), 3),
   hoursQueued: mostly(fc.constant(0), fc.integer({ min: -30, max: 200 }), 2),
   decision: mostly(fc.constant('rejected'), fc.constantFrom('approved', null), 3),
 });
@@ -38,10 +39,11 @@ async function askBoth(member: Client, challenge: Challenge, attempt: Step) {
   const earlier = challenge.me?.marks ?? [];
   const resubmitOf =
     attempt.resubmits === null ? undefined : earlier[attempt.resubmits % earlier.length]?.id;
+  const { forYesterday } = attempt;
   const tappedAt = server.now() - attempt.hoursQueued * HOUR;
 
   const predicted = rig.phone.app.predictAdmission(
-    { challenge, activity, resubmitOf },
+    { challenge, activity, resubmitOf, forYesterday },
     attempt.hasPhoto,
     tappedAt,
   );
@@ -50,13 +52,14 @@ async function askBoth(member: Client, challenge: Challenge, attempt: Step) {
     photoKey: attempt.hasPhoto ? await member.upload(await makePhoto(1, 32, 24)) : null,
     loggedAt: new Date(tappedAt).toISOString(),
     resubmitOf,
+    forYesterday,
   });
 
   if ('code' in predicted) {
     expect(body).toEqual(predicted.toJSON());
     return predicted.message;
   }
-  const { sentLate, loggedAt, ...stored } = predicted;
+  const { loggedAt, ...stored } = predicted;
   expect(body).toMatchObject({ ...stored, loggedAt: new Date(loggedAt).toISOString() });
   await (attempt.decision && decide(rig.moderator, body, attempt.decision));
   return stored.resubmittedLater ? 'resubmitted later' : stored.status;
@@ -123,6 +126,8 @@ test('the app and the server give the same answer to any attempt at an entry', a
       'resubmitted later',
       ...refusals.map(code => new Refusal(code).message),
       'That activity or entry was not found.',
+      'The challenge had not started yesterday.',
+      'The rejected entry is not from yesterday.',
       'This arrived after the challenge stopped taking entries.',
       'An entry can be resubmitted only once after its own day.',
     ]),

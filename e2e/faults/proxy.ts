@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type Fault = 'drop request' | 'drop reply' | 'hang' | 'login page' | 408 | 500 | 503;
+export type Fault = 'drop request' | 'drop reply' | 'hang' | 'login page' | 408 | 429 | 500 | 503;
 
 /** Stands between the app and the real server, and does to each request what `decide` says. */
 export class FaultProxy {
@@ -52,7 +52,9 @@ export class FaultProxy {
       response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Accept our terms</h1>');
     } else if (typeof fault === 'number') {
       const body = {
-        code: fault === 500 ? 'internal' : 'unavailable',
+        code: { 408: 'unavailable', 429: 'rate_limited', 500: 'internal', 503: 'unavailable' }[
+          fault
+        ],
         message: `Failed with ${fault}`,
       };
       const ours =

@@ -42,10 +42,16 @@ export function rigPerTest() {
       });
     },
 
-    async log(name: string, challenge = rig.challenge) {
+    async log(name: string, challenge = rig.challenge, more: object = {}) {
       const activity = challenge.activities.find(candidate => candidate.name === name)!;
       const photo = activity.proofRequired ? await rig.phone.takePhoto() : undefined;
-      await rig.phone.app.createEntry({ challenge, activity, photo, note: `Note on ${name}` });
+      await rig.phone.app.createEntry({
+        challenge,
+        activity,
+        photo,
+        note: `Note on ${name}`,
+        ...more,
+      });
     },
 
     async storedEntries(member = rig.ana) {

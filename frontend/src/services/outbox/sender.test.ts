@@ -131,6 +131,29 @@ test('Retry sends a refused item under its first id, and Discard removes another
   expect(requests.mock.calls.map(([{ data }]) => data.id)).toEqual([retried.id]);
 });
 
+test('an entry stored by the first release opens, and is not for yesterday', async () => {
+  const content = {
+    kind: 'entry',
+    challengeId: 'c',
+    challengeTitle: 'January',
+    activityId: 'a',
+    activityName: 'Walk',
+    note: null,
+    loggedAt: '2027-01-10T12:00:00Z',
+    dayDate: '2027-01-10',
+    resubmitOf: null,
+  };
+  const value = { id: 'old', order: 1, content, photos: [], failure: null, erringMs: 0 };
+  await disk.setItem(
+    userKey(ACCOUNT.id, `${OUTBOX_FOLDER}old`),
+    JSON.stringify({ version: 1, value }),
+  );
+  await loadOutbox(ACCOUNT.id);
+  expect(useOutbox.getState().items).toEqual([
+    { ...value, content: { ...content, forYesterday: false } },
+  ]);
+});
+
 test('an item is never sent as someone else', async () => {
   answerWith(() => undefined);
   await addCup(100);
