@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import type { Context } from './context/context.ts';
 import { accessLog } from './middleware/accessLog.ts';
 import { refuseOldApps } from './middleware/appVersion.ts';
+import { admitVisitor } from './middleware/authenticate.ts';
 import { answerWithRefusal } from './middleware/refusals.ts';
 import { accountRoutes } from './routes/accounts.ts';
 import { challengeRoutes } from './routes/challenges.ts';
@@ -33,7 +34,6 @@ const ROUTES = [
 
 export function createApp(context: Context, webBuildFolder: string): Express {
   const app = express();
-  app.set('trust proxy', context.settings.behindProxy ? 1 : false);
   app.set('etag', false);
   app.use(
     helmet({
@@ -52,7 +52,7 @@ export function createApp(context: Context, webBuildFolder: string): Express {
   if (context.log.isLevelEnabled('http')) {
     app.use(accessLog(context.log));
   }
-  app.use('/app', webAppRouter(webBuildFolder));
+  app.use('/app', webAppRouter(context, webBuildFolder));
   app.use((_request, response, next) => {
     response.setHeader(HEADERS.serverTime, new Date(context.now()).toISOString());
     response.setHeader('Cache-Control', 'no-store');
@@ -61,7 +61,10 @@ export function createApp(context: Context, webBuildFolder: string): Express {
   app.use(refuseOldApps(context.settings));
   const route = routesOn(app, context);
   ROUTES.forEach(addRoutes => addRoutes(route, context));
-  app.get('/', (_request, response) => response.redirect('/app/'));
+  app.get('/', async (request, response) => {
+    await admitVisitor(context, request, '/');
+    response.redirect('/app/');
+  });
   app.use(() => {
     throw new Refusal('not_found');
   });

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { Refusal } from '@wlc/domain';
 import { OWNER_ONLY, type DataFolder } from './dataFolder.ts';
-import { describeError, type Log } from './log.ts';
+import { codeOf, describeError, type Log } from './log.ts';
 
 const MB = 1024 * 1024;
 
@@ -18,7 +18,7 @@ const OUT_OF_SPACE =
   /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|FSYNC|TRUNCATE|SHMSIZE)|ER_DISK_FULL|ER_RECORD_FILE_FULL)$/;
 
 export function isOutOfSpace(error: unknown): boolean {
-  return OUT_OF_SPACE.test(String(describeError(error).code));
+  return OUT_OF_SPACE.test(String(codeOf(error)));
 }
 
 /** Random, because a file system that compresses would keep no room for zeros. */

@@ -1,5 +1,6 @@
 import type { ResultSetHeader } from 'mysql2';
 import type { Transaction } from 'sequelize';
+import { codeOf } from '../config/log.ts';
 import type { Engine } from './engine.ts';
 import { openReadingPool, openWritingPool } from './mysqlPools.ts';
 import type { Selection } from './selection.ts';
@@ -11,8 +12,7 @@ const ATTEMPTS = 8;
 const RETRIED_ERRORS = ['ER_LOCK_DEADLOCK', 'ER_DUP_ENTRY'];
 
 function lostARace(error: unknown): boolean {
-  const { code, parent } = error as { code?: string; parent?: { code?: string } };
-  return RETRIED_ERRORS.includes(code ?? parent?.code ?? '');
+  return RETRIED_ERRORS.includes(String(codeOf(error)));
 }
 
 export function openMysql(url: string): Engine {

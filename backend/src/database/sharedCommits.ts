@@ -1,5 +1,6 @@
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type { Transaction } from 'sequelize';
+import { codeOf } from '../config/log.ts';
 import type { Engine } from './engine.ts';
 
 // The driver is synchronous, so every socket waits while a commit gathers its writes.
@@ -58,7 +59,7 @@ export function sharingCommits({ inTurn, transact, run }: WritingConnection): En
         run('BEGIN IMMEDIATE');
         return true;
       } catch (error) {
-        const isLocked = String((error as { code?: string }).code).startsWith('SQLITE_BUSY');
+        const isLocked = String(codeOf(error)).startsWith('SQLITE_BUSY');
         const cutOff = isLocked ? performance.now() - LOCK_WAIT_MS : Infinity;
         while (waiting[0] && waiting[0].askedAt <= cutOff) {
           waiting.shift()?.reject(error);

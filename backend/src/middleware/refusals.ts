@@ -3,7 +3,7 @@ import { Refusal } from '@wlc/domain';
 import type { ErrorRequestHandler } from 'express';
 import { ConnectionError } from 'sequelize';
 import { isOutOfSpace } from '../config/disk.ts';
-import { describeError } from '../config/log.ts';
+import { codeOf, describeError } from '../config/log.ts';
 import type { Context } from '../context/context.ts';
 import { RateRefusal } from '../rateLimits/rateRefusal.ts';
 import { senderOf } from './senders.ts';
@@ -28,12 +28,11 @@ export function refusalFor({ log }: Context, error: unknown): Refusal {
   if (status < 500) {
     return new Refusal(status === 404 ? 'not_found' : 'malformed');
   }
-  const described = describeError(error);
-  log.error('request failed', described);
+  log.error('request failed', describeError(error));
   const isTemporary =
     error instanceof ConnectionError ||
     isOutOfSpace(error) ||
-    TEMPORARY_FAULTS.includes(String(described.code));
+    TEMPORARY_FAULTS.includes(String(codeOf(error)));
   return new Refusal(isTemporary ? 'unavailable' : 'internal');
 }
 

@@ -1,10 +1,21 @@
-import { endpoints, type Endpoint, type EndpointName, type Parsed } from '@wlc/domain';
+import {
+  endpoints,
+  type Endpoint,
+  type EndpointName,
+  type ParamsOf,
+  type Parsed,
+} from '@wlc/domain';
+import type { Reader } from '../database/database.ts';
 import type { DailyKind } from '../rateLimits/dailyLimits.ts';
+import type { Caller } from '../requests/caller.ts';
+import { hasJoined } from '../services/challenges/repeatedJoins.ts';
 
-export interface Cost<Body = never> {
+export interface Cost<Body = never, Params = never> {
   /** The daily limit that the route counts against, which also says if it may use the reserve. */
   daily?: DailyKind;
   amount?: (body: Body) => number;
+  /** For a create without an id: whether it has been done already, so that no limit applies. */
+  isRepeat?: (db: Reader, caller: Caller, sent: { body: Body; params: Params }) => Promise<boolean>;
   /** Refused when the disk is down to its reserve, though there is no account to count for. */
   needsRoom?: true;
   /** In place of the usual: `writes` for a change, and none for a read. */
@@ -15,7 +26,9 @@ type Endpoints = typeof endpoints;
 type Change = {
   [Name in EndpointName]: Endpoints[Name]['method'] extends 'get' ? never : Name;
 }[EndpointName];
-type Costs = { [Name in EndpointName]: Cost<Parsed<Endpoints[Name], 'body'>> };
+type Costs = {
+  [Name in EndpointName]: Cost<Parsed<Endpoints[Name], 'body'>, ParamsOf<Endpoints[Name]>>;
+};
 
 /** Deletes, or overwrites what is there. */
 const STORES_NO_MORE = {};
@@ -39,8 +52,11 @@ const COSTS: Pick<Costs, Change> & Partial<Costs> = {
   deleteChallenge: STORES_NO_MORE,
   featureChallenge: STORES_NO_MORE,
   replaceInviteCode: STORES_NO_MORE,
-  joinByCode: { daily: 'joins' },
-  joinChallenge: { daily: 'joins' },
+  joinByCode: { daily: 'joins', isRepeat: (db, caller, { body }) => hasJoined(db, caller, body) },
+  joinChallenge: {
+    daily: 'joins',
+    isRepeat: (db, caller, { params }) => hasJoined(db, caller, params),
+  },
   leaveChallenge: STORES_NO_MORE,
   removeParticipant: STORES_NO_MORE,
   readmitParticipant: STORES_NO_MORE,

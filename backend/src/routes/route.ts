@@ -9,7 +9,7 @@ import {
 } from '@wlc/domain';
 import type { IRouter, Request, Response } from 'express';
 import type { Context } from '../context/context.ts';
-import { authenticate } from '../middleware/authenticate.ts';
+import { admitVisitor, authenticate } from '../middleware/authenticate.ts';
 import { readJson } from '../middleware/bodies.ts';
 import { senderOf } from '../middleware/senders.ts';
 import { storeWithinLimits } from '../middleware/storageLimits.ts';
@@ -108,11 +108,9 @@ export function routesOn(router: IRouter, context: Context): Route {
 
     router[endpoint.method](path, async (request: Request, response: Response) => {
       const caller = endpoint.open ? undefined : await authenticate(context, request);
-      const sender = senderOf(context, request, caller?.id ?? path);
-      if (!caller) {
-        // Each route counts apart, so that a flood of one leaves health checks and refresh alone.
-        await context.limits.consume('openRequests', `${sender.address} ${path}`);
-      }
+      const sender = caller
+        ? senderOf(context, request, caller.id)
+        : await admitVisitor(context, request, path);
       const schema = endpoint.body;
       const { id, body, refusal }: CheckedBody = schema
         ? await readJson(context.queues, { request, response, sender }, sent =>
@@ -139,7 +137,9 @@ export function routesOn(router: IRouter, context: Context): Route {
         const store = async (): Promise<unknown> => handle(call as Parameters<typeof handle>[0]);
         if (caller && cost.daily) {
           const use = { kind: cost.daily, who: caller.id, amount: cost.amount?.(body as never) };
-          return storeWithinLimits(context, use, store, replayOr);
+          return storeWithinLimits(context, use, store, async reason =>
+            (await cost.isRepeat?.(context.db, caller, call as never)) ? store() : replayOr(reason),
+          );
         }
         if (cost.needsRoom) {
           await context.disk.requireRoom();

@@ -1,9 +1,24 @@
+import { finished } from 'node:stream/promises';
 import compression from 'compression';
-import express, { Router } from 'express';
+import express, { Router, type RequestHandler } from 'express';
+import type { Context } from '../context/context.ts';
+import { admitVisitor } from '../middleware/authenticate.ts';
+
+/** Each download holds a compressor's memory until it ends. */
+function aFewAtATime(context: Context): RequestHandler {
+  return async (request, response, next) => {
+    const sender = await admitVisitor(context, request, '/app');
+    await context.queues.webFiles.run(sender, () => {
+      next();
+      return finished(response).catch(() => undefined);
+    });
+  };
+}
 
 /** The app's browser build. Every path that is not a file is one of its screens. */
-export function webAppRouter(buildFolder: string): Router {
+export function webAppRouter(context: Context, buildFolder: string): Router {
   return Router()
+    .use(aFewAtATime(context))
     .use(compression())
     .use(
       '/assets',
