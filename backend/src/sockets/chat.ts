@@ -6,7 +6,8 @@ import { WebSocketServer } from 'ws';
 import { describeError } from '../config/log.ts';
 import type { Context } from '../context/context.ts';
 import { requireServedApp } from '../middleware/appVersion.ts';
-import { refusalFor } from '../middleware/refusals.ts';
+import { refusalFor, turnToRefuse } from '../middleware/refusals.ts';
+import { senderOf } from '../middleware/senders.ts';
 import { identify } from '../services/accounts/signIns.ts';
 import { requireChatAccess } from '../services/chat/messages.ts';
 import { AccountSockets } from './accountSockets.ts';
@@ -32,7 +33,7 @@ async function authorise(
   context: Context,
   floods: FloodGuard,
   request: IncomingMessage,
-): Promise<Pick<ChatClient, 'caller' | 'challengeId'>> {
+): Promise<Pick<ChatClient, 'caller' | 'sender' | 'challengeId'>> {
   requireServedApp(context.settings, request);
   const url = URL.parse(request.url ?? '', 'http://localhost');
   if (url?.pathname !== CHAT_PATH) {
@@ -44,9 +45,12 @@ async function authorise(
   await floods.admit(identity.id);
   await context.limits.consume('requests', identity.id);
   const challengeId = url.searchParams.get('challengeId')?.trim().toLowerCase() ?? '';
-  await requireChatAccess(context.db, identity, challengeId);
+  const sender = senderOf(context, request, identity.id);
+  await context.queues.turns.run(sender, () =>
+    requireChatAccess(context.db, identity, challengeId),
+  );
   // A participant's status comes from the zone they joined in, so the phone's is not needed.
-  return { caller: { ...identity, timeZone: 'UTC' }, challengeId };
+  return { caller: { ...identity, timeZone: 'UTC' }, sender, challengeId };
 }
 
 function refuseUpgrade(connection: Duplex, refusal: Refusal): void {
@@ -75,7 +79,10 @@ export function serveChat(server: Server, context: Context): { close(): void } {
           answerFrames(context, accountTurns, client);
           rooms.add(client).catch(() => socket.terminate());
         }),
-      (error: unknown) => refuseUpgrade(connection, refusalFor(context, error)),
+      async (error: unknown) => {
+        await turnToRefuse(context, request);
+        refuseUpgrade(connection, refusalFor(context, error));
+      },
     );
   });
   const heartbeat = setInterval(() => {

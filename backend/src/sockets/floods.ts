@@ -2,7 +2,7 @@ import type { Duplex } from 'node:stream';
 import { CHAT_CLOSE_CODES } from '@wlc/domain';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { WebSocket } from 'ws';
-import { RateRefusal } from '../rateLimits/rateLimits.ts';
+import { RateRefusal } from '../rateLimits/rateRefusal.ts';
 
 /** For each account. Twenty idle apps send 130 frames a minute, and an account 60 messages. */
 const PER_MINUTE = { openings: 120, frames: 600, bytes: 2 * 1024 * 1024 };

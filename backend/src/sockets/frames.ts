@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { messageInput, parseOrRefuse, Refusal, type Message, type ServerFrame } from '@wlc/domain';
 import type AsyncLock from 'async-lock';
 import { z } from 'zod';
 import type { Context } from '../context/context.ts';
 import { refusalFor } from '../middleware/refusals.ts';
+import { storeWithinLimits } from '../middleware/storageLimits.ts';
 import { parseJson } from '../requests/json.ts';
 import { replayDespite, type Created } from '../requests/replay.ts';
 import { replayMessage, sendMessage } from '../services/chat/messages.ts';
@@ -24,10 +24,14 @@ function storeMessage(
   { caller, challengeId }: ChatClient,
   frame: unknown,
 ): Promise<Created<Message>> {
+  const replayOr = (refusal: unknown): Promise<Created<Message>> =>
+    replayDespite(refusal, frame, id => replayMessage(context.db, caller, id));
   try {
-    return sendMessage(context, caller, challengeId, parseOrRefuse(messageInput, frame));
+    const input = parseOrRefuse(messageInput, frame);
+    const send = (): Promise<Created<Message>> => sendMessage(context, caller, challengeId, input);
+    return storeWithinLimits(context, { kind: 'messages', who: caller.id }, send, replayOr);
   } catch (refusal) {
-    return replayDespite(refusal, frame, id => replayMessage(context.db, caller, id));
+    return replayOr(refusal);
   }
 }
 
@@ -53,11 +57,11 @@ async function replyTo(
 }
 
 /**
- * Answers an account's frames in order, one a turn of the event loop however many sockets it has.
+ * Answers an account's frames in order and in turn with its requests, however many sockets it has.
  * A socket is not read while its frames wait, so a fast sender fills no memory.
  */
 export function answerFrames(context: Context, accountTurns: AsyncLock, client: ChatClient): void {
-  const { socket, caller } = client;
+  const { socket, caller, sender } = client;
   const isOpen = (): boolean => socket.readyState === socket.OPEN;
   let waiting = 0;
   socket.on('message', (data: Buffer) => {
@@ -67,8 +71,12 @@ export function answerFrames(context: Context, accountTurns: AsyncLock, client: 
     socket.pause();
     waiting += 1;
     void accountTurns.acquire(caller.id, async () => {
-      await setImmediate();
-      const reply = isOpen() && (await replyTo(context, client, data));
+      const reply = await context.queues.turns
+        .run(sender, async () => isOpen() && replyTo(context, client, data))
+        .catch((error: unknown): ServerFrame => ({
+          type: 'error',
+          ...refusalFor(context, error).toJSON(),
+        }));
       if (reply) {
         sendFrame(socket, encodeFrame(reply));
       }

@@ -131,3 +131,12 @@ test('a closed socket frees its place, and 120 may be opened in a minute', async
   await expect(open()).rejects.toThrow('429');
   expect([await isAnswered(first), await isAnswered(await open(creator))]).toEqual([true, true]);
 });
+
+test('the 3,000th message of a day is stored, the next is refused, and a repeat is free', async () => {
+  const { ana, open } = await room();
+  const anas = await open();
+  await server.context.limits.spend({ kind: 'messages', who: ana.id, amount: 2999 });
+  const last = await anas.say('The last');
+  expect((await anas.say('One too many')).code).toBe('rate_limited');
+  expect(await anas.say('The last', { id: last.id })).toMatchObject({ text: 'The last' });
+});

@@ -2,6 +2,7 @@ import { CHAT_CLOSE_CODES, type ServerFrame } from '@wlc/domain';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context/context.ts';
 import type { LiveEvent } from '../liveEvents/liveEvents.ts';
+import type { Sender } from '../rateLimits/fairQueue.ts';
 import type { Caller } from '../requests/caller.ts';
 import { chatAccessOf } from '../services/chat/access.ts';
 
@@ -13,6 +14,7 @@ const GOING_AWAY = 1001;
 export interface ChatClient {
   socket: WebSocket;
   caller: Caller;
+  sender: Sender;
   challengeId: string;
   answeredPing: boolean;
 }
@@ -109,7 +111,8 @@ export class Rooms {
     const room = this.rooms.get(event.challengeId);
     if (event.type === 'chat') {
       const frame = encodeFrame(event.frame);
-      room?.forEach(({ socket }) => sendFrame(socket, frame));
+      const hiddenFrom = new Set(event.hiddenFrom);
+      room?.forEach(({ socket, caller }) => hiddenFrom.has(caller.id) || sendFrame(socket, frame));
       return;
     }
     room?.forEach(({ socket, caller }) => {
