@@ -31,6 +31,7 @@ test('a withdrawn entry takes its points with it, and a withdrawn proof leaves t
   await expect(button(reviewer, /^Proof: Ana/)).toBeVisible();
   const page = await phoneAt(ana, link);
   await expectShown(page, '2/2');
+  await button(page, 'Log for yesterday').scrollIntoViewIfNeeded();
   await checkBothThemes(page, 'checklist-withdraw');
 
   await button(page, 'Withdraw Walk').click();
@@ -69,6 +70,7 @@ test('offline, a withdrawal looks queued, and the slot logged again keeps its or
   await checkBothThemes(page, 'withdrawal-queued');
   await tab(page, 'Today').click();
   await expectShown(page, 'Withdrawal queued', '0/2');
+  await button(page, 'Log for yesterday').scrollIntoViewIfNeeded();
   await checkBothThemes(page, 'checklist-withdrawal-queued');
 
   await logWalk(page, 'Second');

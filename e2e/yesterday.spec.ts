@@ -52,6 +52,15 @@ test('yesterday is offered only where it is open', async ({ server, phoneAt }) =
   await expect(button(joinedToday, 'Log for yesterday')).toBeHidden();
 });
 
+test('yesterday’s points count towards what is still within reach', async ({ server, phoneAt }) => {
+  const { ana, link } = await anaInJanuary(server);
+  // 80% is 372 points: 25 days of 15 reach it, and the 24 from today on would not.
+  server.travelTo('2027-01-08T12:00:00Z');
+  const page = await phoneAt(ana, link);
+  await tab(page, 'Progress').click();
+  await expectShown(page, /That is within reach\.$/);
+});
+
 for (const [day, named, submittedAt, stored] of [
   ['Yesterday', 'Sat 9 Jan', '00:01', { dayDate: '2027-01-09', forYesterday: true }],
   ['Today', 'Sun 10 Jan', '08:00', { dayDate: '2027-01-10', forYesterday: true }],

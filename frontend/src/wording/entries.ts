@@ -1,6 +1,9 @@
 import type { CalendarDate, Challenge, ProgressEntry } from '@wlc/domain';
 import { formatDay } from './dates.ts';
 
+export const REVIEWED_AFTER_REJECTION =
+  'An earlier entry was rejected, so this one counts once it is reviewed.';
+
 /** "Sat 9 Jan, for yesterday". */
 export function describeDay(entry: { dayDate: CalendarDate; forYesterday: boolean }): string {
   return formatDay(entry.dayDate) + (entry.forYesterday ? ', for yesterday' : '');
@@ -18,5 +21,5 @@ export function whyItWaits(entry: ProgressEntry, challenge: Challenge | undefine
   }
   return entry.sentLate
     ? 'It arrived more than 48 hours after its day, so it counts once it is reviewed.'
-    : 'An earlier entry was rejected, so this one counts once it is reviewed.';
+    : REVIEWED_AFTER_REJECTION;
 }

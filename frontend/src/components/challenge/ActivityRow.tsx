@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { MyEntry } from '../../services/challengeProgress.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { Icon, type IconName } from '../common/Icon.tsx';
-import { Column, Row } from '../common/Layout.tsx';
+import { Row } from '../common/Layout.tsx';
 import { Text } from '../common/Text.tsx';
-import { EntryPill } from './Pills.tsx';
+import { WithEntryPill } from './WithEntryPill.tsx';
 
 interface Props {
   activity: Activity;
@@ -20,7 +20,7 @@ export function ActivityRow({ activity, entry, icon, isLit }: Props): ReactEleme
   return (
     <Row gap="md">
       <Icon name={icon} size="tab" color={isLit ? 'accent' : 'outline'} />
-      <Column gap="none" grow>
+      <WithEntryPill entry={entry}>
         <Text variant="label">{name}</Text>
         <Row gap="xs" wrap>
           <Text variant="caption">
@@ -29,8 +29,7 @@ export function ActivityRow({ activity, entry, icon, isLit }: Props): ReactEleme
           </Text>
           {proofRequired && <Icon name="camera-outline" size="chip" />}
         </Row>
-      </Column>
-      {entry && <EntryPill entry={entry} />}
+      </WithEntryPill>
     </Row>
   );
 }

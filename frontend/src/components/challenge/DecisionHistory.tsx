@@ -31,8 +31,8 @@ function DecisionRow({ decision }: { decision: PastDecision }): ReactElement {
         <Row gap="xs" wrap>
           <Text variant="caption">{reviewer ? `${verb} by` : `${verb} by ${who}`}</Text>
           {reviewer && <PersonName person={reviewer} variant="caption" />}
-          <Text variant="caption">· {moment}</Text>
         </Row>
+        <Text variant="caption">{moment}</Text>
         {reason !== null && <Text>{reason}</Text>}
       </Column>
     </Row>

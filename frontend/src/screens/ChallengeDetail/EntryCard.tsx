@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { mayErasePhoto, withdrawalRefusal, type ProgressEntry } from '@wlc/domain';
 import type { ReactElement } from 'react';
 import { DecisionHistory } from '../../components/challenge/DecisionHistory.tsx';
-import { EntryPill } from '../../components/challenge/Pills.tsx';
+import { WithEntryPill } from '../../components/challenge/WithEntryPill.tsx';
 import { Button } from '../../components/common/Button.tsx';
 import { Card } from '../../components/common/Card.tsx';
-import { Column, Row } from '../../components/common/Layout.tsx';
+import { Row } from '../../components/common/Layout.tsx';
 import { Notice } from '../../components/common/Notice.tsx';
 import { Fact } from '../../components/common/Rows.tsx';
 import { Text } from '../../components/common/Text.tsx';
@@ -96,11 +96,10 @@ export function EntryCard(props: Props): ReactElement {
             size={{ width: 56, height: 56 }}
           />
         )}
-        <Column gap="none" grow>
+        <WithEntryPill top entry={{ ...entry, isWithdrawing }}>
           <Text variant="label">{activityOf(progress.challenge, entry)?.name}</Text>
           <Text variant="caption">{describeDay(entry)}</Text>
-        </Column>
-        <EntryPill entry={{ ...entry, isWithdrawing }} />
+        </WithEntryPill>
       </Row>
       {note !== null && <Text>{note}</Text>}
       {waitReason !== null && <Fact icon="clock-outline" text={waitReason} />}

@@ -25,7 +25,7 @@ import { formatDay } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { AskModerator } from './AskModerator.tsx';
 import { InviteCard } from './InviteCard.tsx';
-import { Recap } from './Recap.tsx';
+import { Recap, ResultNotice } from './Recap.tsx';
 
 function Checklist({ progress }: { progress: ChallengeProgress }): ReactElement {
   const { navigate } = useNavigation();
@@ -114,6 +114,7 @@ export function TodaySegment({ progress }: { progress: ChallengeProgress }): Rea
       {isHost && (
         <Notice icon="crown-outline" text="You host this challenge without taking part." />
       )}
+      {isHost && !isOpen && <ResultNotice challenge={challenge} />}
       <AskModerator challenge={challenge} />
       {notSent.map(item => (
         <OutboxCard key={item.id} item={item} />

@@ -32,7 +32,7 @@ import { openYesterday, resubmittable } from '../../services/challengeProgress.t
 import { useSubmission } from '../../hooks/useSubmission.ts';
 import type { OverRoutes, ScreenProps } from '../../routes.ts';
 import { formatDay } from '../../wording/dates.ts';
-import { closedDayNote } from '../../wording/entries.ts';
+import { closedDayNote, REVIEWED_AFTER_REJECTION } from '../../wording/entries.ts';
 import { nameOf } from '../../wording/people.ts';
 import { ActivityOption } from './ActivityOption.tsx';
 import { DayChoice, NewDayNotice } from './DayChoice.tsx';
@@ -135,12 +135,6 @@ function LogForm({
           </Text>
           <Text variant="caption">{challenge.title}</Text>
           {!resubmitOf && progress.canLog && <NewDayNotice day={formDay} today={progress.today} />}
-          {isReviewedAnyway && (
-            <Notice
-              icon="account-eye-outline"
-              text="An earlier entry was rejected, so this one counts once it is reviewed. It needs no photo."
-            />
-          )}
           <DayTurnNote challenge={challenge} />
         </Column>
         <Field
@@ -163,6 +157,12 @@ function LogForm({
           </Card>
         </Field>
         {offersDays && <DayChoice day={formDay} today={progress.today} />}
+        {isReviewedAnyway && (
+          <Notice
+            icon="account-eye-outline"
+            text={`${REVIEWED_AFTER_REJECTION} It needs no photo.`}
+          />
+        )}
         <PhotoField
           label="Photo"
           aside={
