@@ -75,8 +75,10 @@ test('a rejected no-proof entry is resubmitted for review, and then holds the sl
   const second = await log(member, challenge, 'Weigh-in');
   expect(second).toMatchObject({ status: 'pending', resubmitOf: first.id });
   expect(await lookAgain(creator, first, RESTORE)).toBe('slot_taken');
+  expect((await member.ok('GET /home')).notices).toEqual([]);
 
   await member.ok(`DELETE /entries/${second.id}`);
+  expect((await member.ok('GET /home')).notices).toMatchObject([{ entryId: first.id }]);
   const third = await log(member, challenge, 'Weigh-in');
   expect(third.status).toBe('pending');
   await decide(creator, third, 'rejected');

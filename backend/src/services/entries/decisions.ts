@@ -47,6 +47,7 @@ export async function decisionsOn(
   return decisions;
 }
 
+/** A rejection is no news while another entry holds its slot. */
 export async function decisionNotices(
   db: Reader,
   userId: string,
@@ -57,6 +58,10 @@ export async function decisionNotices(
     sql`FROM decisions d JOIN entries e ON e.seq = d.entrySeq
       JOIN challenges c ON c.id = e.challengeId JOIN activities a ON a.id = e.activityId
       WHERE d.noticeFor = ${userId} AND d.decidedAt > ${now - NOTICES.forMs} AND c.deletedAt IS NULL
+        AND (d.status = 'approved' OR NOT EXISTS (SELECT 1 FROM entries answer
+          WHERE answer.userId = e.userId AND answer.challengeId = e.challengeId
+            AND answer.activityId = e.activityId
+            AND answer.slot = CASE WHEN a.frequency = 'daily' THEN e.dayDate ELSE 'once' END))
       ORDER BY d.decidedAt DESC, d.seq DESC LIMIT ${NOTICES.most}`,
   );
   return rows.map(({ fromStatus, decidedAt, ...notice }) => ({
