@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import { FairQueue, type QueueLimits } from './fairQueue.ts';
@@ -100,8 +101,9 @@ describe('turns', () => {
   });
 
   test('an address that keeps the loop busy gets half of the time, after a first burst', async () => {
-    jest.useFakeTimers();
-    Object.assign(performance, { nodeTiming: { idleTime: 0 } });
+    jest.useFakeTimers({ now: 0 });
+    jest.spyOn(performance, 'now').mockImplementation(() => Date.now());
+    jest.spyOn(performance.nodeTiming, 'idleTime', 'get').mockReturnValue(0);
     const turns = oneEach();
     const starts: number[] = [];
     const workFor30Ms = () => {
@@ -111,6 +113,7 @@ describe('turns', () => {
     [1, 2, 3, 4, 5].forEach(() => void turns.run(senderAt('a/1'), workFor30Ms));
     await jest.advanceTimersByTimeAsync(1000);
     jest.useRealTimers();
+    jest.restoreAllMocks();
     expect(starts.slice(2)).toEqual([80, 140, 200]);
   });
 });

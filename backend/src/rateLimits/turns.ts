@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { LRUCache } from 'lru-cache';
 import { FairQueue, type QueueLimits, type Sender } from './fairQueue.ts';
 
