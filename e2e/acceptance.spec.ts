@@ -76,13 +76,13 @@ test('acceptance 1-7: the challenge loop', async ({ phone, travelTo }) => {
 
   await test.step('6: approval moves the score, the points and the leaderboard', async () => {
     await tab(bo, 'Leaderboard').click();
-    await expect(spoken(bo, 'Rank 1: Ana, 0 points')).toBeVisible();
+    await expect(spoken(bo, 'Rank 1: Creator, named Ana, 0 points')).toBeVisible();
     await tab(ana, 'Home').click();
     await button(ana, /^1 to review/).click();
     await button(ana, /^Proof: Bo, Meal/).click();
     await button(ana, 'Approve').click();
     await expect(spoken(bo, 'Rank 1: Bo (you), 25 points')).toBeVisible({ timeout: 45_000 });
-    await expect(spoken(bo, 'Rank 2: Ana, 0 points')).toBeVisible();
+    await expect(spoken(bo, 'Rank 2: Creator, named Ana, 0 points')).toBeVisible();
     await tab(bo, 'Profile').click();
     await expect(spoken(bo, 'Points: 25')).toBeVisible();
   });

@@ -47,6 +47,7 @@ export function RankRow({ row, isMe, isCreator, isPinned, onOpen }: Props): Reac
           <PersonName person={row} isCreator={isCreator} shownAs={`${nameOf(row)}${you}`} />
         )}
       </Column>
+      {onOpen && <Icon name="calendar-month-outline" />}
       {isOnPodium && <Icon name="trophy" color="warning" />}
       <Text variant="cardTitle" color="accent">
         {formatNumber(score)}
@@ -56,7 +57,6 @@ export function RankRow({ row, isMe, isCreator, isPinned, onOpen }: Props): Reac
   return onOpen ? (
     <Touchable aria-label={`${sentence}. See their month`} onPress={onOpen} style={style}>
       {content}
-      <Icon name="chevron-right" size="chip" />
     </Touchable>
   ) : (
     <View accessible role="group" aria-label={sentence} style={style}>

@@ -26,7 +26,7 @@ export function TakingPart({ control }: { control: EditorControl }): ReactElemen
         <Notice
           tone="warning"
           icon="alert-outline"
-          text="Nobody could review your own proofs, as there is no moderator to do it. They would earn nothing and keep the results provisional."
+          text="Nobody could review your own proofs: that takes a moderator other than you, and there is none. They would earn nothing and keep the results provisional."
         />
       )}
     </Column>

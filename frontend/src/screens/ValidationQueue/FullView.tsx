@@ -2,6 +2,7 @@ import { mediaUrl, type Decision, type ReviewItem } from '@wlc/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/common/Button.tsx';
+import { Card } from '../../components/common/Card.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
 import { Fact } from '../../components/common/Rows.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
@@ -34,7 +35,7 @@ function EarlierProofs({ entryId }: { entryId: string }): ReactElement {
     <Column gap="sm">
       <Text variant="caption">
         {data?.length === 0
-          ? 'Their first proof in this challenge'
+          ? 'No earlier photo in this challenge'
           : error
             ? 'Their earlier proofs did not load'
             : 'Their earlier proofs'}
@@ -185,7 +186,14 @@ export function FullView({ items, item, onShow }: Props): ReactElement {
         </Column>
         <Flags flags={item.flags} />
         {photoKey === null && <WhyItWaits item={item} />}
-        {note !== null && <Text>{note}</Text>}
+        {note !== null &&
+          (photoKey === null ? (
+            <Card>
+              <Text>{note}</Text>
+            </Card>
+          ) : (
+            <Text>{note}</Text>
+          ))}
         <MemberLink member={member} challenge={challenge} />
         {photoKey !== null && <EarlierProofs entryId={id} />}
       </ScrollView>

@@ -1,11 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import type { ReviewItem } from '@wlc/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Segments } from '../../components/common/Choices.tsx';
 import { useReviewQueue, useUndoWhileOpen, type QueueFilters } from '../../hooks/useReviews.ts';
 import { useUnsavedWork } from '../../hooks/useUnsavedWork.ts';
 import type { ScreenProps } from '../../routes.ts';
 import { isBatch, withLateBatches, type QueueTile } from '../../services/lateBatches.ts';
+import { useDecisions } from '../../store/decisions.ts';
 import { FullView } from './FullView.tsx';
 import { Grid } from './Grid.tsx';
 import { LateBatchView } from './LateBatchView.tsx';
@@ -35,6 +36,13 @@ export function ValidationQueueScreen({ route }: ScreenProps<'ValidationQueue'>)
       queue.loadMore();
     }
   });
+  // The open proof may have been decided in its member's month.
+  useFocusEffect(
+    useCallback(() => {
+      const { decidedIds } = useDecisions.getState();
+      setOpened(tile => (tile && decidedIds.has(tile.id) ? undefined : tile));
+    }, []),
+  );
   useUndoWhileOpen();
   // A reload would lose the reviewer's selection and place in the queue.
   useUnsavedWork(true);
