@@ -1,6 +1,7 @@
 import { sql } from '../../backend/src/database/sql.ts';
 import type { Table } from '../../backend/src/database/table.ts';
 import { ACTIVITIES } from '../../backend/src/models/Activity.ts';
+import { BLOCKS } from '../../backend/src/models/Block.ts';
 import { CHALLENGES } from '../../backend/src/models/Challenge.ts';
 import { COMMENTS } from '../../backend/src/models/Comment.ts';
 import { CREDENTIALS } from '../../backend/src/models/Credential.ts';
@@ -14,6 +15,7 @@ import { POSTS } from '../../backend/src/models/Post.ts';
 import { POST_LIKES } from '../../backend/src/models/PostLike.ts';
 import { REPORTS } from '../../backend/src/models/Report.ts';
 import { SIGN_INS } from '../../backend/src/models/SignIn.ts';
+import { SUSPENSIONS } from '../../backend/src/models/Suspension.ts';
 import { USERS } from '../../backend/src/models/User.ts';
 import { WATER_LOGS } from '../../backend/src/models/WaterLog.ts';
 import { passwordMatches } from '../../backend/src/services/accounts/passwords.ts';
@@ -107,6 +109,18 @@ export async function factsOn(server: TestServer): Promise<Facts> {
   ]);
   await describe(REPORTS, ({ reporterId, targetId, reason, state }) => [
     state === 'open' && `${names[reporterId]} reports ${names[targetId]}: ${reason}`,
+  ]);
+  // A deleted account's suspension waits, unseen, for its erasure.
+  const deleted = await db.pluck(
+    USERS,
+    'id',
+    sql`FROM users WHERE deletionRequestedAt IS NOT NULL`,
+  );
+  await describe(SUSPENSIONS, ({ userId, reason }) => [
+    !deleted.includes(userId) && `${names[userId]} is suspended: ${reason}`,
+  ]);
+  await describe(BLOCKS, ({ blockerId, blockedId }) => [
+    `${names[blockerId]} blocks ${names[blockedId]}`,
   ]);
   await describe(HYDRATION_SETTINGS, ({ userId, goalMl, cupMl }) => [
     `${names[userId]} aims for ${goalMl} ml in cups of ${cupMl}`,

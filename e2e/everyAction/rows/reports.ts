@@ -1,6 +1,7 @@
+import { join } from '../../../backend/src/testing/challenges.ts';
 import { chooseFromMenu } from '../../support/steps.ts';
 import { BUTTON, FORM, type Action } from '../action.ts';
-import { chatOfTwoMessages, cooking, type World } from '../world.ts';
+import { chatOfTwoMessages, cooking, soupWeek, type World } from '../world.ts';
 
 async function twoReports(world: World) {
   const { ana, bo, server } = world;
@@ -16,13 +17,18 @@ async function twoReports(world: World) {
   return 'profile/reports';
 }
 
-function report(kind: string, text: string, arrange: Action['arrange']): Action {
+function report(
+  kind: string,
+  text: string,
+  arrange: Action['arrange'],
+  menu = `Options: ${text}`,
+): Action {
   return {
     name: `Report a ${kind}`,
     route: 'createReport',
     manner: FORM,
     arrange,
-    prepare: page => chooseFromMenu(page, `Options: ${text}`, 'Report'),
+    prepare: page => chooseFromMenu(page, menu, 'Report'),
     types: { 'Reason (optional)': 'Too salty' },
     taps: ['Report'],
     adds: [`Ana reports ${text}: Too salty`],
@@ -44,6 +50,24 @@ export const REPORT_ACTIONS: Action[] = [
     return `groups/post/${soup.id}`;
   }),
   report('message', 'Evening', world => chatOfTwoMessages(world, world.bo)),
+  report('profile', 'Bo', async ({ bo }) => `groups/member/${bo.id}`, 'Member options'),
+  report(
+    'challenge',
+    'Soup week',
+    async ({ ana, bo }) => `challenges/challenge/${(await join(ana, await soupWeek(bo))).id}`,
+    'Challenge options',
+  ),
+  {
+    name: "Remove someone's post where it is read",
+    route: 'deletePost',
+    manner: BUTTON,
+    arrange: async world => `groups/group/${(await cooking(world, world.bo)).group.id}`,
+    taps: ['Options: Soup', 'Remove', 'Remove'],
+    removes: ['Bo posted Soup: Simmer it'],
+    shows: ['Cooking', 'Stew'],
+    hides: ['Soup'],
+    confirmation: 'Removed.',
+  },
   {
     name: 'Keep a reported post',
     route: 'resolveReport',

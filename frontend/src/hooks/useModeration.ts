@@ -51,7 +51,7 @@ export function liftSuspension(person: Person, run = perform): Promise<boolean> 
   return run(lift, {
     question: {
       title: `Lift the suspension of ${nameOf(person)}?`,
-      message: 'They can sign in again.',
+      message: 'They can sign in again, and their reports that are still open count again.',
       icon: 'account-check-outline',
       confirm: 'Lift',
     },

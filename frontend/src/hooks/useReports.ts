@@ -2,8 +2,8 @@ import type { Account, OpenReport, ReportTargetType } from '@wlc/domain';
 import { call } from '../services/api/call.ts';
 import { refresh, removeFromList } from '../services/cache/queryClient.ts';
 import { isRefusal } from '../services/failures.ts';
-import { askForReason, showToast, type MenuAction } from '../store/overlays.ts';
-import { removalQuestion, REPORTED_KINDS } from '../wording/reports.ts';
+import { askForReason, showToast, type MenuAction, type Question } from '../store/overlays.ts';
+import { REPORTED_KINDS } from '../wording/reports.ts';
 import { perform } from './useAction.ts';
 import { usePages, type Paged } from './useQueries.ts';
 
@@ -45,6 +45,17 @@ export function reportAction(targetType: ReportTargetType, targetId: string): Me
           showToast('Reported. A moderator will take a look.');
         },
       }),
+  };
+}
+
+export function removalQuestion(kind: ReportTargetType): Question {
+  const { noun, removal } = REPORTED_KINDS[kind];
+  return {
+    title: `Remove this ${noun}?`,
+    message: removal,
+    icon: 'trash-can-outline',
+    confirm: 'Remove',
+    destructive: true,
   };
 }
 

@@ -1,5 +1,4 @@
 import type { ReportTargetType } from '@wlc/domain';
-import type { Question } from '../store/overlays.ts';
 
 interface ReportedKind {
   noun: string;
@@ -30,14 +29,3 @@ export const REPORTED_KINDS: Record<ReportTargetType, ReportedKind> = {
     removal: 'Its words are replaced. Its participants, entries and points stay.',
   },
 };
-
-export function removalQuestion(kind: ReportTargetType): Question {
-  const { noun, removal } = REPORTED_KINDS[kind];
-  return {
-    title: `Remove this ${noun}?`,
-    message: removal,
-    icon: 'trash-can-outline',
-    confirm: 'Remove',
-    destructive: true,
-  };
-}

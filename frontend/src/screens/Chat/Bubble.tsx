@@ -45,7 +45,7 @@ export function MessageBubble({
     <Row top gap="xs" style={isMine && styles.reversed}>
       {other && <Avatar person={other} size={32} />}
       <Column gap="xs" style={[styles.bubble, isMine && styles.mine]}>
-        <Row wrap gap="xs">
+        <Row wrap gap="none" style={styles.heading}>
           {other && <PersonName person={other} isCreator={isByCreator} variant="chip" />}
           <Text variant="chip" color="secondary">
             {isMine && !deleted ? 'You · ' : ''}
@@ -104,6 +104,7 @@ export function OutgoingBubble({
 
 const useStyles = themedStyles(({ colors }) => ({
   reversed: { flexDirection: 'row-reverse' },
+  heading: { columnGap: SPACE.sm },
   outgoing: { alignItems: 'flex-end' },
   bubble: {
     flexShrink: 1,

@@ -26,7 +26,7 @@ function MemberOptions({ member }: { member: PublicProfile }): ReactElement {
   const actions = useMemberMenu(member);
   return (
     <IconButton
-      icon="dots-vertical"
+      icon="dots-horizontal"
       label="Member options"
       onPress={() => showMenu(nameOf(member), actions)}
     />

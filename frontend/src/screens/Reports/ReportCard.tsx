@@ -9,10 +9,10 @@ import { Text } from '../../components/common/Text.tsx';
 import { Byline } from '../../components/posts/Byline.tsx';
 import { PhotoStrip } from '../../components/posts/PhotoStrip.tsx';
 import { useAction } from '../../hooks/useAction.ts';
-import { resolveReport } from '../../hooks/useReports.ts';
+import { removalQuestion, resolveReport } from '../../hooks/useReports.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
-import { removalQuestion, REPORTED_KINDS } from '../../wording/reports.ts';
+import { REPORTED_KINDS } from '../../wording/reports.ts';
 
 function Version({ item, label }: { item: ReportedItem; label?: string }): ReactElement {
   return (

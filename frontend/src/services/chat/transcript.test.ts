@@ -1,7 +1,9 @@
 import type { Message } from '@wlc/domain';
 import fc from 'fast-check';
+import { disk } from '../../storage/disk.ts';
 import { useAuth } from '../../store/auth.ts';
 import { answerWith, SIGNED_IN } from '../../testing/fakeServer.ts';
+import { cacheFolder, restoreCache } from '../cache/persistence.ts';
 import { queryClient } from '../cache/queryClient.ts';
 import { Transcript } from './transcript.ts';
 
@@ -135,4 +137,19 @@ test('empty pages are passed over until one has a message', async () => {
   const transcript = new Transcript('c');
   await transcript.catchUp();
   expect(lines(transcript.messages)).toEqual(['1 Text 1']);
+});
+
+test('a transcript stored before senders were marked as moderators still opens', async () => {
+  write(1);
+  const sender = { id: 'bo', displayName: 'Bo', avatarUrl: null };
+  const value = {
+    queryKey: ['listMessages', { params: { id: 'c' } }],
+    updatedAt: 1,
+    data: { items: [{ ...chat[0], senderId: 'bo', sender }], nextCursor: null },
+  };
+  await disk.setItem(`${cacheFolder('ana')}chat`, JSON.stringify({ version: 1, value }));
+  await restoreCache('ana');
+  expect(new Transcript('c').messages).toMatchObject([
+    { text: 'Text 1', sender: { ...sender, isModerator: false } },
+  ]);
 });
