@@ -34,3 +34,16 @@ export function withoutNewKinds(replies: Replies, recorded: Replies): Replies {
     field === 'flags' || field === 'badges' ? value.filter(isKnown) : value,
   );
 }
+
+/** 0.1.0 listed each open report. Now an item's oldest stands for them all, with their count. */
+export function withReportsGrouped(recorded: Replies): Replies {
+  type Report = { targetId: string; count?: number };
+  const group = (reports: Report[]) =>
+    reports.flatMap(report => {
+      const onItem = reports.filter(({ targetId }) => targetId === report.targetId);
+      return onItem[0] === report ? [{ count: onItem.length, ...report }] : [];
+    });
+  return JSON.parse(JSON.stringify(recorded), (field, value) =>
+    field === 'items' && value[0]?.reporterId ? group(value) : value,
+  );
+}

@@ -1,13 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { ReviewItem } from '@wlc/domain';
 import { decide, log, tryLog } from '../../backend/src/testing/challenges.ts';
 import { openChat } from '../../backend/src/testing/chat.ts';
+import type { Client } from '../../backend/src/testing/client.ts';
 import { createScratchDatabase, TestServer } from '../../backend/src/testing/testServer.ts';
 import { Installation, scratchFolder } from '../operations/installation.ts';
 import { loadDump } from './mariadb.ts';
 import type { Community } from './record/community.ts';
 import { readBytes, readFixture, RELEASES, unpack } from './releases.ts';
-import { getReplies, withoutNewKinds, type Replies } from './replies.ts';
+import { getReplies, withoutNewKinds, withReportsGrouped, type Replies } from './replies.ts';
 import { serveRecorded, type People } from './serving.ts';
 
 const CLEAN = { code: 0, output: expect.stringContaining('all in order') };
@@ -85,7 +87,7 @@ describe.each(RELEASES)('release %s', release => {
     });
 
     test('gives everyone the records, photos and refusals that the release gave them', async () => {
-      const recorded: Replies = readFixture(fixtures, 'replies.json.gz');
+      const recorded = withReportsGrouped(readFixture(fixtures, 'replies.json.gz'));
       expect(Object.keys(recorded)).toEqual(Object.keys(people));
       const replies: Replies = {};
       for (const [name, theirs] of Object.entries(recorded)) {
@@ -119,6 +121,68 @@ describe.each(RELEASES)('release %s', release => {
         file => file.includes(photoKey) || readFileSync(file).includes(note),
       );
       expect(traces).toEqual([]);
+    });
+
+    test('lists what it decided under Reviewed, and takes second looks and withdrawals', async () => {
+      const { ana, bo, cy, mia, max } = people;
+      const reviewedBy = async (reviewer: Client) =>
+        (await reviewer.ok('GET /reviews/decided')).items.map(
+          ({ member, dayDate, decisions }: ReviewItem) =>
+            `${member.displayName} ${dayDate}: ${decisions.map(
+              ({ status, reviewer, reason }) => `${status} by ${reviewer?.displayName}, ${reason}`,
+            )}`,
+        );
+      // What a deleted creator decided stays closed to moderators.
+      expect(await reviewedBy(mia)).toEqual([
+        'Ana 2027-01-09: rejected by Mia, null',
+        'Ana 2027-01-08: rejected by Max, Not from that day',
+        'Ana 2027-01-02: approved by Max, null',
+        'Ana 2027-01-02: rejected by Mia, The photo is unclear',
+        'Ana 2027-01-01: approved by Mia, null',
+      ]);
+      expect(await reviewedBy(cy)).toEqual(['Bo 2027-01-02: approved by 李明 😀, null']);
+      expect(await reviewedBy(bo)).toEqual([]);
+
+      const { points, badges } = await ana.ok('GET /account');
+      const decisions = [
+        {
+          entryId: community.approvedEntry.id,
+          from: 'approved',
+          status: 'rejected',
+          reason: 'Old',
+        },
+        { entryId: community.rejectedEntryId, from: 'rejected', status: 'approved' },
+      ];
+      for (const [index, decision] of decisions.entries()) {
+        const { results } = await max.ok('POST /reviews', { decisions: [decision] });
+        expect(results[0].outcome).toBe('applied');
+        expect((await ana.ok('GET /account')).points).toBe(points - 10 + 10 * index);
+      }
+      expect((await reviewedBy(mia)).slice(0, 2)).toEqual([
+        'Ana 2027-01-08: rejected by Max, Not from that day,approved by Max, null',
+        'Ana 2027-01-01: approved by Mia, null,rejected by Max, Old',
+      ]);
+
+      const { items } = await ana.ok(`GET /challenges/${challenges.january}/entries`);
+      const walk = items.find(({ dayDate }: ReviewItem) => dayDate === '2027-01-05');
+      await ana.ok(`DELETE /entries/${walk.id}`);
+      expect(badges.map(({ code }: { code: string }) => code)).toContain('streak_7');
+      expect(await ana.ok('GET /account')).toMatchObject({
+        points: points - 5,
+        badges: badges.filter(({ code }: { code: string }) => code !== 'streak_7'),
+      });
+    });
+
+    test('finds its members by name', async () => {
+      const found = async (query: string) =>
+        (
+          await people.mia.ok(`GET /challenges/${challenges.january}/participants?${query}`)
+        ).items.map(({ displayName }: { displayName: string }) => displayName);
+      expect(await found('search=an')).toEqual(['Ana']);
+      expect(await found(`search=${encodeURIComponent('明')}`)).toEqual(['李明 😀']);
+      expect(await found('search=d&state=left')).toEqual(['Di']);
+      expect(await found('search=e&state=removed')).toEqual(['Ed']);
+      expect(await found('search=fay&state=left')).toEqual([]);
     });
 
     test('takes decisions, entries and messages, and stores no replayed id again', async () => {
