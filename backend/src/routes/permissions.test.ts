@@ -1,90 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, fillPath, type EndpointName } from '@wlc/domain';
-import { createChallenge, entryFor, JANUARY, join, log } from '../testing/challenges.ts';
+import { decide, entryFor, JANUARY } from '../testing/challenges.ts';
 import { openChat } from '../testing/chat.ts';
 import type { Client } from '../testing/client.ts';
+import { buildWorld, CUP, ROLES, type World } from '../testing/everyRole.ts';
 import { makePhoto } from '../testing/photos.ts';
 import { PASSWORD, stopAndCheck, TestServer } from '../testing/testServer.ts';
-
-// The owner has written the proof, post, comment and message. Owner, fellow and creator are in the
-// challenges and the group; the leaver has left them; the moderator and outsider never joined.
-const ROLES = [
-  'owner',
-  'fellow',
-  'creator',
-  'moderator',
-  'leaver',
-  'outsider',
-  'signedOut',
-] as const;
-
-const CUP = { amountMl: 250, loggedAt: '2027-01-10T10:00:00Z', dayDate: '2027-01-10' };
 
 const server = new TestServer();
 beforeAll(() => server.start());
 afterAll(() => stopAndCheck(server));
 
-async function buildWorld() {
-  const [owner, fellow, creator, leaver, outsider] = await Promise.all(
-    Array.from({ length: 5 }, () => server.member()),
-  );
-  const people = {
-    owner: owner!,
-    fellow: fellow!,
-    creator: creator!,
-    leaver: leaver!,
-    outsider: outsider!,
-    moderator: await server.moderator(),
-    signedOut: server.visitor(),
-  };
-  const later = { startDate: '2027-01-20' };
-  const running = await createChallenge(people.creator, {
-    visibility: 'private',
-    startDate: '2027-01-10',
-  });
-  const upcoming = await createChallenge(people.creator, { visibility: 'private', ...later });
-  const open = await createChallenge(people.moderator, later);
-  const group = await people.moderator.ok('POST /groups', { name: 'Running' });
-  for (const member of [people.owner, people.fellow, people.creator, people.leaver]) {
-    for (const challenge of [running, upcoming, open]) {
-      await join(member, challenge);
-      await (member === leaver && member.ok(`POST /challenges/${challenge.id}/leave`));
-    }
-    await (member !== leaver && member.ok(`POST /groups/${group.id}/join`));
-  }
-  const proof = await log(people.owner, running, 'Meal');
-  const post = await people.owner.ok(`POST /groups/${group.id}/posts`, {
-    title: 'Hello',
-    description: 'All',
-    imageKeys: [await people.owner.upload()],
-  });
-  const comment = await people.owner.ok(`POST /posts/${post.id}/comments`, { text: 'Me again' });
-  const chat = await openChat(server.url, people.owner, running.id);
-  const imageKey = await people.owner.upload();
-  const message = await chat.say('Hello', { imageKey });
-  chat.socket.close();
-  const report = await people.fellow.ok('POST /reports', {
-    targetType: 'comment',
-    targetId: comment.id,
-  });
-  const cup = await people.owner.ok('POST /hydration/logs', CUP);
-  return {
-    ...people,
-    cup,
-    running,
-    upcoming,
-    open,
-    group,
-    proof,
-    post,
-    comment,
-    message,
-    imageKey,
-    report,
-  };
-}
-
-type World = Awaited<ReturnType<typeof buildWorld>>;
 interface Case {
   /** A status for each of ROLES, or for POST /reviews an outcome. */
   is: string;
@@ -92,6 +18,10 @@ interface Case {
   at?: (world: World) => string[];
   body?: (world: World, actor: Client) => object | Promise<object>;
   query?: string;
+  /** Done once, before anyone tries. */
+  after?: (world: World) => Promise<unknown>;
+  /** Whoever succeeds leaves nothing to try it on, so the rest get a new world. */
+  usesUp?: true;
 }
 
 const ANYONE = '200 200 200 200 200 200 200';
@@ -100,6 +30,8 @@ const MODERATOR = (status: number) => `403 403 403 ${status} 403 403 401`;
 const CREATOR = (status: number) => `403 403 ${status} 404 403 404 401`;
 const AUTHOR = (status: number) => `${status} 403 403 403 403 403 401`;
 const IN_GROUP = (status: number) => `${status} ${status} ${status} 403 403 403 401`;
+const OWNER = (status: number) => `${status} 404 404 404 404 404 401`;
+const AUTHOR_OR_MODERATOR = '204 403 403 204 403 403 401';
 const ACTIVE = '200 200 200 404 403 404 401';
 const HAS_JOINED = (status: number) => `${status} ${status} ${status} 404 ${status} 404 401`;
 
@@ -109,6 +41,10 @@ const open = (world: World) => [world.open.id];
 const group = (world: World) => [world.group.id];
 const post = (world: World) => [world.post.id];
 const owner = (world: World) => [world.owner.id];
+const proof = (world: World) => [world.proof.id];
+const rejectProof = (world: World) => decide(world.creator, world.proof, 'rejected');
+const suspendOwner = (world: World) =>
+  world.moderator.ok(`PUT /users/${world.owner.id}/suspension`, { reason: 'Spam' });
 const text = () => ({ name: 'A name', title: 'A title', description: 'Words', text: 'Words' });
 
 const TABLE: Record<EndpointName, Case[]> = {
@@ -193,10 +129,19 @@ const TABLE: Record<EndpointName, Case[]> = {
     { is: SIGNED_IN(200), at: open },
     { is: CREATOR(200), at: running, query: '?state=removed' },
     { is: MODERATOR(200), at: open, query: '?state=removed' },
+    { is: CREATOR(200), at: running, query: '?state=left&search=m' },
+    { is: ACTIVE, at: running, query: '?search=m' },
+    { is: SIGNED_IN(200), at: open, query: '?search=m' },
+    { is: CREATOR(200), at: running, query: '?order=quietest' },
+    { is: MODERATOR(422), at: open, query: '?order=quietest' },
   ],
   removeParticipant: [
     { is: CREATOR(204), at: world => [world.running.id, world.owner.id] },
     { is: MODERATOR(204), at: world => [world.open.id, world.owner.id] },
+  ],
+  askModerator: [
+    { is: HAS_JOINED(409), at: running },
+    { is: SIGNED_IN(403), at: open },
   ],
   readmitParticipant: [
     { is: CREATOR(204), at: world => [world.running.id, world.owner.id] },
@@ -218,13 +163,30 @@ const TABLE: Record<EndpointName, Case[]> = {
     },
   ],
   listMyEntries: [{ is: HAS_JOINED(200), at: running }],
+  withdrawEntry: [{ is: OWNER(204), at: proof }],
+  eraseEntryPhoto: [
+    { is: OWNER(409), at: proof },
+    { is: OWNER(204), at: proof, after: rejectProof },
+  ],
+  listMemberEntries: [
+    { is: '200 403 200 404 403 404 401', at: world => [world.running.id, world.owner.id] },
+    { is: '200 403 403 200 403 403 401', at: world => [world.open.id, world.owner.id] },
+  ],
   listReviews: [{ is: SIGNED_IN(200) }],
+  listReviewed: [{ is: SIGNED_IN(200) }],
   countReviews: [{ is: SIGNED_IN(200) }],
-  listEarlierProofs: [{ is: '404 404 200 404 404 404 401', at: world => [world.proof.id] }],
+  listEarlierProofs: [{ is: '404 404 200 404 404 404 401', at: proof }],
   decide: [
     {
       is: 'own_entry not_found applied not_found not_found not_found 401',
       body: world => ({ decisions: [{ entryId: world.proof.id, status: 'approved' }] }),
+    },
+    {
+      is: 'own_entry not_found applied not_found not_found not_found 401',
+      after: rejectProof,
+      body: world => ({
+        decisions: [{ entryId: world.proof.id, from: 'rejected', status: 'approved' }],
+      }),
     },
   ],
 
@@ -235,6 +197,7 @@ const TABLE: Record<EndpointName, Case[]> = {
   createGroup: [{ is: MODERATOR(201), body: text }],
   getGroup: [{ is: SIGNED_IN(200), at: group }],
   updateGroup: [{ is: MODERATOR(200), at: group, body: text }],
+  deleteGroup: [{ is: MODERATOR(204), at: group, usesUp: true }],
   joinGroup: [{ is: SIGNED_IN(204), at: group }],
   leaveGroup: [{ is: SIGNED_IN(204), at: group }],
   listGroupPosts: [{ is: SIGNED_IN(200), at: group }],
@@ -242,12 +205,12 @@ const TABLE: Record<EndpointName, Case[]> = {
   createPost: [{ is: IN_GROUP(201), at: group, body: text }],
   getPost: [{ is: SIGNED_IN(200), at: post }],
   updatePost: [{ is: AUTHOR(200), at: post, body: text }],
-  deletePost: [{ is: AUTHOR(204), at: post }],
+  deletePost: [{ is: AUTHOR_OR_MODERATOR, at: post, usesUp: true }],
   likePost: [{ is: IN_GROUP(204), at: post }],
   unlikePost: [{ is: SIGNED_IN(204), at: post }],
   listComments: [{ is: SIGNED_IN(200), at: post }],
   createComment: [{ is: IN_GROUP(201), at: post, body: text }],
-  deleteComment: [{ is: AUTHOR(204), at: world => [world.comment.id] }],
+  deleteComment: [{ is: AUTHOR_OR_MODERATOR, at: world => [world.comment.id], usesUp: true }],
 
   createReport: [
     {
@@ -258,11 +221,41 @@ const TABLE: Record<EndpointName, Case[]> = {
       is: '403 200 201 201 201 201 401',
       body: world => ({ targetType: 'comment', targetId: world.comment.id }),
     },
+    {
+      is: '403 201 201 201 201 201 401',
+      body: world => ({ targetType: 'user', targetId: world.owner.id }),
+    },
+    {
+      is: '201 201 403 404 201 404 401',
+      body: world => ({ targetType: 'challenge', targetId: world.running.id }),
+    },
   ],
   listReports: [{ is: MODERATOR(200) }],
   resolveReport: [
     { is: MODERATOR(204), at: world => [world.report.id], body: () => ({ action: 'keep' }) },
   ],
+
+  suspendUser: [
+    { is: '401 403 403 204 403 403 401', at: owner, body: () => ({ reason: 'Spam' }) },
+    { is: SIGNED_IN(403), at: world => [world.moderator.id], body: () => ({ reason: 'Spam' }) },
+  ],
+  liftSuspension: [{ is: '401 403 403 204 403 403 401', at: owner, after: suspendOwner }],
+  listSuspensions: [{ is: MODERATOR(200) }],
+  deleteSuspendedAccount: [
+    {
+      is: '204 401 401 401 401 401 401',
+      after: suspendOwner,
+      body: (world, actor) => ({
+        email: world.owner.email,
+        password: actor === world.owner ? PASSWORD : 'a wrong guess',
+      }),
+    },
+  ],
+  clearName: [{ is: MODERATOR(204), at: owner }],
+  clearAvatar: [{ is: MODERATOR(204), at: owner }],
+  blockUser: [{ is: '403 204 204 204 204 204 401', at: owner }],
+  unblockUser: [{ is: SIGNED_IN(204), at: owner }],
+  listBlocks: [{ is: SIGNED_IN(200) }],
 
   getHydrationSettings: [{ is: SIGNED_IN(200) }],
   saveHydrationSettings: [
@@ -281,7 +274,7 @@ const TABLE: Record<EndpointName, Case[]> = {
   updateHydrationSettings: [{ is: SIGNED_IN(200), body: () => ({ goalMl: 2500 }) }],
   listWaterLogs: [{ is: SIGNED_IN(200) }],
   createWaterLog: [{ is: SIGNED_IN(201), body: () => CUP }],
-  deleteWaterLog: [{ is: '204 404 404 404 404 404 401', at: world => [world.cup.id] }],
+  deleteWaterLog: [{ is: OWNER(204), at: world => [world.cup.id] }],
 };
 
 test('the table has every route that the server declares', async () => {
@@ -297,8 +290,9 @@ describe.each(Object.entries(TABLE))('%s', (name, cases) => {
   // A restart forgets the count of sign-ups from this address.
   beforeAll(() => server.halt().then(() => server.resume()));
 
-  test.each(cases)('$is', async ({ is, at, body, query = '' }) => {
-    const world = await buildWorld();
+  test.each(cases)('$is', async ({ is, at, body, query = '', after, usesUp }) => {
+    let world = await buildWorld(server);
+    await after?.(world);
     const answers: string[] = [];
     // Backwards, so that the owner deletes a thing only after the others have tried.
     for (const role of [...ROLES].reverse()) {
@@ -308,13 +302,14 @@ describe.each(Object.entries(TABLE))('%s', (name, cases) => {
         ? request.attach('file', await makePhoto(), 'photo.jpg')
         : request.send(await body?.(world, world[role])));
       answers.unshift(reply.body.results?.[0].outcome ?? String(reply.status));
+      world = usesUp && reply.ok && role !== 'owner' ? await buildWorld(server) : world;
     }
     expect(answers.join(' ')).toBe(is);
   });
 });
 
 test('the socket lets in active participants alone', async () => {
-  const world = await buildWorld();
+  const world = await buildWorld(server);
   const tries = ROLES.map(role =>
     openChat(server.url, world[role], world.running.id).then(
       chat => (chat.socket.close(), '101'),
