@@ -87,7 +87,7 @@ test('a month: publish, join late, log, reject, resubmit, approve, weekly view, 
   await openProof();
   await expectShown(moderator, 'Resubmitted');
   await moderator.keyboard.press('r');
-  await expectShown(moderator, /a rejection is final/);
+  await expectShown(moderator, /a rejection costs them its points/);
   await confirm(moderator, 'Cancel');
   await expect(button(moderator, 'Approve')).toBeEnabled();
   await moderator.keyboard.press('a');
@@ -112,7 +112,7 @@ test('a month: publish, join late, log, reject, resubmit, approve, weekly view, 
   const download = moderator.waitForEvent('download');
   await chooseFromMenu(moderator, 'Challenge options', 'Export results (CSV)');
   expect(await readFile(await (await download).path(), 'utf8')).toBe(
-    "\uFEFFrank,name,score,percent,completed,entries sent late\r\n1,'=1+1,60,16,no,0\r\n",
+    "\uFEFFrank,name,score,percent,completed,entries sent late,challenge,results\r\n1,'=1+1,60,16,no,0,January reset,final\r\n",
   );
 });
 
