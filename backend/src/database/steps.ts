@@ -2,9 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@wlc/domain';
 import type { Database, Writer } from './database.ts';
 import { sql, type Sql } from './sql.ts';
+import { ROWS_PER_STEP } from './stepSize.ts';
 
-/** Ids are random, so each row costs a page of each of its indexes. */
-export const ROWS_PER_STEP = 100;
+export { ROWS_PER_STEP };
 
 const stopped = new WeakSet<Database>();
 

@@ -2,13 +2,10 @@ import { pipeline } from 'node:stream/promises';
 import { endpoints } from '@wlc/domain';
 import type { Context } from '../context/context.ts';
 import { askModerator } from '../services/challenges/askingModerators.ts';
-import {
-  createChallenge,
-  replayChallenge,
-  updateChallenge,
-} from '../services/challenges/authoring.ts';
+import { createChallenge, replayChallenge } from '../services/challenges/authoring.ts';
 import { listChallenges, readChallenge } from '../services/challenges/browsing.ts';
 import { deleteChallenge } from '../services/challenges/deletion.ts';
+import { updateChallenge } from '../services/challenges/editing.ts';
 import { featureChallenge } from '../services/challenges/featuring.ts';
 import { replaceInviteCode } from '../services/challenges/inviteCodes.ts';
 import { joinByCode, joinChallenge, leaveChallenge } from '../services/challenges/joining.ts';

@@ -1,72 +1,93 @@
 import type { Context } from '../../context/context.ts';
-import type { Writer } from '../../database/database.ts';
-import { sql } from '../../database/sql.ts';
+import type { Database, Writer } from '../../database/database.ts';
+import { list, sql } from '../../database/sql.ts';
+import { ROWS_PER_STEP, walkInSteps, writeInSteps } from '../../database/steps.ts';
 import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
 import { ENTRIES } from '../../models/Entry.ts';
 import { PARTICIPATIONS } from '../../models/Participation.ts';
+import { finishDeletedChallenge } from '../challenges/clearing.ts';
 import { hasOtherParticipants, retireChallenge } from '../challenges/deletion.ts';
 import { vacateSeat } from '../challenges/seats.ts';
 import { findParticipation, lockChallenge } from '../lookups/challenges.ts';
-import { handOverQueue } from '../reviewQueues/handOver.ts';
-import { dequeue } from '../reviewQueues/queues.ts';
+import { handOverSome } from '../reviewQueues/handOver.ts';
+import { dequeueUncounted } from '../reviewQueues/queues.ts';
 
-/** Locks every challenge that the user has ever joined or created. */
-export async function lockChallengesOf(tx: Writer, userId: string): Promise<ChallengeRow[]> {
-  const ids = [
-    ...(await tx.pluck(
+/** Repeats `step` in each challenge that the user has ever joined, for as long as it has more. */
+function inEachChallengeOf(
+  db: Database,
+  userId: string,
+  step: (tx: Writer, challenge: ChallengeRow) => Promise<boolean>,
+): Promise<void> {
+  return walkInSteps(db, '', async (tx, after) => {
+    const [id] = await tx.pluck(
       PARTICIPATIONS,
       'challengeId',
-      sql`FROM participations WHERE userId = ${userId}`,
-    )),
-    ...(await tx.pluck(CHALLENGES, 'id', sql`FROM challenges WHERE creatorId = ${userId}`)),
-  ];
-  const challenges: (ChallengeRow | undefined)[] = [];
-  for (const id of new Set(ids.sort())) {
-    challenges.push(await lockChallenge(tx, id));
-  }
-  return challenges.filter(challenge => challenge !== undefined);
+      sql`FROM participations WHERE userId = ${userId} AND challengeId > ${after}
+        ORDER BY challengeId LIMIT 1`,
+    );
+    const challenge = id === undefined ? undefined : await lockChallenge(tx, id);
+    return challenge && (await step(tx, challenge)) ? after : id;
+  });
 }
 
-/** What deleting an account does to challenges at once. */
-export async function withdrawFromChallenges(
-  context: Context,
-  tx: Writer,
-  userId: string,
-  challenges: ChallengeRow[],
-): Promise<void> {
-  for (const challenge of challenges) {
+export function vacateSeatsOf(context: Context, userId: string): Promise<void> {
+  return inEachChallengeOf(context.db, userId, async (tx, challenge) => {
     const participation = await findParticipation(tx, challenge.id, userId);
-    if (participation) {
+    // A deleted challenge counts nobody, and empties its own seats.
+    if (participation?.state === 'active' && challenge.deletedAt === null) {
       await vacateSeat(context, tx, challenge, participation, 'left');
     }
-    const isTheirs = challenge.creatorId === userId && challenge.visibility === 'private';
-    if (isTheirs && !(await hasOtherParticipants(tx, challenge.id, userId))) {
-      await retireChallenge(context, tx, challenge);
-    }
-  }
-  const pending = await tx.select(
-    ENTRIES,
-    sql`FROM entries WHERE userId = ${userId} AND status = 'pending'`,
-  );
-  for (const entry of pending) {
-    await dequeue(tx, entry);
-  }
-  await tx.execute(sql`DELETE FROM entries WHERE userId = ${userId} AND status = 'pending'`);
-  await tx.execute(
-    sql`UPDATE challenges SET creatorId = NULL, inviteCode = NULL WHERE creatorId = ${userId}`,
-  );
-  await handOverQueue(tx, userId);
+    return false;
+  });
 }
 
-/** Erases a user's entries, and the reasons that they wrote on other people's. */
-export async function eraseChallengeHistory(
-  { model, transaction }: Writer,
+/** Call this after `vacateSeatsOf`. */
+export function deletePendingEntriesOf(db: Database, userId: string): Promise<void> {
+  return inEachChallengeOf(db, userId, async (tx, challenge) => {
+    const seqs = await tx.pluck(
+      ENTRIES,
+      'seq',
+      sql`FROM entries WHERE userId = ${userId} AND challengeId = ${challenge.id}
+        AND status = 'pending' LIMIT ${ROWS_PER_STEP}`,
+    );
+    await dequeueUncounted(tx, seqs);
+    await tx.execute(sql`DELETE FROM entries WHERE seq IN ${list(seqs)}`);
+    return seqs.length === ROWS_PER_STEP;
+  });
+}
+
+/** The challenge loses its creator last, so that a proof logged meanwhile is handed over too. */
+async function giveUpChallenge(
+  context: Context,
+  tx: Writer,
+  id: string,
   userId: string,
-): Promise<void> {
-  await model(ENTRIES).destroy({ where: { userId }, transaction });
-  await model(PARTICIPATIONS).destroy({ where: { userId }, transaction });
-  await model(ENTRIES).update(
-    { reviewerId: null, reason: null },
-    { where: { reviewerId: userId }, transaction },
-  );
+): Promise<boolean> {
+  const challenge = await lockChallenge(tx, id);
+  if (challenge?.creatorId !== userId) {
+    return false;
+  }
+  if (challenge.visibility === 'private' && challenge.deletedAt === null) {
+    if (!(await hasOtherParticipants(context.db, tx, id, userId))) {
+      await retireChallenge(context, tx, challenge);
+    } else if (await handOverSome(tx, id, userId)) {
+      return true;
+    }
+  }
+  await tx.execute(sql`UPDATE challenges SET creatorId = NULL, inviteCode = NULL WHERE id = ${id}`);
+  return false;
+}
+
+/** Deletes the private challenges that nobody else is in, and leaves the rest to the moderators. */
+export async function giveUpChallengesOf(context: Context, userId: string): Promise<void> {
+  const { db } = context;
+  for (;;) {
+    const next = sql`FROM challenges WHERE creatorId = ${userId} LIMIT 1`;
+    const [id] = await db.pluck(CHALLENGES, 'id', next);
+    if (id === undefined) {
+      return;
+    }
+    await writeInSteps(db, tx => giveUpChallenge(context, tx, id, userId));
+    await finishDeletedChallenge(context, id);
+  }
 }

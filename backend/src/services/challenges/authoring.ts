@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
-  applyEdit,
   challengeInputOn,
-  changedFields,
   monthOf,
   parseOrRefuse,
-  Refusal,
-  statusOn,
   type ActivityInput,
   type Challenge,
-  type ChallengeChanges,
   type ChallengeInput,
   type Tombstone,
 } from '@wlc/domain';
@@ -18,31 +13,29 @@ import { flag } from '../../database/columns.ts';
 import type { Reader, Writer } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import { ACTIVITIES } from '../../models/Activity.ts';
-import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
-import { PARTICIPATIONS } from '../../models/Participation.ts';
+import { CHALLENGES } from '../../models/Challenge.ts';
 import { RateRefusal } from '../../rateLimits/rateLimits.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { createOnce, requireOwnId, tombstone, type Created } from '../../requests/replay.ts';
 import { dateIn } from '../../time/timeZones.ts';
-import { activitiesOf, presentActivity } from '../lookups/activities.ts';
-import { findChallenge, statusFor } from '../lookups/challenges.ts';
+import { activitiesOf } from '../lookups/activities.ts';
+import { findChallenge } from '../lookups/challenges.ts';
 import { lockUser } from '../lookups/users.ts';
-import { requireManager, requireModerator } from '../permissions/permissions.ts';
-import { restartStandings } from '../scores/weeks.ts';
+import { requireModerator } from '../permissions/permissions.ts';
 import { readChallenge } from './browsing.ts';
-import { ensureFeatured, lockChallengeWithItsMonth, lockFeatureCandidates } from './featuring.ts';
+import { ensureFeatured, lockFeatureCandidates } from './featuring.ts';
 import { unusedInviteCode } from './inviteCodes.ts';
 import { hostWithoutSeat, takeSeat } from './seats.ts';
 
 const PRIVATE_PER_DAY = 10;
 const DAY_MS = 24 * 60 * 60_000;
 
-function monthFor({ visibility, startDate }: ChallengeInput): string | null {
+export function monthFor({ visibility, startDate }: ChallengeInput): string | null {
   return visibility === 'public' ? monthOf(startDate) : null;
 }
 
 /** An activity that keeps its name keeps its id, so a phone that missed the edit can still log it. */
-async function saveActivities(
+export async function saveActivities(
   tx: Writer,
   challengeId: string,
   activities: ActivityInput[],
@@ -144,70 +137,5 @@ export function createChallenge(
     return createOnce(await replayChallenge(context, caller, id, tx), () =>
       storeChallenge(context, tx, caller, id, input),
     );
-  });
-}
-
-async function hasStartedForAnyone(
-  { now }: Context,
-  tx: Writer,
-  challenge: ChallengeRow,
-): Promise<boolean> {
-  const zones = await tx.pluck(
-    PARTICIPATIONS,
-    'timeZone',
-    sql`FROM participations WHERE challengeId = ${challenge.id} AND state = 'active' GROUP BY timeZone`,
-  );
-  const hasEntries = await tx.exists(sql`FROM activities a JOIN entries e ON e.activityId = a.id
-    WHERE a.challengeId = ${challenge.id}`);
-  return (
-    hasEntries ||
-    zones.some(timeZone => statusOn(challenge, dateIn(timeZone, now())) !== 'scheduled')
-  );
-}
-
-export function updateChallenge(
-  context: Context,
-  caller: Caller,
-  id: string,
-  changes: ChallengeChanges,
-): Promise<Challenge> {
-  return context.db.write(async tx => {
-    const view = await lockChallengeWithItsMonth(tx, caller, id, changes.startDate);
-    const { challenge } = view;
-    requireManager(challenge, caller);
-    const activities = (await activitiesOf(tx, id))
-      .map(presentActivity)
-      .map(({ id, challengeId, ...input }) => input);
-    const stored = { ...challenge, activities };
-    // An edit that moved the start to today must still succeed when its sender repeats it.
-    if (changes.from && changedFields(stored, changes).length === 0) {
-      return readChallenge(context, caller, id, tx);
-    }
-    if (
-      statusFor(context, view, caller) !== 'scheduled' ||
-      (await hasStartedForAnyone(context, tx, challenge))
-    ) {
-      throw new Refusal('challenge_started');
-    }
-    const rules = challengeInputOn(dateIn(caller.timeZone, context.now()), {
-      keepsActivities: changes.activities === undefined,
-    });
-    const edited = parseOrRefuse(rules, applyEdit(stored, changes));
-    const { title, description, startDate, endDate } = edited;
-    const month = monthFor(edited);
-    const featuredMonth = month === challenge.month ? challenge.featuredMonth : null;
-    await tx
-      .model(CHALLENGES)
-      .update(
-        { title, description, startDate, endDate, month, featuredMonth },
-        { where: { id }, transaction: tx.transaction },
-      );
-    if (changes.activities) {
-      await saveActivities(tx, id, changes.activities);
-    }
-    await restartStandings(tx, challenge, edited);
-    await ensureFeatured(tx, challenge.month);
-    await ensureFeatured(tx, month);
-    return readChallenge(context, caller, id, tx);
   });
 }

@@ -62,7 +62,12 @@ async function lockChallengeWithCode(
   code: string | null,
 ): Promise<ChallengeRow | undefined> {
   // The lock goes through the id, as all others do: through the code's index it could deadlock.
-  const [id] = await tx.pluck(CHALLENGES, 'id', sql`FROM challenges WHERE inviteCode = ${code}`);
+  const [id] = await tx.pluck(
+    CHALLENGES,
+    'id',
+    sql`FROM challenges WHERE inviteCode = ${code} AND EXISTS (
+      SELECT 1 FROM users u WHERE u.id = creatorId AND u.deletionRequestedAt IS NULL)`,
+  );
   const challenge = id === undefined ? undefined : await lockChallenge(tx, id);
   return challenge?.inviteCode === code ? challenge : undefined;
 }

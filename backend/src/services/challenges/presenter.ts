@@ -55,7 +55,10 @@ export async function presentChallenge(
   const { challenge, participation } = view;
   const { id, title, description, visibility, month, startDate, endDate, creatorId } = challenge;
   const activities = (await activitiesOf(db, id)).map(presentActivity);
-  const creator = await db.first(PERSON, sql`FROM users u WHERE u.id = ${creatorId}`);
+  const creator = await db.first(
+    PERSON,
+    sql`FROM users u WHERE u.id = ${creatorId} AND u.deletionRequestedAt IS NULL`,
+  );
   return {
     id,
     title,
@@ -65,7 +68,7 @@ export async function presentChallenge(
     startDate,
     endDate,
     inviteCode: creatorId === caller.id ? challenge.inviteCode : null,
-    creatorId,
+    creatorId: creator ? creatorId : null,
     creator: creatorId !== null && creator ? presentPerson(creatorId, creator) : null,
     status: statusFor(context, view, caller),
     activities,

@@ -36,7 +36,7 @@ export async function readHome(context: Context, caller: Caller): Promise<Home> 
   const today = dateIn(caller.timeZone, context.now());
   const month = monthOf(today);
   const fromJoined = sql`FROM participations p JOIN challenges c ON c.id = p.challengeId
-    WHERE p.userId = ${caller.id} AND p.state = 'active'
+    WHERE p.userId = ${caller.id} AND p.state = 'active' AND c.deletedAt IS NULL
       AND c.endDate >= ${shiftDate(today, -MOST_DAYS_BEHIND)}`;
   // Those that may have ended come last, so that they never crowd out one that runs.
   const joined = await db.select(

@@ -1,11 +1,13 @@
 import { entryQueues, proofAudience, spanOfWeek, weekCount } from '@wlc/domain';
 import { nullable, TEXT } from '../../database/columns.ts';
 import type { Reader } from '../../database/database.ts';
-import { computed } from '../../database/selection.ts';
+import { computed, type RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
 import { ENTRIES } from '../../models/Entry.ts';
+import { USERS } from '../../models/User.ts';
 import { OWNERSHIP } from '../lookups/entries.ts';
+import { REPORT_CHECKS } from '../reports/checks.ts';
 import { WHOLE_CHALLENGE } from '../scores/standings.ts';
 
 const EXAMPLES_SHOWN = 5;
@@ -14,6 +16,7 @@ const WRONG_ID = computed('id', TEXT, sql`CAST(wrong.id AS CHAR)`);
 const QUEUED_ENTRY = ENTRIES.as('e')
   .pick('id', 'userId', 'audience')
   .and(OWNERSHIP)
+  .and(USERS.as('u').pickAs('deletionRequestedAt', 'creatorDeletedAt').orNull())
   .and(
     computed(
       'queues',
@@ -21,6 +24,10 @@ const QUEUED_ENTRY = ENTRIES.as('e')
       sql`(SELECT GROUP_CONCAT(queue) FROM pending_reviews WHERE entrySeq = e.seq)`,
     ),
   );
+
+// Erasing and clearing go in steps. Between two of them, these counts are read by nobody.
+const IS_NOT_BEING_ERASED = sql`(u.deletionRequestedAt IS NULL OR u.erasedAt IS NOT NULL)`;
+const IS_NOT_BEING_CLEARED = sql`NOT EXISTS (SELECT 1 FROM uncleared_challenges WHERE challengeId = c.id)`;
 
 function earned(where: Sql): Sql {
   return sql`(SELECT COALESCE(SUM(a.points), 0) FROM entries e JOIN activities a ON a.id = e.activityId
@@ -35,17 +42,20 @@ function unbalanced(rows: Sql): Sql {
 // Each check is one statement, so it sees one moment even while the server writes. It selects the
 // ids of the rows that are wrong.
 const CHECKS: Record<string, Sql> = {
-  'points of user': sql`SELECT id FROM users u WHERE points <> ${earned(sql`e.userId = u.id`)}`,
-  'score of participant': sql`SELECT userId AS id FROM participations p
-    WHERE score <> ${earned(sql`e.userId = p.userId AND e.challengeId = p.challengeId`)}`,
-  'participant count of challenge': sql`SELECT id FROM challenges c WHERE participantCount <> (
+  'points of user': sql`SELECT id FROM users u
+    WHERE ${IS_NOT_BEING_ERASED} AND points <> ${earned(sql`e.userId = u.id`)}`,
+  'score of participant': sql`SELECT userId AS id FROM participations p JOIN users u ON u.id = p.userId
+    WHERE ${IS_NOT_BEING_ERASED} AND score <> ${earned(sql`e.userId = p.userId AND e.challengeId = p.challengeId`)}`,
+  'participant count of challenge': sql`SELECT id FROM challenges c
+    WHERE ${IS_NOT_BEING_CLEARED} AND participantCount <> (
     SELECT COUNT(*) FROM participations WHERE challengeId = c.id AND state = 'active')`,
-  'pending count of challenge': sql`SELECT id FROM challenges c WHERE pendingCount <> (
+  'pending count of challenge': sql`SELECT id FROM challenges c
+    WHERE ${IS_NOT_BEING_CLEARED} AND pendingCount <> (
     SELECT COUNT(DISTINCT r.entrySeq) FROM pending_reviews r JOIN participations p ON p.userId = r.userId AND p.challengeId = r.challengeId
     WHERE r.challengeId = c.id AND p.state = 'active')`,
   'place in a review queue of entry': sql`SELECT e.id FROM pending_reviews r
     JOIN entries e ON e.seq = r.entrySeq JOIN challenges c ON c.id = e.challengeId
-    WHERE e.status <> 'pending' OR c.deletedAt IS NOT NULL
+    WHERE e.status <> 'pending' OR (c.deletedAt IS NOT NULL AND ${IS_NOT_BEING_CLEARED})
       OR r.challengeId <> e.challengeId OR r.activityId <> e.activityId OR r.userId <> e.userId`,
   'review count of activity': unbalanced(sql`
     SELECT activityId AS id, queue AS part, total FROM review_counts
@@ -60,9 +70,29 @@ const CHECKS: Record<string, Sql> = {
       UNION ALL SELECT id, imageKey FROM messages UNION ALL SELECT id, coverKey FROM topic_groups) r
     WHERE r.mediaKey IS NOT NULL AND NOT EXISTS (SELECT 1 FROM media m WHERE m.id = r.mediaKey AND m.recordId = r.id AND m.purpose <> 'discarded')
       AND NOT EXISTS (SELECT 1 FROM entries e JOIN users u ON u.id = e.userId WHERE e.id = r.id AND u.deletionRequestedAt IS NOT NULL)`,
+  ...REPORT_CHECKS,
 };
 
-function standingsChecks(challenge: ChallengeRow): [string, Sql][] {
+/** The weeks past a challenge's end that `addWeeks` keeps hold only participants, all on 0. */
+function spareWeekChecks(challenge: ChallengeRow): [string, Sql][] {
+  const { id, seq } = challenge;
+  const spare = sql`challengeSeq = ${seq} AND week > ${weekCount(challenge)}`;
+  return [
+    [
+      `standing in a spare week of challenge ${id}, of user`,
+      sql`SELECT userId AS id FROM standings s WHERE ${spare} AND (score <> 0 OR NOT EXISTS (
+        SELECT 1 FROM participations WHERE userId = s.userId AND challengeId = ${id} AND state = 'active'))`,
+    ],
+    [
+      `rank count in challenge ${id}, of spare week`,
+      unbalanced(sql`
+        SELECT week AS id, score AS part, total FROM score_counts WHERE ${spare}
+        UNION ALL SELECT week, score, -1 FROM standings WHERE ${spare}`),
+    ],
+  ];
+}
+
+function weekChecks(challenge: ChallengeRow): [string, Sql][] {
   const { id, seq } = challenge;
   return Array.from({ length: weekCount(challenge) + 1 }, (_, week): [string, Sql][] => {
     const { startDate, endDate } =
@@ -89,18 +119,36 @@ function standingsChecks(challenge: ChallengeRow): [string, Sql][] {
   }).flat();
 }
 
+/** A challenge that has been edited or deleted since it was read is passed over. */
+function standingsChecks(challenge: ChallengeRow): [string, Sql][] {
+  const { id, startDate, endDate } = challenge;
+  const isAsRead = sql`EXISTS (SELECT 1 FROM challenges c
+    WHERE c.id = ${id} AND c.startDate = ${startDate} AND c.endDate = ${endDate} AND ${IS_NOT_BEING_CLEARED})`;
+  return [...weekChecks(challenge), ...spareWeekChecks(challenge)].map(([subject, wrongRows]) => [
+    subject,
+    sql`SELECT id FROM (${wrongRows}) found WHERE ${isAsRead}`,
+  ]);
+}
+
+function hasRightAudience(entry: RowOf<typeof QUEUED_ENTRY>): boolean {
+  const { audience, userId, creatorDeletedAt } = entry;
+  const isHandedOver = audience === 'moderators' && creatorDeletedAt !== null;
+  return (
+    isHandedOver || (audience === 'both' ? 'creator' : audience) === proofAudience(entry, userId)
+  );
+}
+
 /** Holds each pending entry's audience and queues against the rule of who reviews it. */
 async function misqueuedEntries(db: Reader): Promise<string[]> {
   const pending = await db.select(
     QUEUED_ENTRY,
-    sql`FROM entries e JOIN challenges c ON c.id = e.challengeId
+    sql`FROM entries e JOIN challenges c ON c.id = e.challengeId LEFT JOIN users u ON u.id = c.creatorId
       WHERE e.status = 'pending' AND c.deletedAt IS NULL`,
   );
   return pending
     .filter(
       entry =>
-        (entry.audience === 'both' ? 'creator' : entry.audience) !==
-          proofAudience(entry, entry.userId) ||
+        !hasRightAudience(entry) ||
         entry.queues?.split(',').sort().join() !== entryQueues(entry).sort().join(),
     )
     .slice(0, EXAMPLES_SHOWN)

@@ -1,19 +1,29 @@
-import { PROOF_AUDIENCES, proofAudience, reviewerQueues } from '@wlc/domain';
 import type { Writer } from '../../database/database.ts';
 import { list, sql } from '../../database/sql.ts';
+import { ROWS_PER_STEP } from '../../database/steps.ts';
+import { PENDING_REVIEWS } from '../../models/PendingReview.ts';
 import { REVIEWABLE } from '../lookups/entries.ts';
 import { changeAudience } from './queues.ts';
 
-/** Passes on what a deleted creator had not decided, once their challenges have no creator. */
-export async function handOverQueue(tx: Writer, formerCreatorId: string): Promise<void> {
-  const ownQueues = reviewerQueues({ id: formerCreatorId, role: 'member' });
+/**
+ * Passes to the moderators a step's worth of what a deleted creator had not decided, and resolves
+ * to whether there is more. The challenge must be locked.
+ */
+export async function handOverSome(
+  tx: Writer,
+  challengeId: string,
+  creatorId: string,
+): Promise<boolean> {
+  const seqs = await tx.pluck(
+    PENDING_REVIEWS,
+    'entrySeq',
+    sql`FROM pending_reviews WHERE challengeId = ${challengeId} AND queue = ${creatorId}
+      LIMIT ${ROWS_PER_STEP}`,
+  );
   const waiting = await tx.select(
     REVIEWABLE,
-    sql`FROM pending_reviews r JOIN entries e ON e.seq = r.entrySeq
-      JOIN challenges c ON c.id = e.challengeId WHERE r.queue IN ${list(ownQueues)}`,
+    sql`FROM entries e JOIN challenges c ON c.id = e.challengeId WHERE e.seq IN ${list(seqs)}`,
   );
-  for (const audience of PROOF_AUDIENCES) {
-    const entries = waiting.filter(entry => proofAudience(entry, entry.userId) === audience);
-    await changeAudience(tx, entries, audience);
-  }
+  await changeAudience(tx, waiting, 'moderators');
+  return seqs.length === ROWS_PER_STEP;
 }

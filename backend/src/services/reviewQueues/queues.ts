@@ -61,8 +61,9 @@ export async function dequeue(
   }
 }
 
-export async function dequeueChallenge(tx: Writer, challengeId: string): Promise<void> {
-  await removePlaces(tx, sql`challengeId = ${challengeId}`);
+/** For entries that `pendingCount` no longer counts: their owner has left, or their challenge is deleted. */
+export async function dequeueUncounted(tx: Writer, seqs: number[]): Promise<void> {
+  await removePlaces(tx, sql`entrySeq IN ${list(seqs)}`);
 }
 
 /** Gives pending entries another audience, and moves them to its queues. */

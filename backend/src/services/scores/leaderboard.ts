@@ -51,7 +51,8 @@ function rowsWhere({ db, challenge, week }: Board, rest: Sql): Promise<Row[]> {
   return db.select(
     BOARD_ROW,
     sql`FROM standings s JOIN users u ON u.id = s.userId
-    WHERE s.challengeSeq = ${challenge.seq} AND s.week = ${week} AND ${rest}`,
+    WHERE s.challengeSeq = ${challenge.seq} AND s.week = ${week} AND u.deletionRequestedAt IS NULL
+      AND ${rest}`,
   );
 }
 

@@ -16,6 +16,7 @@ import { STANDINGS, type StandingRow } from '../../models/Standing.ts';
 export const WHOLE_CHALLENGE = 0;
 
 const TOTAL = computed('total', nullable(INTEGER), sql`SUM(total)`);
+const LAST_WEEK = computed('week', nullable(INTEGER), sql`MAX(week)`);
 const EARNED = ENTRIES.as('e').pick('dayDate').and(ACTIVITIES.as('a').pick('points'));
 
 export async function rankOf(
@@ -32,6 +33,15 @@ export async function rankOf(
   return (ahead?.total ?? 0) + 1;
 }
 
+/** A challenge's weeks, with any spare ones that `addWeeks` has begun. */
+async function weeksKept(db: Reader, challenge: ChallengeRow): Promise<number> {
+  const last = await db.first(
+    LAST_WEEK,
+    sql`FROM score_counts WHERE challengeSeq = ${challenge.seq}`,
+  );
+  return Math.max(weekCount(challenge), last?.week ?? 0);
+}
+
 export async function enterStandings(
   tx: Writer,
   challenge: ChallengeRow,
@@ -45,7 +55,8 @@ export async function enterStandings(
           sql`FROM entries e JOIN activities a ON a.id = e.activityId
     WHERE e.userId = ${userId} AND e.challengeId = ${challenge.id} AND e.status = 'approved'`,
         );
-  const standings = Array.from({ length: weekCount(challenge) + 1 }, (_, week): StandingRow => {
+  const weeks = await weeksKept(tx, challenge);
+  const standings = Array.from({ length: weeks + 1 }, (_, week): StandingRow => {
     const score = earned
       .filter(({ dayDate }) => week === WHOLE_CHALLENGE || week === weekOf(challenge, dayDate))
       .reduce((sum, { points }) => sum + points, 0);
