@@ -14,6 +14,8 @@ import { serveChat } from './sockets/chat.ts';
 const KEEP_ALIVE_MS = 75_000;
 // However steadily a body arrives, it must be whole by then.
 const LONGEST_REQUEST_MS = 5 * 60_000;
+// A connection that finds the backlog full is tried again only after a second.
+const BACKLOG = 4096;
 const STOP_GRACE_MS = 8000;
 
 export interface RunningServer {
@@ -46,7 +48,7 @@ export async function startServer(
   server.on('connection', (connection: Socket) =>
     connections.add(connection.once('close', () => connections.delete(connection))),
   );
-  await once(server.listen(port, host), 'listening').catch(
+  await once(server.listen(port, host, BACKLOG), 'listening').catch(
     asOperatorError(
       `Cannot listen on ${host}:${port}`,
       'Stop what is using it, or change HOST or PORT.',

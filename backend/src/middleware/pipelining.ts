@@ -1,7 +1,15 @@
 import type { RequestListener } from 'node:http';
 import type { Socket } from 'node:net';
 
-const MOST_PIPELINED = 32;
+const MOST_PIPELINED = 8;
+
+/**
+ * Node goes on parsing what it has read, even from a destroyed socket, and has no public way to
+ * stop. 2 tells its parser that the rest is not HTTP. Were that to change, only speed would suffer.
+ */
+function stopParsing(socket: Socket): void {
+  Object.assign((socket as { parser?: object }).parser ?? {}, { onIncoming: () => 2 });
+}
 
 /**
  * Closes a connection that sends many requests without waiting for their replies. Node would hand
@@ -16,6 +24,7 @@ export function limitPipelining(app: RequestListener): RequestListener {
     // A reply has no socket while an earlier one is using it.
     if (response.socket === null) {
       if (pipelined.get(socket) === MOST_PIPELINED) {
+        stopParsing(socket);
         socket.destroy();
         return;
       }

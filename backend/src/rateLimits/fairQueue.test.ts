@@ -1,7 +1,9 @@
 import { performance } from 'node:perf_hooks';
 import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
+import { readSettings } from '../config/settings.ts';
 import { FairQueue, type QueueLimits } from './fairQueue.ts';
+import { createQueues } from './queues.ts';
 import { Turns } from './turns.ts';
 
 const queueOf = (running: QueueLimits['running'], waiting = {}) =>
@@ -78,6 +80,29 @@ test('whatever fails or leaves, the limits hold, the rest all run, and nothing i
     expect(queue['all']).toMatchObject({ running: 0, waiting: 0, inner: new Map() });
   });
   await fc.assert(property, { seed: 12, numRuns: 200 });
+});
+
+test.each([
+  ['writes', 4 + 1200, 12 + 2400],
+  ['uploads', 4 + 40, 32 + 200],
+  ['largeBodies', 4 + 200, 16 + 400],
+  ['exports', 1 + 40, 2 + 100],
+  ['passwords', 1 + 320, 2 + 320],
+  ['webFiles', 32 + 1000, 32 + 1000],
+] as const)('%s takes %i from an account and %i from an address', async (name, ...most) => {
+  async function accepted(count: number, accountOf: (index: number) => number) {
+    const queue = createQueues(readSettings({}))[name];
+    const outcomes = await Promise.allSettled(
+      Array.from({ length: count }, (_, index) =>
+        queue.run(senderAt(`a/${accountOf(index)}`), () => {}),
+      ),
+    );
+    return outcomes.filter(({ status }) => status === 'fulfilled').length;
+  }
+  expect([
+    await accepted(most[0] + 1, () => 1),
+    await accepted(most[1] + 1, index => index),
+  ]).toEqual(most);
 });
 
 describe('turns', () => {

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { WATER_LOGS } from '../models/WaterLog.ts';
 import { DAILY_LIMITS, type DailyKind } from '../rateLimits/dailyLimits.ts';
 import { createChallenge, entryFor, join, log, tallyOf, times } from '../testing/challenges.ts';
-import { eventually } from '../testing/chat.ts';
+import { eventually, openChat } from '../testing/chat.ts';
 import type { Client } from '../testing/client.ts';
 import { makePhoto } from '../testing/photos.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
@@ -114,6 +114,23 @@ test('a replay and a refusal cost nothing, and a replay is answered past the lim
   expect((await log(ana, challenge, 'Weigh-in')).status).toBe('approved');
   await ana.ok(`POST /challenges/${challenge.id}/leave`);
   expect(await byCode()).toBe('429 rate_limited');
+});
+
+test('3,000 chat messages a day, and a replay is answered past that', async () => {
+  const { ana, challenge } = await community();
+  const chat = await openChat(server.url, ana, challenge.id);
+  await server.context.limits.spend({ kind: 'messages', who: ana.id, amount: 2999 });
+  const last = { type: 'message.send', id: randomUUID(), text: 'Good night' };
+  [last, { ...last, id: randomUUID() }, last].forEach(frame =>
+    chat.socket.send(JSON.stringify(frame)),
+  );
+  await eventually(() =>
+    expect(chat.frames).toMatchObject([
+      { type: 'message.new' },
+      { type: 'error', message: expect.stringContaining('3000 messages a day') },
+      { type: 'message.new', message: { id: last.id } },
+    ]),
+  );
 });
 
 test('one date holds 500 cups', async () => {

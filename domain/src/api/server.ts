@@ -5,7 +5,7 @@ export const serverEndpoints = {
   getHealth: {
     method: 'get',
     path: '/health',
-    summary: '200 when the database answers',
+    summary: '200 while the database can be written to',
     open: true,
     reply: z.object({ status: z.literal('ok') }),
   },

@@ -9,7 +9,16 @@ import { shrinkInOwnProcess } from './heavyDecoding.ts';
 const folder = mkdtempSync(path.join(tmpdir(), 'wlc-test-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-test('a decoding that never ends is stopped at the limit, and the next photo gets its turn', async () => {
+test('a decoding is stopped when its client leaves', async () => {
+  const abandoned = path.join(folder, 'abandoned');
+  execFileSync('mkfifo', [abandoned]);
+  const client = new AbortController();
+  const decoding = shrinkInOwnProcess(abandoned, {}, { left: client.signal });
+  client.abort(null);
+  await expect(decoding).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('a decoding that never ends is stopped at the limit, and does not harm another', async () => {
   // Reading a pipe that nobody writes to waits for ever.
   const [endless, photo] = [path.join(folder, 'endless'), path.join(folder, 'photo')];
   execFileSync('mkfifo', [endless]);
