@@ -39,6 +39,8 @@ export const DEFAULT_PAGE_SIZE = 30;
 export const PRIVATE_CHALLENGE_SEATS = 50;
 export const REPORTS_TO_HIDE_A_POST = 3;
 export const REPORTS_PER_DAY = 20;
+/** Bounds the work of closing them, which one transaction does. */
+export const OPEN_REPORTS_PER_ITEM = 100;
 export const BLOCKS_PER_ACCOUNT = 1000;
 export const DECISIONS_PER_ENTRY = 50;
 /** Rejected ones included. A challenge has at most 620 slots. */

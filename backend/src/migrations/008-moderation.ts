@@ -88,7 +88,13 @@ export async function addModerationTables(context: MigrationContext): Promise<vo
   await createReportTables(context);
   await listOpenReports(context);
   await addColumn(context, 'topic_groups', 'deletedAt', 'BIGINT');
-  await createTable(context, 'uncleared_posts', { columns: 'postId CHAR(36) PRIMARY KEY' });
+  await createTable(context, 'uncleared_posts', {
+    columns: `
+      postId CHAR(36) PRIMARY KEY,
+      groupId CHAR(36) NOT NULL,
+      authorId CHAR(36) NOT NULL`,
+    indexes: { by_group: 'groupId', by_author: 'authorId' },
+  });
   for (const [table, oldName, name, columns] of REPLACED_INDEXES) {
     await addIndex(context, table, name, columns);
     await dropIndex(context, table, oldName);

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { POSTS } from '../models/Post.ts';
+import { MOST_PASSED_OVER } from '../requests/shownPages.ts';
 import { allPages, joinNew, publishJanuary, times } from '../testing/challenges.ts';
 import { openChat } from '../testing/chat.ts';
+import { storeRows } from '../testing/community.ts';
 import { serverPerTest } from '../testing/testServer.ts';
 
 const server = serverPerTest();
@@ -164,4 +167,31 @@ test('Home has the groups that I have joined, and no others', async () => {
   expect([(await author.ok('GET /home')).groups, (await moderator.ok('GET /home')).groups]).toEqual(
     [[await author.ok(`GET ${path}`)], []],
   );
+});
+
+test('a feed passes over deleted posts for nothing, and ends a page early among hidden ones', async () => {
+  const { author, members, write, path } = await groupOf(2);
+  const oldest = await write('Oldest');
+  const storePosts = (count: number, deletedAt: number | null) =>
+    storeRows(server, POSTS, count, () => ({
+      id: randomUUID(),
+      groupId: oldest.groupId,
+      authorId: members[1]!.id,
+      title: 'Spam',
+      description: 'Spam',
+      imageKeys: '[]',
+      likeCount: 0,
+      commentCount: 0,
+      hidden: 0 as const,
+      createdAt: 0,
+      deletedAt,
+    }));
+  const firstPage = () => author.ok(`GET ${path}/posts?limit=99`);
+  await author.ok(`PUT /users/${members[1]!.id}/block`);
+  await storePosts(2 * MOST_PASSED_OVER, 1);
+  await storePosts(MOST_PASSED_OVER - 1, null);
+  expect((await firstPage()).items).toEqual([oldest]);
+  await storePosts(1, null);
+  expect(await firstPage()).toEqual({ items: [], nextCursor: expect.any(String) });
+  expect(await allPages(author, `${path}/posts?limit=99`)).toEqual([oldest]);
 });

@@ -37,7 +37,7 @@ export async function blankComments({ now }: Context, tx: Writer, where: Sql): P
  */
 export async function blankPosts({ now }: Context, tx: Writer, where: Sql): Promise<void> {
   const matching = await tx.select(
-    POSTS.pick('id', 'imageKeys', 'likeCount', 'commentCount', 'deletedAt'),
+    POSTS.pick('id', 'groupId', 'authorId', 'imageKeys', 'likeCount', 'commentCount', 'deletedAt'),
     sql`FROM posts WHERE ${where}`,
   );
   const posts = matching.filter(post => post.deletedAt === null);
@@ -49,9 +49,9 @@ export async function blankPosts({ now }: Context, tx: Writer, where: Sql): Prom
     ids => sql`UPDATE posts SET title = '', description = '', imageKeys = '[]', deletedAt = ${now()}
       WHERE id IN ${ids}`,
   );
-  for (const { id, likeCount, commentCount } of posts) {
+  for (const { id, groupId, authorId, likeCount, commentCount } of posts) {
     if (likeCount + commentCount > 0) {
-      await tx.insert(UNCLEARED_POSTS, { postId: id });
+      await tx.insert(UNCLEARED_POSTS, { postId: id, groupId, authorId });
     }
   }
 }

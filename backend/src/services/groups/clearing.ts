@@ -55,7 +55,7 @@ async function clearPostRows(
   return comments.length + likers.length;
 }
 
-/** Erases comments and likes of the deleted posts that match `where`, a condition on `uncleared_posts`. */
+/** Erases comments and likes of the deleted posts that match. */
 async function clearPosts(context: Context, tx: Writer, where: Sql): Promise<boolean> {
   const ids = await tx.pluck(
     UNCLEARED_POSTS,
@@ -72,11 +72,6 @@ async function clearPosts(context: Context, tx: Writer, where: Sql): Promise<boo
     await tx.execute(sql`DELETE FROM uncleared_posts WHERE postId = ${id}`);
   }
   return ids.length === POSTS_PER_STEP;
-}
-
-/** A scalar subquery, so that neither database starts from the posts, which can be many. */
-function postHas(column: Sql, value: string): Sql {
-  return sql`(SELECT ${column} FROM posts WHERE id = postId) = ${value}`;
 }
 
 async function dismissMembers(tx: Writer, groupId: string): Promise<boolean> {
@@ -102,7 +97,7 @@ export function clearDeletedPost(context: Context, id: string): Promise<void> {
 export async function clearDeletedGroup(context: Context, id: string): Promise<void> {
   const { db } = context;
   await writeInSteps(db, tx => blankSomePosts(context, tx, sql`groupId = ${id}`));
-  await writeInSteps(db, tx => clearPosts(context, tx, postHas(sql`groupId`, id)));
+  await writeInSteps(db, tx => clearPosts(context, tx, sql`groupId = ${id}`));
   await writeInSteps(db, tx => dismissMembers(tx, id));
 }
 
@@ -127,7 +122,7 @@ export function blankPostsOf(context: Context, tx: Writer, userId: string): Prom
 }
 
 export function clearPostsOf(context: Context, tx: Writer, userId: string): Promise<boolean> {
-  return clearPosts(context, tx, postHas(sql`authorId`, userId));
+  return clearPosts(context, tx, sql`authorId = ${userId}`);
 }
 
 export async function blankCommentsOf(

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, REPORTS_PER_DAY, type Report, type reportInput } from '@wlc/domain';
+import {
+  OPEN_REPORTS_PER_ITEM,
+  Refusal,
+  REPORTS_PER_DAY,
+  type Report,
+  type reportInput,
+} from '@wlc/domain';
 import type { z } from 'zod';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
@@ -111,6 +117,16 @@ export function createReport(
     const item = await readItem(tx, subject);
     if (item.authorId === caller.id) {
       throw new Refusal('forbidden', `You cannot report your own ${TARGETS[targetType].noun}.`);
+    }
+    if (
+      await tx.exists(
+        sql`FROM reported_items WHERE ${isAbout(subject)} AND total >= ${OPEN_REPORTS_PER_ITEM}`,
+      )
+    ) {
+      throw new Refusal(
+        'already_reported',
+        `Thank you. ${OPEN_REPORTS_PER_ITEM} people have reported this already, and a moderator will look at it.`,
+      );
     }
     const row = {
       ...subject,

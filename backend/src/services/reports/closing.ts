@@ -5,6 +5,9 @@ import { list, sql } from '../../database/sql.ts';
 import { CLOSED_STATES } from '../../models/Report.ts';
 import { deleteCopies } from './copies.ts';
 
+// Only an item kept again and again, each time against a crowd, has more.
+const MOST_FORGOTTEN_PER_EDIT = 1000;
+
 /** Closes the reports on these items, which must be locked, and drops the copies kept of them. */
 export async function resolveReportsOn(
   tx: Writer,
@@ -32,5 +35,6 @@ export async function allowReportsAgain(
   targetId: string,
 ): Promise<void> {
   await tx.execute(sql`DELETE FROM reports
-    WHERE targetId = ${targetId} AND targetType = ${targetType} AND state IN ${CLOSED_STATES}`);
+    WHERE targetId = ${targetId} AND targetType = ${targetType} AND state IN ${CLOSED_STATES}
+    LIMIT ${MOST_FORGOTTEN_PER_EDIT}`);
 }
