@@ -73,7 +73,7 @@ describe('the daily limit', () => {
 test('the list has one row an item, oldest first, and an item takes 100 reports', async () => {
   const { moderator, members, write } = await openGroup(server, 3);
   const [first, second] = [await write('First'), await write('Second')];
-  const comment = await members[2]!.ok(`POST /posts/${first.id}/comments`, { text: 'Rude' });
+  const comment = await members[2]!.ok(`POST /posts/${second.id}/comments`, { text: 'Rude' });
   await report(members[0]!, 'post', first, { reason: 'Spam' });
   await report(members[0]!, 'comment', comment);
   await report(members[1]!, 'post', first);

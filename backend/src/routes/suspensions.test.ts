@@ -69,7 +69,7 @@ test('neither a password reset nor a sign-in under way gets round it', async () 
   ]);
   const password = 'another long phrase';
   const code = await issueResetCode(server.context, bully.email);
-  await server.visitor().ok('POST /auth/reset-password', { email: bully.email, code, password });
+  await server.visitor().ok('POST /auth/reset', { email: bully.email, code, password });
   expect(await signIn(bully, password)).toBe('403 suspended');
   expect(await server.context.db.exists(sql`FROM sign_ins WHERE userId = ${bully.id}`)).toBe(false);
 });

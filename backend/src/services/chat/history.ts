@@ -2,6 +2,7 @@ import type { Message, Page, PageQuery } from '@wlc/domain';
 import { z } from 'zod';
 import type { Flag } from '../../database/columns.ts';
 import type { Reader } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
 import type { Caller } from '../../requests/caller.ts';
@@ -9,7 +10,7 @@ import { readCursor, seqBelow } from '../../requests/paging.ts';
 import { readShownPage } from '../../requests/shownPages.ts';
 import { isNotBlocked, shownIf } from '../lookups/visibility.ts';
 import { requireChatAccess } from './messages.ts';
-import { FROM_MESSAGES, presentMessage, SHOWN_MESSAGE } from './presenter.ts';
+import { JOIN_SENDER, presentMessage, SHOWN_MESSAGE } from './presenter.ts';
 
 type ReadMessages = (
   range: Sql,
@@ -52,10 +53,12 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   await requireChatAccess(db, caller, challengeId);
   const selection = SHOWN_MESSAGE.and(shownIf(isNotBlocked(sql`m.senderId`, caller.id)));
+  const index = throughIndex(query.since ? 'messages_by_change' : 'messages_by_challenge');
   const readMessages: ReadMessages = (range, count) =>
     db.select(
       selection,
-      sql`${FROM_MESSAGES} WHERE m.challengeId = ${challengeId} AND ${range} LIMIT ${count}`,
+      sql`FROM messages m ${index} ${JOIN_SENDER}
+      WHERE m.challengeId = ${challengeId} AND ${range} LIMIT ${count}`,
     );
   if (query.since) {
     return listChanges(readMessages, query, Date.parse(query.since));

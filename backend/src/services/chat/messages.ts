@@ -12,14 +12,17 @@ import { lockUser } from '../lookups/users.ts';
 import { attachPhotos, discardPhotos } from '../media/attachments.ts';
 import { requireActive, requireAuthor } from '../permissions/permissions.ts';
 import { resolveReportsOn } from '../reports/closing.ts';
-import { FROM_MESSAGES, presentMessage, SHOWN_MESSAGE } from './presenter.ts';
+import { JOIN_SENDER, presentMessage, SHOWN_MESSAGE } from './presenter.ts';
 
 export async function replayMessage(
   db: Reader,
   caller: Caller,
   id: string,
 ): Promise<Message | undefined> {
-  const stored = await db.first(SHOWN_MESSAGE, sql`${FROM_MESSAGES} WHERE m.id = ${id}`);
+  const stored = await db.first(
+    SHOWN_MESSAGE,
+    sql`FROM messages m ${JOIN_SENDER} WHERE m.id = ${id}`,
+  );
   if (!stored) {
     return undefined;
   }

@@ -9,7 +9,7 @@ import { PERSON, presentPerson } from '../lookups/users.ts';
 export const SHOWN_MESSAGE = MESSAGES.as('m')
   .and(PERSON.orNull())
   .and(USERS.as('u').pick('deletionRequestedAt'));
-export const FROM_MESSAGES = sql`FROM messages m LEFT JOIN users u ON u.id = m.senderId`;
+export const JOIN_SENDER = sql`LEFT JOIN users u ON u.id = m.senderId`;
 
 /** A deleted account's messages read as erased, also before their turn to be erased has come. */
 export function presentMessage(row: RowOf<typeof SHOWN_MESSAGE>): Message {

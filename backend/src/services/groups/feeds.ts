@@ -1,5 +1,6 @@
 import { Refusal, type Page, type PageQuery, type Post } from '@wlc/domain';
 import type { Reader, Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { lockRows } from '../../database/locks.ts';
 import type { RowOf } from '../../database/selection.ts';
 import { sql, type Sql } from '../../database/sql.ts';
@@ -19,8 +20,8 @@ const SHOWN_POST = POSTS.as('p')
   .and(PERSON.orNull())
   .and(POST_LIKES.as('l').pickAs('userId', 'likedBy').orNull());
 
-function fromPosts(caller: Caller): Sql {
-  return sql`FROM posts p LEFT JOIN users u ON u.id = p.authorId
+function joinsFor(caller: Caller): Sql {
+  return sql`LEFT JOIN users u ON u.id = p.authorId
     LEFT JOIN post_likes l ON l.postId = p.id AND l.userId = ${caller.id}`;
 }
 
@@ -54,7 +55,7 @@ function presentPost(row: RowOf<typeof SHOWN_POST>): Post {
 export async function readPost(db: Reader, caller: Caller, id: string): Promise<Post> {
   const row = await db.first(
     SHOWN_POST,
-    sql`${fromPosts(caller)} WHERE p.id = ${id} AND ${isShownTo(caller)}`,
+    sql`FROM posts p ${joinsFor(caller)} WHERE p.id = ${id} AND ${isShownTo(caller)}`,
   );
   if (!row) {
     throw new Refusal('not_found', 'This post is no longer there.');
@@ -67,14 +68,20 @@ export async function lockPostAndCaller(tx: Writer, caller: Caller, id: string):
   await lockUser(tx, caller.id);
 }
 
-function feedOf(db: Reader, caller: Caller, source: Sql, query: PageQuery): Promise<Page<Post>> {
+function feedOf(
+  db: Reader,
+  caller: Caller,
+  { source, index }: { source: Sql; index: string },
+  query: PageQuery,
+): Promise<Page<Post>> {
   const selection = SHOWN_POST.and(shownIf(isShownTo(caller)));
   return readShownPage(query, {
     start: seqBelow(query),
     read: (after, count) =>
       db.select(
         selection,
-        sql`${fromPosts(caller)} WHERE ${source} AND p.deletedAt IS NULL AND p.seq < ${after}
+        sql`FROM posts p ${throughIndex(index)} ${joinsFor(caller)}
+        WHERE ${source} AND p.deletedAt IS NULL AND p.seq < ${after}
         ORDER BY p.seq DESC LIMIT ${count}`,
       ),
     positionOf: row => row.seq,
@@ -89,7 +96,12 @@ export async function listGroupPosts(
   query: PageQuery,
 ): Promise<Page<Post>> {
   await readGroup(db, caller, groupId);
-  return feedOf(db, caller, sql`p.groupId = ${groupId}`, query);
+  return feedOf(
+    db,
+    caller,
+    { source: sql`p.groupId = ${groupId}`, index: 'posts_live_by_group' },
+    query,
+  );
 }
 
 export async function listUserPosts(
@@ -102,5 +114,10 @@ export async function listUserPosts(
   if (await hasBlocked(db, caller.id, authorId)) {
     return { items: [], nextCursor: null };
   }
-  return feedOf(db, caller, sql`p.authorId = ${authorId}`, query);
+  return feedOf(
+    db,
+    caller,
+    { source: sql`p.authorId = ${authorId}`, index: 'posts_live_by_author' },
+    query,
+  );
 }
