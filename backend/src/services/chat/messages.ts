@@ -152,8 +152,3 @@ export function deleteMessage(context: Context, caller: Caller, id: string): Pro
     await blankMessages(context, tx, sql`id = ${id}`);
   });
 }
-
-export async function deleteChatOf(tx: Writer, challengeId: string): Promise<void> {
-  await releaseMessages(tx, sql`challengeId = ${challengeId}`);
-  await tx.execute(sql`DELETE FROM messages WHERE challengeId = ${challengeId}`);
-}

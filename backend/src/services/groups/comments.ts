@@ -116,4 +116,3 @@ export function deleteComment(context: Context, caller: Caller, id: string): Pro
     await blankComments(context, tx, sql`id = ${id}`);
   });
 }
-export { blankComments };

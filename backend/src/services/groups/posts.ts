@@ -134,4 +134,3 @@ export function setLike(
     );
   });
 }
-export { blankPosts } from './blanking.ts';
