@@ -50,6 +50,7 @@ const KINDS_OF_EVENT = [
   'second look: results_final',
   'second look: slot_taken',
   'askModerator: 200',
+  "askModerator in a moderator's challenge: 200",
   'askModerator: 409 nothing_overdue',
   'decided by a moderator who was asked',
   'leave: active to left',

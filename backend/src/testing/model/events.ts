@@ -1,5 +1,5 @@
 import type { Action } from './rules.ts';
-import { badgesOf, seatOf, type World } from './world.ts';
+import { badgesOf, challengeOf, personOf, seatOf, type World } from './world.ts';
 
 /** What happened in a step with one action, in words that a test can look for. */
 export function eventsOf(before: World, after: World, action: Action, answer: string): string[] {
@@ -30,8 +30,10 @@ export function eventsOf(before: World, after: World, action: Action, answer: st
       const status = before.entries.find(({ id }) => id === action.id)?.status ?? 'none';
       return [`${kind} ${status}: ${answer}`];
     }
-    case 'askModerator':
-      return [`${kind}: ${answer}`];
+    case 'askModerator': {
+      const { isModerator } = personOf(after, challengeOf(after, action.challengeId).creatorId!);
+      return [`${kind}${isModerator ? " in a moderator's challenge" : ''}: ${answer}`];
+    }
     default: {
       const userId = 'userId' in action ? action.userId : action.by;
       const [from, to] = [before, after].map(

@@ -6,7 +6,15 @@ import { badgeEventsOf, eventsOf } from './events.ts';
 import { choicesIn } from './players.ts';
 import { Referee } from './referee.ts';
 import type { Action } from './rules.ts';
-import { account, everyView, leaderboard, ownEntries, participation, photo } from './views.ts';
+import {
+  account,
+  everyView,
+  leaderboard,
+  ownEntries,
+  participation,
+  photo,
+  queue,
+} from './views.ts';
 import { addDays, challengeOf, DAY, HOUR, personOf, seatOf, type World } from './world.ts';
 
 const ZONES = [
@@ -100,6 +108,9 @@ async function checkStep(referee: Referee, before: World, actions: Action[]) {
   await referee.check([
     ...[...new Set(touched.map(([userId]) => userId))].map(account),
     ...[...new Set(touched.map(([, id]) => id))].map(id => leaderboard(challengeOf(world, id))),
+    ...(actions.some(({ kind }) => kind === 'askModerator')
+      ? world.people.filter(({ isModerator }) => isModerator).map(queue)
+      : []),
     ...world.erasedPhotos
       .slice(before.erasedPhotos.length)
       .map(({ userId, key }) => photo(personOf(world, userId), key)),

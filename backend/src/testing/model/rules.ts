@@ -58,7 +58,7 @@ const refusals = (reasons: Record<string, boolean>): Answers =>
 
 const inSlot = (world: World, slot: string) => world.entries.filter(one => slotOf(one) === slot);
 
-const isHeld = (world: World, slot: string) =>
+export const isHeld = (world: World, slot: string) =>
   inSlot(world, slot).some(({ status }) => status !== 'rejected');
 
 const ownEntry = (world: World, { by, id }: OnEntry<string>) =>

@@ -1,6 +1,6 @@
 import { allPages } from '../challenges.ts';
 import type { Client } from '../client.ts';
-import { describeEntry } from './rules.ts';
+import { describeEntry, isHeld } from './rules.ts';
 import {
   awaitedIn,
   badgesOf,
@@ -154,7 +154,7 @@ const memberEntries = (reader: Person, userId: string, { id }: Challenge): View 
     ),
 });
 
-const queue = (reviewer: Person): View => ({
+export const queue = (reviewer: Person): View => ({
   name: 'queue',
   reader: reviewer.id,
   async read(client) {
@@ -199,10 +199,12 @@ const reviewed = (reviewer: Person): View => ({
   }),
 });
 
-function noticeOf({ now }: World, { id, decisions }: Entry) {
-  const last = decisions.at(-1);
-  return last && now - last.at < 14 * DAY && (last.status === 'rejected' || last.from !== 'pending')
-    ? [`${id} ${last.status} ${last.reason} ${last.from !== 'pending'}`]
+function noticeOf(world: World, entry: Entry) {
+  const last = entry.decisions.at(-1);
+  const isNews =
+    entry.status === 'rejected' ? !isHeld(world, slotOf(entry)) : last?.from === 'rejected';
+  return last && isNews && world.now - last.at < 14 * DAY
+    ? [`${entry.id} ${last.status} ${last.reason} ${last.from !== 'pending'}`]
     : [];
 }
 
