@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { allPages, joinNew, publishJanuary, tallyOf, times } from '../testing/challenges.ts';
 import { eventually, openChat } from '../testing/chat.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
@@ -96,6 +97,7 @@ test('a reader who never reads is dropped, not buffered for', async () => {
       challengeId: challenge.id,
       frame: { type: 'message.new', message } as never,
     });
+    await (count % 50 === 0 && setImmediate());
   }
   anas.socket.resume();
   expect(await anas.closed).toBe(1006);

@@ -13,7 +13,8 @@ import { requireChatAccess } from '../services/chat/messages.ts';
 import { AccountSockets } from './accountSockets.ts';
 import { FloodGuard } from './floods.ts';
 import { answerFrames } from './frames.ts';
-import { Rooms, type ChatClient } from './rooms.ts';
+import type { ChatClient } from './room.ts';
+import { Rooms } from './rooms.ts';
 
 const HEARTBEAT_MS = 25_000;
 
@@ -46,9 +47,7 @@ async function authorise(
   await context.limits.consume('requests', identity.id);
   const challengeId = url.searchParams.get('challengeId')?.trim().toLowerCase() ?? '';
   const sender = senderOf(context, request, identity.id);
-  await context.queues.turns.run(sender, () =>
-    requireChatAccess(context.db, identity, challengeId),
-  );
+  await requireChatAccess(context.db, identity, challengeId);
   // A participant's status comes from the zone they joined in, so the phone's is not needed.
   return { caller: { ...identity, timeZone: 'UTC' }, sender, challengeId };
 }
@@ -68,22 +67,26 @@ export function serveChat(server: Server, context: Context): { close(): void } {
 
   server.on('upgrade', (request, connection, head) => {
     connection.on('error', () => connection.destroy());
-    authorise(context, floods, request).then(
-      admitted =>
-        sockets.handleUpgrade(request, connection, head, socket => {
-          const client = { ...admitted, socket, answeredPing: true };
-          // ws closes the socket itself, with the code that names the fault.
-          socket.on('error', () => undefined);
-          floods.watch(client.caller.id, socket, connection);
-          accountSockets.add(client.caller.id, socket);
-          answerFrames(context, accountTurns, client);
-          rooms.add(client).catch(() => socket.terminate());
-        }),
-      async (error: unknown) => {
-        await turnToRefuse(context, request);
-        refuseUpgrade(connection, refusalFor(context, error));
-      },
-    );
+    // Even the token waits for a turn, so that a burst of upgrades holds up only its own address.
+    const stranger = senderOf(context, request, CHAT_PATH);
+    context.queues.turns
+      .run(stranger, () => authorise(context, floods, request))
+      .then(
+        admitted =>
+          sockets.handleUpgrade(request, connection, head, socket => {
+            const client = { ...admitted, socket, answeredPing: true };
+            // ws closes the socket itself, with the code that names the fault.
+            socket.on('error', () => undefined);
+            floods.watch(client.caller.id, socket, connection);
+            accountSockets.add(client.caller.id, socket);
+            answerFrames(context, { rooms, accountTurns }, client);
+            rooms.add(client).catch(() => socket.terminate());
+          }),
+        async (error: unknown) => {
+          await turnToRefuse(context, request);
+          refuseUpgrade(connection, refusalFor(context, error));
+        },
+      );
   });
   const heartbeat = setInterval(() => {
     rooms

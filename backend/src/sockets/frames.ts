@@ -7,7 +7,8 @@ import { storeWithinLimits } from '../middleware/storageLimits.ts';
 import { parseJson } from '../requests/json.ts';
 import { replayDespite, type Created } from '../requests/replay.ts';
 import { replayMessage, sendMessage } from '../services/chat/messages.ts';
-import { encodeFrame, sendFrame, type ChatClient } from './rooms.ts';
+import { encodeFrame, sendFrame, type ChatClient } from './room.ts';
+import type { Rooms } from './rooms.ts';
 
 const envelope = z.looseObject({ type: z.enum(['message.send', 'ping']) });
 
@@ -60,7 +61,11 @@ async function replyTo(
  * Answers an account's frames in order and in turn with its requests, however many sockets it has.
  * A socket is not read while its frames wait, so a fast sender fills no memory.
  */
-export function answerFrames(context: Context, accountTurns: AsyncLock, client: ChatClient): void {
+export function answerFrames(
+  context: Context,
+  { rooms, accountTurns }: { rooms: Rooms; accountTurns: AsyncLock },
+  client: ChatClient,
+): void {
   const { socket, caller, sender } = client;
   const isOpen = (): boolean => socket.readyState === socket.OPEN;
   let waiting = 0;
@@ -80,6 +85,8 @@ export function answerFrames(context: Context, accountTurns: AsyncLock, client: 
       if (reply) {
         sendFrame(socket, encodeFrame(reply));
       }
+      // A sender waits for their message to go round, so a large room builds up no backlog.
+      await rooms.delivered(client.challengeId);
       waiting -= 1;
       if (waiting === 0 && isOpen()) {
         socket.resume();

@@ -1,39 +1,31 @@
-import { CHAT_CLOSE_CODES, type ServerFrame } from '@wlc/domain';
-import type { WebSocket } from 'ws';
+import { setImmediate } from 'node:timers/promises';
+import { CHAT_CLOSE_CODES } from '@wlc/domain';
 import type { Context } from '../context/context.ts';
 import type { LiveEvent } from '../liveEvents/liveEvents.ts';
-import type { Sender } from '../rateLimits/fairQueue.ts';
-import type { Caller } from '../requests/caller.ts';
 import { chatAccessOf } from '../services/chat/access.ts';
+import { Room, SENDS_PER_STEP, type ChatClient } from './room.ts';
 
-// A reader this far behind is dropped. Its app reconnects and fills the gap over REST.
-const MOST_UNSENT_BYTES = 256 * 1024;
-const CHECKED_AT_ONCE = 1000;
 const GOING_AWAY = 1001;
 
-export interface ChatClient {
-  socket: WebSocket;
-  caller: Caller;
-  sender: Sender;
-  challengeId: string;
-  answeredPing: boolean;
+function pingOrDrop(client: ChatClient): void {
+  if (client.answeredPing) {
+    client.answeredPing = false;
+    client.socket.ping();
+  } else {
+    client.socket.terminate();
+  }
 }
 
-export function encodeFrame(frame: ServerFrame): Buffer {
-  return Buffer.from(JSON.stringify(frame));
-}
-
-export function sendFrame(socket: WebSocket, frame: Buffer): void {
-  if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
-    socket.terminate();
-  } else if (socket.readyState === socket.OPEN) {
-    socket.send(frame, { binary: false });
+async function inSteps(all: ChatClient[], step: (some: ChatClient[]) => unknown): Promise<void> {
+  for (let start = 0; start < all.length; start += SENDS_PER_STEP) {
+    await step(all.slice(start, start + SENDS_PER_STEP));
+    await setImmediate();
   }
 }
 
 /** This node's open sockets, by challenge. */
 export class Rooms {
-  private readonly rooms = new Map<string, Set<ChatClient>>();
+  private readonly rooms = new Map<string, Room>();
   private readonly context: Context;
 
   constructor(context: Context) {
@@ -44,12 +36,13 @@ export class Rooms {
   /** Adds a client and checks its access again, in case it was removed during the handshake. */
   async add(client: ChatClient): Promise<void> {
     const { socket, challengeId } = client;
-    const room = this.rooms.get(challengeId) ?? new Set();
-    this.rooms.set(challengeId, room.add(client));
+    const room = this.rooms.get(challengeId) ?? new Room();
+    this.rooms.set(challengeId, room);
+    room.clients.add(client);
     socket.on('pong', () => (client.answeredPing = true));
     socket.once('close', () => {
-      room.delete(client);
-      if (room.size === 0) {
+      room.clients.delete(client);
+      if (room.clients.size === 0) {
         this.rooms.delete(challengeId);
       }
     });
@@ -58,20 +51,16 @@ export class Rooms {
 
   /** Drops dead sockets, and anyone whose leaving was announced while the event channel was down. */
   async sweep(): Promise<void> {
-    for (const client of this.allClients()) {
-      if (client.answeredPing) {
-        client.answeredPing = false;
-        client.socket.ping();
-      } else {
-        client.socket.terminate();
-      }
-    }
+    // The pings come first, so that they go out even when the database is down.
+    await inSteps(this.allClients(), clients => clients.forEach(pingOrDrop));
     for (const [challengeId, room] of this.rooms) {
-      const unchecked = [...room];
-      while (unchecked.length > 0) {
-        await this.closeWithoutAccess(challengeId, unchecked.splice(0, CHECKED_AT_ONCE));
-      }
+      await inSteps([...room.clients], clients => this.closeWithoutAccess(challengeId, clients));
     }
+  }
+
+  /** Resolves once a challenge's sockets have been sent everything published so far. */
+  async delivered(challengeId: string): Promise<void> {
+    await this.rooms.get(challengeId)?.delivered();
   }
 
   closeAll(): void {
@@ -79,7 +68,7 @@ export class Rooms {
   }
 
   private allClients(): ChatClient[] {
-    return [...this.rooms.values()].flatMap(room => [...room]);
+    return [...this.rooms.values()].flatMap(room => [...room.clients]);
   }
 
   private async closeWithoutAccess(challengeId: string, clients: ChatClient[]): Promise<void> {
@@ -110,12 +99,9 @@ export class Rooms {
     }
     const room = this.rooms.get(event.challengeId);
     if (event.type === 'chat') {
-      const frame = encodeFrame(event.frame);
-      const hiddenFrom = new Set(event.hiddenFrom);
-      room?.forEach(({ socket, caller }) => hiddenFrom.has(caller.id) || sendFrame(socket, frame));
-      return;
+      return room?.broadcast(event.frame, event.hiddenFrom);
     }
-    room?.forEach(({ socket, caller }) => {
+    room?.clients.forEach(({ socket, caller }) => {
       if (event.type === 'challengeDeleted' || event.userId === caller.id) {
         socket.close(CHAT_CLOSE_CODES.notParticipant);
       }
