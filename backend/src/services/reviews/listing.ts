@@ -7,8 +7,9 @@ import {
   type ReviewQueue,
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import type { Selection } from '../../database/selection.ts';
-import { sql, type Sql } from '../../database/sql.ts';
+import { sql, Sql } from '../../database/sql.ts';
 import { PAST_REVIEWS } from '../../models/PastReview.ts';
 import { PENDING_REVIEWS } from '../../models/PendingReview.ts';
 import type { Caller } from '../../requests/caller.ts';
@@ -17,30 +18,40 @@ import { countToReview, pendingOf, placesFor } from './counts.ts';
 import { reviewItems } from './items.ts';
 
 interface QueueTable {
-  /** The table, as `r`. */
-  source: Sql;
+  name: 'pending_reviews' | 'past_reviews';
   /** The column that its lists are in the order of. */
   position: Sql;
   places: Selection<{ entrySeq: number; position: number }>;
 }
 
 const WAITING: QueueTable = {
-  source: sql`pending_reviews r`,
+  name: 'pending_reviews',
   position: sql`r.entrySeq`,
   places: PENDING_REVIEWS.as('r')
     .pick('entrySeq')
     .and(PENDING_REVIEWS.as('r').pickAs('entrySeq', 'position')),
 };
 const DECIDED: QueueTable = {
-  source: sql`past_reviews r`,
+  name: 'past_reviews',
   position: sql`r.seq`,
   places: PAST_REVIEWS.as('r').pick('entrySeq').and(PAST_REVIEWS.as('r').pickAs('seq', 'position')),
 };
 
+/** The rows to list from, as `r`. One member's are few, so they are found first. */
+function sourceFor(
+  name: QueueTable['name'],
+  { userId, challengeId, activityId }: ReviewQuery,
+): Sql {
+  const index = activityId ? 'by_activity' : challengeId ? 'by_challenge' : 'by_queue';
+  return userId
+    ? sql`${pendingOf(userId)} r`
+    : sql`${new Sql(name)} r ${throughIndex(`${name}_${index}`)}`;
+}
+
 async function listPlaces(
   context: Context,
   caller: Caller,
-  { source, position, places }: QueueTable,
+  { name, position, places }: QueueTable,
   query: ReviewQuery,
 ): Promise<Page<ReviewItem>> {
   const [direction, onward] =
@@ -52,7 +63,7 @@ async function listPlaces(
     reviewerQueues(caller, query.visibility).map(queue =>
       context.db.select(
         places,
-        sql`FROM ${source} WHERE ${placesFor(caller, [queue], query)} AND r.userId <> ${caller.id}
+        sql`FROM ${sourceFor(name, query)} WHERE ${placesFor(caller, [queue], query)} AND r.userId <> ${caller.id}
           AND ${onward} LIMIT ${query.limit + 1}`,
       ),
     ),
@@ -73,11 +84,8 @@ export async function listReviews(
   caller: Caller,
   query: ReviewQuery,
 ): Promise<ReviewQueue> {
-  const { userId } = query;
-  // One member's few entries are found first, and not by a walk along the whole queue.
-  const table = userId ? { ...WAITING, source: sql`${pendingOf(userId)} r` } : WAITING;
   return {
-    ...(await listPlaces(context, caller, table, query)),
+    ...(await listPlaces(context, caller, WAITING, query)),
     total: await countToReview(context.db, caller, query),
   };
 }
