@@ -27,6 +27,8 @@ export function RankRow({ row, isMe, isCreator, isPinned, onOpen }: Props): Reac
   const styles = useStyles();
   const { rank, score } = row;
   const isOnPodium = rank <= PODIUM && score > 0;
+  // On a small phone, a mark beside the name needs the icons' place.
+  const hasRoom = isPinned || !(row.isModerator || isCreator);
   const you = isMe ? ' (you)' : '';
   const sentence = `${isPinned ? 'My rank' : 'Rank'} ${rank}: ${spokenName(row, isCreator)}${you}, ${countOf(score, 'point')}`;
   const style = [styles.row, isOnPodium && styles.podium, isMe && styles.me];
@@ -47,8 +49,8 @@ export function RankRow({ row, isMe, isCreator, isPinned, onOpen }: Props): Reac
           <PersonName person={row} isCreator={isCreator} shownAs={`${nameOf(row)}${you}`} />
         )}
       </Column>
-      {onOpen && <Icon name="calendar-month-outline" />}
-      {isOnPodium && <Icon name="trophy" color="warning" />}
+      {onOpen && hasRoom && <Icon name="calendar-month-outline" />}
+      {isOnPodium && hasRoom && <Icon name="trophy" color="warning" />}
       <Text variant="cardTitle" color="accent">
         {formatNumber(score)}
       </Text>
