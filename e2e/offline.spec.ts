@@ -44,7 +44,7 @@ test('a cold start with no network, days later, knows the day and what is alread
     await button(page, 'Submit').click();
     await expectShown(page, outcome);
   }
-  await travelTo('2027-01-23T12:00:00Z');
+  await travelTo('2027-01-22T23:00:00Z');
   await server.resume();
   await page.goto('/app/home');
   await expectShown(page, '50 points so far');
