@@ -38,7 +38,7 @@ test('the host reads a member’s month, with the notes of no-proof entries', as
 
 test.each([
   ['few', 0],
-  ['many', 1000],
+  ['many', 10_000],
 ])('a search among %s finds the start of any word, in any case or accent', async (_, padding) => {
   const { creator, challenge, path } = await publishJanuary(server);
   for (const name of ['Ánna Annersson', 'Mary-Ann', 'ANNE', 'Joanna', '김민수', 'Anna Annersson']) {

@@ -25,7 +25,7 @@ import { PERSON, presentName } from '../lookups/users.ts';
 import { requireListAccess, requireManager } from '../permissions/permissions.ts';
 
 // Up to this many participants are quicker to look through than the community's names.
-const FEW_PARTICIPANTS = 300;
+const FEW_PARTICIPANTS = 1500;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 const LAST_LOGGED = sql`(SELECT MAX(e.loggedAt) FROM entries e
@@ -53,6 +53,22 @@ const byJoinTime: Lister = async (db, selection, { id }, query) => {
   return cutPage(rows, query, row => [row.joinedAt, row.userId]);
 };
 
+async function areFew(
+  db: Database,
+  { id, participantCount }: ChallengeRow,
+  state: ParticipantQuery['state'],
+): Promise<boolean> {
+  if (state === 'active') {
+    return participantCount <= FEW_PARTICIPANTS;
+  }
+  const beyond = await db.pluck(
+    PARTICIPATIONS,
+    'joinedAt',
+    sql`FROM participations WHERE challengeId = ${id} AND state = ${state} LIMIT 1 OFFSET ${FEW_PARTICIPANTS}`,
+  );
+  return beyond.length === 0;
+}
+
 const byName: Lister = async (db, selection, challenge, query) => {
   const key = searchKey(query.search);
   if (key === '') {
@@ -60,11 +76,7 @@ const byName: Lister = async (db, selection, challenge, query) => {
   }
   const [afterKey, afterUser] = readCursor(query, namePosition) ?? [key, ''];
   const { orderedJoin } = db.engine;
-  const areFew =
-    query.state === 'active'
-      ? challenge.participantCount <= FEW_PARTICIPANTS
-      : challenge.visibility === 'private';
-  const tables = areFew
+  const tables = (await areFew(db, challenge, query.state))
     ? sql`participations p ${orderedJoin} name_keys n`
     : sql`name_keys n ${orderedJoin} participations p`;
   // Someone with two matching words is listed under the first.

@@ -56,11 +56,14 @@ function presentItem(
 /** These entries as a reviewer sees them, in the order given. The caller checks who may see them. */
 export async function reviewItems(context: Context, seqs: number[]): Promise<ReviewItem[]> {
   const { db } = context;
+  // Left to itself, MariaDB may start from the few challenges and read all of their participants.
+  const { orderedJoin } = db.engine;
   const rows = await db.select(
     REVIEW_ITEM,
-    sql`FROM entries e JOIN users u ON u.id = e.userId JOIN activities a ON a.id = e.activityId
-    JOIN challenges c ON c.id = e.challengeId
-    JOIN participations p ON p.userId = e.userId AND p.challengeId = e.challengeId
+    sql`FROM entries e ${orderedJoin} users u ON u.id = e.userId
+    ${orderedJoin} activities a ON a.id = e.activityId
+    ${orderedJoin} challenges c ON c.id = e.challengeId
+    ${orderedJoin} participations p ON p.userId = e.userId AND p.challengeId = e.challengeId
     WHERE e.seq IN ${list(seqs)} AND u.deletionRequestedAt IS NULL AND c.deletedAt IS NULL`,
   );
   const decisions = await decisionsOn(db, rows);

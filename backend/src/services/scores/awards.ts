@@ -10,9 +10,9 @@ import { activitiesOf } from '../lookups/activities.ts';
 import type { ReviewableWithScore } from '../lookups/entries.ts';
 import {
   grantBadge,
-  hasAnyStreak,
   hasCompletedAny,
   hasStreakThrough,
+  keepsStreak,
   reconsiderBadge,
 } from './badges.ts';
 import { moveStandings } from './standings.ts';
@@ -71,11 +71,11 @@ export async function awardPoints(context: Context, tx: Writer, award: Award): P
 
 /** Undoes `awardPoints`, for an entry that is no longer stored as approved. */
 export async function takeBackPoints(tx: Writer, award: Award): Promise<void> {
-  const { activity, participation } = award;
+  const { activity, participation, dayDate } = award;
   const { userId, score } = participation;
   await movePoints(tx, award, -activity.points);
   if (isDaily(activity)) {
-    await reconsiderBadge(tx, userId, 'streak_7', () => hasAnyStreak(tx, userId));
+    await reconsiderBadge(tx, userId, 'streak_7', () => keepsStreak(tx, userId, dayDate));
   }
   if (completes(award, score) && !completes(award, score - activity.points)) {
     await reconsiderBadge(tx, userId, 'challenge_completed', () => hasCompletedAny(tx, userId));

@@ -70,11 +70,26 @@ export async function hasStreakThrough(db: Reader, userId: string, day: string):
   return streakThrough(days, day) >= STREAK_BADGE_DAYS;
 }
 
-export async function hasAnyStreak(db: Reader, userId: string): Promise<boolean> {
-  const days = [...(await approvedDays(db, userId, ['0000-01-01', '9999-12-31']))].sort();
+function holdStreak(days: Set<string>): boolean {
   // The days are distinct and in order, so a week of them is unbroken when its ends fit.
-  return days.some(
-    (day, index) => days[index + STREAK_BADGE_DAYS - 1] === shiftDate(day, STREAK_BADGE_DAYS - 1),
+  return [...days]
+    .sort()
+    .some(
+      (day, index, sorted) =>
+        sorted[index + STREAK_BADGE_DAYS - 1] === shiftDate(day, STREAK_BADGE_DAYS - 1),
+    );
+}
+
+/** For someone who had a streak before an entry of `day` was taken back. */
+export async function keepsStreak(db: Reader, userId: string, day: string): Promise<boolean> {
+  const reach = STREAK_BADGE_DAYS;
+  const near = await approvedDays(db, userId, [shiftDate(day, -reach), shiftDate(day, reach)]);
+  // The whole history is read only when the entry has broken a streak and left none beside it.
+  return (
+    near.has(day) ||
+    streakThrough(new Set([...near, day]), day) < STREAK_BADGE_DAYS ||
+    holdStreak(near) ||
+    holdStreak(await approvedDays(db, userId, ['0000-01-01', '9999-12-31']))
   );
 }
 
