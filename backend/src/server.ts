@@ -7,6 +7,7 @@ import { asOperatorError } from './config/settings.ts';
 import { loadCertificate } from './config/tls.ts';
 import type { Context } from './context/context.ts';
 import { scheduleUpkeep } from './jobs/upkeep.ts';
+import { spreadBursts } from './middleware/bursts.ts';
 import { limitPipelining } from './middleware/pipelining.ts';
 import { serveChat } from './sockets/chat.ts';
 
@@ -33,7 +34,7 @@ export async function startServer(
   webBuildFolder: string,
 ): Promise<RunningServer> {
   const { host, port, behindProxy } = context.settings;
-  const app = limitPipelining(createApp(context, webBuildFolder));
+  const app = limitPipelining(spreadBursts(context, createApp(context, webBuildFolder)));
   const server = behindProxy
     ? http.createServer(app)
     : await createTlsServer(context, app).catch(
@@ -45,9 +46,10 @@ export async function startServer(
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   server.requestTimeout = LONGEST_REQUEST_MS;
   const connections = new Set<Socket>();
-  server.on('connection', (connection: Socket) =>
-    connections.add(connection.once('close', () => connections.delete(connection))),
-  );
+  server.on('connection', (connection: Socket) => {
+    context.queues.backlog.noteAccepted();
+    connections.add(connection.once('close', () => connections.delete(connection)));
+  });
   await once(server.listen(port, host, BACKLOG), 'listening').catch(
     asOperatorError(
       `Cannot listen on ${host}:${port}`,

@@ -1,5 +1,6 @@
 import { chmodSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { Redis } from 'ioredis';
 import { readSettings } from '../../backend/src/config/settings.ts';
 import { loadCertificate } from '../../backend/src/config/tls.ts';
 import { decide, join, log, tallyOf, times } from '../../backend/src/testing/challenges.ts';
@@ -112,6 +113,26 @@ test('approvals racing on both nodes pay once', async () => {
     already_reviewed: 39,
   });
   expect((await bo.ok('GET /account')).points).toBe(10);
+});
+
+test('a daily limit counts across nodes, and a refused request does not', async () => {
+  const ana = await signUp(front);
+  const decideOn = (node: number, count: number) =>
+    on(node, ana).outcome('POST /reviews', {
+      decisions: Array.from({ length: count }, () => ({
+        entryId: crypto.randomUUID(),
+        status: 'approved',
+      })),
+    });
+  const redis = new Redis(redisPort);
+  expect(await decideOn(0, 1)).toBe('200');
+  const [count] = await redis.keys(`wlc:daily:*:decisions:${ana.id}`);
+  await redis.incrby(count!, 20_000 - 3).finally(() => redis.disconnect());
+  expect([await decideOn(1, 3), await decideOn(1, 2), await decideOn(0, 1)]).toEqual([
+    '429 rate_limited',
+    '200',
+    '429 rate_limited',
+  ]);
 });
 
 test('limits count across nodes, by an address that the caller cannot choose', async () => {

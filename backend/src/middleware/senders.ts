@@ -2,9 +2,12 @@ import { setMaxListeners } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
 import { ipKeyGenerator } from 'express-rate-limit';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context/context.ts';
 import type { Sender } from '../rateLimits/fairQueue.ts';
 
+// Working out an IPv6 address's subnet costs more than the rest of a queue's work.
+const networks = new LRUCache<string, string>({ max: 1000, memoMethod: ip => ipKeyGenerator(ip) });
 const closings = new WeakMap<Socket, AbortSignal>();
 
 /** One signal serves all of a connection's requests: making one costs more than a queue does. */
@@ -27,5 +30,5 @@ export function senderOf({ settings }: Context, request: IncomingMessage, accoun
   // Only the last entry is the proxy's own. A caller can write those before it.
   const forwarded = settings.behindProxy ? String(headers['x-forwarded-for'] ?? '') : '';
   const ip = forwarded.slice(forwarded.lastIndexOf(',') + 1).trim() || socket.remoteAddress;
-  return { address: ipKeyGenerator(ip ?? ''), account, left: closingOf(socket) };
+  return { address: networks.memo(ip ?? ''), account, left: closingOf(socket) };
 }

@@ -2,6 +2,7 @@ import { performance } from 'node:perf_hooks';
 import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import { readSettings } from '../config/settings.ts';
+import { Backlog } from './backlog.ts';
 import { FairQueue, type QueueLimits } from './fairQueue.ts';
 import { createQueues } from './queues.ts';
 import { Turns } from './turns.ts';
@@ -88,6 +89,7 @@ test.each([
   ['largeBodies', 4 + 200, 16 + 400],
   ['exports', 1 + 40, 2 + 100],
   ['passwords', 1 + 320, 2 + 320],
+  ['arrivals', 12 + 4000, 12 + 4000],
   ['webFiles', 32 + 1000, 32 + 1000],
 ] as const)('%s takes %i from an account and %i from an address', async (name, ...most) => {
   async function accepted(count: number, accountOf: (index: number) => number) {
@@ -106,7 +108,8 @@ test.each([
 });
 
 describe('turns', () => {
-  const oneEach = () => new Turns({ what: 'jobs', running: { account: 1 }, waiting: {} });
+  const oneEach = (backlog = new Backlog()) =>
+    new Turns({ what: 'jobs', running: { account: 1 }, waiting: {} }, backlog);
 
   test("the event loop goes round between one sender's tasks, even if none of them waits", async () => {
     const turns = oneEach();
@@ -117,6 +120,24 @@ describe('turns', () => {
     };
     await Promise.all([1, 2, 3].map(() => turns.run(senderAt('a/1'), task)));
     expect(order).toEqual(['task', 'others', 'task', 'others', 'task']);
+  });
+
+  test('while connections are being accepted, a flood pauses and a few requests do not', async () => {
+    jest.spyOn(performance, 'now').mockReturnValue(0);
+    jest.spyOn(performance.nodeTiming, 'idleTime', 'get').mockReturnValue(0);
+    const backlog = new Backlog();
+    const turns = oneEach(backlog);
+    const ran = { 'a/1': 0, 'b/2': 0 };
+    const all = [...Array(20).fill('a/1'), ...Array(5).fill('b/2')].map((name: 'a/1' | 'b/2') =>
+      turns.run(senderAt(name), () => (ran[name] += 1)),
+    );
+    for (let accepted = 0; accepted < 50; accepted += 1) {
+      backlog.noteAccepted();
+      await setImmediate();
+    }
+    expect(ran).toEqual({ 'a/1': 1, 'b/2': 5 });
+    await Promise.all(all);
+    jest.restoreAllMocks();
   });
 
   test('a task that never ends does not hold up the next', async () => {

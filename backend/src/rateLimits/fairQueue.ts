@@ -102,6 +102,10 @@ export class FairQueue {
     }
   }
 
+  waitingAt(address: string): number {
+    return this.all.inner.get(address)?.waiting ?? 0;
+  }
+
   /** A line with nothing left in it is forgotten. */
   private count(lines: Lines, state: 'running' | 'waiting', change: number): void {
     lines.forEach((line, depth) => {

@@ -1,9 +1,13 @@
 import type { Settings } from '../config/settings.ts';
+import { Backlog } from './backlog.ts';
 import { FairQueue } from './fairQueue.ts';
 import { Turns } from './turns.ts';
 
 /** Each kind of slow work has a queue of its own, so that it holds up no other kind. */
 export interface Queues {
+  backlog: Backlog;
+  /** Requests of which nothing is known yet but the address. */
+  arrivals: FairQueue;
   /** Every request's share of the event loop. */
   turns: Turns;
   writes: FairQueue;
@@ -16,13 +20,23 @@ export interface Queues {
 
 export function createQueues({ databaseUrl }: Settings): Queues {
   const manyRequests = { account: 1200, address: 2400 };
+  const backlog = new Backlog();
   return {
-    turns: new Turns({
+    backlog,
+    arrivals: new FairQueue({
       what: 'requests',
-      // SQLite works on the event loop itself, and MySQL beside it.
-      running: databaseUrl === null ? { account: 1, address: 2 } : { account: 2, address: 4 },
-      waiting: manyRequests,
+      running: { address: 12 },
+      waiting: { address: 4000 },
     }),
+    turns: new Turns(
+      {
+        what: 'requests',
+        // SQLite works on the event loop itself, and MySQL beside it.
+        running: databaseUrl === null ? { account: 1, address: 2 } : { account: 2, address: 4 },
+        waiting: manyRequests,
+      },
+      backlog,
+    ),
     // Writes that wait for a lock must not take all of MySQL's connections.
     writes: new FairQueue({
       what: 'changes',

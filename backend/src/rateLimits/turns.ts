@@ -1,5 +1,6 @@
 import { performance } from 'node:perf_hooks';
 import { LRUCache } from 'lru-cache';
+import type { Backlog } from './backlog.ts';
 import { FairQueue, type QueueLimits, type Sender } from './fairQueue.ts';
 
 // A request that takes longer is waiting for something, and lets its sender's next one begin.
@@ -7,6 +8,8 @@ const LONGEST_TURN_MS = 50;
 // An address may use the event loop for this long without a rest, and then for half of the time.
 const BURST_MS = 40;
 const LONGEST_REST_MS = 100;
+// With this many requests waiting, an address also gives way to new connections.
+const FLOOD = 8;
 
 /** Tells how long the event loop has worked for a turn. Turns that overlap share the time. */
 class BusyClock {
@@ -27,7 +30,7 @@ class BusyClock {
 /**
  * Shares the event loop. A limit on concurrent requests would not: on SQLite each runs to its end
  * before the next is even read. So a turn is held until the loop has gone round, and an address
- * that keeps the loop busy rests, which is when Node gets through its backlog of new connections.
+ * that keeps the loop busy rests.
  */
 export class Turns {
   private readonly queue: FairQueue;
@@ -35,7 +38,10 @@ export class Turns {
   /** For each address, when it will have rested for as long as it has worked. */
   private readonly restedAt = new LRUCache<string, number>({ max: 1000 });
 
-  constructor(limits: QueueLimits) {
+  constructor(
+    limits: QueueLimits,
+    private readonly backlog: Backlog,
+  ) {
     this.queue = new FairQueue(limits);
   }
 
@@ -62,7 +68,9 @@ export class Turns {
           isOver = true;
           clearTimeout(deadline);
           const restMs = this.restAfter(address, beganAt, this.clock.read(-1) - reading);
-          void (restMs >= 1 ? setTimeout(release, restMs) : setImmediate(release));
+          const handOver = (): void =>
+            release(this.queue.waitingAt(address) >= FLOOD ? this.backlog.cleared() : undefined);
+          void (restMs >= 1 ? setTimeout(handOver, restMs) : setImmediate(handOver));
         }
       };
       const deadline = setTimeout(end, LONGEST_TURN_MS);

@@ -3,14 +3,16 @@ import compression from 'compression';
 import express, { Router, type RequestHandler } from 'express';
 import type { Context } from '../context/context.ts';
 import { admitVisitor } from '../middleware/authenticate.ts';
+import { scriptsIn } from './webScripts.ts';
 
-/** Each download holds a compressor's memory until it ends. */
+/** A download holds a file or a compressor until it ends. */
 function aFewAtATime(context: Context): RequestHandler {
   return async (request, response, next) => {
     const sender = await admitVisitor(context, request, '/app');
-    await context.queues.webFiles.run(sender, () => {
-      next();
-      return finished(response).catch(() => undefined);
+    const { webFiles, turns } = context.queues;
+    await webFiles.run(sender, async () => {
+      await turns.run(sender, () => next());
+      await finished(response).catch(() => undefined);
     });
   };
 }
@@ -19,6 +21,7 @@ function aFewAtATime(context: Context): RequestHandler {
 export function webAppRouter(context: Context, buildFolder: string): Router {
   return Router()
     .use(aFewAtATime(context))
+    .use('/assets', scriptsIn(`${buildFolder}/assets`))
     .use(compression())
     .use(
       '/assets',

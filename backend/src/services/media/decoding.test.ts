@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -25,6 +26,7 @@ test('64 heavy photos may wait, holding up no ordinary one, and are dropped with
   let finish = (_png: Buffer) => {};
   jest.mocked(shrinkInOwnProcess).mockReturnValue(new Promise(resolve => (finish = resolve)));
   const client = new AbortController();
+  setMaxListeners(0, client.signal);
   const refusals: string[] = [];
   const row = Array.from({ length: 66 }, () =>
     cleanPhoto(heavy, { ...ANA, left: client.signal }).catch(error => refusals.push(error.message)),
