@@ -1,5 +1,5 @@
 import type { DecisionNotice, PastDecision } from '@wlc/domain';
-import type { Reader } from '../../database/database.ts';
+import type { Database, Reader } from '../../database/database.ts';
 import { list, sql } from '../../database/sql.ts';
 import { ACTIVITIES } from '../../models/Activity.ts';
 import { CHALLENGES } from '../../models/Challenge.ts';
@@ -49,14 +49,15 @@ export async function decisionsOn(
 
 /** A rejection is no news while another entry holds its slot. */
 export async function decisionNotices(
-  db: Reader,
+  db: Database,
   userId: string,
   now: number,
 ): Promise<DecisionNotice[]> {
+  const { orderedJoin } = db.engine;
   const rows = await db.select(
     NOTICE,
-    sql`FROM decisions d JOIN entries e ON e.seq = d.entrySeq
-      JOIN challenges c ON c.id = e.challengeId JOIN activities a ON a.id = e.activityId
+    sql`FROM decisions d ${orderedJoin} entries e ON e.seq = d.entrySeq
+      ${orderedJoin} challenges c ON c.id = e.challengeId ${orderedJoin} activities a ON a.id = e.activityId
       WHERE d.noticeFor = ${userId} AND d.decidedAt > ${now - NOTICES.forMs} AND c.deletedAt IS NULL
         AND (d.status = 'approved' OR NOT EXISTS (SELECT 1 FROM entries answer
           WHERE answer.userId = e.userId AND answer.challengeId = e.challengeId
