@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   applyEdit,
   challengeInputOn,
@@ -5,6 +6,7 @@ import {
   parseOrRefuse,
   Refusal,
   statusOn,
+  type CalendarDate,
   type Challenge,
   type ChallengeChanges,
   type ChallengeInput,
@@ -17,7 +19,7 @@ import { PARTICIPATIONS } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
 import { dateIn } from '../../time/timeZones.ts';
 import { activitiesOf, presentActivity } from '../lookups/activities.ts';
-import { statusFor } from '../lookups/challenges.ts';
+import { findChallengeFor, statusFor } from '../lookups/challenges.ts';
 import { requireManager } from '../permissions/permissions.ts';
 import { allowReportsAgain } from '../reports/closing.ts';
 import { addWeeks, missingWeeks } from '../scores/weeks.ts';
@@ -25,43 +27,47 @@ import { monthFor, saveActivities } from './authoring.ts';
 import { readChallenge } from './browsing.ts';
 import { ensureFeatured, lockChallengeWithItsMonth } from './featuring.ts';
 
-const EARLIEST_ZONE = '+14:00';
-const ZONES_READ_AT_ONCE = 20;
+const ZONES_READ_AT_ONCE = 5;
 // Two do, unless another edit changes which weeks are needed. The limit is for wrong counts.
 const MOST_ATTEMPTS = 5;
 
-/** Skips along an index from zone to zone, so that it costs the same for any number of people. */
-async function hasStartedInAnyZone(
-  db: Reader,
-  challenge: ChallengeRow,
-  now: number,
-): Promise<boolean> {
-  const hasStartedIn = (zone: string): boolean =>
-    statusOn(challenge, dateIn(zone, now)) !== 'scheduled';
-  let after = hasStartedIn(EARLIEST_ZONE) ? '' : undefined;
+interface Edit {
+  id: string;
+  changes: ChallengeChanges;
+  latestDate: CalendarDate | undefined;
+}
+
+/**
+ * Today's date for the participant whose clock is furthest ahead. It skips along an index from
+ * zone to zone, outside any transaction, since there can be hundreds and each is slow to load.
+ */
+async function latestDateIn({ db, now }: Context, id: string): Promise<CalendarDate | undefined> {
+  const dates = new Set<CalendarDate>();
+  let after: string | undefined = '';
   while (after !== undefined) {
     const zones: string[] = await db.pluck(
       PARTICIPATIONS,
       'timeZone',
-      sql`FROM participations WHERE challengeId = ${challenge.id} AND state = 'active'
+      sql`FROM participations WHERE challengeId = ${id} AND state = 'active'
         AND timeZone > ${after} ORDER BY timeZone LIMIT ${ZONES_READ_AT_ONCE}`,
     );
-    if ([...new Set(zones)].some(hasStartedIn)) {
-      return true;
-    }
+    zones.forEach(zone => dates.add(dateIn(zone, now())));
     after = zones[ZONES_READ_AT_ONCE - 1];
+    await setImmediate();
   }
-  return false;
+  return [...dates].sort().at(-1);
 }
 
 async function hasStartedForAnyone(
-  { now }: Context,
   db: Reader,
   challenge: ChallengeRow,
+  latestDate: CalendarDate | undefined,
 ): Promise<boolean> {
-  const entries = sql`FROM activities a JOIN entries e ON e.activityId = a.id
-    WHERE a.challengeId = ${challenge.id}`;
-  return (await db.exists(entries)) || hasStartedInAnyZone(db, challenge, now());
+  return (
+    (latestDate !== undefined && statusOn(challenge, latestDate) !== 'scheduled') ||
+    db.exists(sql`FROM activities a JOIN entries e ON e.activityId = a.id
+      WHERE a.challengeId = ${challenge.id}`)
+  );
 }
 
 function wordingOf({
@@ -100,12 +106,10 @@ async function tryEdit(
   context: Context,
   tx: Writer,
   caller: Caller,
-  id: string,
-  changes: ChallengeChanges,
+  { id, changes, latestDate }: Edit,
 ): Promise<{ saved: Challenge } | { weeksToAdd: number[] }> {
   const view = await lockChallengeWithItsMonth(tx, caller, id, changes.startDate);
   const { challenge } = view;
-  requireManager(challenge, caller);
   const activities = (await activitiesOf(tx, id))
     .map(presentActivity)
     .map(({ id, challengeId, ...input }) => input);
@@ -116,7 +120,7 @@ async function tryEdit(
   }
   if (
     statusFor(context, view, caller) !== 'scheduled' ||
-    (await hasStartedForAnyone(context, tx, challenge))
+    (await hasStartedForAnyone(tx, challenge, latestDate))
   ) {
     throw new Refusal('challenge_started');
   }
@@ -142,8 +146,10 @@ export async function updateChallenge(
   id: string,
   changes: ChallengeChanges,
 ): Promise<Challenge> {
+  requireManager((await findChallengeFor(context.db, caller, id)).challenge, caller);
   for (let attempt = 1; attempt <= MOST_ATTEMPTS; attempt += 1) {
-    const outcome = await context.db.write(tx => tryEdit(context, tx, caller, id, changes));
+    const edit = { id, changes, latestDate: await latestDateIn(context, id) };
+    const outcome = await context.db.write(tx => tryEdit(context, tx, caller, edit));
     if ('saved' in outcome) {
       return outcome.saved;
     }
