@@ -56,23 +56,28 @@ export function deletePendingEntriesOf(db: Database, userId: string): Promise<vo
   });
 }
 
-/** The challenge loses its creator last, so that a proof logged meanwhile is handed over too. */
-async function giveUpChallenge(
+async function retireIfAlone(
   context: Context,
   tx: Writer,
   id: string,
   userId: string,
-): Promise<boolean> {
+): Promise<void> {
   const challenge = await lockChallenge(tx, id);
-  if (challenge?.creatorId !== userId) {
-    return false;
+  const isTheirs = challenge?.creatorId === userId && challenge.visibility === 'private';
+  if (
+    isTheirs &&
+    challenge.deletedAt === null &&
+    !(await hasOtherParticipants(context.db, tx, id, userId))
+  ) {
+    await retireChallenge(context, tx, challenge);
   }
-  if (challenge.visibility === 'private' && challenge.deletedAt === null) {
-    if (!(await hasOtherParticipants(context.db, tx, id, userId))) {
-      await retireChallenge(context, tx, challenge);
-    } else if (await handOverSome(tx, id, userId)) {
-      return true;
-    }
+}
+
+/** The challenge loses its creator last, so that a proof logged meanwhile is handed over too. */
+async function handOverChallenge(tx: Writer, id: string, userId: string): Promise<boolean> {
+  await lockChallenge(tx, id);
+  if (await handOverSome(tx, id, userId)) {
+    return true;
   }
   await tx.execute(sql`UPDATE challenges SET creatorId = NULL, inviteCode = NULL WHERE id = ${id}`);
   return false;
@@ -87,7 +92,8 @@ export async function giveUpChallengesOf(context: Context, userId: string): Prom
     if (id === undefined) {
       return;
     }
-    await writeInSteps(db, tx => giveUpChallenge(context, tx, id, userId));
+    await db.write(tx => retireIfAlone(context, tx, id, userId));
     await finishDeletedChallenge(context, id);
+    await writeInSteps(db, tx => handOverChallenge(tx, id, userId));
   }
 }

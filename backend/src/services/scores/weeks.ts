@@ -17,6 +17,9 @@ import type { JoinPosition } from '../lookups/participants.ts';
 // only then changes the dates. Nobody reads or scores in a week past the end, so such spare weeks
 // do no harm, whether an edit was cut short or has shortened the challenge, and they are kept.
 
+// One person's standings lie side by side, so they cost less than as many other rows.
+const STANDINGS_PER_STEP = 3 * ROWS_PER_STEP;
+
 const RANKED = computed('total', nullable(INTEGER), sql`SUM(total)`);
 const JOINED = PARTICIPATIONS.pick('userId', 'joinedAt');
 const PLACE = STANDINGS.pick('userId', 'week');
@@ -46,11 +49,12 @@ async function addWeeksAfter(
   weeks: number[],
   [joinedAt, userId]: JoinPosition,
 ): Promise<JoinPosition | undefined> {
+  const count = Math.min(ROWS_PER_STEP, Math.ceil(STANDINGS_PER_STEP / weeks.length));
   const people = await tx.select(
     JOINED,
     sql`FROM participations WHERE challengeId = ${id} AND state = 'active'
       AND joinedAt >= ${joinedAt} AND (joinedAt > ${joinedAt} OR userId > ${userId})
-      ORDER BY joinedAt, userId LIMIT ${ROWS_PER_STEP}`,
+      ORDER BY joinedAt, userId LIMIT ${count}`,
   );
   // The `+ 0` keeps both databases on the primary key, off the challenge's whole leaderboard.
   const places = await tx.select(
@@ -69,7 +73,7 @@ async function addWeeksAfter(
       await tally(tx, SCORE_COUNTS, board, standings.length);
     }
   }
-  const last = people[ROWS_PER_STEP - 1];
+  const last = people[count - 1];
   return last && [last.joinedAt, last.userId];
 }
 
