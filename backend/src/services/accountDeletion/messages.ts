@@ -1,12 +1,15 @@
 import { DEFAULT_PAGE_SIZE, type ServerFrame } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { list, sql } from '../../database/sql.ts';
 import { ROWS_PER_STEP, walkInSteps } from '../../database/steps.ts';
 import { MESSAGES } from '../../models/Message.ts';
 import { releaseMessages } from '../chat/messages.ts';
 import { lockChallenge } from '../lookups/challenges.ts';
 
+// Left to itself, MariaDB merges two other indexes and sorts all of the sender's messages.
+const FROM_MESSAGES = sql`FROM messages ${throughIndex('messages_by_sender_in_chat')}`;
 const SENT = MESSAGES.pick('seq', 'id', 'deletedAt');
 
 /** Blanks the newest of a sender's messages in one chat, and resolves to whether there are more. */
@@ -18,7 +21,7 @@ async function blankSome(
 ): Promise<boolean> {
   const found = await tx.select(
     SENT,
-    sql`FROM messages WHERE senderId = ${senderId} AND challengeId = ${challengeId}
+    sql`${FROM_MESSAGES} WHERE senderId = ${senderId} AND challengeId = ${challengeId}
       ORDER BY seq DESC LIMIT ${ROWS_PER_STEP + 1}`,
   );
   const messages = found.slice(0, ROWS_PER_STEP);
@@ -48,7 +51,7 @@ async function blankSome(
 export function blankMessagesOf(context: Context, senderId: string): Promise<void> {
   // The position is the chat that is partly done, if any.
   return walkInSteps<string | null>(context.db, null, async (tx, begun) => {
-    const anyChat = sql`FROM messages WHERE senderId = ${senderId} LIMIT 1`;
+    const anyChat = sql`${FROM_MESSAGES} WHERE senderId = ${senderId} LIMIT 1`;
     const challengeId = begun ?? (await tx.pluck(MESSAGES, 'challengeId', anyChat))[0];
     if (challengeId === undefined) {
       return undefined;

@@ -1,4 +1,5 @@
 import type { Database, Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { lockRows } from '../../database/locks.ts';
 import { list, sql } from '../../database/sql.ts';
 import { ROWS_PER_STEP, writeInSteps } from '../../database/steps.ts';
@@ -10,7 +11,7 @@ const PHOTO = MEDIA.pick('id', 'purpose', 'recordId');
 
 async function discardSomePhotos(tx: Writer, userId: string): Promise<boolean> {
   // Two ranges of the index, since `<>` would pass over every photo discarded so far.
-  const theirs = sql`FROM media WHERE ownerId = ${userId}`;
+  const theirs = sql`FROM media ${throughIndex('media_by_owner')} WHERE ownerId = ${userId}`;
   const photos = await tx.select(
     PHOTO,
     sql`${theirs} AND purpose > 'discarded' LIMIT ${ROWS_PER_STEP}`,

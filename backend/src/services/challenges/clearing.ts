@@ -1,6 +1,7 @@
 import type { Context } from '../../context/context.ts';
 import { finishOrLeaveToUpkeep } from '../../context/finishing.ts';
 import type { Database, Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { list, sql } from '../../database/sql.ts';
 import { changeSome, ROWS_PER_STEP, walkInSteps, writeInSteps } from '../../database/steps.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
@@ -59,7 +60,7 @@ function blankEntries(db: Database, challengeId: string, activityId: string): Pr
     await lockChallenge(tx, challengeId);
     const entries = await tx.select(
       LOGGED,
-      sql`FROM entries WHERE activityId = ${activityId} AND seq > ${after}
+      sql`FROM entries ${throughIndex('entries_by_activity')} WHERE activityId = ${activityId} AND seq > ${after}
         ORDER BY seq LIMIT ${ROWS_PER_STEP}`,
     );
     const seqs = list(entries.map(({ seq }) => seq));
