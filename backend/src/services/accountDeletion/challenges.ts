@@ -1,5 +1,6 @@
 import type { Context } from '../../context/context.ts';
 import type { Database, Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { list, sql } from '../../database/sql.ts';
 import { ROWS_PER_STEP, walkInSteps, writeInSteps } from '../../database/steps.ts';
 import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
@@ -22,7 +23,7 @@ function inEachChallengeOf(
     const [id] = await tx.pluck(
       PARTICIPATIONS,
       'challengeId',
-      sql`FROM participations WHERE userId = ${userId} AND challengeId > ${after}
+      sql`FROM participations ${throughIndex('PRIMARY')} WHERE userId = ${userId} AND challengeId > ${after}
         ORDER BY challengeId LIMIT 1`,
     );
     const challenge = id === undefined ? undefined : await lockChallenge(tx, id);

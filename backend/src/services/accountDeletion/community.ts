@@ -1,5 +1,6 @@
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { lockRows } from '../../database/locks.ts';
 import { list, sql } from '../../database/sql.ts';
 import { ROWS_PER_STEP, writeInSteps } from '../../database/steps.ts';
@@ -10,16 +11,21 @@ import { blankCommentsOf, blankPostsOf, clearPostsOf, deleteLikesOf } from '../g
 import { deleteCopiesOf, deleteReportsBy } from '../reports/erasing.ts';
 
 async function leaveSomeGroups(tx: Writer, userId: string): Promise<boolean> {
-  const theirs = sql`FROM group_members WHERE userId = ${userId}`;
+  const theirs = sql`FROM group_members ${throughIndex('PRIMARY')} WHERE userId = ${userId}`;
   const listed = await tx.pluck(GROUP_MEMBERS, 'groupId', sql`${theirs} LIMIT ${ROWS_PER_STEP}`);
   await lockRows(tx, TOPIC_GROUPS, listed);
   // Another node may have done this step while the locks were awaited.
-  const remaining = sql`${theirs} AND groupId IN ${list(listed)}`;
-  const ids = await tx.pluck(GROUP_MEMBERS, 'groupId', remaining);
+  const ids = await tx.pluck(
+    GROUP_MEMBERS,
+    'groupId',
+    sql`${theirs} AND groupId IN ${list(listed)}`,
+  );
   await tx.execute(
     sql`UPDATE topic_groups SET memberCount = memberCount - 1 WHERE id IN ${list(ids)}`,
   );
-  await tx.execute(sql`DELETE ${remaining}`);
+  await tx.execute(
+    sql`DELETE FROM group_members WHERE userId = ${userId} AND groupId IN ${list(ids)}`,
+  );
   return listed.length === ROWS_PER_STEP;
 }
 

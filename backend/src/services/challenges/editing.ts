@@ -13,6 +13,7 @@ import {
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader, Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { sql } from '../../database/sql.ts';
 import { CHALLENGES, type ChallengeRow } from '../../models/Challenge.ts';
 import { PARTICIPATIONS } from '../../models/Participation.ts';
@@ -48,7 +49,8 @@ async function latestDateIn({ db, now }: Context, id: string): Promise<CalendarD
     const zones: string[] = await db.pluck(
       PARTICIPATIONS,
       'timeZone',
-      sql`FROM participations WHERE challengeId = ${id} AND state = 'active'
+      sql`FROM participations ${throughIndex('participations_by_zone')}
+        WHERE challengeId = ${id} AND state = 'active'
         AND timeZone > ${after} ORDER BY timeZone LIMIT ${ZONES_READ_AT_ONCE}`,
     );
     zones.forEach(zone => dates.add(dateIn(zone, now())));

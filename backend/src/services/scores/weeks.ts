@@ -1,6 +1,7 @@
 import { weekCount, type Span } from '@wlc/domain';
 import { INTEGER, nullable } from '../../database/columns.ts';
 import type { Database, Reader, Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { insertInto } from '../../database/inserts.ts';
 import { computed } from '../../database/selection.ts';
 import { list, sql } from '../../database/sql.ts';
@@ -52,7 +53,8 @@ async function addWeeksAfter(
   const count = Math.min(ROWS_PER_STEP, Math.ceil(STANDINGS_PER_STEP / weeks.length));
   const people = await tx.select(
     JOINED,
-    sql`FROM participations WHERE challengeId = ${id} AND state = 'active'
+    sql`FROM participations ${throughIndex('participations_by_challenge')}
+      WHERE challengeId = ${id} AND state = 'active'
       AND joinedAt >= ${joinedAt} AND (joinedAt > ${joinedAt} OR userId > ${userId})
       ORDER BY joinedAt, userId LIMIT ${count}`,
   );
