@@ -35,7 +35,7 @@ test('acceptance 1-7: the challenge loop', async ({ phone, travelTo }) => {
     await field(ana, 'Title').fill('Lunch club');
     await field(ana, 'Name').fill('Meal');
     await field(ana, 'Points').fill('25');
-    await ana.getByRole('switch').click();
+    await ana.getByRole('switch', { name: /^Photo proof/ }).click();
     await button(ana, 'Add activity').click();
     await field(ana, 'Name').last().fill('Walk');
     await expectShown(ana, /^1,050 possible points over 30 days/);
