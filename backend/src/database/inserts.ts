@@ -1,4 +1,3 @@
-import type { Selection } from './selection.ts';
 import { commaSeparated, list, Sql, sql, type SqlValue } from './sql.ts';
 import type { NewRow, Table } from './table.ts';
 
@@ -12,14 +11,4 @@ export function insertInto<Row>(table: Table<Row>, rows: readonly NewRow<NoInfer
     list(columns.map(column => row[column] ?? null)),
   );
   return sql`${insertClause(table, columns)} VALUES ${commaSeparated(tuples)}`;
-}
-
-/** `INSERT … SELECT`, for rows too many to pass through the server. */
-export function insertSelected<Row>(
-  table: Table<Row>,
-  selection: Selection<NewRow<NoInfer<Row>>>,
-  from: Sql,
-): Sql {
-  const columns = selection.fields.map(({ name }) => name);
-  return sql`${insertClause(table, columns)} ${selection.clause} ${from}`;
 }
