@@ -29,11 +29,14 @@ export interface Call<E extends Endpoint> {
   response: Response;
 }
 
+/** JSON that is the same for everyone, and too large to write out each time. */
+type SerialisedReply = Buffer;
+
 type Reply<E extends Endpoint> = Parsed<E, 'reply'>;
 type Answer<E extends Endpoint> = E extends { creates: true }
   ? Promise<Created<Reply<E>>>
   : E extends { reply: unknown }
-    ? Promise<Reply<E>> | Reply<E>
+    ? Promise<Reply<E>> | Reply<E> | SerialisedReply
     : Promise<void>;
 
 /** The caller's stored record with this id, if there is one. */
@@ -62,6 +65,8 @@ function send(endpoint: Endpoint, response: Response, answer: unknown): void {
   if (endpoint.creates) {
     const { record, isNew } = answer as Created<unknown>;
     response.status(isNew ? 201 : 200).json(record);
+  } else if (Buffer.isBuffer(answer)) {
+    response.type('json').send(answer);
   } else if (endpoint.reply) {
     response.json(answer);
   } else if (!endpoint.download) {

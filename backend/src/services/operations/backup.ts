@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, openSync } from 'node:fs';
 import { chmod, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -20,6 +20,7 @@ import { IS_ATTACHED, isStillAttached } from './check.ts';
 // A backup is laid out like a data folder. This file marks it as one, and is its lock.
 const MARKER = 'wlc-backup.lock';
 const GIVE_WAY_MS = 15;
+const PAGES_PER_SYNC = 500;
 
 function requireSqlite({ databaseUrl }: Settings): void {
   if (databaseUrl !== null) {
@@ -131,13 +132,38 @@ export interface BackupReport {
   missing: string[];
 }
 
+/**
+ * Syncs the copy as it grows. On a shared disk, the server's next commit would otherwise wait
+ * behind one sync of the whole file.
+ */
+async function copyDatabase(from: string, to: string): Promise<void> {
+  const live = new Sqlite(from, { fileMustExist: true });
+  const copy = openSync(to, 'w', OWNER_ONLY.file);
+  try {
+    // Without an open snapshot, each of the server's writes would make the copy start over.
+    live.exec('BEGIN; SELECT 1 FROM migrations');
+    await live.backup(to, {
+      progress() {
+        fsyncSync(copy);
+        return PAGES_PER_SYNC;
+      },
+    });
+  } finally {
+    closeSync(copy);
+    live.close();
+  }
+}
+
 async function takeSnapshot(context: Context, target: DataFolder): Promise<BackupReport> {
   const draft = `${target.database}.partial`;
-  await Promise.all([draft, `${draft}-journal`].map(file => rm(file, { force: true })));
-  withDatabase(context.folder.database, live => live.prepare('VACUUM INTO ?').run(draft));
+  await Promise.all(
+    ['', '-journal', '-wal', '-shm'].map(ending => rm(draft + ending, { force: true })),
+  );
+  await copyDatabase(context.folder.database, draft);
   // Unattached uploads are left out; a phone uploads again when its key is refused.
   withDatabase(draft, snapshot =>
-    snapshot.exec(`PRAGMA secure_delete = ON; DELETE FROM media WHERE NOT (${IS_ATTACHED.text})`),
+    snapshot.exec(`PRAGMA journal_mode = DELETE; PRAGMA secure_delete = ON;
+      DELETE FROM media WHERE NOT (${IS_ATTACHED.text})`),
   );
   const keys = attachedKeysIn(draft);
   const { copied, missing } = await copyNewPhotos(context.folder, target, keys);
