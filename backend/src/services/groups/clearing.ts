@@ -1,5 +1,6 @@
 import type { Context } from '../../context/context.ts';
 import type { Writer } from '../../database/database.ts';
+import { throughIndex } from '../../database/indexHints.ts';
 import { lockRows } from '../../database/locks.ts';
 import { list, sql, type Sql } from '../../database/sql.ts';
 import { ROWS_PER_STEP, writeInSteps } from '../../database/steps.ts';
@@ -148,7 +149,12 @@ export async function deleteLikesOf(tx: Writer, userId: string): Promise<boolean
   const ids = await tx.pluck(POST_LIKES, 'postId', sql`${theirs} LIMIT ${ROWS_PER_STEP}`);
   await lockRows(tx, POSTS, ids);
   // The likes are read again, since a post may have been cleared before it was locked.
-  const liked = await tx.pluck(POST_LIKES, 'postId', sql`${theirs} AND postId IN ${list(ids)}`);
+  const liked = await tx.pluck(
+    POST_LIKES,
+    'postId',
+    // Left to itself, MariaDB reads all of the user's likes at each step.
+    sql`FROM post_likes ${throughIndex('PRIMARY')} WHERE userId = ${userId} AND postId IN ${list(ids)}`,
+  );
   await tx.execute(sql`DELETE ${theirs} AND postId IN ${list(liked)}`);
   await tx.execute(sql`UPDATE posts SET likeCount = likeCount - 1 WHERE id IN ${list(liked)}`);
   return ids.length > 0;
