@@ -87,6 +87,22 @@ test('a reported profile loses its name and avatar, and its owner is asked for a
   });
 });
 
+test('a report whose profile a moderator has cleared says that nothing is left', async ({
+  server,
+  phoneAt,
+}) => {
+  const [moderator, ana] = [await server.moderator(), await server.member('Ana')];
+  const bo = await server.member('Rude name');
+  await ana.ok('POST /reports', { targetType: 'user', targetId: bo.id });
+  const staff = await phoneAt(moderator, 'profile/reports');
+  await button(staff, /^Rude name /).click();
+  await chooseFromMenu(staff, 'Member options', 'Clear name');
+  await confirm(staff, 'Clear');
+  await expectShown(staff, 'Name cleared.');
+  await button(staff, 'Back').click();
+  await expectShown(staff, 'Rude name', 'As it is now', 'No name or avatar');
+});
+
 test('a reported challenge has its words replaced, and goes on', async ({ server, phoneAt }) => {
   const { challenge, path } = await publishJanuary(server, { visibility: 'private' });
   const [moderator, ana] = [await server.moderator(), await server.member('Ana')];

@@ -40,7 +40,10 @@ test('suspending a bully brings back the posts that they hid, signs them out and
   const theirs = await phoneAt(bully, 'home');
   await expectShown(theirs, 'Hello, Bully 0');
 
-  const staff = await phoneAt(moderator, `profile/member/${bully.id}`);
+  const staff = await phoneAt(moderator, 'profile/reports');
+  await expect(staff.getByText('3 reports')).toHaveCount(2);
+  await checkBothThemes(staff, 'reports-hidden');
+  await button(staff, 'Reported by Bully 0. View profile').first().click();
   await button(staff, 'Member options').click();
   await checkBothThemes(staff, 'member-menu');
   await confirm(staff, 'Suspend');
@@ -60,8 +63,9 @@ test('suspending a bully brings back the posts that they hid, signs them out and
     await expectShown(page, 'First run', 'Second run');
     await expect(page.getByText(/^Hidden from others/)).toHaveCount(0);
   }
-  await staff.goto('/app/profile/reports');
+  await button(staff, 'Back').click();
   await expect(staff.getByText('2 reports')).toHaveCount(2);
+  await expect(button(staff, /^Reported by Bully 0/)).toHaveCount(0);
 
   await theirs.reload();
   await expectShown(theirs, /^You were signed out/);

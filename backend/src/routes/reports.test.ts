@@ -112,6 +112,25 @@ test('the list has one row an item, oldest first, and an item takes 100 reports'
   }
 });
 
+test('a moderator sees who reported an item, five at a time, and nobody suspended or deleted', async () => {
+  const { moderator, author, members, openReports } = await openGroup(server, 7);
+  for (const [index, member] of members.entries()) {
+    await member.ok('PATCH /account', { displayName: `Bully ${index}` });
+    await report(member, 'user', author);
+  }
+  const expected = (...indexes: number[]) =>
+    indexes.map(index => ({
+      id: members[index]!.id,
+      displayName: `Bully ${index}`,
+      avatarUrl: null,
+      isModerator: false,
+    }));
+  expect((await openReports())[0].reporters).toEqual(expected(0, 1, 2, 3, 4));
+  await moderator.ok(`PUT /users/${members[0]!.id}/suspension`, { reason: 'False reports' });
+  await members[2]!.ok('DELETE /account', { password: PASSWORD });
+  expect((await openReports())[0].reporters).toEqual(expected(1, 3, 4, 5, 6));
+});
+
 test('a moderator sees each reported state of a post and its photos, until it is resolved', async () => {
   const { moderator, author, members, write, openReports } = await openGroup(server, 2);
   const [reported, stays, unreported] = await times(3, () => author.upload());

@@ -51,5 +51,7 @@ export const openReportSchema = reportSchema.extend({
   count: z.number().default(1),
   /** The first few reasons given. */
   reasons: z.array(z.string()).default([]),
+  /** The first few who reported it. As one is suspended, the next takes their place. */
+  reporters: z.array(personSchema).default([]),
 });
 export type OpenReport = z.infer<typeof openReportSchema>;

@@ -8,7 +8,6 @@ import type { Caller } from '../../requests/caller.ts';
 import { cutPage, seqAbove } from '../../requests/paging.ts';
 import { imageKeysOf } from '../groups/feeds.ts';
 import { PERSON, presentPerson } from '../lookups/users.ts';
-import { isNotDeleted } from '../lookups/visibility.ts';
 import { requireModerator } from '../permissions/permissions.ts';
 import { isSameContent, readCopies, type Content } from '../reports/copies.ts';
 import { isAbout } from '../reports/counting.ts';
@@ -17,6 +16,9 @@ import { TARGETS } from './targets.ts';
 
 const REPORTS_READ = 20;
 const REASONS_SHOWN = 5;
+const REPORTERS_SHOWN = 5;
+
+const REPORT_AND_REPORTER = REPORTS.as('r').and(PERSON.orNull());
 
 async function findAuthor(db: Reader, id: string | null): Promise<Person | null> {
   const row = await db.first(
@@ -30,10 +32,11 @@ async function findAuthor(db: Reader, id: string | null): Promise<Person | null>
 async function presentItem(db: Reader, listed: ReportedItemRow): Promise<OpenReport[]> {
   const item = await TARGETS[listed.targetType].read(db, listed.targetId);
   const reports = await db.select(
-    REPORTS,
-    sql`FROM reports WHERE ${isAbout(listed)} AND state = 'open' AND ${isNotDeleted(sql`reporterId`)}
-      AND NOT EXISTS (SELECT 1 FROM suspensions s WHERE s.userId = reporterId)
-    ORDER BY seq LIMIT ${REPORTS_READ}`,
+    REPORT_AND_REPORTER,
+    sql`FROM reports r LEFT JOIN users u ON u.id = r.reporterId
+    WHERE ${isAbout(listed)} AND r.state = 'open' AND u.deletionRequestedAt IS NULL
+      AND NOT EXISTS (SELECT 1 FROM suspensions s WHERE s.userId = r.reporterId)
+    ORDER BY r.seq LIMIT ${REPORTS_READ}`,
   );
   if (!item || !reports[0]) {
     return [];
@@ -59,6 +62,7 @@ async function presentItem(db: Reader, listed: ReportedItemRow): Promise<OpenRep
       reasons: [...new Set(reports.map(report => report.reason))]
         .filter(Boolean)
         .slice(0, REASONS_SHOWN),
+      reporters: reports.slice(0, REPORTERS_SHOWN).map(row => presentPerson(row.reporterId, row)),
     },
   ];
 }

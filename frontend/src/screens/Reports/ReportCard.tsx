@@ -13,8 +13,11 @@ import { removalQuestion, resolveReport } from '../../hooks/useReports.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { REPORTED_KINDS } from '../../wording/reports.ts';
+import { Reporters } from './Reporters.tsx';
 
 function Version({ item, label }: { item: ReportedItem; label?: string }): ReactElement {
+  // Only a profile can have nothing to show.
+  const isBlank = item.title === null && item.text === '' && item.imageKeys.length === 0;
   return (
     <Column gap="xs">
       {label !== undefined && (
@@ -25,6 +28,7 @@ function Version({ item, label }: { item: ReportedItem; label?: string }): React
       {item.title !== null && <Text variant="cardTitle">{item.title}</Text>}
       {item.text !== '' && <Text>{item.text}</Text>}
       <PhotoStrip keys={item.imageKeys} />
+      {isBlank && <Text color="secondary">No name or avatar</Text>}
     </Column>
   );
 }
@@ -65,6 +69,7 @@ export function ReportCard({ report }: { report: OpenReport }): ReactElement {
           <Fact key={reason} icon="flag-outline" text={reason} />
         ))}
       </Column>
+      <Reporters people={report.reporters} count={count} />
       <Row>
         <Button
           kind="plain"
