@@ -209,6 +209,8 @@ test('a profile keeps what a change leaves out, and others see only part of it',
   expect(await bo.ok(`GET /users/${ana.id}`)).toEqual({
     id: ana.id,
     displayName: '李明',
+    blocked: false,
+    suspension: null,
     avatarUrl: `/media/${avatarKey}`,
     isModerator: false,
     level: 1,
