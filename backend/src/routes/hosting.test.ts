@@ -1,6 +1,6 @@
 import { PRIVATE_CHALLENGE_SEATS } from '@wlc/domain';
 import { sql } from '../database/sql.ts';
-import { allPages, joinNew, log, publishJanuary, times } from '../testing/challenges.ts';
+import { allPages, join, joinNew, log, publishJanuary, times } from '../testing/challenges.ts';
 import type { Client } from '../testing/client.ts';
 import { PASSWORD, serverPerTest } from '../testing/testServer.ts';
 
@@ -34,6 +34,18 @@ test('the host reads a member’s month, with the notes of no-proof entries', as
   expect(await ben.outcome(`GET ${month}`)).toBe('403 forbidden');
   await ana.ok('DELETE /account', { password: PASSWORD });
   expect(await creator.outcome(`GET ${month}`)).toBe('404 not_found');
+});
+
+test('a moderator in a private challenge finds its creator’s month empty, and no other open', async () => {
+  const { creator, challenge, path } = await publishJanuary(server, PRIVATE);
+  const [ana, moderator] = [await joinNew(server, challenge), await server.moderator()];
+  await log(ana, challenge, 'Meal');
+  const monthOf = ({ id }: Client) => `GET ${path}/participants/${id}/entries`;
+  expect(await moderator.outcome(monthOf(creator))).toBe('404 not_found');
+  await join(moderator, challenge);
+  expect((await moderator.ok(monthOf(creator))).items).toEqual([]);
+  expect(await moderator.outcome(monthOf(ana))).toBe('403 forbidden');
+  expect(await ana.outcome(monthOf(creator))).toBe('403 forbidden');
 });
 
 test.each([
@@ -109,6 +121,19 @@ test('someone who left can be removed, and readmitting after the end restores wh
     items: [{ displayName: 'Ana', score: 50 }, { displayName: 'Creator' }],
     final: false,
   });
+});
+
+test.each([
+  ['neither', 'America/Los_Angeles', '2027-01-31T23:00:00Z', 'left'],
+  ['only the host', 'America/Los_Angeles', '2027-02-01T01:00:00Z', 'active'],
+  ['only the member', 'Australia/Sydney', '2027-01-31T23:00:00Z', 'active'],
+])('readmitting when it has ended for %s', async (_, timeZone, now, state) => {
+  const { creator, challenge, path } = await publishJanuary(server, PRIVATE);
+  const ana = await joinNew(server, challenge, 'Ana', timeZone);
+  await creator.ok(`DELETE ${path}/participants/${ana.id}`);
+  server.travelTo(now);
+  await creator.ok(`POST ${path}/participants/${ana.id}/readmit`);
+  expect((await ana.ok(`GET ${path}`)).me.state).toBe(state);
 });
 
 test('readmitting after the end cannot overfill a private challenge', async () => {

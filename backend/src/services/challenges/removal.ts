@@ -10,6 +10,7 @@ import {
   hasFinalResults,
   lockChallengeFor,
   statusFor,
+  type ChallengeView,
 } from '../lookups/challenges.ts';
 import { requireManager } from '../permissions/permissions.ts';
 import { requireFreeSeat, returnToSeat, storeState, vacateSeat } from './seats.ts';
@@ -23,8 +24,9 @@ async function lockManaged(
   tx: Writer,
   caller: Caller,
   { id, userId }: Target,
-): Promise<{ challenge: ChallengeRow; participation: ParticipationRow }> {
-  const { challenge } = await lockChallengeFor(tx, caller, id);
+): Promise<{ challenge: ChallengeRow; participation: ParticipationRow; own: ChallengeView }> {
+  const own = await lockChallengeFor(tx, caller, id);
+  const { challenge } = own;
   requireManager(challenge, caller);
   const participation = await findParticipation(tx, id, userId);
   const hasAccount = sql`FROM users WHERE id = ${userId} AND deletionRequestedAt IS NULL`;
@@ -34,7 +36,7 @@ async function lockManaged(
   if (userId === caller.id) {
     throw new Refusal('forbidden', 'You cannot remove or readmit yourself.');
   }
-  return { challenge, participation };
+  return { challenge, participation, own };
 }
 
 export function removeParticipant(context: Context, caller: Caller, target: Target): Promise<void> {
@@ -60,12 +62,15 @@ export function readmitParticipant(
   target: Target,
 ): Promise<void> {
   return context.db.write(async tx => {
-    const view = await lockManaged(tx, caller, target);
-    const { challenge, participation } = view;
+    const { challenge, participation, own } = await lockManaged(tx, caller, target);
     if (participation.state !== 'removed') {
       return;
     }
-    if (statusFor(context, view, caller) !== 'ended' || participation.leftBeforeRemoval === 1) {
+    // In either's time zone: a host who sees the end does not expect the person to have to rejoin.
+    const hasEnded = [own, { challenge, participation }].some(
+      view => statusFor(context, view, caller) === 'ended',
+    );
+    if (!hasEnded || participation.leftBeforeRemoval === 1) {
       return storeState(tx, participation, 'left');
     }
     requireFreeSeat(challenge);

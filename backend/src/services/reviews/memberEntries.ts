@@ -2,9 +2,11 @@ import {
   audiencesOpenTo,
   managesChallenge,
   PROOF_AUDIENCES,
+  proofAudience,
   Refusal,
   type MemberEntries,
   type PageQuery,
+  type ProofAudience,
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import { list, sql } from '../../database/sql.ts';
@@ -28,13 +30,15 @@ export async function listMemberEntries(
     throw new Refusal('not_found', 'This challenge was not found.');
   }
   const isOwn = userId === caller.id;
-  const audiences = isOwn ? PROOF_AUDIENCES : audiencesOpenTo(caller, { ...challenge, userId });
+  const audiences: readonly ProofAudience[] = isOwn
+    ? PROOF_AUDIENCES
+    : audiencesOpenTo(caller, { ...challenge, userId });
   const visible = sql`FROM entries
     WHERE userId = ${userId} AND challengeId = ${id} AND audience IN ${list(audiences)}`;
-  // A moderator learns nothing of a private challenge until an entry in it is theirs to review.
+  // A moderator learns nothing of a private challenge until they join it or have an entry to review.
   if (!managesChallenge(challenge, caller) && !(await db.exists(visible))) {
     await viewFor(db, caller.id, challenge);
-    if (!isOwn) {
+    if (!audiences.includes(proofAudience(challenge, userId))) {
       throw new Refusal('forbidden', 'Only whoever reviews these entries can see them.');
     }
   }

@@ -257,7 +257,7 @@ function manageSeat(world: World, action: OnMember<'remove' | 'readmit'>): Answe
   if (isRemoving) {
     Object.assign(seat, { state: 'removed', hadLeft: seat.state === 'left' });
   } else if (kind === 'readmit' && seat.state === 'removed') {
-    const isPutBack = hasEnded(world, userId, challenge) && !seat.hadLeft;
+    const isPutBack = [by, userId].some(id => hasEnded(world, id, challenge)) && !seat.hadLeft;
     Object.assign(seat, { state: isPutBack ? 'active' : 'left', hadLeft: false });
   }
   return ['204'];
