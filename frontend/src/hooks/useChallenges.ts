@@ -13,7 +13,7 @@ import {
   refreshChallenges,
 } from '../services/cache/challengeCopies.ts';
 import { saveTextFile } from '../device/sharing';
-import { isForbiddenOrNotFound } from '../services/failures.ts';
+import { DeviceFault, isForbiddenOrNotFound } from '../services/failures.ts';
 import {
   useAllPages,
   usePages,
@@ -87,5 +87,10 @@ export async function exportResults({ id, title }: Challenge): Promise<'shared' 
   const { final } = await call('getLeaderboard', { params: { id }, query: { limit: 1 } });
   const csv: unknown = await call('getResultsCsv', { params: { id } }, { timeout: 120_000 });
   // Decoding may have dropped the mark that makes Excel read the file as UTF-8.
-  return saveTextFile(resultsFileName(title, final), BYTE_ORDER_MARK + String(csv).trimStart());
+  const text = BYTE_ORDER_MARK + String(csv).trimStart();
+  const outcome = await saveTextFile(resultsFileName(title, final), text);
+  if (outcome === 'denied') {
+    throw new DeviceFault('To save the results, allow storage access in Settings.');
+  }
+  return outcome;
 }

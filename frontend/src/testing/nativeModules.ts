@@ -22,10 +22,13 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('@bam.tech/react-native-image-resizer', () => ({ createResizedImage: jest.fn() }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/documents',
+  DownloadDirectoryPath: '/downloads',
   exists: jest.fn(async () => false),
   mkdir: jest.fn(),
   copyFile: jest.fn(),
+  writeFile: jest.fn(),
 }));
 jest.mock('@d11/react-native-fast-image', () => {
   const FastImage = (props: object) =>
