@@ -13,10 +13,12 @@ import { Chips, Segments } from '../../components/common/Choices.tsx';
 import { Screen } from '../../components/common/Screen.tsx';
 import { PagedList } from '../../components/common/Scrolling.tsx';
 import { EmptyState } from '../../components/common/States.tsx';
+import { WaitingScreen } from '../../components/common/WaitingScreen.tsx';
 import { Input } from '../../components/forms/Input.tsx';
 import { Byline } from '../../components/posts/Byline.tsx';
 import { useAccount } from '../../hooks/useAccount.ts';
 import { useChallenge, useParticipants } from '../../hooks/useChallenges.ts';
+import { useResultsFinal } from '../../hooks/useEntries.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import type { ScreenProps } from '../../routes.ts';
 import { reviewsMember } from '../../services/reviewing.ts';
@@ -24,7 +26,7 @@ import type { MenuAction } from '../../store/overlays.ts';
 import { formatMoment } from '../../wording/dates.ts';
 import { countOf } from '../../wording/numbers.ts';
 import { nameOf } from '../../wording/people.ts';
-import { removeOrReadmit } from './participantActions.ts';
+import { readmitAction, removeAction } from './participantActions.ts';
 
 const TYPING_PAUSE_MS = 250;
 
@@ -50,30 +52,37 @@ function describeActivity({ score, joinedAt, lastLoggedAt }: Participant): strin
 }
 
 interface RowProps {
-  challenge: Challenge | undefined;
+  challenge: Challenge;
   participant: Participant;
   hasEnded: boolean;
+  /** False once the results are final, and while that is being asked. */
+  canRemove: boolean;
 }
 
-function ParticipantRow({ challenge, participant, hasEnded }: RowProps): ReactElement {
+function ParticipantRow({ challenge, participant, hasEnded, canRemove }: RowProps): ReactElement {
   const { navigate } = useNavigation();
   const account = useAccount();
   const { userId } = participant;
   const actions: MenuAction[] = [];
-  if (challenge && reviewsMember(account, challenge, userId)) {
+  if (reviewsMember(account, challenge, userId)) {
     actions.push({
       label: 'See their month',
       icon: 'calendar-month-outline',
       run: () => navigate('MemberMonth', { challengeId: challenge.id, userId }),
     });
   }
-  if (challenge && managesChallenge(challenge, account) && userId !== account.id) {
-    actions.push(removeOrReadmit({ challengeId: challenge.id, participant, hasEnded }));
+  if (managesChallenge(challenge, account) && userId !== account.id) {
+    const subject = { challengeId: challenge.id, participant, hasEnded };
+    if (participant.state === 'removed') {
+      actions.push(readmitAction(subject));
+    } else if (canRemove) {
+      actions.push(removeAction(subject));
+    }
   }
   return (
     <Byline
       person={{ ...participant, id: userId }}
-      isCreator={userId === challenge?.creatorId}
+      isCreator={userId === challenge.creatorId}
       detail={describeActivity(participant)}
       menu={actions.length > 0 ? { title: nameOf(participant), actions } : undefined}
     />
@@ -100,18 +109,17 @@ function SearchBox({ onSearch }: { onSearch: (search: string) => void }): ReactE
   );
 }
 
-export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): ReactElement {
-  const { id } = route.params;
+function ParticipantList({ challenge }: { challenge: Challenge }): ReactElement {
   const account = useAccount();
-  const challenge = useChallenge(id).data;
   const today = useToday(challenge);
   const [state, setState] = useState<Participant['state']>('active');
   const [order, setOrder] = useState<ParticipantQuery['order']>('joined');
   const [search, setSearch] = useState('');
-  const isManager = challenge !== undefined && managesChallenge(challenge, account);
-  const hasEnded = challenge !== undefined && statusOn(challenge, today) === 'ended';
+  const isManager = managesChallenge(challenge, account);
+  const hasEnded = statusOn(challenge, today) === 'ended';
+  const canRemove = useResultsFinal(challenge, isManager) === false;
   const canSort = isManager && challenge.visibility === 'private' && state === 'active';
-  const pages = useParticipants(id, {
+  const pages = useParticipants(challenge.id, {
     state,
     ...(search !== '' && { search }),
     ...(canSort && order === 'quietest' && { order }),
@@ -133,7 +141,12 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): Reac
           </>
         }
         render={participant => (
-          <ParticipantRow challenge={challenge} participant={participant} hasEnded={hasEnded} />
+          <ParticipantRow
+            challenge={challenge}
+            participant={participant}
+            hasEnded={hasEnded}
+            canRemove={canRemove}
+          />
         )}
         empty={
           search === '' ? (
@@ -152,5 +165,14 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): Reac
         }
       />
     </Screen>
+  );
+}
+
+export function ParticipantsScreen({ route }: ScreenProps<'Participants'>): ReactElement {
+  const challenge = useChallenge(route.params.id);
+  return challenge.data ? (
+    <ParticipantList challenge={challenge.data} />
+  ) : (
+    <WaitingScreen title="Participants" on={challenge} />
   );
 }

@@ -10,7 +10,7 @@ interface Subject {
   hasEnded: boolean;
 }
 
-function readmitAction({ challengeId, participant, hasEnded }: Subject): MenuAction {
+export function readmitAction({ challengeId, participant, hasEnded }: Subject): MenuAction {
   const name = nameOf(participant);
   const icon = 'account-check-outline';
   const question = {
@@ -44,7 +44,7 @@ function effectOfRemoval({ participant, hasEnded }: Subject): string {
     : 'They drop off the leaderboard and the chat, and cannot rejoin until you readmit them.';
 }
 
-function removeAction(subject: Subject): MenuAction {
+export function removeAction(subject: Subject): MenuAction {
   const { challengeId, participant } = subject;
   const name = nameOf(participant);
   const icon = 'account-remove-outline';
@@ -65,8 +65,4 @@ function removeAction(subject: Subject): MenuAction {
         done: `${name} has been removed.`,
       }),
   };
-}
-
-export function removeOrReadmit(subject: Subject): MenuAction {
-  return subject.participant.state === 'removed' ? readmitAction(subject) : removeAction(subject);
 }
