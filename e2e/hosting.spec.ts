@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { joinNew, log, publishJanuary } from '../backend/src/testing/challenges.ts';
+import {
+  createChallenge,
+  joinNew,
+  log,
+  publishJanuary,
+} from '../backend/src/testing/challenges.ts';
 import type { Client } from '../backend/src/testing/client.ts';
 import { checkBothThemes } from './support/axe.ts';
 import { button, expect, field, shown, tab } from './support/fixtures.ts';
@@ -92,6 +97,24 @@ test('someone who has left is removed, and after the end readmitting restores a 
   await expect(spoken(member, /^Rank/)).toHaveAccessibleName('Rank 1: Ana (you), 50 points');
 });
 
+test('Remove is offered until the results are final', async ({ server, phoneAt }) => {
+  const { creator, challenge } = await publishJanuary(server, PRIVATE);
+  await joinNew(server, challenge, 'Ana');
+  await log(await joinNew(server, challenge, 'Bo'), challenge, 'Meal');
+  server.travelTo('2027-02-10T12:00:00Z');
+  const asked = (page: Page) => page.waitForResponse(/\/leaderboard\?/);
+  const host = await phoneAt(creator, `challenges/challenge/${challenge.id}`);
+  await expectShown(host, /^Provisional/);
+  await chooseFromMenu(host, 'Challenge options', 'Participants');
+  await chooseFromMenu(host, 'Options: Bo', 'Remove');
+  // Bo's proof was all that the results waited for.
+  await Promise.all([asked(host), confirm(host, 'Remove')]);
+  await expect(people(host)).toHaveText([/Creator/, /Ana/]);
+  await button(host, 'Options: Ana').click();
+  await expect(button(host, 'See their month')).toBeVisible();
+  await expect(button(host, 'Remove')).toBeHidden();
+});
+
 test('provisional results tell the host that they wait for them, and the file says so too', async ({
   server,
   phoneAt,
@@ -143,6 +166,37 @@ test('a creator with no moderator is told in the editor, and hosts without takin
   await member.getByRole('switch', { name: /photo/i }).click();
   await expect(member.getByRole('switch', { name: /photo/i })).toBeChecked();
   await expect(shown(member, /^Nobody could review/)).toBeHidden();
+});
+
+test('a creator with no moderator is also told when an edit asks for photos', async ({
+  server,
+  phoneAt,
+}) => {
+  const ana = await server.member('Ana');
+  const { id } = await createChallenge(ana, {
+    ...PRIVATE,
+    startDate: '2027-01-20',
+    activities: [{ name: 'Walk', points: 10, proofRequired: false, frequency: 'daily' }],
+  });
+  const page = await phoneAt(ana, `challenge-editor?editId=${id}`);
+  await page.getByRole('switch', { name: /photo/i }).click();
+  await expectShown(page, /^Nobody could review your own proofs/);
+});
+
+test('a member whose creator is absent is told when there is no moderator to ask', async ({
+  server,
+  phoneAt,
+}) => {
+  const { challenge } = await publishJanuary(server, PRIVATE);
+  const ana = await joinNew(server, challenge, 'Ana');
+  await log(ana, challenge, 'Meal');
+  server.travelTo('2027-01-10T12:00:00Z');
+  const page = await phoneAt(ana, `challenges/challenge/${challenge.id}`);
+  await expectShown(page, 'There is no moderator yet who could review for you.');
+  await server.moderator();
+  await page.reload();
+  await expect(button(page, 'Ask a moderator')).toBeVisible();
+  await expect(shown(page, /^There is no moderator/)).toBeHidden();
 });
 
 for (const [first, state] of [

@@ -5,7 +5,15 @@ import { Card } from '../../components/common/Card.tsx';
 import { Fact } from '../../components/common/Rows.tsx';
 import { useAction } from '../../hooks/useAction.ts';
 import { askModerator } from '../../hooks/useEntries.ts';
+import { useHasOtherModerator } from '../../hooks/useReviews.ts';
 import { countOf } from '../../wording/numbers.ts';
+
+/** Asking still opens the entries, to whoever becomes a moderator. */
+function NoModeratorYet(): ReactElement | null {
+  return useHasOtherModerator() ? null : (
+    <Fact icon="shield-off-outline" text="There is no moderator yet who could review for you." />
+  );
+}
 
 /** Offered while the creator leaves entries of mine overdue. */
 export function AskModerator({
@@ -27,6 +35,7 @@ export function AskModerator({
         icon="clock-alert-outline"
         text={`${countOf(overdue, 'entry has', 'entries have')} waited over a week for the creator.`}
       />
+      <NoModeratorYet />
       <Button
         kind="plain"
         label="Ask a moderator"

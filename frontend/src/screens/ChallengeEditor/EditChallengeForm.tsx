@@ -16,6 +16,7 @@ import { useToday } from '../../hooks/useToday.ts';
 import { challengeValuesOf, editedChallenge } from '../../services/challengeEditing.ts';
 import { showToast } from '../../store/overlays.ts';
 import { ChallengeFields } from './ChallengeFields.tsx';
+import { OwnProofsWarning } from './OwnProofsWarning.tsx';
 
 /** An edit keeps no draft: a cancelled one must not come back over other people's changes. */
 export function EditChallengeForm({ challenge }: { challenge: Challenge }): ReactElement {
@@ -41,6 +42,9 @@ export function EditChallengeForm({ challenge }: { challenge: Challenge }): Reac
       hasInput={form.formState.isDirty}
     >
       <ChallengeFields control={form.control} />
+      {challenge.visibility === 'private' && challenge.me?.state === 'active' && (
+        <OwnProofsWarning control={form.control} />
+      )}
     </FormScreen>
   );
 }

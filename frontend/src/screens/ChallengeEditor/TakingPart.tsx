@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Column } from '../../components/common/Layout.tsx';
-import { Notice } from '../../components/common/Notice.tsx';
 import { SwitchRow } from '../../components/forms/SwitchRow.tsx';
-import { useHasOtherModerator } from '../../hooks/useReviews.ts';
 import type { EditorControl } from './ActivityFields.tsx';
+import { OwnProofsWarning } from './OwnProofsWarning.tsx';
 
 /** Whether the creator of a new private challenge has a seat in it. */
 export function TakingPart({ control }: { control: EditorControl }): ReactElement {
   const { field } = useController({ control, name: 'takePart' });
-  const needsPhotos = useWatch({ control, name: 'activities' }).some(
-    ({ proofRequired }) => proofRequired,
-  );
-  const hasReviewer = useHasOtherModerator();
   const onlyHosts = field.value === false;
   return (
     <Column>
@@ -22,13 +17,7 @@ export function TakingPart({ control }: { control: EditorControl }): ReactElemen
         value={onlyHosts}
         onChange={isOn => field.onChange(!isOn)}
       />
-      {needsPhotos && !hasReviewer && !onlyHosts && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          text="Nobody could review your own proofs: that takes a moderator other than you, and there is none. They would earn nothing and keep the results provisional."
-        />
-      )}
+      {!onlyHosts && <OwnProofsWarning control={control} />}
     </Column>
   );
 }
