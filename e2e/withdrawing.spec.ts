@@ -83,6 +83,50 @@ test('offline, a withdrawal looks queued, and the slot logged again keeps its or
   expect((await ana.ok('GET /account')).points).toBe(5);
 });
 
+test('a queued withdrawal can be discarded only where that keeps its entry', async ({
+  server,
+  phoneAt,
+}) => {
+  const { ana, challenge, link, storedEntries } = await anaInJanuary(server);
+  const meal = await log(ana, challenge, 'Meal');
+  const page = await phoneAt(ana, link);
+  await expectShown(page, '1/2');
+  const reconnect = await cutConnection(page);
+  await logWalk(page, 'Never sent');
+  await withdraw(page, 'Walk');
+  await withdraw(page, 'Meal');
+  // My entries were never fetched, so each withdrawal has a card of its own.
+  await tab(page, 'Progress').click();
+  await expectShown(page, 'Withdrawing Walk', 'Withdrawing Meal');
+  await expect(button(page, 'Discard')).toHaveCount(1);
+  await button(page, 'Discard').click();
+  await confirm(page, 'Discard');
+  await expect(shown(page, 'Withdrawing Meal')).toBeHidden();
+  reconnect();
+  await expectShown(page, 'Walk is withdrawn.');
+  expect(await storedEntries()).toMatchObject([{ id: meal.id }]);
+});
+
+test('a day that closes while the question is open is warned of before its entry goes', async ({
+  server,
+  phoneAt,
+  travelTo,
+}) => {
+  const { ana, challenge, link, storedEntries } = await anaInJanuary(server);
+  await log(ana, challenge, 'Walk');
+  server.travelTo('2027-01-11T23:50:00Z');
+  const page = await phoneAt(ana, link);
+  await tab(page, 'Progress').click();
+  await button(page, 'Withdraw Walk, Sun 10 Jan').click();
+  await expectShown(page, /^You can log it again\./);
+  await travelTo('2027-01-12T00:01:00Z');
+  await confirm(page, 'Withdraw');
+  await expectShown(page, /^You cannot log Sun 10 Jan again\./);
+  expect(await storedEntries()).toHaveLength(1);
+  await confirm(page, 'Withdraw');
+  await expect.poll(storedEntries).toEqual([]);
+});
+
 test('an entry withdrawn while it is on its way does not stay', async ({ server, phoneAt }) => {
   const { ana, link, storedEntries } = await anaInJanuary(server);
   const page = await phoneAt(ana, link);

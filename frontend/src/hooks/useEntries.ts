@@ -10,6 +10,7 @@ import { forgetEntryPhoto } from '../services/cache/entryCopies.ts';
 import { activityOf, progressIn, type ChallengeProgress } from '../services/challengeProgress.ts';
 import { lostDayWarning, withdrawEntry } from '../services/withdrawEntry.ts';
 import { isKind, type OutboxItem } from '../storage/outboxItems.ts';
+import { ask } from '../store/overlays.ts';
 import { countOf } from '../wording/numbers.ts';
 import { perform } from './useAction.ts';
 import { useWholeOutbox } from './useOutboxItems.ts';
@@ -43,20 +44,25 @@ export function useResultsFinal(challenge: Challenge, enabled: boolean): boolean
   return canBeFinal && (data?.final ?? (error ? false : undefined));
 }
 
-export function askToWithdraw(challenge: Challenge, entry: EntrySummary): Promise<boolean> {
+export async function askToWithdraw(challenge: Challenge, entry: EntrySummary): Promise<boolean> {
   const { name = 'this entry', points = 0 } = activityOf(challenge, entry) ?? {};
   const loss =
     entry.status === 'approved' ? `, and its ${countOf(points, 'point')} taken back` : '';
-  const outlook = lostDayWarning(challenge.id, entry.id) ?? 'You can log it again.';
-  return perform(() => withdrawEntry(challenge, entry), {
-    question: {
-      title: `Withdraw ${name}?`,
-      message: `${outlook} The entry is erased with any photo and note${loss}.`,
-      icon: 'undo-variant',
-      confirm: 'Withdraw',
-      destructive: true,
-    },
+  const warning = lostDayWarning(challenge.id, entry.id);
+  const isConfirmed = await ask({
+    title: `Withdraw ${name}?`,
+    message: `${warning ?? 'You can log it again.'} The entry is erased with any photo and note${loss}.`,
+    icon: 'undo-variant',
+    confirm: 'Withdraw',
+    destructive: true,
   });
+  if (!isConfirmed) {
+    return false;
+  }
+  // The day can close while the question is open, and then its promise no longer holds.
+  return warning === null && lostDayWarning(challenge.id, entry.id) !== null
+    ? askToWithdraw(challenge, entry)
+    : perform(() => withdrawEntry(challenge, entry));
 }
 
 export async function eraseEntryPhoto(id: string): Promise<void> {

@@ -22,6 +22,11 @@ export function lostDayWarning(challengeId: string, entryId: string): string | n
     : 'You cannot log this again.';
 }
 
+/** Whether discarding its withdrawal would keep an entry. One that was still queued has gone already. */
+export function isStillStored(challengeId: string, entryId: string): boolean {
+  return cachedChallenge(challengeId)?.me?.marks.some(({ id }) => id === entryId) ?? false;
+}
+
 /** Queues the withdrawal of an entry, be it on the server, queued or on its way. */
 export async function withdrawEntry(challenge: Challenge, entry: EntrySummary): Promise<void> {
   const { id, activityId, dayDate } = entry;

@@ -3,7 +3,7 @@ import { perform } from '../../hooks/useAction.ts';
 import { useKeptPhotos } from '../../hooks/useOutboxItems.ts';
 import type { Content, OutboxItem, UnreadableItem } from '../../storage/outboxItems.ts';
 import { discardItem, retryItem } from '../../services/outbox/sender.ts';
-import { lostDayWarning } from '../../services/withdrawEntry.ts';
+import { isStillStored, lostDayWarning } from '../../services/withdrawEntry.ts';
 import { useConnection } from '../../store/connection.ts';
 import { useOutbox } from '../../store/outbox.ts';
 import { SENDING_RESUMES } from '../../wording/connection.ts';
@@ -92,7 +92,10 @@ export function DiscardButton({ item }: { item: OutboxItem | UnreadableItem }): 
 }
 
 export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {
-  const { title, place, text } = describe(item.content);
+  const { content } = item;
+  const { title, place, text } = describe(content);
+  const canCallOff =
+    content.kind !== 'withdrawal' || isStillStored(content.challengeId, content.entryId);
   const photos = useKeptPhotos(item);
   const delay = useDelay(item);
   return (
@@ -115,9 +118,11 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactElement {
       {item.failure === null && (
         <>
           {delay !== null && <Text variant="caption">{delay}</Text>}
-          <Row>
-            <DiscardButton item={item} />
-          </Row>
+          {canCallOff && (
+            <Row>
+              <DiscardButton item={item} />
+            </Row>
+          )}
         </>
       )}
       {item.failure !== null && (
