@@ -116,6 +116,24 @@ test('a rejection that was answered is not news again once the challenge ends', 
   );
 });
 
+test('a second look at the earlier of a slot’s two entries is told too', async ({
+  server,
+  phoneAt,
+}) => {
+  const { ana, creator, challenge } = await anaInJanuary(server);
+  const first = await log(ana, challenge, 'Meal');
+  await decide(creator, first, 'rejected', 'Too dark');
+  await decide(creator, await log(ana, challenge, 'Meal'), 'rejected', 'The same again');
+  await lookAgain(creator, [first], 'approved');
+  server.travelTo('2027-01-12T12:00:00Z');
+  await lookAgain(creator, [first], 'rejected', 'It is from a magazine');
+  await expectShown(
+    await phoneAt(ana, 'home'),
+    'Meal for Sun 10 Jan was rejected on a second look',
+    'It is from a magazine',
+  );
+});
+
 test('after the end, a member opens an overdue proof to moderators, knowing what they will see', async ({
   server,
   phoneAt,

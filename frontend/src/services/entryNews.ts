@@ -23,15 +23,19 @@ function decisionOn({ id, reviewedAt }: EntrySummary): DecisionId {
   return { entryId: id, decidedAt: reviewedAt ?? '' };
 }
 
-/** A later entry has taken the place of this one. */
+/** A later entry has taken the place of this one. One that was rejected before this one has not. */
 function isAnswered({ challenge, entries }: ChallengeProgress, entryId: string): boolean {
   const entry = entries.find(({ id }) => id === entryId);
   const activity = entry && activityOf(challenge, entry);
-  return (
-    activity !== undefined &&
-    entry !== undefined &&
-    entriesInSlot(entries, activity, entry.dayDate).at(-1) !== entry
-  );
+  if (!entry || !activity) {
+    return false;
+  }
+  const slot = entriesInSlot(entries, activity, entry.dayDate);
+  return slot
+    .slice(slot.indexOf(entry) + 1)
+    .some(
+      later => later.status !== 'rejected' || (later.reviewedAt ?? '') >= (entry.reviewedAt ?? ''),
+    );
 }
 
 /** The rejections to draw attention to: those that can be answered, and final ones while they are news. */
