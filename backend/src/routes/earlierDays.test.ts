@@ -58,6 +58,21 @@ test('yesterday is no way around the one later resubmission', async () => {
   expect(await tryLog(member, challenge, 'Meal', YESTERDAY)).toBe('422 too_late');
 });
 
+test('an old stamp is no answer to a final rejection, whichever entry of the slot it fell on', async () => {
+  const { creator, challenge, member } = await january();
+  const first = await log(member, challenge, 'Meal');
+  const lookAgain = (from: string, status: string) =>
+    creator.ok('POST /reviews', { decisions: [{ entryId: first.id, from, status, reason: 'Hm' }] });
+  await decide(creator, first, 'rejected');
+  await decide(creator, await log(member, challenge, 'Meal'), 'rejected');
+  await lookAgain('rejected', 'approved');
+  server.travelTo('2027-02-02T12:00:00Z');
+  await lookAgain('approved', 'rejected');
+  expect(await tryLog(member, challenge, 'Meal', { loggedAt: '2027-01-01T13:00:00Z' })).toBe(
+    '422 challenge_ended',
+  );
+});
+
 test.each([
   ['2027-01-05T00:00:00.000Z', {}, 'approved'],
   ['2027-01-05T00:00:00.001Z', {}, 'pending'],

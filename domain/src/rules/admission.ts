@@ -71,7 +71,9 @@ export function admitEntry(attempt: EntryAttempt): AdmittedEntry | Refusal {
     entry => entry.status === 'rejected',
   );
   const rejection = rejections.at(-1);
-  const loggedAt = Math.max(tappedAt, rejection?.reviewedAt ? Date.parse(rejection.reviewedAt) : 0);
+  // After a second look, the latest rejection need not be that of the newest entry.
+  const rejectedAt = rejections.map(({ reviewedAt }) => (reviewedAt ? Date.parse(reviewedAt) : 0));
+  const loggedAt = Math.max(tappedAt, ...rejectedAt);
   const tapDay = dateAt(loggedAt);
   const dayDate = !named && shareSlot(activity, slotDay, tapDay) ? dayMeantOn(tapDay) : slotDay;
   const isSlotTaken = slotHolder(entries, activity, dayDate) !== undefined;

@@ -97,7 +97,10 @@ function log(world: World, action: Log): Answers {
   const slot = slotOf({ userId, activity, day: stampedDay });
   const rejections = inSlot(world, slot).filter(({ status }) => status === 'rejected');
   // Nobody can have answered a rejection before it was made.
-  const tappedAt = Math.max(stampedAt, rejections.at(-1)?.decisions.at(-1)?.at ?? 0);
+  const tappedAt = Math.max(
+    stampedAt,
+    ...rejections.map(({ decisions }) => decisions.at(-1)?.at ?? 0),
+  );
   const tapDay = dayOf(tappedAt);
   const day = activity.frequency === 'once' && !named ? dayMeantAt(tappedAt) : stampedDay;
   const hadLastTry = inSlot(world, slot).some(entry => entry.day === day && entry.isLastTry);
