@@ -12,25 +12,30 @@ function stopParsing(socket: Socket): void {
 }
 
 /**
- * Closes a connection that sends many requests without waiting for their replies. Node would hand
- * over the thousands that fit in one read before it looked at any other connection.
+ * Serves a connection's requests one after another, and closes one that sends many without waiting
+ * for their replies. Node would hand over the thousands that fit in one read before it looked at any
+ * other connection.
  */
 export function limitPipelining(app: RequestListener): RequestListener {
   const pipelined = new WeakMap<Socket, number>();
   return (request, response) => {
+    // A reply has no socket while an earlier one is using it.
+    if (response.socket !== null) {
+      return app(request, response);
+    }
     const { socket } = request;
+    if (pipelined.get(socket) === MOST_PIPELINED) {
+      stopParsing(socket);
+      socket.destroy();
+      return;
+    }
     const count = (change: number): unknown =>
       pipelined.set(socket, (pipelined.get(socket) ?? 0) + change);
-    // A reply has no socket while an earlier one is using it.
-    if (response.socket === null) {
-      if (pipelined.get(socket) === MOST_PIPELINED) {
-        stopParsing(socket);
-        socket.destroy();
-        return;
-      }
-      count(1);
-      response.once('finish', () => count(-1));
-    }
-    app(request, response);
+    count(1);
+    // Until then it never hears that the connection has closed, and would keep whatever it held.
+    response.once('socket', () => {
+      count(-1);
+      app(request, response);
+    });
   };
 }

@@ -123,3 +123,84 @@ test('hundreds of requests at once from one account are all answered', async () 
   const ana = await server.member();
   expect(tallyOf(await times(200, () => ana.outcome('GET /home')))).toEqual({ 200: 200 });
 });
+
+describe('a place in a queue is given back', () => {
+  const connect = () => net.connect(Number(new URL(server.url).port), '127.0.0.1');
+  const runningIn = (queue: 'largeBodies' | 'webFiles' | 'exports' | 'uploads') =>
+    server.context.queues[queue]['all'].running;
+
+  test.each([
+    ['POST /auth/login', 'largeBodies', { 'Content-Encoding': 'gzip' }],
+    ['POST /auth/login', 'largeBodies', { 'Transfer-Encoding': 'chunked' }],
+    ['POST /media', 'uploads', { 'Content-Type': 'multipart/form-data; boundary=edge' }],
+  ] as const)('when %s is cut off in %s (%j)', async (line, queue, headers) => {
+    const ana = await server.member();
+    const request = begin(line, { ...headers, Authorization: `Bearer ${ana.accessToken}` });
+    request.write(gzipSync('{"email":"ana@example.com"}').subarray(0, 12));
+    await eventually(() => expect(runningIn(queue)).toBe(1));
+    request.destroy();
+    await eventually(() => expect(runningIn(queue)).toBe(0));
+  });
+
+  test('when a connection closes with downloads pipelined behind a slow request', async () => {
+    const ana = await server.member();
+    const challenge = await createChallenge(ana, {
+      visibility: 'private',
+      startDate: '2027-01-10',
+    });
+    const { checks, release } = holdPasswordChecks();
+    const body = JSON.stringify({ email: ana.email, password: PASSWORD });
+    const rest = `HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer ${ana.accessToken}\r\n`;
+    const socket = connect();
+    socket.write(
+      `POST /auth/login ${rest}Content-Length: ${body.length}\r\n\r\n${body}` +
+        `GET /app/ ${rest}\r\nGET /challenges/${challenge.id}/results.csv ${rest}\r\n`,
+    );
+    await eventually(() => expect(checks).toHaveBeenCalled());
+    await ana.ok('GET /home');
+    socket.destroy();
+    await ana.ok('GET /home');
+    release();
+    await eventually(() => expect([runningIn('webFiles'), runningIn('exports')]).toEqual([0, 0]));
+  });
+});
+
+test('a body over 1 KB is checked in a turn, and a smaller one at once', async () => {
+  const ana = await server.member();
+  const turns = jest.spyOn(server.context.queues.turns, 'run');
+  async function turnsFor(bytes: number) {
+    turns.mockClear();
+    await ana.raw('PATCH /account').type('json').send('{"goal":"Run"}'.padEnd(bytes)).expect(200);
+    return turns.mock.calls.length;
+  }
+  expect([await turnsFor(1024), await turnsFor(1025), await turnsFor(100_000)]).toEqual([1, 2, 2]);
+});
+
+test.each([
+  ['', Buffer.from('\uFEFF{"displayName":"Zoë"}'), 200],
+  ['; charset="UTF-16LE"', Buffer.from('{"displayName":"Zoë"}', 'utf16le'), 200],
+  ['; charset=iso-8859-1', Buffer.from('{"displayName":"Zoë"}', 'latin1'), 200],
+  ['; charset=unheard-of', Buffer.from('{"displayName":"Zoë"}'), 400],
+])('a body is decoded as application/json%s says', async (charset, body, status) => {
+  const ana = await server.member('Ana');
+  const request = begin('PATCH /account', {
+    Authorization: `Bearer ${ana.accessToken}`,
+    'Content-Type': `application/json${charset}`,
+  }).end(body);
+  await eventually(() => expect(request.status).toBe(status));
+  expect((await ana.ok('GET /account')).displayName).toBe(status === 200 ? 'Zoë' : 'Ana');
+});
+
+test('one network loads 60 photos each for 5 members, beside a backlog of cups', async () => {
+  const members = await times(5, () => server.member());
+  const ana = members[0]!;
+  const photoKeys = await Promise.all(members.map(member => member.upload()));
+  const cup = { amountMl: 50, loggedAt: '2027-01-10T11:00:00Z', dayDate: '2027-01-10' };
+  const outcomes = await Promise.all([
+    times(100, () => ana.outcome('POST /hydration/logs', cup)),
+    ...members.map((member, index) =>
+      times(60, () => member.outcome(`GET /media/${photoKeys[index]}?size=thumb`)),
+    ),
+  ]);
+  expect(tallyOf(outcomes.flat())).toEqual({ 200: 300, 201: 100 });
+});
