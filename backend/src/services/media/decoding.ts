@@ -62,11 +62,14 @@ async function isHeavy(upload: string): Promise<boolean> {
   return isProgressive && width * height > PHOTO.longEdge ** 2;
 }
 
-async function rebuild(source: Sharp): Promise<CleanPhoto> {
-  const full = await shrunk(source, PHOTO.longEdge)
+function rebuild(upload: string): Promise<Buffer> {
+  return shrunk(sharp(upload, READING), PHOTO.longEdge)
     .jpeg(WRITING)
     .toBuffer()
     .catch(refuseAsUnreadable);
+}
+
+async function withThumbnail(full: Buffer): Promise<CleanPhoto> {
   // The thumbnail is made from the JPEG, which decodes straight to a fraction of its size.
   const thumb = await shrunk(sharp(full), PHOTO.thumbnailEdge)
     .raw()
@@ -84,12 +87,18 @@ export async function cleanPhoto(
   sender: Sender = { address: '', account: '' },
 ): Promise<CleanPhoto> {
   const photo = await decodings.run(sender, async () =>
-    (await isHeavy(file)) ? undefined : rebuild(sharp(file, READING)),
+    (await isHeavy(file)) ? undefined : withThumbnail(await rebuild(file)),
   );
   return (
     photo ??
     heavyDecodings.run(sender, async () =>
-      rebuild(sharp(await shrinkInOwnProcess(file, READING, { left: sender.left }))),
+      withThumbnail(
+        await shrinkInOwnProcess(
+          file,
+          { reading: READING, writing: WRITING },
+          { left: sender.left },
+        ),
+      ),
     )
   );
 }

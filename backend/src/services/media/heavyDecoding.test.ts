@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { makePhoto } from '../../testing/photos.ts';
 import { shrinkInOwnProcess } from './heavyDecoding.ts';
 
+const FORMATS = { reading: {}, writing: {} };
 const folder = mkdtempSync(path.join(tmpdir(), 'wlc-test-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
@@ -13,7 +14,7 @@ test('a decoding is stopped when its client leaves', async () => {
   const abandoned = path.join(folder, 'abandoned');
   execFileSync('mkfifo', [abandoned]);
   const client = new AbortController();
-  const decoding = shrinkInOwnProcess(abandoned, {}, { left: client.signal });
+  const decoding = shrinkInOwnProcess(abandoned, FORMATS, { left: client.signal });
   client.abort(null);
   await expect(decoding).rejects.toMatchObject({ code: 'unavailable' });
 });
@@ -25,12 +26,16 @@ test('a decoding that never ends is stopped at the limit, and does not harm anot
   writeFileSync(photo, await makePhoto(1, 2000, 1000));
 
   const [stopped, next] = [
-    shrinkInOwnProcess(endless, {}, { timeLimitMs: 500 }),
-    shrinkInOwnProcess(photo, {}),
+    shrinkInOwnProcess(endless, FORMATS, { timeLimitMs: 500 }),
+    shrinkInOwnProcess(photo, FORMATS),
   ];
   await expect(stopped).rejects.toMatchObject({
     code: 'too_large',
     message: expect.stringContaining('takes too long'),
   });
-  expect(await sharp(await next).metadata()).toMatchObject({ width: 1600, height: 800 });
+  expect(await sharp(await next).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1600,
+    height: 800,
+  });
 });

@@ -2,7 +2,6 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { PHOTO, Refusal } from '@wlc/domain';
-import type { SharpOptions } from 'sharp';
 import { clientLeft } from '../../rateLimits/fairQueue.ts';
 import { UNREADABLE_EXIT_CODE, type ShrinkJob } from './shrinkJob.ts';
 
@@ -27,13 +26,13 @@ function refuseOrRethrow(error: ExecFileException): never {
   throw error.code === UNREADABLE_EXIT_CODE ? new Refusal('not_a_jpeg') : error;
 }
 
-/** Resolves to a PNG of the stored size. The process is stopped if the client has `left`. */
+/** Resolves to a JPEG of the stored size. The process is stopped if the client has `left`. */
 export async function shrinkInOwnProcess(
   file: string,
-  reading: SharpOptions,
+  formats: Pick<ShrinkJob, 'reading' | 'writing'>,
   { left, timeLimitMs = TIME_LIMIT_MS }: { left?: AbortSignal; timeLimitMs?: number } = {},
 ): Promise<Buffer> {
-  const job: ShrinkJob = { file: path.resolve(file), reading, longEdge: PHOTO.longEdge };
+  const job: ShrinkJob = { file: path.resolve(file), ...formats, longEdge: PHOTO.longEdge };
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [...PROGRAM, JSON.stringify(job)],

@@ -1,9 +1,10 @@
-import type { SharpOptions } from 'sharp';
+import type { JpegOptions, SharpOptions } from 'sharp';
 
 /** What the `shrinkJpeg` program takes, as JSON in its one argument. */
 export interface ShrinkJob {
   file: string;
   reading: SharpOptions;
+  writing: JpegOptions;
   longEdge: number;
 }
 
