@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { endpoints, refusalSchema, type Endpoint } from '@wlc/domain';
 import { z } from 'zod';
@@ -47,17 +48,31 @@ function describe(operationId: string, endpoint: Endpoint): RouteConfig {
   };
 }
 
-export function openApiDocument(): { openapi: string } {
-  return new OpenApiGeneratorV31([
-    {
-      type: 'component',
-      componentType: 'securitySchemes',
-      name: 'bearer',
-      component: { type: 'http', scheme: 'bearer' },
-    },
-    ...Object.entries(endpoints).map(([name, endpoint]) => ({
-      type: 'route' as const,
-      route: describe(name, endpoint),
-    })),
-  ]).generateDocument({ openapi: '3.1.0', info: { title: 'Weight Loss Community', version } });
+type Document = ReturnType<OpenApiGeneratorV31['generateDocument']>;
+
+function documentOf(
+  ...definitions: ConstructorParameters<typeof OpenApiGeneratorV31>[0]
+): Document {
+  return new OpenApiGeneratorV31(definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Weight Loss Community', version },
+  });
+}
+
+/** Describes one route at a time, because all of them together would hold the event loop for long. */
+export async function openApiDocument(): Promise<{ openapi: string }> {
+  const document = documentOf({
+    type: 'component',
+    componentType: 'securitySchemes',
+    name: 'bearer',
+    component: { type: 'http', scheme: 'bearer' },
+  });
+  const paths = (document.paths ??= {});
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    await setImmediate();
+    const part = documentOf({ type: 'route', route: describe(name, endpoint) });
+    paths[endpoint.path] = { ...paths[endpoint.path], ...part.paths?.[endpoint.path] };
+    Object.assign(document.components?.schemas ?? {}, part.components?.schemas);
+  }
+  return document;
 }

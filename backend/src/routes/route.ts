@@ -36,7 +36,7 @@ type Reply<E extends Endpoint> = Parsed<E, 'reply'>;
 type Answer<E extends Endpoint> = E extends { creates: true }
   ? Promise<Created<Reply<E>>>
   : E extends { reply: unknown }
-    ? Promise<Reply<E>> | Reply<E> | SerialisedReply
+    ? Promise<Reply<E>> | Reply<E> | Promise<SerialisedReply>
     : Promise<void>;
 
 /** The caller's stored record with this id, if there is one. */

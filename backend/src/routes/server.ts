@@ -7,12 +7,15 @@ import type { Route } from './route.ts';
 export function serverRoutes(route: Route, context: Context): void {
   const { supportContact, oldestAppVersion } = context.settings;
   const checkHealth = healthCheck(context);
-  let document: Buffer | undefined;
+  let document: Promise<Buffer> | undefined;
 
   route(endpoints.getHealth, async () => {
     await checkHealth();
     return { status: 'ok' as const };
   });
   route(endpoints.getAbout, () => ({ supportContact, oldestAppVersion }));
-  route(endpoints.getOpenApi, () => (document ??= Buffer.from(JSON.stringify(openApiDocument()))));
+  route(
+    endpoints.getOpenApi,
+    () => (document ??= openApiDocument().then(made => Buffer.from(JSON.stringify(made)))),
+  );
 }
