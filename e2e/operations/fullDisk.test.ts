@@ -35,7 +35,7 @@ const ACTIVITIES = Array.from({ length: 10 }, (_, index) => ({
 }));
 
 // A mount namespace needs either root's right to mount or a user namespace. Some containers allow
-// neither, and there only the test of a file-size limit runs.
+// neither, and there the disk is only pretended.
 const NAMESPACE = [['--mount'], ['--mount', '--user', '--map-root-user']].find(
   flags => spawnSync('unshare', [...flags, 'mount', '-t', 'tmpfs', 'tmpfs', '/tmp']).status === 0,
 );
@@ -60,6 +60,31 @@ async function onSmallDisk(flags: string[]) {
       appendFileSync(`${disk}/filler`, Buffer.alloc(bavail * bsize - bytes));
     },
     free: () => rmSync(`${disk}/filler`),
+  };
+}
+
+function limitFilesTo(site: Installation, bytes: string) {
+  execFileSync('prlimit', [`--pid=${site.server.pid}`, `--fsize=${bytes}:`]);
+}
+
+/** The same for any machine: the server is told of such a disk, and its writes really fail. */
+async function onPretendedDisk(): ReturnType<typeof onSmallDisk> {
+  const freeBytesFile = path.join(scratchFolder(), 'free');
+  writeFileSync(freeBytesFile, String(60 * MB));
+  const site = await new Installation({
+    NODE_OPTIONS: `--require "${path.join(__dirname, 'pretendedDisk.cjs')}"`,
+    DISK_BYTES: String(64 * MB),
+    FREE_BYTES_FILE: freeBytesFile,
+  }).serve();
+  function fillLeaving(bytes: number) {
+    writeFileSync(freeBytesFile, String(bytes));
+    limitFilesTo(site, bytes === 0 ? '1000' : 'unlimited');
+  }
+  return {
+    site,
+    hasBallast: () => existsSync(`${site.env.DATA_DIR}/ballast`),
+    fillLeaving,
+    free: () => fillLeaving(60 * MB),
   };
 }
 
@@ -110,10 +135,13 @@ async function community(site: Installation) {
   };
 }
 
-(NAMESPACE ? test : test.skip)(
-  'as a small disk fills, posts and photos stop first, then all writes, and nothing is lost',
-  async () => {
-    const { site, hasBallast, fillLeaving, free } = await onSmallDisk(NAMESPACE!);
+test.each([
+  ...(NAMESPACE ? [{ kind: 'mounted', install: () => onSmallDisk(NAMESPACE) }] : []),
+  { kind: 'pretended', install: onPretendedDisk },
+])(
+  'as a small $kind disk fills, posts and photos stop first, then all writes, and nothing is lost',
+  async ({ install }) => {
+    const { site, hasBallast, fillLeaving, free } = await install();
     const c = await community(site);
     const { ana, host, challenge } = c;
     const proof = await log(ana, challenge, 'Habit 0');
@@ -189,11 +217,9 @@ async function community(site: Installation) {
 test('past a limit on file size, writes get 503 and reads go on, and nothing is lost', async () => {
   const site = await new Installation().serve();
   const c = await community(site);
-  const limitFilesTo = (bytes: string) =>
-    execFileSync('prlimit', [`--pid=${site.server.pid}`, `--fsize=${bytes}:`]);
   expect(await c.checkIn(1)).toBe('201');
 
-  limitFilesTo('1000');
+  limitFilesTo(site, '1000');
   expect([await c.checkIn(2), await c.drink(), await c.signIn(), await c.upload()]).toEqual([
     UNAVAILABLE,
     UNAVAILABLE,
@@ -206,7 +232,7 @@ test('past a limit on file size, writes get 503 and reads go on, and nothing is 
     '200',
   ]);
 
-  limitFilesTo('unlimited');
+  limitFilesTo(site, 'unlimited');
   await eventually(async () => expect(await c.health()).toBe('200'));
   expect([await c.checkIn(2), await c.drink(), await c.upload()]).toEqual(['201', '201', 201]);
   await c.expectNothingLost();
