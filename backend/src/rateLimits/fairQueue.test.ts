@@ -140,6 +140,27 @@ describe('turns', () => {
     jest.restoreAllMocks();
   });
 
+  test.each(['writes', 'largeBodies', 'exports'] as const)(
+    'a flood that waits in %s pauses too',
+    async name => {
+      jest.spyOn(performance, 'now').mockReturnValue(0);
+      jest.spyOn(performance.nodeTiming, 'idleTime', 'get').mockReturnValue(0);
+      const queues = createQueues(readSettings({}));
+      const sender = senderAt('a/1');
+      let ran = 0;
+      const all = Array.from({ length: 20 }, () =>
+        queues[name].run(sender, () => queues.turns.run(sender, () => (ran += 1))),
+      );
+      for (let accepted = 0; accepted < 50; accepted += 1) {
+        queues.backlog.noteAccepted();
+        await setImmediate();
+      }
+      expect(ran).toBe(1);
+      await Promise.all(all);
+      jest.restoreAllMocks();
+    },
+  );
+
   test('a task that never ends does not hold up the next', async () => {
     const turns = oneEach();
     void turns.run(senderAt('a/1'), () => new Promise(() => {}));

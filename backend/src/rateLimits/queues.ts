@@ -20,23 +20,12 @@ export interface Queues {
 
 export function createQueues({ databaseUrl }: Settings): Queues {
   const manyRequests = { account: 1200, address: 2400 };
-  const backlog = new Backlog();
-  return {
-    backlog,
+  const queues = {
     arrivals: new FairQueue({
       what: 'requests',
       running: { address: 12 },
       waiting: { address: 4000 },
     }),
-    turns: new Turns(
-      {
-        what: 'requests',
-        // SQLite works on the event loop itself, and MySQL beside it.
-        running: databaseUrl === null ? { account: 1, address: 2 } : { account: 2, address: 4 },
-        waiting: manyRequests,
-      },
-      backlog,
-    ),
     // Writes that wait for a lock must not take all of MySQL's connections.
     writes: new FairQueue({
       what: 'changes',
@@ -72,4 +61,16 @@ export function createQueues({ databaseUrl }: Settings): Queues {
       waiting: { address: 1000 },
     }),
   };
+  const backlog = new Backlog();
+  const turns = new Turns(
+    {
+      what: 'requests',
+      // SQLite works on the event loop itself, and MySQL beside it.
+      running: databaseUrl === null ? { account: 1, address: 2 } : { account: 2, address: 4 },
+      waiting: manyRequests,
+    },
+    backlog,
+    Object.values(queues),
+  );
+  return { ...queues, backlog, turns };
 }

@@ -38,9 +38,11 @@ export class Turns {
   /** For each address, when it will have rested for as long as it has worked. */
   private readonly restedAt = new LRUCache<string, number>({ max: 1000 });
 
+  /** Most of a flood waits in `otherQueues`, which let only a few requests on to their turns. */
   constructor(
     limits: QueueLimits,
     private readonly backlog: Backlog,
+    private readonly otherQueues: FairQueue[] = [],
   ) {
     this.queue = new FairQueue(limits);
   }
@@ -69,13 +71,18 @@ export class Turns {
           clearTimeout(deadline);
           const restMs = this.restAfter(address, beganAt, this.clock.read(-1) - reading);
           const handOver = (): void =>
-            release(this.queue.waitingAt(address) >= FLOOD ? this.backlog.cleared() : undefined);
+            release(this.isFlooding(address) ? this.backlog.cleared() : undefined);
           void (restMs >= 1 ? setTimeout(handOver, restMs) : setImmediate(handOver));
         }
       };
       const deadline = setTimeout(end, LONGEST_TURN_MS);
       void task().then(resolve, reject).then(end);
     });
+  }
+
+  private isFlooding(address: string): boolean {
+    const queues = [this.queue, ...this.otherQueues];
+    return queues.reduce((sum, queue) => sum + queue.waitingAt(address), 0) >= FLOOD;
   }
 
   private restAfter(address: string, beganAt: number, workedMs: number): number {
