@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { endpoints, refusalSchema, type Endpoint } from '@wlc/domain';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import type { Backlog } from '../rateLimits/backlog.ts';
 
 type Responses = RouteConfig['responses'];
 
@@ -60,7 +60,7 @@ function documentOf(
 }
 
 /** Describes one route at a time, because all of them together would hold the event loop for long. */
-export async function openApiDocument(): Promise<{ openapi: string }> {
+export async function openApiDocument(backlog: Backlog): Promise<{ openapi: string }> {
   const document = documentOf({
     type: 'component',
     componentType: 'securitySchemes',
@@ -69,7 +69,7 @@ export async function openApiDocument(): Promise<{ openapi: string }> {
   });
   const paths = (document.paths ??= {});
   for (const [name, endpoint] of Object.entries(endpoints)) {
-    await setImmediate();
+    await backlog.cleared();
     const part = documentOf({ type: 'route', route: describe(name, endpoint) });
     paths[endpoint.path] = { ...paths[endpoint.path], ...part.paths?.[endpoint.path] };
     Object.assign(document.components?.schemas ?? {}, part.components?.schemas);

@@ -16,6 +16,9 @@ export function serverRoutes(route: Route, context: Context): void {
   route(endpoints.getAbout, () => ({ supportContact, oldestAppVersion }));
   route(
     endpoints.getOpenApi,
-    () => (document ??= openApiDocument().then(made => Buffer.from(JSON.stringify(made)))),
+    () =>
+      (document ??= openApiDocument(context.queues.backlog).then(made =>
+        Buffer.from(JSON.stringify(made)),
+      )),
   );
 }
