@@ -12,6 +12,7 @@ const ACCOUNT = {
   displayName: 'Ana',
   avatarUrl: null,
   isModerator: false,
+  nameCleared: false,
   goal: null,
   role: 'member',
   points: 0,
