@@ -21,7 +21,10 @@ export const REFUSALS = {
   challenge_started: [409, 'This challenge has started, so it can no longer be edited.'],
   has_participants: [409, 'Others take part in this challenge, so it cannot be deleted.'],
   results_final: [409, 'The results are final, so this can no longer be changed.'],
-  entry_rejected: [409, 'This entry was rejected, so there is nothing to withdraw.'],
+  entry_rejected: [
+    409,
+    'This entry was rejected, so it stays. Any photo of it can still be erased.',
+  ],
   photo_in_use: [409, 'This photo is needed until the results are final.'],
   nothing_overdue: [409, 'None of your entries has waited 7 days for the creator.'],
   email_taken: [409, 'An account with this e-mail already exists.'],

@@ -56,6 +56,19 @@ test('asking opens that member’s overdue proofs to moderators, and nothing els
   expect((await creator.ok('GET /reviews/decided')).items).toMatchObject([{ id: overdue.id }]);
 });
 
+test('the creator is marked as a reviewer and as a member, and nobody else is', async () => {
+  const { creator, path, ana, overdue, moderator } = await neglected();
+  await decide(creator, overdue);
+  await log(creator, await creator.ok(`GET ${path}`), 'Meal');
+  expect((await creator.ok(`GET ${path}/participants/${ana.id}/entries`)).items[1]).toMatchObject({
+    member: { isCreator: false },
+    decisions: [{ reviewer: { isCreator: true } }],
+  });
+  expect((await moderator.ok('GET /reviews')).items).toMatchObject([
+    { member: { isCreator: true } },
+  ]);
+});
+
 test('a creator who is a moderator gets an asked proof once', async () => {
   const { creator, ana, overdue, fresh, bens, ask } = await neglected();
   await setRole(server.context, creator.id, 'moderator');

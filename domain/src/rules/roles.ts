@@ -10,6 +10,10 @@ export interface ChallengeOwnership {
   creatorId: string | null;
 }
 
+export function hostsChallenge(challenge: ChallengeOwnership, userId: string): boolean {
+  return challenge.visibility === 'private' && challenge.creatorId === userId;
+}
+
 export function managesChallenge(
   challenge: ChallengeOwnership,
   user: { id: string; role: Role },

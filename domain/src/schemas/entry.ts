@@ -17,10 +17,13 @@ export type EntryInput = z.output<typeof entryInput>;
 
 export const verdictField = z.enum(['approved', 'rejected'], 'Choose approved or rejected.');
 
+/** A member or a reviewer, marked if they created the private challenge that the entry is in. */
+export const entryPersonSchema = personSchema.extend({ isCreator: z.boolean().default(false) });
+
 export const pastDecisionSchema = z.object({
   status: verdictField,
   /** Null once that account is deleted. */
-  reviewer: personSchema.nullable(),
+  reviewer: entryPersonSchema.nullable(),
   reason: z.string().nullable(),
   decidedAt: z.string(),
 });

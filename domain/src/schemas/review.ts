@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { ENTRY_STATUSES } from '../rules/slots.ts';
-import { personSchema } from './account.ts';
 import { activitySchema, challengeSchema, visibilityField } from './challenge.ts';
-import { entrySchema, verdictField } from './entry.ts';
+import { entryPersonSchema, entrySchema, verdictField } from './entry.ts';
 import { idField, optionalTextField, pageOf, pageQuery } from './fields.ts';
 
 const { decisions } = NUMBER_LIMITS;
@@ -65,7 +64,7 @@ export type DecisionResult = z.infer<typeof decisionResultSchema>;
 const reviewedChallenge = challengeSchema.pick({ id: true, title: true, visibility: true });
 
 export const reviewItemSchema = entrySchema.extend({
-  member: personSchema,
+  member: entryPersonSchema,
   activity: activitySchema,
   challenge: reviewedChallenge,
   flags: z.array(z.enum(['overdue', 'sent_late', 'resubmitted', 'reused_photo', 'for_yesterday'])),
@@ -81,7 +80,7 @@ export const reviewQueueSchema = pageOf(reviewItemSchema).extend({ total: z.numb
 export type ReviewQueue = z.infer<typeof reviewQueueSchema>;
 
 export const memberEntriesSchema = pageOf(reviewItemSchema).extend({
-  member: personSchema,
+  member: entryPersonSchema,
   challenge: reviewedChallenge.extend({ startDate: z.string(), endDate: z.string() }),
 });
 export type MemberEntries = z.infer<typeof memberEntriesSchema>;

@@ -10,8 +10,8 @@ const WORDS_OF_A_MARK = /MODERATOR|CREATOR|NAMED/;
 
 /** For a screen reader. What `PersonName` draws, in words. */
 export function spokenName(
-  person: { displayName: string | null; isModerator: boolean },
-  isCreator = false,
+  person: { displayName: string | null; isModerator: boolean; isCreator?: boolean },
+  isCreator = person.isCreator,
 ): string {
   const name = nameOf(person);
   const marks = [person.isModerator && 'Moderator', isCreator && 'Creator'].filter(Boolean);

@@ -1,5 +1,6 @@
 import {
   fieldRefusal,
+  hostsChallenge,
   nameKeys,
   PRIVATE_CHALLENGE_SEATS,
   searchKey,
@@ -131,7 +132,7 @@ export async function listParticipants(
     requireManager(challenge, caller);
   }
   requireListAccess(challenge, participation, caller);
-  const isHost = challenge.visibility === 'private' && challenge.creatorId === caller.id;
+  const isHost = hostsChallenge(challenge, caller.id);
   if (order === 'quietest' && (!isHost || state !== 'active')) {
     throw fieldRefusal(
       'invalid',

@@ -1,5 +1,7 @@
 import type { DecisionNotice, PastDecision } from '@wlc/domain';
+import { nullable, TEXT } from '../../database/columns.ts';
 import type { Database, Reader } from '../../database/database.ts';
+import { computed } from '../../database/selection.ts';
 import { list, sql } from '../../database/sql.ts';
 import { ACTIVITIES } from '../../models/Activity.ts';
 import { CHALLENGES } from '../../models/Challenge.ts';
@@ -12,9 +14,11 @@ import { PERSON, presentPerson } from '../lookups/users.ts';
 const NOTICES = { most: 50, forMs: 14 * 24 * 60 * 60_000 };
 
 const VERDICT = DECISIONS.as('d').pick('status', 'reason', 'decidedAt');
-const PAST_DECISION = VERDICT.and(DECISIONS.as('d').pick('entrySeq')).and(
-  PERSON.and(USERS.as('u').pick('id')).orNull(),
-);
+const HOST = sql`(SELECT c.creatorId FROM entries e JOIN challenges c ON c.id = e.challengeId
+  WHERE e.seq = d.entrySeq AND c.visibility = 'private')`;
+const PAST_DECISION = VERDICT.and(computed('hostId', nullable(TEXT), HOST))
+  .and(DECISIONS.as('d').pick('entrySeq'))
+  .and(PERSON.and(USERS.as('u').pick('id')).orNull());
 const NOTICE = VERDICT.and(DECISIONS.as('d').pick('fromStatus'))
   .and(ENTRIES.as('e').pickAs('id', 'entryId'))
   .and(ENTRIES.as('e').pick('challengeId', 'activityId', 'dayDate'))
@@ -39,7 +43,10 @@ export async function decisionsOn(
   for (const row of rows) {
     decisions.get(row.entrySeq)?.push({
       status: row.status,
-      reviewer: row.id === null ? null : presentPerson(row.id, row),
+      reviewer:
+        row.id === null
+          ? null
+          : { ...presentPerson(row.id, row), isCreator: row.id === row.hostId },
       reason: row.reason,
       decidedAt: isoOf(row.decidedAt),
     });

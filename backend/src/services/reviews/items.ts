@@ -1,4 +1,5 @@
 import {
+  hostsChallenge,
   isAnswerable,
   OVERDUE_AFTER_MS,
   type PastDecision,
@@ -22,7 +23,16 @@ import { PERSON, presentPerson } from '../lookups/users.ts';
 const REVIEW_ITEM = ENTRIES.as('e')
   .and(PERSON)
   .and(ACTIVITIES.as('a').pick('name', 'points', 'proofRequired', 'frequency'))
-  .and(CHALLENGES.as('c').pick('title', 'visibility', 'startDate', 'endDate', 'pendingCount'))
+  .and(
+    CHALLENGES.as('c').pick(
+      'title',
+      'visibility',
+      'creatorId',
+      'startDate',
+      'endDate',
+      'pendingCount',
+    ),
+  )
   .and(PARTICIPATIONS.as('p').pick('timeZone', 'state'));
 
 function presentItem(
@@ -42,7 +52,7 @@ function presentItem(
   };
   return {
     ...entry,
-    member: presentPerson(row.userId, row),
+    member: { ...presentPerson(row.userId, row), isCreator: hostsChallenge(row, row.userId) },
     activity,
     challenge: { id: row.challengeId, title: row.title, visibility: row.visibility },
     flags: (Object.keys(flags) as ReviewFlag[]).filter(name => flags[name]),

@@ -1,5 +1,6 @@
 import {
   audiencesOpenTo,
+  hostsChallenge,
   managesChallenge,
   PROOF_AUDIENCES,
   proofAudience,
@@ -60,7 +61,7 @@ export async function listMemberEntries(
   return {
     items: await reviewItems(context, items),
     nextCursor,
-    member: presentPerson(userId, member),
+    member: { ...presentPerson(userId, member), isCreator: hostsChallenge(challenge, userId) },
     challenge: { id, title, visibility, startDate, endDate },
   };
 }

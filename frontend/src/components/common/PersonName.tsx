@@ -8,7 +8,7 @@ import { Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
 
 interface Props extends Pick<ComponentProps<typeof Text>, 'variant' | 'color' | 'centred'> {
-  person: Pick<Person, 'displayName' | 'isModerator'>;
+  person: Pick<Person, 'displayName' | 'isModerator'> & { isCreator?: boolean };
   /** They created the challenge that this is shown in. */
   isCreator?: boolean;
   /** In place of their name, such as "You". */
@@ -29,7 +29,7 @@ function Mark({ icon, label }: { icon: IconName; label: string }): ReactElement 
 /** A name and its marks. A mark is a solid pill outside the text, which no name can draw. */
 export function PersonName({
   person,
-  isCreator,
+  isCreator = person.isCreator,
   shownAs = nameOf(person),
   variant = 'label',
   color,

@@ -25,7 +25,7 @@ export function AskModerator({
   const overdue = me?.overdueWithCreator ?? 0;
   const question = {
     title: 'Ask a moderator?',
-    message: `Moderators will then see the photos and notes of your ${countOf(overdue, 'overdue entry', 'overdue entries')}, which only the creator sees now. This cannot be undone.`,
+    message: `Moderators will then see the photos and notes of each entry of yours that is overdue, which only the creator sees now. This cannot be undone.`,
     icon: 'shield-account-outline',
     confirm: 'Ask',
   } as const;
