@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import mysql from 'mysql2/promise';
+import cron from 'node-cron';
 import { readSettings } from '../config/settings.ts';
 import { openContext, type Context } from '../context/context.ts';
 import { startServer, type RunningServer } from '../server.ts';
@@ -94,6 +95,8 @@ export class TestServer {
       await watchLockOrder(this.context.db, report);
     }
     this.running = await startServer(this.context, this.options.webBuildFolder ?? tmpdir());
+    // Hourly upkeep follows the real clock, and would finish a test's work behind its back.
+    await Promise.all([...cron.getTasks().values()].map(async task => task.stop()));
   }
 
   async stop() {
