@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import { createApp } from './app.ts';
+import { backlog } from './config/backlog.ts';
 import { asOperatorError } from './config/settings.ts';
 import { loadCertificate } from './config/tls.ts';
 import type { Context } from './context/context.ts';
@@ -47,7 +48,7 @@ export async function startServer(
   server.requestTimeout = LONGEST_REQUEST_MS;
   const connections = new Set<Socket>();
   server.on('connection', (connection: Socket) => {
-    context.queues.backlog.noteAccepted();
+    backlog.noteAccepted();
     connections.add(connection.once('close', () => connections.delete(connection)));
   });
   await once(server.listen(port, host, BACKLOG), 'listening').catch(

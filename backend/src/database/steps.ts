@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@wlc/domain';
+import { backlog } from '../config/backlog.ts';
 import type { Database, Writer } from './database.ts';
 import { sql, type Sql } from './sql.ts';
 import { ROWS_PER_STEP } from './stepSize.ts';
@@ -20,9 +20,9 @@ export function stopSteps(db: Database): void {
   stopped.add(db);
 }
 
-/** Lets other requests be served. Throws `StepsStopped` once the server is stopping. */
+/** Lets others connect and be served. Throws `StepsStopped` once the server is stopping. */
 export async function betweenSteps(db: Database): Promise<void> {
-  await setImmediate();
+  await backlog.cleared();
   if (stopped.has(db)) {
     throw new StepsStopped();
   }

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
 import { ipKeyGenerator } from 'express-rate-limit';
@@ -16,7 +15,6 @@ function closingOf(socket: Socket): AbortSignal {
   if (!signal) {
     const controller = new AbortController();
     signal = controller.signal;
-    setMaxListeners(0, signal);
     closings.set(socket, signal);
     const abort = (): void => controller.abort(null);
     void (socket.destroyed ? abort() : socket.once('close', abort));
@@ -24,11 +22,14 @@ function closingOf(socket: Socket): AbortSignal {
   return signal;
 }
 
-/** The address is the network that a limit counts by: an IPv4 address, or an IPv6 subnet. */
-export function senderOf({ settings }: Context, request: IncomingMessage, account: string): Sender {
-  const { headers, socket } = request;
+/** The network that a limit counts by: an IPv4 address, or an IPv6 subnet. */
+export function addressOf({ settings }: Context, { headers, socket }: IncomingMessage): string {
   // Only the last entry is the proxy's own. A caller can write those before it.
   const forwarded = settings.behindProxy ? String(headers['x-forwarded-for'] ?? '') : '';
   const ip = forwarded.slice(forwarded.lastIndexOf(',') + 1).trim() || socket.remoteAddress;
-  return { address: networks.memo(ip ?? ''), account, left: closingOf(socket) };
+  return networks.memo(ip ?? '');
+}
+
+export function senderOf(context: Context, request: IncomingMessage, account: string): Sender {
+  return { address: addressOf(context, request), account, left: closingOf(request.socket) };
 }

@@ -1,8 +1,9 @@
 import { performance } from 'node:perf_hooks';
 import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
+import { backlog } from '../config/backlog.ts';
 import { readSettings } from '../config/settings.ts';
-import { Backlog } from './backlog.ts';
+import { betweenSteps } from '../database/steps.ts';
 import { FairQueue, type QueueLimits } from './fairQueue.ts';
 import { createQueues } from './queues.ts';
 import { Turns } from './turns.ts';
@@ -108,8 +109,7 @@ test.each([
 });
 
 describe('turns', () => {
-  const oneEach = (backlog = new Backlog()) =>
-    new Turns({ what: 'jobs', running: { account: 1 }, waiting: {} }, backlog);
+  const oneEach = () => new Turns({ what: 'jobs', running: { account: 1 }, waiting: {} });
 
   test("the event loop goes round between one sender's tasks, even if none of them waits", async () => {
     const turns = oneEach();
@@ -125,8 +125,7 @@ describe('turns', () => {
   test('while connections are being accepted, a flood pauses and a few requests do not', async () => {
     jest.spyOn(performance, 'now').mockReturnValue(0);
     jest.spyOn(performance.nodeTiming, 'idleTime', 'get').mockReturnValue(0);
-    const backlog = new Backlog();
-    const turns = oneEach(backlog);
+    const turns = oneEach();
     const ran = { 'a/1': 0, 'b/2': 0 };
     const all = [...Array(20).fill('a/1'), ...Array(5).fill('b/2')].map((name: 'a/1' | 'b/2') =>
       turns.run(senderAt(name), () => (ran[name] += 1)),
@@ -152,7 +151,7 @@ describe('turns', () => {
         queues[name].run(sender, () => queues.turns.run(sender, () => (ran += 1))),
       );
       for (let accepted = 0; accepted < 50; accepted += 1) {
-        queues.backlog.noteAccepted();
+        backlog.noteAccepted();
         await setImmediate();
       }
       expect(ran).toBe(1);
@@ -160,6 +159,19 @@ describe('turns', () => {
       jest.restoreAllMocks();
     },
   );
+
+  test('long work takes no further step while connections are being accepted', async () => {
+    jest.spyOn(performance, 'now').mockReturnValue(0);
+    const step = jest.fn();
+    const stepped = betweenSteps({} as never).then(step);
+    for (let accepted = 0; accepted < 50; accepted += 1) {
+      backlog.noteAccepted();
+      await setImmediate();
+    }
+    expect(step).not.toHaveBeenCalled();
+    await stepped;
+    jest.restoreAllMocks();
+  });
 
   test('a task that never ends does not hold up the next', async () => {
     const turns = oneEach();

@@ -1,11 +1,9 @@
 import type { Settings } from '../config/settings.ts';
-import { Backlog } from './backlog.ts';
 import { FairQueue } from './fairQueue.ts';
 import { Turns } from './turns.ts';
 
 /** Each kind of slow work has a queue of its own, so that it holds up no other kind. */
 export interface Queues {
-  backlog: Backlog;
   /** Requests of which nothing is known yet but the address. */
   arrivals: FairQueue;
   /** Every request's share of the event loop. */
@@ -61,7 +59,6 @@ export function createQueues({ databaseUrl }: Settings): Queues {
       waiting: { address: 1000 },
     }),
   };
-  const backlog = new Backlog();
   const turns = new Turns(
     {
       what: 'requests',
@@ -69,8 +66,7 @@ export function createQueues({ databaseUrl }: Settings): Queues {
       running: databaseUrl === null ? { account: 1, address: 2 } : { account: 2, address: 4 },
       waiting: manyRequests,
     },
-    backlog,
     Object.values(queues),
   );
-  return { ...queues, backlog, turns };
+  return { ...queues, turns };
 }

@@ -1,6 +1,6 @@
 import { performance } from 'node:perf_hooks';
 import { LRUCache } from 'lru-cache';
-import type { Backlog } from './backlog.ts';
+import { backlog } from '../config/backlog.ts';
 import { FairQueue, type QueueLimits, type Sender } from './fairQueue.ts';
 
 // A request that takes longer is waiting for something, and lets its sender's next one begin.
@@ -41,7 +41,6 @@ export class Turns {
   /** Most of a flood waits in `otherQueues`, which let only a few requests on to their turns. */
   constructor(
     limits: QueueLimits,
-    private readonly backlog: Backlog,
     private readonly otherQueues: FairQueue[] = [],
   ) {
     this.queue = new FairQueue(limits);
@@ -71,7 +70,7 @@ export class Turns {
           clearTimeout(deadline);
           const restMs = this.restAfter(address, beganAt, this.clock.read(-1) - reading);
           const handOver = (): void =>
-            release(this.isFlooding(address) ? this.backlog.cleared() : undefined);
+            release(this.isFlooding(address) ? backlog.cleared() : undefined);
           void (restMs >= 1 ? setTimeout(handOver, restMs) : setImmediate(handOver));
         }
       };

@@ -2,7 +2,7 @@ import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-op
 import { endpoints, refusalSchema, type Endpoint } from '@wlc/domain';
 import { z } from 'zod';
 import { version } from '../../package.json';
-import type { Backlog } from '../rateLimits/backlog.ts';
+import { backlog } from '../config/backlog.ts';
 
 type Responses = RouteConfig['responses'];
 
@@ -60,7 +60,7 @@ function documentOf(
 }
 
 /** Describes one route at a time, because all of them together would hold the event loop for long. */
-export async function openApiDocument(backlog: Backlog): Promise<{ openapi: string }> {
+export async function openApiDocument(): Promise<{ openapi: string }> {
   const document = documentOf({
     type: 'component',
     componentType: 'securitySchemes',

@@ -16,9 +16,6 @@ export function serverRoutes(route: Route, context: Context): void {
   route(endpoints.getAbout, () => ({ supportContact, oldestAppVersion }));
   route(
     endpoints.getOpenApi,
-    () =>
-      (document ??= openApiDocument(context.queues.backlog).then(made =>
-        Buffer.from(JSON.stringify(made)),
-      )),
+    () => (document ??= openApiDocument().then(made => Buffer.from(JSON.stringify(made)))),
   );
 }

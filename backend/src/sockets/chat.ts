@@ -7,7 +7,7 @@ import { describeError } from '../config/log.ts';
 import type { Context } from '../context/context.ts';
 import { requireServedApp } from '../middleware/appVersion.ts';
 import { refusalFor, turnToRefuse } from '../middleware/refusals.ts';
-import { senderOf } from '../middleware/senders.ts';
+import { addressOf, senderOf } from '../middleware/senders.ts';
 import { identify } from '../services/accounts/signIns.ts';
 import { requireChatAccess } from '../services/chat/messages.ts';
 import { AccountSockets } from './accountSockets.ts';
@@ -68,7 +68,8 @@ export function serveChat(server: Server, context: Context): { close(): void } {
   server.on('upgrade', (request, connection, head) => {
     connection.on('error', () => connection.destroy());
     // Even the token waits for a turn, so that a burst of upgrades holds up only its own address.
-    const stranger = senderOf(context, request, CHAT_PATH);
+    // Whoever connects next waits for what is done here, so not even a signal for leaving is made.
+    const stranger = { address: addressOf(context, request), account: CHAT_PATH };
     context.queues.turns
       .run(stranger, () => authorise(context, floods, request))
       .then(

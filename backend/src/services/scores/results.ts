@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import {
   percentOf,
   pointsToComplete,
@@ -9,6 +8,7 @@ import {
   type Ranked,
 } from '@wlc/domain';
 import { stringify } from 'csv-stringify/sync';
+import { backlog } from '../../config/backlog.ts';
 import type { Context } from '../../context/context.ts';
 import { INTEGER } from '../../database/columns.ts';
 import type { Reader } from '../../database/database.ts';
@@ -72,7 +72,7 @@ async function readResults(db: Reader, challengeId: string): Promise<Result[]> {
     );
     const last = rows.at(-1);
     position = last && [last.joinedAt, last.userId];
-    await setImmediate();
+    await backlog.cleared();
   } while (position);
   return results.sort((a, b) => b.score - a.score);
 }
@@ -96,7 +96,7 @@ async function* csvOf(
       escape_formulas: true,
       quoted_match: ';',
     });
-    await setImmediate();
+    await backlog.cleared();
   }
 }
 

@@ -2,9 +2,10 @@ const LONGEST_WAIT_MS = 100;
 
 /**
  * Node accepts one connection each time the event loop goes round, in the order they came. Whoever
- * connects after a flood therefore waits for all that is done meanwhile, so a flood's work pauses.
+ * connects after a flood therefore waits for all that is done meanwhile, so floods and long work
+ * pause.
  */
-export class Backlog {
+class Backlog {
   private hasAccepted = false;
   private next: Promise<void> | undefined;
 
@@ -29,3 +30,6 @@ export class Backlog {
     }));
   }
 }
+
+/** A process has one event loop, and so one backlog. */
+export const backlog = new Backlog();
