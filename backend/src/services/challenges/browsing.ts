@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { monthOf, type Challenge, type Page, type PageQuery } from '@wlc/domain';
+import { backlog } from '../../config/backlog.ts';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
@@ -22,6 +23,8 @@ export async function readChallenge(
 // Someone can be in any number of challenges, each with hundreds of entries.
 const ENTRIES_PER_REPLY = 3000;
 const CHALLENGES_PER_TURN = 5;
+// As many as Home shows. A longer list is long work, and gives way to new connections.
+const PROMPT_CHALLENGES = 20;
 
 /** The first of these challenges: as many as one reply can hold, and at least one. */
 export async function presentChallenges(
@@ -41,7 +44,7 @@ export async function presentChallenges(
       break;
     }
     if (presented.length % CHALLENGES_PER_TURN === 0) {
-      await setImmediate();
+      await (presented.length > PROMPT_CHALLENGES ? backlog.cleared() : setImmediate());
     }
   }
   return presented;
