@@ -132,13 +132,11 @@ test('a month of 200 members ends as an independent recount of its entries says'
       .sort((a, b) => a.place - b.place)
       .map(({ entry }) => entry);
     while (shuffled.length > 0) {
-      const batch = shuffled
-        .splice(0, 40)
-        .map(entry =>
-          Object.assign(entry, {
-            status: entry.name === 'Meal' && random() < 0.15 ? 'rejected' : 'approved',
-          }),
-        );
+      const batch = shuffled.splice(0, 40).map(entry =>
+        Object.assign(entry, {
+          status: entry.name === 'Meal' && random() < 0.15 ? 'rejected' : 'approved',
+        }),
+      );
       await pickOne(random, reviewers).ok('POST /reviews', {
         decisions: batch.map(({ id, status }) => ({ entryId: id, status })),
       });

@@ -117,20 +117,18 @@ export function createGroup(
         recordId: id,
         field: 'coverKey',
       });
-      await tx
-        .model(TOPIC_GROUPS)
-        .create(
-          {
-            id,
-            name,
-            description,
-            coverKey,
-            memberCount: 0,
-            creatorId: caller.id,
-            deletedAt: null,
-          },
-          { transaction: tx.transaction },
-        );
+      await tx.model(TOPIC_GROUPS).create(
+        {
+          id,
+          name,
+          description,
+          coverKey,
+          memberCount: 0,
+          creatorId: caller.id,
+          deletedAt: null,
+        },
+        { transaction: tx.transaction },
+      );
       return readGroup(tx, caller, id);
     });
   });
