@@ -34,14 +34,16 @@ export async function deletePhotoFiles(folder: DataFolder, key: string): Promise
   await Promise.all(PHOTO_SIZES.map(size => rm(photoPath(folder, key, size), { force: true })));
 }
 
-/** Deletes what a crash left among the incoming uploads. File times are by the real clock. */
+/** Deletes what a crash left among the incoming uploads. File times are by the system's clock. */
 export async function deleteAbandonedUploads({ incoming }: DataFolder): Promise<void> {
+  // Not `Date.now`, which tests set weeks ahead: an upload under way would look abandoned.
+  const startedAt = new Date().getTime();
   for (const file of (await readdir(incoming)).map(name => path.join(incoming, name))) {
     const writtenAt = await stat(file).then(
       ({ mtimeMs }) => mtimeMs,
       () => Infinity,
     );
-    if (Date.now() - writtenAt > ABANDONED_AFTER_MS) {
+    if (startedAt - writtenAt > ABANDONED_AFTER_MS) {
       await rm(file, { force: true });
     }
   }
