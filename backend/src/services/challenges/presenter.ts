@@ -7,7 +7,6 @@ import {
 } from '@wlc/domain';
 import type { Context } from '../../context/context.ts';
 import type { Reader } from '../../database/database.ts';
-import { sql } from '../../database/sql.ts';
 import type { ChallengeRow } from '../../models/Challenge.ts';
 import type { ParticipationRow } from '../../models/Participation.ts';
 import type { Caller } from '../../requests/caller.ts';
@@ -17,7 +16,7 @@ import { entrySummariesOf } from '../entries/presenter.ts';
 import { activitiesOf, presentActivity } from '../lookups/activities.ts';
 import { statusFor, type ChallengeView } from '../lookups/challenges.ts';
 import { overdueWithCreator } from '../lookups/entries.ts';
-import { PERSON, presentPerson } from '../lookups/users.ts';
+import { findPerson } from '../lookups/users.ts';
 import { rankOf, WHOLE_CHALLENGE } from '../scores/standings.ts';
 
 async function presentParticipation(
@@ -55,10 +54,7 @@ export async function presentChallenge(
   const { challenge, participation } = view;
   const { id, title, description, visibility, month, startDate, endDate, creatorId } = challenge;
   const activities = (await activitiesOf(db, id)).map(presentActivity);
-  const creator = await db.first(
-    PERSON,
-    sql`FROM users u WHERE u.id = ${creatorId} AND u.deletionRequestedAt IS NULL`,
-  );
+  const creator = await findPerson(db, creatorId);
   return {
     id,
     title,
@@ -68,8 +64,8 @@ export async function presentChallenge(
     startDate,
     endDate,
     inviteCode: creatorId === caller.id ? challenge.inviteCode : null,
-    creatorId: creator ? creatorId : null,
-    creator: creatorId !== null && creator ? presentPerson(creatorId, creator) : null,
+    creatorId: creator?.id ?? null,
+    creator,
     status: statusFor(context, view, caller),
     activities,
     participantCount: challenge.participantCount,

@@ -1,5 +1,5 @@
 import { mediaUrl, Refusal, type Person, type Role } from '@wlc/domain';
-import type { Writer } from '../../database/database.ts';
+import type { Reader, Writer } from '../../database/database.ts';
 import type { RowOf } from '../../database/selection.ts';
 import { sql } from '../../database/sql.ts';
 import { USERS, type UserRow } from '../../models/User.ts';
@@ -18,6 +18,15 @@ export function presentName({ displayName, avatarKey, role }: PersonColumns): Om
 
 export function presentPerson(id: string, columns: PersonColumns): Person {
   return { id, ...presentName(columns) };
+}
+
+/** Null for nobody, and for an account that has been deleted. */
+export async function findPerson(db: Reader, id: string | null): Promise<Person | null> {
+  const row = await db.first(
+    PERSON,
+    sql`FROM users u WHERE u.id = ${id} AND u.deletionRequestedAt IS NULL`,
+  );
+  return row && id !== null ? presentPerson(id, row) : null;
 }
 
 /** A write that adds something of a user's takes this lock, so none lands after their deletion. */

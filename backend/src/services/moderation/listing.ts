@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { OpenReport, Page, PageQuery, Person, ReportedItem } from '@wlc/domain';
+import type { OpenReport, Page, PageQuery, ReportedItem } from '@wlc/domain';
 import type { Reader } from '../../database/database.ts';
 import { sql } from '../../database/sql.ts';
 import { REPORTS } from '../../models/Report.ts';
@@ -7,7 +7,7 @@ import { REPORTED_ITEMS, type ReportedItemRow } from '../../models/ReportedItem.
 import type { Caller } from '../../requests/caller.ts';
 import { cutPage, seqAbove } from '../../requests/paging.ts';
 import { imageKeysOf } from '../groups/feeds.ts';
-import { PERSON, presentPerson } from '../lookups/users.ts';
+import { findPerson, PERSON, presentPerson } from '../lookups/users.ts';
 import { requireModerator } from '../permissions/permissions.ts';
 import { isSameContent, readCopies, type Content } from '../reports/copies.ts';
 import { isAbout } from '../reports/counting.ts';
@@ -19,14 +19,6 @@ const REASONS_SHOWN = 5;
 const REPORTERS_SHOWN = 5;
 
 const REPORT_AND_REPORTER = REPORTS.as('r').and(PERSON.orNull());
-
-async function findAuthor(db: Reader, id: string | null): Promise<Person | null> {
-  const row = await db.first(
-    PERSON,
-    sql`FROM users u WHERE u.id = ${id} AND u.deletionRequestedAt IS NULL`,
-  );
-  return row && id !== null ? presentPerson(id, row) : null;
-}
 
 /** Nothing, while the item or all its reporters are being deleted or suspended. */
 async function presentItem(db: Reader, listed: ReportedItemRow): Promise<OpenReport[]> {
@@ -41,7 +33,7 @@ async function presentItem(db: Reader, listed: ReportedItemRow): Promise<OpenRep
   if (!item || !reports[0]) {
     return [];
   }
-  const author = await findAuthor(db, item.authorId);
+  const author = await findPerson(db, item.authorId);
   const present = (content: Content): ReportedItem => ({
     author,
     title: content.title,
